@@ -1,0 +1,54 @@
+// These ship only ES modules or untranspiled React Native code.
+const TRANSPILED = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  'env-paths',
+  'is-safe-filename',
+  'jose',
+  'lucide-react-native',
+  'mime',
+  'mobx[^/]*',
+  'pretty-bytes',
+  'react-error-boundary',
+  'standard-navigation',
+  'uuid',
+];
+
+const shared = {
+  roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/server'],
+  transform: {'\\.m?js$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED.join('|')})/)`],
+};
+
+// Screens and device code run once as each platform.
+const phone = platform => ({
+  ...shared,
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  resolver: 'react-native-reanimated/jest/resolver',
+  testMatch: ['<rootDir>/__tests__/{screens,device}/**/*.test.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/__tests__/doubles/install.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/phone_setup.js'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/(screens|device)/'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,117 @@
+import {v5} from 'uuid';
+import * as z from 'zod';
+import {day, email, phone, rowId, text, timestamp} from './fields.js';
+import {LIMITS} from './limits.js';
+
+export const PRIORITIES = ['none', 'low', 'medium', 'high'];
+export const FILE_KINDS = ['original', 'feedback'];
+
+// Two devices that put one tag on one note make the same link. The namespace
+// goes in as bytes, since `v5` refuses ids of versions it does not know.
+export const noteTagId = (noteId, tagId) =>
+  v5(
+    tagId,
+    noteId.match(/[0-9a-f]{2}/g).map(pair => parseInt(pair, 16)),
+  );
+
+const reference = rowId.nullable();
+const times = {
+  id: rowId,
+  updatedAt: timestamp,
+  deletedAt: timestamp.nullable(),
+};
+const row = fields => z.strictObject({...times, ...fields});
+const onlyIfValid = {when: ({issues}) => issues.length === 0};
+
+// Every synced table, as the device stores it and the backend accepts it.
+export const TABLES = {
+  projects: row({
+    parentId: reference,
+    title: text(1, LIMITS.projectTitle),
+    description: text(0, LIMITS.projectDescription),
+    archived: z.boolean(),
+    createdAt: timestamp,
+  }),
+  sections: row({
+    projectId: rowId,
+    name: text(1, LIMITS.sectionName),
+    order: z.int32(),
+  }),
+  drafts: row({
+    projectId: rowId,
+    label: text(1, LIMITS.draftLabel),
+    number: z.int().min(1).max(LIMITS.draftNumber),
+    isCurrent: z.boolean(),
+  }),
+  readers: row({
+    name: text(1, LIMITS.readerName),
+    email: email.nullable(),
+    phone: phone.nullable(),
+    info: text(0, LIMITS.readerInfo),
+  }),
+  files: row({
+    projectId: rowId,
+    kind: z.enum(FILE_KINDS),
+    name: text(1, LIMITS.fileName),
+    mimeType: text(1, LIMITS.mimeType),
+    sizeBytes: z.int().min(0).max(LIMITS.fileBytes),
+    readerId: reference,
+    draftId: reference,
+  }),
+  sessions: row({
+    projectId: rowId,
+    readerId: reference,
+    draftId: reference,
+    sectionId: reference,
+    fileId: reference,
+    receivedOn: day,
+    readAll: z.boolean(),
+    sourceText: text(0, LIMITS.sourceText),
+  }),
+  notes: row({
+    projectId: rowId,
+    sessionId: rowId,
+    summary: text(1, LIMITS.summary),
+    comment: text(0, LIMITS.comment),
+    fileId: reference,
+    location: text(0, LIMITS.location),
+    sectionId: reference,
+    flagged: z.boolean(),
+    priority: z.enum(PRIORITIES),
+    status: z.enum(['open', 'complete']),
+    completedAt: timestamp.nullable(),
+  }).refine(
+    note => (note.status === 'complete') === (note.completedAt !== null),
+    {path: ['completedAt'], ...onlyIfValid},
+  ),
+  tags: row({
+    projectId: rowId,
+    name: text(1, LIMITS.tagName),
+    color: z.string().regex(/^#[0-9a-fA-F]{6}$/),
+  }),
+  noteTags: row({projectId: rowId, noteId: rowId, tagId: rowId}).refine(
+    link => link.id === noteTagId(link.noteId, link.tagId),
+    {path: ['id'], ...onlyIfValid},
+  ),
+  conflicts: row({
+    projectId: reference,
+    tableName: text(1, 40),
+    rowId,
+    field: text(1, 40),
+    text: text(1, LIMITS.sourceText),
+  }),
+};
+
+// What is left of a deleted row once its content is purged.
+export const STUB = z.strictObject({...times, deletedAt: timestamp});
+
+// Typed text, which is kept and offered back when another device overwrites it.
+export const TYPED_FIELDS = {
+  projects: ['title', 'description'],
+  sections: ['name'],
+  drafts: ['label'],
+  readers: ['name', 'email', 'phone', 'info'],
+  files: ['name'],
+  sessions: ['sourceText'],
+  notes: ['summary', 'comment', 'location'],
+};

@@ -1,0 +1,27 @@
+import {defineConfig} from 'vite';
+import {rnw} from 'vite-plugin-rnw';
+
+// Overrides two of rnw()'s settings, so it has to come after it.
+const afterRnw = {
+  name: 'after-rnw',
+  config: () => ({
+    // The SQLite worker has no `window`.
+    define: {global: 'globalThis'},
+    // A misspelt import should fail the build.
+    build: {rolldownOptions: {shimMissingExports: false}},
+  }),
+};
+
+export default defineConfig({
+  root: 'web',
+  plugins: [
+    rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
+    afterRnw,
+  ],
+  worker: {format: 'es'},
+  build: {
+    outDir: '../dist/web',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 3000,
+  },
+});
