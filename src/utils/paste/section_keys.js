@@ -1,0 +1,84 @@
+const KINDS = new Map([
+  ['ch', 'chapter'],
+  ['chap', 'chapter'],
+  ['chp', 'chapter'],
+  ['chpt', 'chapter'],
+  ['pt', 'part'],
+  ['sc', 'scene'],
+  ['sec', 'section'],
+  ['ep', 'episode'],
+]);
+const KIND_WORDS = [...KINDS.keys(), ...KINDS.values(), 'act', 'book'];
+
+const UNITS = 'one two three four five six seven eight nine'.split(' ');
+const BELOW_TWENTY = [
+  ...UNITS,
+  ...'ten eleven twelve thirteen fourteen fifteen'.split(' '),
+  ...'sixteen seventeen eighteen nineteen'.split(' '),
+];
+const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+const ROMAN_UNITS = ',i,ii,iii,iv,v,vi,vii,viii,ix'.split(',');
+const ROMAN_TENS = ',x,xx,xxx,xl,l,lx,lxx,lxxx,xc'.split(',');
+
+function spellings(number) {
+  const [tens, units] = [Math.floor(number / 10), number % 10];
+  const words =
+    BELOW_TWENTY[number - 1] ?? TENS[tens - 2] + (UNITS[units - 1] ?? '');
+  return [words, ROMAN_TENS[tens] + ROMAN_UNITS[units]];
+}
+
+// "seven", "vii" and "twentyone", up to 99.
+const SPELLED = new Map(
+  Array.from({length: 99}, (_, index) => index + 1).flatMap(number =>
+    spellings(number).map(spelling => [spelling, String(number)]),
+  ),
+);
+
+const TOKEN = /\d+(?:\.\d+)*[a-z]?(?![a-z])|[\p{L}\p{M}]+|\p{N}+/gu;
+const TWO_WORD_NUMBER = new RegExp(
+  `\\b(${TENS.join('|')})[- ](${UNITS.join('|')})\\b`,
+  'g',
+);
+
+export const isKind = word => KIND_WORDS.includes(word.toLowerCase());
+
+// The number that a token spells, in digits, if it spells one.
+export const readNumber = (token = '') =>
+  /^\d/.test(token) ? token.replace(/^0+(?=\d)/, '') : SPELLED.get(token);
+
+// A name's words in one spelling: "**CH. VII:**" gives ['chapter', '7'].
+export function keyWords(name) {
+  const tokens =
+    name
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(TWO_WORD_NUMBER, '$1$2')
+      .match(TOKEN) ?? [];
+  return tokens.map((token, index) => {
+    const isNumbered =
+      /^\d/.test(token) || (index > 0 && isKind(tokens[index - 1]));
+    return (isNumbered && readNumber(token)) || KINDS.get(token) || token;
+  });
+}
+
+// "7 The Storm" and "VII. The Storm" are numbered; "One Last Thing" is not.
+const OPENS_WITH_NUMBER = /^(?:\d|[a-z-]+(?:$|[.:)]| [-–—]))/i;
+
+// What a section answers to: its whole name, then its number or title alone.
+// A bare number is least sure, since "3 Days Later" has one too.
+export function sectionKeys(name) {
+  const words = keyWords(name);
+  const whole = words.join(' ');
+  const bareNumber = OPENS_WITH_NUMBER.test(name) && readNumber(words[0]);
+  if (bareNumber) {
+    const title = words.slice(1).join(' ');
+    const labels = [`chapter ${bareNumber}`, `section ${bareNumber}`];
+    const titled = labels.map(label => `${label} ${title}`.trimEnd());
+    return {whole, parts: [], guesses: [title, ...labels, ...titled]};
+  }
+  if (/^\d/.test(words[1] ?? '')) {
+    const parts = [words.slice(0, 2).join(' '), words.slice(2).join(' ')];
+    return {whole, kind: words[0], parts, guesses: []};
+  }
+  return {whole, parts: [], guesses: []};
+}

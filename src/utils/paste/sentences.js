@@ -1,0 +1,80 @@
+import {hasWords} from './lines';
+import {stripMarkers} from './markers';
+
+// Stops, then closing quotes or brackets, then spaces.
+const ENDING = /([.!?…؟۔।。！？｡]+)(["'”’»)\]*_」』）]*)(\s*)/g;
+const NEEDS_NO_SPACE = /[。！？｡]/;
+const QUOTE_OR_ASIDE =
+  /\B"[^"]{1,200}"|“[^“”]{1,200}”|«[^«»]{1,200}»|「[^「」]{1,200}」|\([^()]{1,200}\)/g;
+
+const LONGEST_ABBREVIATION = 8;
+const NEVER_ENDS =
+  /(?:^|[^\w'’])(?:mrs?|ms|mx|dr|prof|st|mt|rev|capt|lt|sgt|col|e\.g|i\.e|eg|ie|cf|vs|viz|p\.s)$/i;
+const INITIAL = /(?:^|[\s.("“])(?!I)\p{Lu}$/u;
+const ENDS_ONLY_BEFORE_CAPITAL =
+  /(?:^|[^\w'’])(?:[a-z]|etc|al|jr|sr|no|pp|pg|ch|chap|chs|pt|sec|sect|para|vol|figs?|eqs?|eqn|tab|ref|approx|esp|incl|resp)$/i;
+
+export const startsWithCapital = text =>
+  /^["'“‘«([*_¿¡]{0,3}\p{Lu}/u.test(text);
+
+// Stops inside a short quotation or aside end nothing, bar the last one.
+const hideInnerStops = text =>
+  text.replace(QUOTE_OR_ASIDE, span =>
+    span.replace(ENDING, (ending, _stops, _closers, _spaces, index) =>
+      index + ending.length < span.length ? ','.repeat(ending.length) : ending,
+    ),
+  );
+
+function isSentenceEnd(text, match) {
+  const [ending, stops, closers, spaces] = match;
+  const end = match.index + ending.length;
+  if (NEEDS_NO_SPACE.test(stops)) {
+    return true;
+  }
+  if (!spaces && end < text.length) {
+    return false;
+  }
+  const next = text.slice(end, end + LONGEST_ABBREVIATION);
+  if (stops !== '.' || closers) {
+    // '"Why?" she asks' and 'well... maybe' go on.
+    const mayGoOn = closers || /[.…]$/.test(stops);
+    return !(mayGoOn && /^\p{Ll}/u.test(stripMarkers(next)));
+  }
+  const word = text.slice(
+    Math.max(0, match.index - LONGEST_ABBREVIATION),
+    match.index,
+  );
+  if (NEVER_ENDS.test(word) || INITIAL.test(word)) {
+    return false;
+  }
+  return (
+    !ENDS_ONLY_BEFORE_CAPITAL.test(word) || !next || startsWithCapital(next)
+  );
+}
+
+// The offset after each sentence and the spaces that follow it.
+export const findSentenceEnds = text =>
+  Array.from(hideInnerStops(text).matchAll(ENDING))
+    .filter(match => isSentenceEnd(text, match))
+    .map(match => match.index + match[0].length);
+
+export const endsMidSentence = text =>
+  !findSentenceEnds(text).includes(text.length);
+
+// Sentences, without the list markers that stood between them.
+export function splitSentences(text) {
+  const sentences = [];
+  let start = 0;
+  for (const end of [...findSentenceEnds(text), text.length]) {
+    const piece = text.slice(start, end);
+    const sentence = stripMarkers(piece);
+    if (hasWords(sentence) || sentences.length === 0) {
+      sentences.push(sentence);
+    } else if (sentence || end === text.length) {
+      // A smiley, or a closing "7.", belongs to the sentence before it.
+      sentences[sentences.length - 1] += piece;
+    }
+    start = end;
+  }
+  return sentences.map(sentence => sentence.trimEnd());
+}
