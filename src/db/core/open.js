@@ -1,0 +1,81 @@
+import {migrate, pendingMigrations} from './migrate';
+import {settleNotes} from './settle';
+import {reverseChange} from './write';
+
+const PRAGMAS = [
+  'busy_timeout = 5000',
+  'journal_mode = WAL',
+  // The device may hold the only copy.
+  'synchronous = FULL',
+  'cache_size = -8000',
+  'temp_store = MEMORY',
+];
+
+// `driver.execute(sql, params)` resolves to rows. Every other file in db/ takes
+// the `tx` that `read`, `transaction` or `change` hands to its callback.
+export async function openDatabase(driver, {now = Date.now} = {}) {
+  const all = (sql, params = []) => driver.execute(sql, params);
+  const listeners = new Set();
+  const memo = new Map();
+  let lastInQueue = Promise.resolve();
+
+  // One connection serves everyone, so a statement sent while a transaction is
+  // open would become part of it.
+  function inTurn(job) {
+    const result = lastInQueue.then(job);
+    lastInQueue = result.catch(() => {});
+    return result;
+  }
+
+  const commit = (job, byUser) =>
+    inTurn(async () => {
+      const tx = {all, now, touched: new Set(), reversals: []};
+      let result;
+      await all('BEGIN IMMEDIATE');
+      try {
+        result = await job(tx);
+        await settleNotes(tx);
+        await all('COMMIT');
+      } catch (error) {
+        // After a full disk SQLite has already rolled back, and refuses this.
+        await all('ROLLBACK').catch(() => {});
+        throw error;
+      }
+      memo.clear();
+      listeners.forEach(listener => listener({byUser, touched: tx.touched}));
+      return {result, reversals: tx.reversals};
+    });
+
+  const db = {
+    // For reads, and for single statements that no list depends on.
+    read: job => inTurn(() => job({all, now, memo})),
+
+    // For sync and housekeeping.
+    transaction: async job => (await commit(job, false)).result,
+
+    // For what the user does. Resolves to the job's result and a way back.
+    async change(job) {
+      const {result, reversals} = await commit(job, true);
+      return {
+        result,
+        undo: () => db.change(tx => reverseChange(tx, reversals)),
+      };
+    },
+
+    // Calls `listener({byUser, touched})` after each commit.
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+
+  // Asked before any pragma, so that a newer database is left untouched.
+  const migrations = await pendingMigrations(all);
+  for (const pragma of PRAGMAS) {
+    await all(`PRAGMA ${pragma}`);
+  }
+  if (migrations.length > 0) {
+    await db.transaction(tx => migrate(tx, migrations));
+  }
+  return db;
+}

@@ -1,0 +1,98 @@
+import chunk from 'lodash/chunk';
+import mapValues from 'lodash/mapValues';
+import {TABLES} from '../../rules/tables';
+import {nameKey} from '../../rules/text';
+import {foldForSearch} from '../../utils/search_text';
+
+// Lists go to SQLite as one JSON parameter; this bounds its size.
+export const ROWS_PER_STATEMENT = 1000;
+
+export const FIELDS = mapValues(TABLES, schema => Object.keys(schema.shape));
+
+const BOOLEANS = mapValues(TABLES, ({shape}) =>
+  Object.keys(shape).filter(field => shape[field].type === 'boolean'),
+);
+
+// Columns that SQLite cannot compute, since it folds only ASCII.
+const COMPUTED = {
+  tags: {key: tag => nameKey(tag.name)},
+  notes: {
+    searchText: note =>
+      foldForSearch([note.summary, note.comment, note.location].join('\n')),
+  },
+};
+
+const quoted = columns => columns.map(column => `"${column}"`).join(', ');
+
+// For `WHERE id IN ${LIST}`, with `JSON.stringify(values)` as the parameter.
+export const LIST = '(SELECT value FROM json_each(?))';
+
+export const isStub = (table, row) =>
+  row.deletedAt !== null &&
+  FIELDS[table].slice(3).every(f => (row[f] ?? null) === null);
+
+export const stubOf = ({id, updatedAt, deletedAt}) => ({
+  id,
+  updatedAt,
+  deletedAt,
+});
+
+function decode(table, row) {
+  if (isStub(table, row)) {
+    return stubOf(row);
+  }
+  BOOLEANS[table].forEach(field => (row[field] = row[field] === 1));
+  return row;
+}
+
+// Whole rows, deleted ones too, in the shape that sync sends.
+export async function selectRows(tx, table, where, params) {
+  const rows = await tx.all(
+    `SELECT ${quoted(FIELDS[table])} FROM ${table} WHERE ${where}`,
+    params,
+  );
+  return rows.map(row => decode(table, row));
+}
+
+export const rowsById = (tx, table, ids) =>
+  selectRows(tx, table, `id IN ${LIST}`, [JSON.stringify(ids)]);
+
+export async function liveRow(tx, table, id) {
+  const rows = await selectRows(tx, table, 'id = ? AND deletedAt IS NULL', [
+    id,
+  ]);
+  return rows[0] ?? null;
+}
+
+// The ids of the live rows whose `column` is `value`.
+export async function idsWhere(tx, table, column, value) {
+  const rows = await tx.all(
+    `SELECT id FROM ${table} WHERE ${column} = ? AND deletedAt IS NULL`,
+    [value],
+  );
+  return rows.map(row => row.id);
+}
+
+// Stores whole rows or stubs as they are, and leaves local columns alone. The
+// user's changes go through `saveRows`, which checks, stamps and queues them.
+export async function storeRows(tx, table, rows) {
+  const computed = COMPUTED[table] ?? {};
+  const columns = [...FIELDS[table], ...Object.keys(computed)];
+  const encode = row => [
+    ...FIELDS[table].map(field => row[field] ?? null),
+    ...Object.values(computed).map(compute =>
+      row.deletedAt ? null : compute(row),
+    ),
+  ];
+  const updates = columns
+    .filter(column => column !== 'id')
+    .map(column => `"${column}" = excluded."${column}"`);
+  const sql = `INSERT INTO ${table} (${quoted(columns)})
+    SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')}
+    FROM json_each(?) WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`;
+  for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
+    await tx.all(sql, [JSON.stringify(part.map(encode))]);
+    tx.touched.add(table);
+  }
+}

@@ -1,0 +1,44 @@
+import {NONE} from '../../rules/filters';
+
+// `placements` has a row for each live note, and `taggings` one for each of its
+// visible tags. Their references are settled: what is dead or missing is 0.
+// Lists and counts read only these two, so this is the one place that decides
+// what a note's reader, section, draft and tags are.
+const UNSETTLED = '(SELECT note FROM unsettledNotes)';
+
+const STATEMENTS = [
+  `DELETE FROM placements WHERE note IN ${UNSETTLED}`,
+  `DELETE FROM taggings WHERE note IN ${UNSETTLED}`,
+  `INSERT INTO placements
+    (project, section, done, rank, id, note, draft, reader, flagged)
+  SELECT p.num, coalesce(c.num, 0), n.status = 'complete',
+    CASE n.priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 WHEN 'low' THEN 2 ELSE 3 END,
+    n.id, n.num, coalesce(d.num, 0), coalesce(r.num, 0), n.flagged
+  FROM notes n
+  CROSS JOIN projects p ON p.id = n.projectId
+  LEFT JOIN sessions s ON s.id = n.sessionId AND s.deletedAt IS NULL
+  LEFT JOIN readers r ON r.id = s.readerId AND r.deletedAt IS NULL
+  LEFT JOIN drafts d
+    ON d.id = s.draftId AND d.deletedAt IS NULL AND d.projectId = p.id
+  LEFT JOIN sections c
+    ON c.id = n.sectionId AND c.deletedAt IS NULL AND c.projectId = p.id
+  WHERE n.num IN ${UNSETTLED} AND n.deletedAt IS NULL`,
+  `INSERT OR IGNORE INTO taggings
+    (project, tag, section, note, draft, reader, done, flagged)
+  SELECT p.project, coalesce(t.key, '${NONE}'), p.section, p.note,
+    p.draft, p.reader, p.done, p.flagged
+  FROM placements p
+  LEFT JOIN noteTags l ON l.noteId = p.id AND l.deletedAt IS NULL
+    AND EXISTS (SELECT 1 FROM tags WHERE id = l.tagId AND deletedAt IS NULL)
+  LEFT JOIN tags t ON t.id = l.tagId
+  WHERE p.note IN ${UNSETTLED}`,
+  'DELETE FROM unsettledNotes',
+];
+
+// Triggers list the notes that a transaction outdated; this runs as it commits.
+export async function settleNotes(tx) {
+  const unsettled = await tx.all('SELECT 1 FROM unsettledNotes LIMIT 1');
+  for (const statement of unsettled.length > 0 ? STATEMENTS : []) {
+    await tx.all(statement);
+  }
+}

@@ -1,0 +1,69 @@
+import {v7 as newId} from 'uuid';
+import {cleanText} from '../rules/text';
+import {draftsOf} from './catalog';
+import {idsWhere} from './core/rows';
+import {deleteRows, patchRows, saveRows} from './core/write';
+
+const currentOf = drafts => drafts.find(draft => draft.isCurrent)?.id;
+
+// Every action writes numbers and flags as they should now show, which also
+// ends any disagreement that two devices left behind.
+async function rewriteDrafts(tx, projectId, edit) {
+  const drafts = await draftsOf(tx, projectId);
+  const {list, currentId = currentOf(drafts)} = edit(
+    drafts.map(({id}) => ({id})),
+  );
+  const current = list.find(draft => draft.id === currentId) ?? list.at(-1);
+  await saveRows(
+    tx,
+    'drafts',
+    list.map((draft, index) => ({
+      ...draft,
+      number: index + 1,
+      isCurrent: draft === current,
+    })),
+  );
+}
+
+export async function addDraft(
+  tx,
+  projectId,
+  label,
+  {makeCurrent = false} = {},
+) {
+  const id = newId();
+  await rewriteDrafts(tx, projectId, drafts => ({
+    list: [...drafts, {id, projectId, label: cleanText(label)}],
+    currentId: makeCurrent ? id : undefined,
+  }));
+  return id;
+}
+
+export const makeDraftCurrent = (tx, projectId, id) =>
+  rewriteDrafts(tx, projectId, list => ({list, currentId: id}));
+
+export const renameDraft = (tx, projectId, id, label) =>
+  rewriteDrafts(tx, projectId, drafts => ({
+    list: drafts.map(draft =>
+      draft.id === id ? {id, label: cleanText(label)} : draft,
+    ),
+  }));
+
+export const moveDraft = (tx, projectId, id, index) =>
+  rewriteDrafts(tx, projectId, drafts => {
+    const list = drafts.filter(draft => draft.id !== id);
+    list.splice(index, 0, ...drafts.filter(draft => draft.id === id));
+    return {list};
+  });
+
+// Its feedback and files go to `homeId`, or else read as having no draft.
+export async function deleteDraft(tx, projectId, id, homeId = null) {
+  for (const table of homeId ? ['sessions', 'files'] : []) {
+    const ids = await idsWhere(tx, table, 'draftId', id);
+    await patchRows(tx, table, ids, {draftId: homeId});
+  }
+  await rewriteDrafts(tx, projectId, drafts => ({
+    list: drafts.filter(draft => draft.id !== id),
+  }));
+  await deleteRows(tx, 'drafts', [id]);
+}

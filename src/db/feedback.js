@@ -1,0 +1,179 @@
+import keyBy from 'lodash/keyBy';
+import {v7 as newId} from 'uuid';
+import {cleanText, stripUnstorable} from '../rules/text';
+import {changedFields} from '../utils/changed_fields';
+import {readCatalog} from './catalog';
+import {idsWhere, LIST, liveRow} from './core/rows';
+import {deleteRows, patchRows, saveRows} from './core/write';
+import {describeNotes} from './note_details';
+import {retagNotes} from './tags';
+
+// One reader's feedback is a row of `sessions`; each of its lines is a note.
+const FEEDBACK_FIELDS = [
+  'readerId',
+  'draftId',
+  'sectionId',
+  'fileId',
+  'receivedOn',
+  'readAll',
+];
+const LINE_FIELDS = ['summary', 'comment', 'location', 'sectionId', 'priority'];
+
+export const BLANK_FEEDBACK = {
+  readerId: null,
+  draftId: null,
+  sectionId: null,
+  fileId: null,
+  readAll: false,
+  sourceText: '',
+};
+
+const BLANK_NOTE = {
+  comment: '',
+  location: '',
+  sectionId: null,
+  flagged: false,
+  priority: 'none',
+  status: 'open',
+  completedAt: null,
+};
+
+// All the feedback in a catalog's projects, oldest first, references settled.
+export async function feedbackOf(tx, catalog) {
+  const rows = await tx.all(
+    `SELECT id, projectId, readerId, draftId, sectionId, receivedOn, readAll
+    FROM sessions WHERE projectId IN ${LIST} AND deletedAt IS NULL
+    ORDER BY receivedOn, id`,
+    [JSON.stringify(catalog.projects.map(project => project.id))],
+  );
+  const readers = keyBy(catalog.reader, 'id');
+  const drafts = keyBy(catalog.draft, 'id');
+  return rows.map(({readerId, draftId, ...row}) => ({
+    ...row,
+    reader: readers[readerId] ?? null,
+    draft: drafts[draftId] ?? null,
+  }));
+}
+
+export async function countNotesIn(tx, {sessionId}) {
+  return (await idsWhere(tx, 'notes', 'sessionId', sessionId)).length;
+}
+
+// A feedback as its form holds it, which is also what `saveFeedback` takes.
+export async function readFeedback(tx, {sessionId}) {
+  const session = await liveRow(tx, 'sessions', sessionId);
+  if (!session) {
+    return null;
+  }
+  const notes = await describeNotes(
+    tx,
+    await readCatalog(tx, session),
+    `SELECT * FROM placements WHERE note IN (
+      SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)`,
+    [sessionId],
+  );
+  return {
+    ...session,
+    lines: notes.map(note => ({
+      noteId: note.id,
+      summary: note.summary,
+      comment: note.comment,
+      location: note.location,
+      priority: note.priority,
+      sectionId: note.section?.id ?? null,
+      tags: note.tags.map(tag => tag.name),
+    })),
+  };
+}
+
+// Writing to a row that another device deleted meanwhile brings it back, since
+// otherwise the words just typed would go nowhere.
+export const revivingPatch = (id, changes) =>
+  Object.keys(changes).length > 0 ? [{id, ...changes, deletedAt: null}] : [];
+
+function saveSession(tx, id, form, original) {
+  const changes = changedFields(original, form, FEEDBACK_FIELDS);
+  if ((form.sourceText ?? '') !== (original?.sourceText ?? '')) {
+    changes.sourceText = stripUnstorable(form.sourceText).trim();
+  }
+  return saveRows(
+    tx,
+    'sessions',
+    original
+      ? revivingPatch(id, changes)
+      : [{...BLANK_FEEDBACK, ...changes, id, projectId: form.projectId}],
+  );
+}
+
+// The notes that pointed at the feedback's file follow it to the new one.
+async function followFile(tx, sessionId, from, to) {
+  const notes = await tx.all(
+    'SELECT id FROM notes WHERE sessionId = ? AND fileId IS ? AND deletedAt IS NULL',
+    [sessionId, from],
+  );
+  await patchRows(
+    tx,
+    'notes',
+    notes.map(note => note.id),
+    {fileId: to},
+  );
+}
+
+// `original` is what `readFeedback` gave when the form opened, if it edits.
+export async function saveFeedback(tx, form, original = null) {
+  const {projectId, fileId = null} = form;
+  const sessionId = original?.id ?? newId();
+  const before = keyBy(original?.lines, 'noteId');
+  const lines = form.lines
+    .filter(line => cleanText(line.summary) !== '')
+    .map(line => ({...line, noteId: line.noteId ?? newId()}));
+  const kept = new Set(lines.map(line => line.noteId));
+
+  await saveSession(tx, sessionId, form, original);
+  if (original && original.fileId !== fileId) {
+    await followFile(tx, sessionId, original.fileId, fileId);
+  }
+  await deleteRows(
+    tx,
+    'notes',
+    Object.keys(before).filter(id => !kept.has(id)),
+  );
+  await saveRows(
+    tx,
+    'notes',
+    lines.flatMap(line => {
+      const changes = changedFields(before[line.noteId], line, LINE_FIELDS);
+      return before[line.noteId]
+        ? revivingPatch(line.noteId, changes)
+        : [
+            {
+              ...BLANK_NOTE,
+              ...changes,
+              id: line.noteId,
+              projectId,
+              sessionId,
+              fileId,
+            },
+          ];
+    }),
+  );
+  await retagNotes(
+    tx,
+    lines.map(({noteId, tags = []}) => ({
+      noteId,
+      projectId,
+      before: before[noteId]?.tags ?? [],
+      after: tags,
+    })),
+  );
+  return sessionId;
+}
+
+export async function deleteFeedback(tx, sessionId) {
+  await deleteRows(
+    tx,
+    'notes',
+    await idsWhere(tx, 'notes', 'sessionId', sessionId),
+  );
+  await deleteRows(tx, 'sessions', [sessionId]);
+}

@@ -1,0 +1,150 @@
+import sumBy from 'lodash/sumBy';
+import {hasFilters, liveFilters, NONE} from '../rules/filters';
+import {readCatalog} from './catalog';
+import {noteConditions} from './conditions';
+import {feedbackOf} from './feedback';
+import {describeNotes} from './note_details';
+
+// A view is `{projectId, withSubprojects, filters, search, within, groupBy}`.
+// `within` has the shape of filters, and pins the list to one card, cell or row.
+async function resolveView(tx, view) {
+  const catalog = await readCatalog(tx, view);
+  const filters = liveFilters(catalog, view.filters);
+  const conditions = changes =>
+    noteConditions(
+      catalog,
+      {...filters, search: view.search, ...changes},
+      view.within ?? {},
+    );
+  return {catalog, filters, conditions};
+}
+
+async function countBy(tx, facet, {where, params}) {
+  const rows = await tx.all(
+    `SELECT ${facet} AS value, count(*) AS total, sum(done) AS done
+    FROM ${facet === 'tag' ? 'taggings' : 'placements'} WHERE ${where} GROUP BY ${facet}`,
+    params,
+  );
+  const counts = new Map(rows.map(row => [row.value, row]));
+  const none = facet === 'tag' ? NONE : 0;
+  return entry =>
+    counts.get(entry ? (entry.num ?? entry.id) : none) ?? {total: 0, done: 0};
+}
+
+const shownOf = ({total, done}, status) =>
+  ({open: total - done, complete: done})[status] ?? total;
+
+const allows = (chosen, id) =>
+  chosen.length === 0 || chosen.includes(id ?? NONE);
+
+// Progress leaves the status filter out, or "Open" would always read "0 done".
+async function readGroups(tx, view, {catalog, filters, conditions}) {
+  const {groupBy} = view;
+  const countOf = await countBy(tx, groupBy, conditions({status: null}));
+  const feedback =
+    groupBy === 'reader' && !view.within && !view.search
+      ? (await feedbackOf(tx, catalog)).filter(item =>
+          allows(filters.draft, item.draft?.id),
+        )
+      : [];
+  // An empty group means "no feedback" only while nothing else hides notes.
+  const hidesNotes =
+    view.within ||
+    view.search ||
+    hasFilters({...filters, [groupBy]: [], status: null});
+  return [...catalog[groupBy], null]
+    .filter(entry => allows(filters[groupBy], entry?.id))
+    .map(entry => {
+      const {total, done} = countOf(entry);
+      return {
+        entry,
+        total,
+        done,
+        shown: shownOf({total, done}, filters.status),
+        feedback: feedback.filter(item => item.reader === entry),
+      };
+    })
+    .filter(group => {
+      const isListed =
+        groupBy === 'reader' ? group.feedback.length > 0 : group.entry;
+      return group.total > 0 || (isListed && !hidesNotes);
+    });
+}
+
+// Only the groups that the range touches are read, and sorted.
+function readRange(tx, view, {catalog, conditions}, groups, start, count) {
+  const nums = [];
+  let offset = start;
+  let seen = 0;
+  for (const {entry, shown} of groups) {
+    if (seen + shown <= start) {
+      offset -= shown;
+    } else if (shown > 0 && seen < start + count) {
+      nums.push(entry?.num ?? 0);
+    }
+    seen += shown;
+  }
+  const {where, params} = conditions();
+  const places = nums
+    .map((num, place) => `WHEN ${num} THEN ${place}`)
+    .join(' ');
+  const order = `${nums.length > 1 ? `CASE p.${view.groupBy} ${places} END,` : ''} p.done, p.rank, p.id`;
+  return describeNotes(
+    tx,
+    catalog,
+    `SELECT * FROM placements p WHERE ${where} AND ${view.groupBy} IN (${nums})
+    ORDER BY ${order} LIMIT ${count} OFFSET ${offset}`,
+    params,
+    order,
+  );
+}
+
+// Every group's counts, with only the `count` notes from place `start` on.
+export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
+  const resolved = await resolveView(tx, view);
+  const groups = await readGroups(tx, view, resolved);
+  const shown = sumBy(groups, 'shown');
+  const from = Math.max(0, Math.min(start, shown - count));
+  const notes = await readRange(tx, view, resolved, groups, from, count);
+  return {groupBy: view.groupBy, groups, shown, start: from, notes};
+}
+
+export async function readNoteIds(tx, view) {
+  const {where, params} = (await resolveView(tx, view)).conditions();
+  const rows = await tx.all(`SELECT id FROM placements WHERE ${where}`, params);
+  return rows.map(row => row.id);
+}
+
+// What each value of one filter would show, given the other filters.
+export async function readFilterCounts(tx, {facet, ...view}) {
+  const {catalog, conditions} = await resolveView(tx, view);
+  if (facet === 'status') {
+    const {where, params} = conditions({status: null});
+    const [{total, done}] = await tx.all(
+      `SELECT count(*) AS total, coalesce(sum(done), 0) AS done FROM placements WHERE ${where}`,
+      params,
+    );
+    return ['open', 'complete'].map(id => ({
+      id,
+      notes: shownOf({total, done}, id),
+    }));
+  }
+  const countOf = await countBy(tx, facet, conditions({[facet]: []}));
+  return [...catalog[facet], null].map(entry => ({
+    id: NONE,
+    ...entry,
+    notes: countOf(entry).total,
+  }));
+}
+
+// How many of one feedback's notes the view leaves out.
+export async function countHiddenNotes(tx, {sessionId, ...view}) {
+  const {where, params} = (await resolveView(tx, view)).conditions();
+  const [{hidden}] = await tx.all(
+    `SELECT count(*) AS hidden FROM placements
+    WHERE note IN (SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)
+      AND NOT (${where})`,
+    [sessionId, ...params],
+  );
+  return hidden;
+}

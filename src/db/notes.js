@@ -1,0 +1,123 @@
+import {v7 as newId} from 'uuid';
+import {changedFields} from '../utils/changed_fields';
+import {dayOf} from '../utils/dates';
+import {readCatalog} from './catalog';
+import {LIST, liveRow} from './core/rows';
+import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
+import {BLANK_FEEDBACK, feedbackOf, revivingPatch} from './feedback';
+import {describeNotes} from './note_details';
+import {retagNotes, tagNotes} from './tags';
+
+const NOTE_FIELDS = [
+  'summary',
+  'comment',
+  'location',
+  'sectionId',
+  'fileId',
+  'flagged',
+  'priority',
+];
+
+// A note as Note detail holds it, which is also what `saveNote` takes.
+export async function readNote(tx, {noteId}) {
+  const row = await liveRow(tx, 'notes', noteId);
+  const catalog = row && (await readCatalog(tx, row));
+  if (!catalog?.project) {
+    return null;
+  }
+  const [{section, draft, reader, tags, ...note}] = await describeNotes(
+    tx,
+    catalog,
+    'SELECT * FROM placements WHERE note = (SELECT num FROM notes WHERE id = ?)',
+    [noteId],
+  );
+  return {
+    ...note,
+    hasFeedback: (await liveRow(tx, 'sessions', note.sessionId)) !== null,
+    sectionId: section?.id ?? null,
+    draftId: draft?.id ?? null,
+    readerId: reader?.id ?? null,
+    tags: tags.map(tag => tag.name),
+  };
+}
+
+const liveNotes = (tx, ids) =>
+  tx.all(
+    `SELECT id, projectId, status FROM notes WHERE id IN ${LIST} AND deletedAt IS NULL`,
+    [JSON.stringify(ids)],
+  );
+
+const idsOf = notes => notes.map(note => note.id);
+
+export const readProjectsOfNotes = async (tx, {ids}) => [
+  ...new Set((await liveNotes(tx, ids)).map(note => note.projectId)),
+];
+
+// For `flagged`, `priority` and `sectionId`.
+export const updateNotes = async (tx, ids, fields) =>
+  patchRows(tx, 'notes', idsOf(await liveNotes(tx, ids)), fields);
+
+// A note that is already complete keeps the time at which it was completed.
+export async function setNotesStatus(tx, ids, status) {
+  const notes = (await liveNotes(tx, ids)).filter(
+    note => note.status !== status,
+  );
+  await patchRows(tx, 'notes', idsOf(notes), {
+    status,
+    completedAt: status === 'complete' ? timestamp(tx) : null,
+  });
+}
+
+export async function addTagToNotes(tx, ids, name) {
+  const notes = await liveNotes(tx, ids);
+  await tagNotes(
+    tx,
+    notes.map(({id, projectId}) => ({noteId: id, projectId, name})),
+  );
+}
+
+export const deleteNotes = (tx, ids) => deleteRows(tx, 'notes', ids);
+
+// Reader and draft belong to the feedback, so changing either moves the note to
+// the latest feedback that matches, or to a new one.
+async function matchingFeedback(
+  tx,
+  {projectId, sessionId},
+  {readerId, draftId},
+) {
+  const feedback = await feedbackOf(tx, await readCatalog(tx, {projectId}));
+  const match = feedback.findLast(
+    item =>
+      (item.reader?.id ?? null) === readerId &&
+      (item.draft?.id ?? null) === draftId,
+  );
+  if (match) {
+    return match.id;
+  }
+  const id = newId();
+  const receivedOn =
+    feedback.find(item => item.id === sessionId)?.receivedOn ??
+    dayOf(new Date(tx.now()));
+  await saveRows(tx, 'sessions', [
+    {...BLANK_FEEDBACK, id, projectId, readerId, draftId, receivedOn},
+  ]);
+  return id;
+}
+
+export async function saveNote(tx, form, original) {
+  const {id, projectId} = original;
+  const changes = changedFields(original, form, NOTE_FIELDS);
+  if (
+    form.readerId !== original.readerId ||
+    form.draftId !== original.draftId
+  ) {
+    changes.sessionId = await matchingFeedback(tx, original, form);
+  }
+  await saveRows(tx, 'notes', revivingPatch(id, changes));
+  if (form.status !== original.status) {
+    await setNotesStatus(tx, [id], form.status);
+  }
+  await retagNotes(tx, [
+    {noteId: id, projectId, before: original.tags, after: form.tags},
+  ]);
+}

@@ -1,0 +1,18 @@
+import deburr from 'lodash/deburr';
+
+// Accents, Hebrew and Arabic vowel points, and emoji presentation selectors.
+// Other marks, as in Devanagari or kana, make a different letter.
+const DECORATIONS =
+  /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u0640|\u0670|\ufe0e|\ufe0f/g;
+
+// SQLite folds only ASCII, so text and search words are both folded here.
+export const foldForSearch = text =>
+  deburr(text.normalize('NFKD').replace(DECORATIONS, ''))
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/ς/g, 'σ')
+    .replace(/[‘’‚‛ʼ]/g, "'")
+    .replace(/[“”„‟]/g, '"');
+
+export const searchWords = query =>
+  foldForSearch(query).split(/\s+/).filter(Boolean);
