@@ -1,0 +1,67 @@
+import fs from 'node:fs';
+import http from 'node:http';
+import path from 'node:path';
+import {pipeline} from 'node:stream/promises';
+import {Platform} from 'react-native';
+import {nativeError, phone, phoneFolder} from './phone';
+
+export function assertRoom() {
+  if (phone.isDiskFull) {
+    throw Platform.OS === 'ios'
+      ? nativeError('ENSCOCOAERRORDOMAIN640', 'There isn’t enough space.')
+      : nativeError('EUNSPECIFIED', 'ENOSPC (No space left on device)');
+  }
+}
+
+async function download({fromUrl, toFile, headers}) {
+  if (phone.hangsDownload) {
+    fs.writeFileSync(toFile, 'part');
+    await new Promise(() => {});
+  }
+  const response = await new Promise((resolve, reject) => {
+    http.get(fromUrl, {headers, agent: false}, resolve).on('error', reject);
+  });
+  const {statusCode} = response;
+  // A refusal resolves too, with no file written.
+  if (statusCode >= 300) {
+    response.resume();
+    return {statusCode, bytesWritten: 0};
+  }
+  assertRoom();
+  await pipeline(response, fs.createWriteStream(toFile));
+  return {statusCode, bytesWritten: fs.statSync(toFile).size};
+}
+
+// As in the real library, a missing file or parent folder rejects.
+export default {
+  get DocumentDirectoryPath() {
+    return phoneFolder('Documents');
+  },
+  get CachesDirectoryPath() {
+    return phoneFolder('Caches');
+  },
+  exists: async file => fs.existsSync(file),
+  stat: async file => ({size: fs.statSync(file).size}),
+  unlink: async file => fs.rmSync(file, {recursive: true}),
+  mkdir: async folder => {
+    fs.mkdirSync(folder, {recursive: true});
+  },
+  readdir: async folder => [...fs.readdirSync(folder)],
+  readDir: async folder =>
+    Array.from(fs.readdirSync(folder), name => ({
+      name,
+      path: path.join(folder, name),
+    })),
+  async moveFile(from, to) {
+    if (Platform.OS === 'ios' && fs.existsSync(to)) {
+      throw nativeError('ENSCOCOAERRORDOMAIN516', 'The item already exists.');
+    }
+    fs.renameSync(from, to);
+  },
+  async writeFile(file, text, encoding) {
+    assertRoom();
+    fs.writeFileSync(file, text, encoding);
+  },
+  downloadFile: options => ({jobId: 1, promise: download(options)}),
+  stopDownload() {},
+};

@@ -1,0 +1,15 @@
+import {phone} from './phone';
+
+export default {
+  configure(options) {
+    phone.netInfoOptions = options;
+  },
+  addEventListener(listener) {
+    if (phone.netInfoOptions.reachabilityShouldRun?.() !== false) {
+      throw new Error('NetInfo would now poll an outside address');
+    }
+    phone.connectionListeners.add(listener);
+    listener({isConnected: phone.isConnected});
+    return () => phone.connectionListeners.delete(listener);
+  },
+};

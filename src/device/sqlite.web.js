@@ -1,0 +1,64 @@
+import {deviceError} from './device_error';
+
+// A closing tab can give up the lock a moment before it lets go of the files.
+const FILES_STILL_HELD = 'NoModificationAllowedError';
+const OPEN_ATTEMPTS = 10;
+const RETRY_MS = 300;
+
+function startWorker(onWaiting) {
+  const worker = new Worker(new URL('./sqlite.worker.js', import.meta.url), {
+    type: 'module',
+  });
+  // The worker answers in the order in which it was asked.
+  const pending = [];
+  let failure;
+
+  worker.onmessage = ({data: {isWaiting, rows, error}}) => {
+    if (isWaiting) {
+      onWaiting?.();
+    } else if (error) {
+      pending.shift().reject(Object.assign(new Error(error.message), error));
+    } else {
+      pending.shift().resolve(rows);
+    }
+  };
+  worker.onerror = () => {
+    worker.terminate();
+    failure = deviceError('worker_failed');
+    pending.splice(0).forEach(({reject}) => reject(failure));
+  };
+
+  return {
+    stop: () => worker.terminate(),
+    ask: request =>
+      new Promise((resolve, reject) => {
+        if (failure) {
+          throw failure;
+        }
+        worker.postMessage(request);
+        pending.push({resolve, reject});
+      }),
+  };
+}
+
+export async function openSqlite(name, {onWaiting} = {}) {
+  if (!window.isSecureContext) {
+    throw deviceError('insecure_context');
+  }
+  // Not awaited: Firefox asks the user, and a refusal changes nothing here.
+  navigator.storage.persist().catch(() => {});
+
+  for (let attempt = 1; ; attempt++) {
+    const worker = startWorker(onWaiting);
+    try {
+      await worker.ask({name});
+      return {execute: (sql, params) => worker.ask({sql, params})};
+    } catch (error) {
+      worker.stop();
+      if (error.name !== FILES_STILL_HELD || attempt === OPEN_ATTEMPTS) {
+        throw error;
+      }
+      await new Promise(resolve => setTimeout(resolve, RETRY_MS));
+    }
+  }
+}
