@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import {pipeline} from 'node:stream/promises';
+import {fileURLToPath} from 'node:url';
 import {Platform} from 'react-native';
 import {nativeError, phone, phoneFolder} from './phone';
 
@@ -13,10 +14,12 @@ export function assertRoom() {
   }
 }
 
-async function download({fromUrl, toFile, headers}) {
+const forever = () => new Promise(() => {});
+
+async function download({fromUrl, toFile, headers, resumable}) {
   if (phone.hangsDownload) {
     fs.writeFileSync(toFile, 'part');
-    await new Promise(() => {});
+    await forever();
   }
   const response = await new Promise((resolve, reject) => {
     http.get(fromUrl, {headers, agent: false}, resolve).on('error', reject);
@@ -28,7 +31,16 @@ async function download({fromUrl, toFile, headers}) {
     return {statusCode, bytesWritten: 0};
   }
   assertRoom();
-  await pipeline(response, fs.createWriteStream(toFile));
+  try {
+    await pipeline(response, fs.createWriteStream(toFile));
+  } catch (error) {
+    if (Platform.OS === 'android') {
+      throw error;
+    }
+    // iOS waits to be resumed, and never settles.
+    resumable?.();
+    await forever();
+  }
   return {statusCode, bytesWritten: fs.statSync(toFile).size};
 }
 
@@ -60,7 +72,10 @@ export default {
   },
   async writeFile(file, text, encoding) {
     assertRoom();
-    fs.writeFileSync(file, text, encoding);
+    // Android reads the path as a URI.
+    const isUri = Platform.OS === 'android';
+    const target = isUri ? fileURLToPath(`file://${file}`) : file;
+    fs.writeFileSync(target, text, encoding);
   },
   downloadFile: options => ({jobId: 1, promise: download(options)}),
   stopDownload() {},

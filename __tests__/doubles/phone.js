@@ -13,7 +13,7 @@ const freshState = () => ({
   pick: null,
   // The picker's copy stops half way.
   failsCopy: false,
-  // A download never settles, as on iOS once it could be resumed.
+  // A download never settles.
   hangsDownload: false,
   hasViewer: true,
   cancelsShare: false,

@@ -1,0 +1,39 @@
+import {LIMITS} from '../rules/limits';
+import {deviceError} from './device_error';
+
+const SLOWEST_BYTES_PER_MS = 50;
+
+export function checkSize(sizeBytes) {
+  if (sizeBytes > LIMITS.fileBytes) {
+    throw deviceError('too_large', {sizeBytes});
+  }
+}
+
+export function checkStatus(status) {
+  if (status !== 200) {
+    throw deviceError('download_failed', {status});
+  }
+}
+
+export function checkDownloadedSize(received, expected) {
+  if (received !== expected) {
+    throw deviceError('size_mismatch', {status: 200});
+  }
+}
+
+export const downloadDeadlineMs = sizeBytes =>
+  60_000 + Math.ceil(sizeBytes / SLOWEST_BYTES_PER_MS);
+
+// How Android, iOS and browsers each say that there is no room.
+const isOutOfRoom = ({code, message, name}) =>
+  /ENOSPC/.test(message) ||
+  code === 'ENSCOCOAERRORDOMAIN640' ||
+  name === 'QuotaExceededError';
+
+// Gives a platform's error one of the app's codes, and keeps those it has.
+export function asFileError(cause, code) {
+  if (cause.message === cause.code) {
+    return cause;
+  }
+  return deviceError(isOutOfRoom(cause) ? 'storage_full' : code, {cause});
+}

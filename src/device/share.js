@@ -1,0 +1,24 @@
+import RNFS from 'react-native-fs';
+import Share from 'react-native-share';
+import {asFileError} from './file_checks';
+import {safeFileName} from './file_names';
+import {removeIfThere, toFileUrl} from './file_paths';
+
+export async function shareTextFile({name, mimeType, text}) {
+  // Android shares only from the caches folder. The other app may read the
+  // file after the sheet has closed, so it stays until the next export.
+  const folder = `${RNFS.CachesDirectoryPath}/shared`;
+  const path = `${folder}/${safeFileName(name, mimeType)}`;
+  try {
+    await removeIfThere(folder);
+    await RNFS.mkdir(folder);
+    await RNFS.writeFile(path, text, 'utf8');
+    await Share.open({
+      url: toFileUrl(path),
+      type: mimeType,
+      failOnCancel: false,
+    });
+  } catch (error) {
+    throw asFileError(error, 'share_failed');
+  }
+}
