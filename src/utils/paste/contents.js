@@ -6,7 +6,7 @@ import {isKind} from './section_keys';
 const TITLE = /^[*_]{0,2}(?:table of )?contents[:*_]{0,3}$/i;
 const UNDERLINE = /^[-=_]+$/;
 // A writer may well call a section "***" or "* * *".
-const ORNAMENT = /^\*[*\s]*$/;
+const ORNAMENT = /^(?:[-•]\s+)?(\*[*\s]*)$/;
 
 const PAGE_NUMBER = /(?:\d{1,4}|[ivx]{1,6})$/;
 const LEADER_CHARACTERS = ' .…·_';
@@ -31,7 +31,7 @@ function stripPageNumber(line) {
 
 const readName = line =>
   squeezeSpaces(
-    ORNAMENT.test(line) ? line : stripPageNumber(stripBullets(line)),
+    ORNAMENT.exec(line)?.[1] ?? stripPageNumber(stripBullets(line)),
   );
 
 // The section names in a pasted table of contents.

@@ -11,6 +11,10 @@ const LEAD_IN =
   /^[*_]{0,2}(?:(?:notes|comments|thoughts) (?:on|for)|re:?|on|about) /i;
 const TRAILER =
   /(?:,? (?:pp?|pg|pages?)\.? ?\d[-–\d]*| \([^()]*\)| notes| comments| thoughts)[*_ ]{0,3}$/i;
+// "Chapter 9 The Return", but not "Chapter 9 is slow".
+const LABEL_THEN_TITLE =
+  /^(\S+ \S+) \p{Lu}\p{Ll}\S*(?: (?:\p{Lu}\p{Ll}\S*|of|the|a|and|in|to))*$/u;
+const FINAL_STOP = /[.!?]$/;
 // "Chapter 7!!" says something, so it stays as a note.
 const REACTION = /[!?\p{So}]|[:;]-?[()]/u;
 
@@ -18,6 +22,7 @@ const REACTION = /[!?\p{So}]|[:;]-?[()]/u;
 const MAIN_KINDS = ['chapter', 'part', 'act', 'book'];
 const UNNUMBERED = /^(?:prologue|epilogue|interlude|afterword)$/;
 const NUMBERED = /^(\S+?)s? \d\S*(?: (?:and |to )?\d\S*)*$/;
+const NUMBER_THEN_REST = /^((\S+) \d\S*) (.+)$/;
 
 const UNKNOWN = {id: null, name: ''};
 
@@ -44,18 +49,48 @@ function sectionFinder(sections) {
   const byWhole = indexBy(entries, entry => [entry.whole]);
   const byPart = indexBy(entries, entry => entry.parts);
   const byGuess = indexBy(entries, entry => entry.guesses);
-  const kinds = new Set([...MAIN_KINDS, ...entries.map(entry => entry.kind)]);
+  const kinds = new Set([
+    ...MAIN_KINDS,
+    ...entries.flatMap(entry => entry.kind ?? []),
+  ]);
+
+  const lookUp = key => byWhole.get(key) ?? byPart.get(key) ?? byGuess.get(key);
+
+  // "Part 2, Chapter 7", or "Chapter 9: The Calm" for a section "The Calm".
+  function lookUpAfterNumber(key) {
+    const [, label, kind, rest] = NUMBER_THEN_REST.exec(key) ?? [];
+    if (!kinds.has(kind)) {
+      return null;
+    }
+    if (kind !== 'chapter' && rest.startsWith('chapter ')) {
+      return lookUp(rest);
+    }
+    const section = byWhole.get(rest);
+    return lookUp(label) || section?.kind ? null : section;
+  }
+
+  function isMissingSection(name, key) {
+    // The numbers of "Chapter 7: 8/10" are not one name.
+    const [, kind] = (!/[:(]| [-–—] /.test(name) && NUMBERED.exec(key)) || [];
+    return kinds.has(kind) || UNNUMBERED.test(key);
+  }
 
   return name => {
-    const words = keyWords(name);
-    const key = words.join(' ');
-    const section = byWhole.get(key) ?? byPart.get(key) ?? byGuess.get(key);
-    if (section) {
-      return section;
-    }
-    const [, kind] = NUMBERED.exec(key) ?? [];
-    return UNNUMBERED.test(key) || (kind && kinds.has(kind)) ? UNKNOWN : null;
+    const key = keyWords(name).join(' ');
+    return (
+      lookUp(key) ??
+      lookUpAfterNumber(key) ??
+      (isMissingSection(name, key) ? UNKNOWN : null)
+    );
   };
+}
+
+const hasNumber = name => keyWords(name).some(word => /^\d/.test(word));
+
+function stripSurroundings(name) {
+  const core = name.replace(LEAD_IN, '').replace(TRAILER, '');
+  const [, label] = LABEL_THEN_TITLE.exec(core) ?? [];
+  return label && hasNumber(label) ? label : core;
 }
 
 // Where the name may end in a line that goes on with a note, longest first.
@@ -69,20 +104,19 @@ const findSeparators = line =>
 export function headingReader(sections) {
   const find = sectionFinder(sections);
 
-  function findLoosely(name) {
-    const core = name.replace(LEAD_IN, '').replace(TRAILER, '');
-    return find(name) ?? (core === name ? null : find(core));
+  function findSurrounded(name) {
+    const core = stripSurroundings(name);
+    return core === name ? null : find(core);
   }
 
   function findBeforeNote(line) {
-    const separators = findSeparators(line);
-    for (const {0: separator, index} of separators) {
+    for (const {0: separator, index} of findSeparators(line)) {
       const name = line.slice(0, index);
-      // After a title, a full stop is prose: "Anna. She never listens."
+      const section = find(name) ?? findSurrounded(name);
+      // "Anna. She never listens." and "7:30 is too early" are prose.
       const isProse =
-        separator.startsWith('.') && !/\d/.test(keyWords(name).join(''));
-      const section = !isProse && findLoosely(name);
-      if (section) {
+        (separator.startsWith('.') && !hasNumber(name)) || /^\d+$/.test(name);
+      if (section && !isProse) {
         return section;
       }
     }
@@ -93,12 +127,14 @@ export function headingReader(sections) {
     const isShort = line.length <= LONGEST_HEADING;
     const named = isShort && find(line);
     if (named) {
-      const isBare = !REACTION.test(line) || REACTION.test(named.name);
-      return {sectionId: named.id, isBare};
+      const adds = pattern => pattern.test(line) && !pattern.test(named.name);
+      return adds(FINAL_STOP) && !hasNumber(line)
+        ? null
+        : {sectionId: named.id, isBare: !adds(REACTION)};
     }
     const section =
       findBeforeNote(line) ??
-      (isShort && !/[.!?]$/.test(line) && findLoosely(line));
+      (isShort && !FINAL_STOP.test(line) && findSurrounded(line));
     return section ? {sectionId: section.id, isBare: false} : null;
   };
 }

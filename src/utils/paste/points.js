@@ -9,7 +9,7 @@ const SHORTEST_WRAPPED = 50;
 const LONGEST_WRAPPED = 100;
 
 // "chapter 7." in lower case, with a full stop, is the tail of a sentence.
-const SENTENCE_TAIL = /^\p{Ll}[^:–—]*?[^.]{4}\.(?: |$)/u;
+const SENTENCE_TAIL = /^\p{Ll}[^-:–—]*?[^.]{4}\.(?: |$)/u;
 
 const isWrapped = line =>
   line.length >= SHORTEST_WRAPPED &&
@@ -37,13 +37,13 @@ function readBlocks(text, readHeading) {
     }
     const content = stripMarkers(line);
     // The "7." of "7. The Storm" may be part of a section's name.
-    const heading =
-      (content !== line && readHeading(line)) || readHeading(content);
+    const marked = content === line ? null : readHeading(line);
+    const heading = marked?.isBare && content ? marked : readHeading(content);
     if (isOpen && canContinue(line, content, heading)) {
       blocks[blocks.length - 1].text += ` ${line}`;
       isOpen = isWrapped(line);
-    } else if (heading || hasWords(content)) {
-      blocks.push({text: content || line, heading});
+    } else if (hasWords(content)) {
+      blocks.push({text: content, heading});
       isOpen = !heading?.isBare && isWrapped(line);
     } else {
       isOpen = false;
@@ -53,7 +53,11 @@ function readBlocks(text, readHeading) {
 }
 
 function splitLongBlock(block, readHeading) {
-  if (textLength(block.text) <= LIMITS.summary) {
+  // Counting code points is slow, and they never outnumber UTF-16 units.
+  if (
+    block.text.length <= LIMITS.summary ||
+    textLength(block.text) <= LIMITS.summary
+  ) {
     return [block];
   }
   return splitSentences(block.text).map((text, index) => {

@@ -9,8 +9,9 @@ const QUOTE_OR_ASIDE =
 
 const LONGEST_ABBREVIATION = 8;
 const NEVER_ENDS =
-  /(?:^|[^\w'’])(?:mrs?|ms|mx|dr|prof|st|mt|rev|capt|lt|sgt|col|e\.g|i\.e|eg|ie|cf|vs|viz|p\.s)$/i;
+  /(?:^|[^\w'’])(?:mrs?|ms|mx|dr|prof|st|mt|rev|capt|lt|sgt|col|e\.g|i\.e|eg|ie|cf|vs|viz|et|p\.s)$/i;
 const INITIAL = /(?:^|[\s.("“])(?!I)\p{Lu}$/u;
+const FIRST_ITEM = /: 1$/;
 const ENDS_ONLY_BEFORE_CAPITAL =
   /(?:^|[^\w'’])(?:[a-z]|etc|al|jr|sr|no|pp|pg|ch|chap|chs|pt|sec|sect|para|vol|figs?|eqs?|eqn|tab|ref|approx|esp|incl|resp)$/i;
 
@@ -44,7 +45,7 @@ function isSentenceEnd(text, match) {
     Math.max(0, match.index - LONGEST_ABBREVIATION),
     match.index,
   );
-  if (NEVER_ENDS.test(word) || INITIAL.test(word)) {
+  if ([NEVER_ENDS, INITIAL, FIRST_ITEM].some(pattern => pattern.test(word))) {
     return false;
   }
   return (

@@ -1,0 +1,159 @@
+import {splitIntoPoints} from '../../src/utils/paste/points';
+
+const read = (text, ...names) =>
+  splitIntoPoints(
+    text,
+    ['Opening', ...names].map(name => ({id: name, name})),
+  ).map(point => [point.sectionId, point.summary]);
+
+// What becomes of a line that stands between two notes on the opening.
+const between = (line, ...names) =>
+  read(`Opening\nGood\n${line}\nSlow`, ...names).slice(1);
+
+const TITLED = ['Chapter 7: The Storm', '7. The Storm', 'VII. The Storm'];
+const WRAPPED = 'The middle third sags, and I lost track of the plot in';
+
+describe.each(['Chapter 7', 'Ch 7', 'Chapter Seven', '7', ...TITLED])(
+  'a section called %s',
+  name => {
+    test.each([
+      'Chapter 7',
+      'ch. 7:',
+      'Ch7',
+      'CHAPTER SEVEN',
+      'Chapter VII',
+      '## Chapter 7',
+      '**Chapter 7**',
+      '**Chapter 7:**',
+      'Chapter 07',
+      '- Chapter 7',
+      '=== Chapter 7 ===',
+      'Part 2, Chapter 7',
+    ])('is named by %s', heading => {
+      expect(between(heading, name, 'Chapter 17')).toEqual([[name, 'Slow']]);
+    });
+
+    test.each([
+      'Ch 7: too slow',
+      'Ch. 7 - too slow',
+      'Chapter 7—too slow',
+      'Chapter 7. Too slow.',
+      '**Chapter 7:** too slow',
+      'Ch 7, p. 112: typo',
+      'Chapter 7: 8/10',
+      'Chapter 7 (3/5)',
+      'Chapter 7 The Return',
+      'Notes on chapter 7:',
+      'Chapter 7 👍',
+    ])('is set by %s, which stays a note', line => {
+      expect(between(line, name)).toEqual([
+        [name, line],
+        [name, 'Slow'],
+      ]);
+    });
+  },
+);
+
+test.each([...TITLED, 'The Storm'])('%s is named by its title', name => {
+  for (const heading of ['The Storm', '7. The Storm', 'Ch. 7 – the storm']) {
+    expect(between(heading, name)).toEqual([[name, 'Slow']]);
+  }
+});
+
+test.each([
+  ['Chapter Twenty-One', 'Chapter 21'],
+  ['Act II, Scene iii', 'Act 2 Scene 3'],
+  ['KAPITEL 07', 'Kapitel 7'],
+  ['Zoe\u0308’s war', "Zoë's War"],
+  ['Why me?', 'Why Me?'],
+  ['第七章：', '第七章'],
+])('%s names %s', (heading, name) => {
+  expect(between(heading, name, 'Chapter 20')).toEqual([[name, 'Slow']]);
+});
+
+test('a whole name outranks a part of another', () => {
+  expect(between('Chapter 3', '3 Days Later', 'Chapter 3: Home')).toEqual([
+    ['Chapter 3: Home', 'Slow'],
+  ]);
+});
+
+test.each([
+  ['Chapter 7', ['Chapter 17', 'Part 7', 'Chapter 7.5', 'Chapter 7a']],
+  ['Chapter 7.5', ['Chapter 7']],
+  ['Part 7', ['Chapter 7', '7. The Storm']],
+  ['Chapter 31: too slow', ['Chapter 3']],
+  ['Chapter 31: The Storm', ['Chapter 7: The Storm']],
+  ['Epilogue', ['Chapter 7']],
+  ['Chapters 7-8: too slow', ['Chapter 7', 'Chapter 8']],
+  ['Chapter 7', ['Chapter 7: Dawn', 'Chapter 7: Dusk']],
+  ['Anna', ['1. Anna', '3. Anna']],
+])('%s stays a note and ends the section above, among %j', (line, names) => {
+  expect(between(line, ...names)).toEqual([
+    [null, line],
+    [null, 'Slow'],
+  ]);
+});
+
+test.each([
+  'Chapter 7 is where I stopped',
+  'Chapter 7, however, drags.',
+  'Chapter 7’s ending: weak',
+  'The Storm was the best part',
+  'The storm. What a scene.',
+  'The storm!',
+  'Page 7: typo',
+  'Scene 2: too long',
+  '8:30 is too early',
+])('%s is no heading', line => {
+  expect(between(line, 'Chapter 7: The Storm', '8')).toEqual([
+    ['Opening', line],
+    ['Opening', 'Slow'],
+  ]);
+});
+
+test('a numbered list does not name numbered sections', () => {
+  expect(read('1. Good\n2. Slow', '1', '2')).toEqual([
+    [null, 'Good'],
+    [null, 'Slow'],
+  ]);
+});
+
+test('a heading with nothing below it stays as a point', () => {
+  expect(read('Hi\nCh 1\nCh 2\nSlow\nCh 3', '1', '2', '3')).toEqual([
+    [null, 'Hi'],
+    ['1', 'Ch 1'],
+    ['2', 'Slow'],
+    ['3', 'Ch 3'],
+  ]);
+});
+
+test('a heading is not joined to a wrapped line', () => {
+  expect(read(`${WRAPPED}\nch. 7\nslow`, 'Ch 7')).toEqual([
+    [null, WRAPPED],
+    ['Ch 7', 'slow'],
+  ]);
+  expect(read(`${WRAPPED}\nslow`, WRAPPED)).toEqual([[WRAPPED, 'slow']]);
+});
+
+test('a note beside a heading may be wrapped', () => {
+  expect(read(`Ch 7: ${WRAPPED}\nthe end`, 'Ch 7')).toEqual([
+    ['Ch 7', `Ch 7: ${WRAPPED} the end`],
+  ]);
+});
+
+test('a wrapped sentence may end in a section’s name', () => {
+  expect(read(`${WRAPPED}\nchapter 7.\nSlow`, 'Ch 7')).toEqual([
+    [null, `${WRAPPED} chapter 7.`],
+    [null, 'Slow'],
+  ]);
+});
+
+test('a split paragraph follows the headings inside it', () => {
+  const long = `Ch 1: ${'very '.repeat(60)}slow.`;
+  expect(read(`${long} The best? Ch 3. Ch 2: fine.`, '1', '2', '3')).toEqual([
+    ['1', long],
+    ['1', 'The best?'],
+    ['1', 'Ch 3.'],
+    ['2', 'Ch 2: fine.'],
+  ]);
+});

@@ -1,0 +1,129 @@
+import {splitIntoPoints} from '../../src/utils/paste/points';
+
+const summaries = text => splitIntoPoints(text, []).map(point => point.summary);
+const LONG = `This sentence is ${'very '.repeat(55)}long.`;
+const WRAPPED = 'The middle third sags, and I kept losing track of who knew';
+
+describe('lines', () => {
+  test('each line is a point, unless it has no letter or digit', () => {
+    expect(summaries('One\n\n-----\n* * *\n:)\n>\n 2 \n')).toEqual([
+      'One',
+      '2',
+    ]);
+    expect(summaries('')).toEqual([]);
+  });
+
+  test.each(
+    '- -- * + • – — · 1. 12. 1) (1) a) (a) B) (iv) ii. b. 1.) ## （1）'
+      .split(' ')
+      .concat('- 1.', '> > -', '\uf0b7\t'),
+  )('the marker %s goes', marker => {
+    expect(summaries(`${marker} Too slow`)).toEqual(['Too slow']);
+  });
+
+  test.each(['-Too slow', '•Too slow', '1.Too slow', '1)Too slow'])(
+    'a marker may touch its text: %s',
+    line => expect(summaries(line)).toEqual(['Too slow']),
+  );
+
+  test('an empty list item goes', () => {
+    expect(summaries('1. Good\n2.\n3. Bad')).toEqual(['Good', 'Bad']);
+  });
+
+  test.each([
+    '3.5 stars',
+    '1984 is the obvious model',
+    '1984. What a year',
+    '-5 degrees is not that cold',
+    'A. Smith would not say that',
+    '-ly adverbs abound',
+    '+1 for the dog',
+    '*Loved* it',
+    'p. 4 has a typo',
+    '# of characters is too high',
+    '(s)he is unclear',
+  ])('%s has no marker', line => expect(summaries(line)).toEqual([line]));
+});
+
+describe('hard-wrapped lines', () => {
+  test('are joined, in a list item too', () => {
+    expect(
+      summaries(`- ${WRAPPED}\n  what, ${WRAPPED}\n  when.\nnext`),
+    ).toEqual([`${WRAPPED} what, ${WRAPPED} when.`, 'next']);
+  });
+
+  test.each([
+    [`${WRAPPED}, e.g.`, 'the letter'],
+    [`${WRAPPED} on page`, '12.'],
+  ])('%s goes on in %s', (first, second) => {
+    expect(summaries(`${first}\n${second}`)).toEqual([`${first} ${second}`]);
+  });
+
+  test.each([
+    ['a blank line', `${WRAPPED}\n\nwhat`],
+    ['a marker', `${WRAPPED}\n- what`],
+    ['a capital', `${WRAPPED}\nÉmile`],
+    ['a quoted capital', `${WRAPPED}\n“What”`],
+    ['a sentence end', `${WRAPPED}.”\nWhat`],
+    ['a full stop', `${WRAPPED}.\nwhat`],
+    ['an Arabic question mark', `${WRAPPED}؟\nلماذا`],
+    ['a Chinese full stop', `${WRAPPED}。\n好`],
+    ['a short line', 'too slow\nwhat'],
+    ['a long line', `${WRAPPED} ${WRAPPED}\nwhat`],
+  ])('are kept apart by %s', (_name, text) => {
+    expect(summaries(text)).toHaveLength(2);
+  });
+});
+
+describe('long points', () => {
+  test('are split only past 280 code points', () => {
+    const fitting = `Good. ${'😀'.repeat(273)}a`;
+    expect(summaries(fitting)).toEqual([fitting]);
+    expect(summaries(`${fitting}a`)).toHaveLength(2);
+  });
+
+  test.each([
+    'Cut the tics, e.g. The Sigh, i.e. Anna’s.',
+    'Mr. Hale and Dr. J. K. Rao are alike.',
+    'See p. 12, ch. 3 etc. for more.',
+    'I give it 3.5 on example.com today.',
+    '"Why?" she asks, and well... nobody answers.',
+    'The line “Stop. Go home.” is flat (too neat. Far too neat) to me.',
+    'So do I.',
+    'it drags.',
+    'Two things: 1. Cut the dream.',
+    'Really?!',
+    'لماذا رحلت؟',
+    'یہ اچھا ہے۔',
+  ])('%s is one sentence', sentence => {
+    expect(summaries(`${LONG} ${sentence} ${LONG}`)).toEqual([
+      LONG,
+      sentence,
+      LONG,
+    ]);
+  });
+
+  test('Chinese and Japanese sentences need no space', () => {
+    const long = `${'长'.repeat(280)}。`;
+    expect(summaries(`${long}真的吗？「はい。」好！`)).toEqual([
+      long,
+      '真的吗？',
+      '「はい。」',
+      '好！',
+    ]);
+  });
+
+  test('lose the markers that a split brings to the front', () => {
+    expect(summaries(`${LONG} 2. Cut it. (b) add more. - End it.`)).toEqual([
+      LONG,
+      'Cut it.',
+      'add more.',
+      'End it.',
+    ]);
+  });
+
+  test('keep a closing number or smiley', () => {
+    expect(summaries(`${LONG} My score? 7.`)).toEqual([LONG, 'My score? 7.']);
+    expect(summaries(`${LONG} Bravo! 🎉`)).toEqual([LONG, 'Bravo! 🎉']);
+  });
+});
