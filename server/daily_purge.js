@@ -1,0 +1,10 @@
+import {purgeDeletedRows} from './sync/purge.js';
+
+export async function runDailyPurge(backend) {
+  const {db, files, now} = backend;
+  for (const table of ['sign_ins', 'used_nonces', 'rate_counters']) {
+    await db.deleteFrom(table).where('expires_at', '<=', now()).execute();
+  }
+  await purgeDeletedRows(backend);
+  await files.dropAbandonedUploads();
+}

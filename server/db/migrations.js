@@ -1,0 +1,86 @@
+import {randomUUID} from 'node:crypto';
+import {sql} from 'kysely';
+
+// SQL that SQLite and PostgreSQL both accept. Times are in milliseconds.
+const FIRST_SCHEMA = [
+  `create table epoch (value text not null)`,
+
+  // auth_id is "password:<e-mail>", "apple:<sub>" or "google:<sub>".
+  `create table users (
+    id text primary key,
+    auth_id text not null unique,
+    email text,
+    password_hash text,
+    created_at bigint not null,
+    last_changed_at bigint not null default 0
+  )`,
+
+  `create table sign_ins (
+    id text primary key,
+    user_id text not null references users on delete cascade,
+    token_hash text not null unique,
+    previous_hash text unique,
+    expires_at bigint not null
+  )`,
+  `create index sign_ins_by_user on sign_ins (user_id)`,
+
+  // body is the row as JSON, ready to send. state is live, deleted or stub.
+  // project_id is the project that holds the row; for a project, its parent.
+  `create table synced_rows (
+    owner_id text not null references users on delete cascade,
+    id text not null,
+    table_name text not null,
+    changed_at bigint not null,
+    state text not null,
+    project_id text,
+    size integer not null,
+    body text not null,
+    primary key (owner_id, id, table_name)
+  )`,
+  `create index synced_rows_by_change on synced_rows (owner_id, changed_at, size)`,
+
+  `create table purchases (
+    store text not null,
+    id text not null,
+    user_id text not null references users on delete cascade,
+    primary key (store, id)
+  )`,
+  `create index purchases_by_user on purchases (user_id)`,
+
+  // These outlive the account, so that deleting it cannot undo a refund.
+  `create table store_transactions (
+    store text not null,
+    purchase_id text not null,
+    id text not null,
+    revision bigint not null,
+    state text not null,
+    ends_at bigint,
+    primary key (store, purchase_id, id)
+  )`,
+
+  `create table used_nonces (hash text primary key, expires_at bigint not null)`,
+
+  `create table rate_counters (
+    key text primary key,
+    hits integer not null,
+    expires_at bigint not null
+  )`,
+
+  `create table crashes (
+    received_at bigint not null,
+    app_version text not null,
+    stack text not null
+  )`,
+];
+
+// They run in the order of their names. Never change a released one.
+export const MIGRATIONS = {
+  '001_first_schema': {
+    async up(db) {
+      for (const statement of FIRST_SCHEMA) {
+        await sql.raw(statement).execute(db);
+      }
+      await db.insertInto('epoch').values({value: randomUUID()}).execute();
+    },
+  },
+};

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+import {STUB, TABLES} from '../../src/rules/tables.js';
+import {ApiError, findFieldError} from '../errors.js';
+import {isStub} from './rows.js';
+
+// The device's own fields, and the one that only the server sets.
+const IGNORED_FIELDS = ['ownerId', 'localPath', 'uploadState', 'remotePath'];
+
+const anyObject = z.custom(
+  value => typeof value === 'object' && value !== null && !Array.isArray(value),
+);
+const ITEM = z.object({
+  table: z.string(),
+  rowId: z.string(),
+  op: z.enum(['upsert', 'delete']),
+  payload: anyObject,
+  base: anyObject.nullish(),
+});
+
+const refused = code => ({refusal: new ApiError(code)});
+
+// A pushed item as `{table, row, base}`, or `{refusal}`.
+export function checkItem(item) {
+  if (!ITEM.safeParse(item).success) {
+    return refused('invalid_item');
+  }
+  const {table, rowId, op, payload, base} = item;
+  if (!Object.hasOwn(TABLES, table)) {
+    return refused('unknown_table');
+  }
+  if (
+    payload.id !== rowId ||
+    (op === 'delete') !== Boolean(payload.deletedAt)
+  ) {
+    return refused('invalid_item');
+  }
+  const row = Object.fromEntries(
+    Object.entries(payload).filter(
+      ([field]) => !IGNORED_FIELDS.includes(field),
+    ),
+  );
+  const schema = op === 'delete' && isStub(row) ? STUB : TABLES[table];
+  const refusal = findFieldError(schema, row);
+  return refusal ? {refusal} : {table, row, base};
+}

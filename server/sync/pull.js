@@ -1,0 +1,39 @@
+import {sql} from 'kysely';
+import {readEpoch} from '../db/epoch.js';
+import {toTimestamp} from '../time.js';
+
+const PAGE_BYTES = 4 * 1024 * 1024;
+
+// One statement, so one snapshot. The page's end is found in the index alone,
+// and no body past it is read.
+const selectPage = (ownerId, since, limit) => sql`
+  with candidates as (
+    select changed_at, size from synced_rows
+    where owner_id = ${ownerId} and changed_at > ${since}
+    order by changed_at limit ${limit}
+  ), measured as (
+    select changed_at, sum(size) over (order by changed_at) - size as bytes_before
+    from candidates
+  )
+  select table_name, body, changed_at,
+    (select last_changed_at from users where id = ${ownerId}) as last_changed_at
+  from synced_rows
+  where owner_id = ${ownerId} and changed_at > ${since} and changed_at <= (
+    select max(changed_at) from measured where bytes_before < ${PAGE_BYTES}
+  )
+  order by changed_at`;
+
+// The reply as JSON text: stored bodies go into it without being parsed.
+export async function pull(db, ownerId, {since, limit}) {
+  const epoch = await readEpoch(db);
+  const {rows} = await selectPage(ownerId, Date.parse(since), limit).execute(
+    db,
+  );
+  const last = rows.at(-1);
+  const entries = rows.map(
+    row => `{"table":"${row.table_name}","row":${row.body}}`,
+  );
+  const next = last ? toTimestamp(last.changed_at) : since;
+  const hasMore = last ? last.changed_at < last.last_changed_at : false;
+  return `{"epoch":"${epoch}","rows":[${entries.join()}],"next":"${next}","hasMore":${hasMore}}`;
+}
