@@ -1,0 +1,122 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import app from '../../app.json';
+import {devDependencies, version} from '../../package.json';
+
+const APP_ID = 'app.writerfeedback.organizer';
+
+// Without comments, and without the space between tags.
+const read = file =>
+  fs
+    .readFileSync(path.join(__dirname, '../..', file), 'utf8')
+    .replace(/<!--.*?-->/gs, '')
+    .replace(/>\s+</g, '><');
+const findAll = (text, pattern) =>
+  Array.from(text.matchAll(pattern), match => match[1]);
+
+test('app.json has the version of package.json', () => {
+  expect(app.version).toBe(version);
+});
+
+describe('the Android project', () => {
+  const main = 'android/app/src/main';
+  const manifest = read(`${main}/AndroidManifest.xml`);
+  const gradle = read('android/app/build.gradle');
+
+  test('has the name, id and version of the app', () => {
+    const activity = `${main}/java/${APP_ID.replaceAll('.', '/')}/MainActivity.kt`;
+    expect(read(activity)).toContain(`String = "${app.name}"`);
+    expect(read(`${main}/res/values/strings.xml`)).toContain(app.displayName);
+    expect(gradle).toContain(`applicationId "${APP_ID}"`);
+    expect(gradle).toContain(`versionName "${version}"`);
+  });
+
+  test('asks for the network alone, whatever the libraries add', () => {
+    const permissions = text =>
+      findAll(text, /"android\.permission\.(\w+)"\s*\/>/g);
+    const removed = findAll(
+      manifest,
+      /permission\.(\w+)" tools:node="remove"/g,
+    );
+    const merged = Object.keys(devDependencies)
+      .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+      .filter(file => fs.existsSync(path.join(__dirname, '../..', file)))
+      .flatMap(file => permissions(read(file)))
+      .concat(permissions(manifest));
+
+    expect(merged).toContain('WRITE_EXTERNAL_STORAGE');
+    expect(new Set(merged.filter(name => !removed.includes(name)))).toEqual(
+      new Set(['INTERNET', 'ACCESS_NETWORK_STATE']),
+    );
+    // These two come from androidx.biometric, which Gradle fetches.
+    expect(removed).toEqual(
+      expect.arrayContaining(['USE_BIOMETRIC', 'USE_FINGERPRINT']),
+    );
+  });
+
+  test('finds viewers and takes its links, with no provider of its own', () => {
+    expect(manifest).toMatch(/<queries>.*action\.VIEW.*"\*\/\*".*<\/queries>/);
+    expect(manifest).toMatch(
+      /BROWSABLE" \/><data android:scheme="writerfeedback"/,
+    );
+    expect(manifest).not.toContain('<provider');
+  });
+
+  test('backs up the database and not the tokens', () => {
+    expect(manifest).toContain('android:allowBackup="true"');
+    const rules = findAll(manifest, /"@(xml\/\w+)"/g);
+    expect(rules).toHaveLength(2);
+    for (const name of rules) {
+      const text = read(`${main}/res/${name}.xml`);
+      const domains = findAll(text, /<include domain="(\w+)"/g);
+      expect(domains).toContain('database');
+      expect(domains).not.toContain('sharedpref');
+    }
+  });
+
+  test('signs only debug builds with the debug key', () => {
+    expect(findAll(gradle, /(\w+) \{[^{}]*signingConfigs\.debug/g)).toEqual([
+      'debug',
+    ]);
+  });
+});
+
+describe('the iOS project', () => {
+  const folder = `ios/${app.name}`;
+  const info = read(`${folder}/Info.plist`);
+  const project = read(`${folder}.xcodeproj/project.pbxproj`);
+  const delegate = read(`${folder}/AppDelegate.swift`);
+
+  test('has the name, id and version of the app', () => {
+    expect(delegate).toContain(`withModuleName: "${app.name}"`);
+    expect(info).toContain(`DisplayName</key><string>${app.displayName}<`);
+    const setting = name =>
+      findAll(project, new RegExp(`${name} = (.*);`, 'g'));
+    expect(setting('PRODUCT_BUNDLE_IDENTIFIER')).toEqual([APP_ID, APP_ID]);
+    expect(setting('MARKETING_VERSION')).toEqual([version, version]);
+  });
+
+  test('asks for no permission, and keeps to HTTPS', () => {
+    expect(info).not.toContain('UsageDescription');
+    expect(info).toContain('NSAllowsArbitraryLoads</key><false/>');
+  });
+
+  test('hands its links to Linking', () => {
+    expect(info).toContain('URLSchemes</key><array><string>writerfeedback<');
+    expect(delegate).toContain('RCTLinkingManager.application(app, open: url');
+  });
+
+  test('ships a privacy manifest with a reason for each API, and no tracking', () => {
+    const privacy = read(`${folder}/PrivacyInfo.xcprivacy`);
+    const withReason =
+      /APICategory(\w+)<\/string><key>\w+<\/key><array><string>/g;
+    expect(findAll(privacy, withReason).sort()).toEqual([
+      'DiskSpace',
+      'FileTimestamp',
+      'SystemBootTime',
+      'UserDefaults',
+    ]);
+    expect(privacy).not.toContain('Tracking</key><true/>');
+    expect(project).toContain('PrivacyInfo.xcprivacy in Resources */,');
+  });
+});

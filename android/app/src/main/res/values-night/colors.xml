@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#1D2530</color>
+</resources>
