@@ -1,0 +1,67 @@
+import {codedError} from '../utils/errors';
+
+// One sign-in, from its first token pair until it ends. `save` stores a renewed
+// sign-in; `onRefused` is called when the backend no longer knows this one.
+export function createSession({publicApi, signIn, save, onRefused}) {
+  let tokens = signIn;
+  let refreshing = null;
+  let hasEnded = false;
+
+  // A reply to an earlier sign-in must never be taken for the present one's.
+  async function whileOpen(call) {
+    const check = () => {
+      if (hasEnded) {
+        throw codedError('cancelled');
+      }
+    };
+    check();
+    return call().finally(check);
+  }
+
+  async function renew() {
+    try {
+      const renewed = await whileOpen(() =>
+        publicApi.refresh(tokens.refreshToken),
+      );
+      await save(renewed);
+      tokens = renewed;
+    } catch (error) {
+      if (error.status !== 401) {
+        throw error;
+      }
+      hasEnded = true;
+      await onRefused();
+      throw codedError('signed_out');
+    }
+  }
+
+  const refresh = () =>
+    (refreshing ??= renew().finally(() => (refreshing = null)));
+
+  return {
+    refresh,
+
+    // Runs `call(accessToken)`. After a 401 it refreshes once and runs it again.
+    async authorized(call) {
+      const attempt = () => whileOpen(() => call(tokens.accessToken));
+      const used = tokens;
+      try {
+        return await attempt();
+      } catch (error) {
+        if (error.status !== 401) {
+          throw error;
+        }
+      }
+      if (used === tokens) {
+        await refresh();
+      }
+      return attempt();
+    },
+
+    // Signing out works offline too. The backend's record then expires unused.
+    end() {
+      hasEnded = true;
+      publicApi.logout(tokens.refreshToken).catch(() => {});
+    },
+  };
+}

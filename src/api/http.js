@@ -1,0 +1,44 @@
+import axios from 'axios';
+import {codedError} from '../utils/errors';
+
+const TIMEOUT_MS = 30_000;
+
+// For a reply that a proxy wrote, which lacks the backend's own code.
+const CODES = {401: 'unauthorized', 413: 'too_large', 429: 'rate_limited'};
+
+// An axios error holds the request's tokens and body. This keeps none of it.
+function plainError(error) {
+  if (axios.isCancel(error)) {
+    return codedError('cancelled');
+  }
+  if (!error.response?.status) {
+    return codedError(error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable');
+  }
+  const {status, data, headers} = error.response;
+  const code = String(data?.error?.code ?? '');
+  return codedError(
+    /^[a-z_]{1,40}$/.test(code) ? code : (CODES[status] ?? 'unavailable'),
+    {status, retryAfter: Number(headers['retry-after']) || 0},
+  );
+}
+
+export const bearer = token => ({Authorization: `Bearer ${token}`});
+
+// Returns `send(request)`, which takes axios' options and resolves to the body.
+// `reply` is the schema that the body must fit: a hotel's Wi-Fi answers 200 too.
+export function createSender(baseURL) {
+  const client = axios.create({
+    baseURL,
+    timeout: TIMEOUT_MS,
+    transitional: {clarifyTimeoutError: true},
+  });
+  return async function send({reply, ...request}) {
+    const {data} = await client.request(request).catch(error => {
+      throw plainError(error);
+    });
+    if (reply && !reply.safeParse(data).success) {
+      throw codedError('bad_reply');
+    }
+    return data;
+  };
+}
