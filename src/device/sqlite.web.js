@@ -1,11 +1,14 @@
 import {deviceError} from './device_error';
+import {holdLock} from './hold_lock';
 
+// A reload hands the lock over sooner than this.
+const HANDOVER_MS = 1000;
 // A closing tab can give up the lock a moment before it lets go of the files.
 const FILES_STILL_HELD = 'NoModificationAllowedError';
 const OPEN_ATTEMPTS = 10;
 const RETRY_MS = 300;
 
-function startWorker(onWaiting) {
+function startWorker() {
   const worker = new Worker(new URL('./sqlite.worker.js', import.meta.url), {
     type: 'module',
   });
@@ -13,10 +16,8 @@ function startWorker(onWaiting) {
   const pending = [];
   let failure;
 
-  worker.onmessage = ({data: {isWaiting, rows, error}}) => {
-    if (isWaiting) {
-      onWaiting?.();
-    } else if (error) {
+  worker.onmessage = ({data: {rows, error}}) => {
+    if (error) {
       pending.shift().reject(Object.assign(new Error(error.message), error));
     } else {
       pending.shift().resolve(rows);
@@ -41,15 +42,9 @@ function startWorker(onWaiting) {
   };
 }
 
-export async function openSqlite(name, {onWaiting} = {}) {
-  if (!window.isSecureContext) {
-    throw deviceError('insecure_context');
-  }
-  // Not awaited: Firefox asks the user, and a refusal changes nothing here.
-  navigator.storage.persist().catch(() => {});
-
+async function connect(name) {
   for (let attempt = 1; ; attempt++) {
-    const worker = startWorker(onWaiting);
+    const worker = startWorker();
     try {
       await worker.ask({name});
       return {execute: (sql, params) => worker.ask({sql, params})};
@@ -60,5 +55,25 @@ export async function openSqlite(name, {onWaiting} = {}) {
       }
       await new Promise(resolve => setTimeout(resolve, RETRY_MS));
     }
+  }
+}
+
+export async function openSqlite(name, {onWaiting} = {}) {
+  if (!window.isSecureContext) {
+    throw deviceError('insecure_context');
+  }
+  // Not awaited: Firefox asks the user, and a refusal changes nothing here.
+  navigator.storage.persist().catch(() => {});
+
+  // The worker's own lock guards the files, but a busy worker can outlive its
+  // page by seconds. Only the page's lock shows that another tab is open.
+  const notice = setTimeout(() => onWaiting?.(), HANDOVER_MS);
+  const release = await holdLock('writer-feedback-tab');
+  clearTimeout(notice);
+  try {
+    return await connect(name);
+  } catch (error) {
+    release();
+    throw error;
   }
 }
