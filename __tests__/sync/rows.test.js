@@ -5,6 +5,7 @@ import {deleteNotes, setNotesStatus} from '../../src/db/notes';
 import {addSections, moveSection} from '../../src/db/sections';
 import {
   dismissConflict,
+  keepUnseenText,
   readConflicts,
   restoreConflict,
 } from '../../src/db/sync/conflicts';
@@ -95,8 +96,8 @@ test('two offline devices end with one card, one current draft and one order', a
     expect(await device.status()).toMatchObject({
       pending: 0,
       failed: 0,
-      conflicts: 0,
     });
+    expect(await conflictsOn(device)).toEqual([]);
     views.push({
       current: draft.filter(one => one.isCurrent).map(one => one.name),
       order: section.map(one => one.name),
@@ -150,6 +151,21 @@ describe('overwritten text', () => {
     await syncInTurn(early, late);
     expect(await late.rows('notes')).toMatchObject([
       {summary: 'Far too slow', deletedAt: null},
+    ]);
+  });
+
+  test('includes what arrived while a form was open', async () => {
+    const {early, late, id} = await sharedNote();
+    const [seen] = await early.rows('notes');
+    await late.edit('notes', id, {comment: 'Theirs'});
+    await syncInTurn(late, early);
+
+    const changes = {summary: 'Far too slow', comment: 'Mine'};
+    await early.change(tx => keepUnseenText(tx, 'notes', id, seen, changes));
+    await early.edit('notes', id, changes);
+    await syncInTurn(early, late);
+    expect(await conflictsOn(late)).toMatchObject([
+      {text: 'Theirs', current: 'Mine', context: 'Far too slow'},
     ]);
   });
 

@@ -61,8 +61,14 @@ export function createAccountApi({send, session, files, baseURL}) {
         }),
       ),
 
+    // A refresh that set out earlier would bring older news of premium.
     verifyPurchase: data =>
-      call({method: 'post', url: '/billing/verify', data, reply: PREMIUM}),
+      call({
+        method: 'post',
+        url: '/billing/verify',
+        data,
+        reply: PREMIUM,
+      }).finally(session.idle),
 
     deleteAccount: () => call({method: 'delete', url: '/account'}),
   };

@@ -41,6 +41,9 @@ export function createSession({publicApi, signIn, save, onRefused}) {
   return {
     refresh,
 
+    // Resolves once no refresh is under way.
+    idle: () => whileOpen(() => Promise.allSettled([refreshing])),
+
     // Runs `call(accessToken)`. After a 401 it refreshes once and runs it again.
     async authorized(call) {
       const attempt = () => whileOpen(() => call(tokens.accessToken));

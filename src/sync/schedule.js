@@ -19,7 +19,8 @@ const retryDelay = (failures, error) =>
 
 // Runs `cycle(signal)` at once, and again whenever asked, on returning to the
 // app and on reconnecting: one at a time, never offline, and backing off after
-// a failure. `onState({isRunning, error})` hears of each change.
+// a failure. `onState` gets `{isRunning}` as a run starts, and its `error`
+// too as it ends.
 export function startSchedule({cycle, onState}) {
   const client = new QueryClient();
   let isRunning = false;
@@ -29,7 +30,7 @@ export function startSchedule({cycle, onState}) {
 
   async function runWhileWanted({signal}) {
     isRunning = true;
-    onState({isRunning, error: null});
+    onState({isRunning});
     let error = null;
     try {
       do {

@@ -39,10 +39,13 @@ export async function claimIfEmpty(tx, userId) {
     `SELECT EXISTS (SELECT 1 FROM projects p WHERE ${PROJECT_SHOWS})
       OR EXISTS (SELECT 1 FROM readers WHERE deletedAt IS NULL) AS hasData`,
   );
-  if (!hasData && (await readOwner(tx)) !== userId) {
-    await eraseData(tx, userId);
+  const owner = await readOwner(tx);
+  if (hasData || owner === userId) {
+    return owner;
   }
-  return readOwner(tx);
+  // A sync cut short can leave another owner's rows without their project.
+  await (owner ? eraseData : handOver)(tx, userId);
+  return userId;
 }
 
 // What exists only on this device, by kind. `changes` is all the other kinds.

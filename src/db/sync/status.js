@@ -1,4 +1,3 @@
-import {readConflicts} from './conflicts';
 import {readSyncedAt} from './position';
 import {UNSENT_BYTES} from './transfers';
 
@@ -22,7 +21,6 @@ export async function readSyncStatus(tx) {
   return {
     ...counts,
     failures: await tx.all(`${FAILURES} LIMIT ${FAILURES_LISTED}`),
-    conflicts: (await readConflicts(tx)).length,
     syncedAt: await readSyncedAt(tx),
   };
 }
