@@ -83,7 +83,11 @@ module.exports = [
     },
   },
   {files: ['**/*.mjs'], languageOptions: {ecmaVersion: 'latest'}},
-  {files: ['src/**'], rules: {'no-console': 'error'}},
+  {
+    files: ['src/**'],
+    languageOptions: {globals: {btoa: 'readonly'}},
+    rules: {'no-console': 'error'},
+  },
   {
     files: ['src/**'],
     ignores: ['**/*.web.js', '**/*.worker.js'],

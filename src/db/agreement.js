@@ -1,7 +1,8 @@
 import orderBy from 'lodash/orderBy';
-import {liveFilters, NONE, scopeOf} from '../rules/filters';
+import {hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
+import {percentOf} from '../rules/percent';
 import {readCatalog} from './catalog';
-import {percentOf, tallyInScope} from './tally';
+import {tallyInScope} from './tally';
 
 const TOP_SECTIONS = 3;
 
@@ -55,6 +56,8 @@ export async function readAgreement(tx, view) {
     .filter(tag => counted.tags.has(tag.id))
     .map(cardFor);
   return {
+    isFiltered: hasFilters(filters),
+    hasSections: catalog.section.length > 0,
     readers: inScope.readers,
     cards: orderBy(cards, ['readers', 'open'], ['desc', 'desc']),
     untagged: counted.untagged ? cardFor({id: NONE}) : null,

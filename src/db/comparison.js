@@ -1,8 +1,9 @@
 import orderBy from 'lodash/orderBy';
 import {liveFilters, NO_FILTERS, NONE} from '../rules/filters';
+import {percentOf} from '../rules/percent';
 import {readCatalog} from './catalog';
 import {feedbackOf} from './feedback';
-import {percentOf, tallyNotes} from './tally';
+import {tallyNotes} from './tally';
 
 // In the order shown: what still needs work comes first.
 const VERDICTS = ['still_raised', 'new', 'not_reread', 'not_raised_again'];

@@ -37,38 +37,65 @@ const shownOf = ({total, done}, status) =>
 const allows = (chosen, id) =>
   chosen.length === 0 || chosen.includes(id ?? NONE);
 
+// Whether this feedback is on a section, or on a draft, or from a reader.
+function isFeedbackOn(item, facet, entry) {
+  if (facet !== 'section') {
+    return item[facet] === entry;
+  }
+  const isWhole = item.readAll && item.projectId === entry?.projectId;
+  return isWhole || item.sectionId === entry?.id;
+}
+
 // Progress leaves the status filter out, or "Open" would always read "0 done".
 async function readGroups(tx, view, {catalog, filters, conditions}) {
   const {groupBy} = view;
   const countOf = await countBy(tx, groupBy, conditions({status: null}));
-  const feedback =
-    groupBy === 'reader' && !view.within && !view.search
-      ? (await feedbackOf(tx, catalog)).filter(item =>
-          allows(filters.draft, item.draft?.id),
-        )
+  const entries = [...catalog[groupBy], null].filter(entry =>
+    allows(filters[groupBy], entry?.id),
+  );
+  const isNarrowed = Boolean(view.within || view.search);
+  // An empty group means "no notes" only while nothing else hides them.
+  const listsEmpty =
+    !isNarrowed &&
+    !hasFilters({...filters, [groupBy]: [], draft: [], status: null});
+  const listsFeedback = groupBy === 'reader' && !isNarrowed;
+  const needsFeedback =
+    listsFeedback ||
+    (listsEmpty && entries.some(entry => entry && countOf(entry).total === 0));
+  const feedback = needsFeedback
+    ? (await feedbackOf(tx, catalog)).filter(item =>
+        allows(filters.draft, item.draft?.id),
+      )
+    : [];
+
+  return entries.flatMap(entry => {
+    const {total, done} = countOf(entry);
+    const own =
+      total === 0 || listsFeedback
+        ? feedback.filter(item => isFeedbackOn(item, groupBy, entry))
+        : [];
+    const isRead = total > 0 || own.length > 0;
+    const isListed =
+      total > 0 || (listsEmpty && (groupBy === 'reader' ? isRead : entry));
+    const shown = shownOf({total, done}, filters.status);
+    // A subproject's section or draft goes by that subproject's title too.
+    const owner = catalog.projects
+      .slice(1)
+      .find(({id}) => id === entry?.projectId)?.title;
+    return isListed
+      ? [
+          {
+            entry,
+            owner,
+            total,
+            done,
+            shown,
+            isRead,
+            feedback: listsFeedback ? own : [],
+          },
+        ]
       : [];
-  // An empty group means "no feedback" only while nothing else hides notes.
-  const hidesNotes =
-    view.within ||
-    view.search ||
-    hasFilters({...filters, [groupBy]: [], status: null});
-  return [...catalog[groupBy], null]
-    .filter(entry => allows(filters[groupBy], entry?.id))
-    .map(entry => {
-      const {total, done} = countOf(entry);
-      return {
-        entry,
-        total,
-        done,
-        shown: shownOf({total, done}, filters.status),
-        feedback: feedback.filter(item => item.reader === entry),
-      };
-    })
-    .filter(group => {
-      const isListed =
-        groupBy === 'reader' ? group.feedback.length > 0 : group.entry;
-      return group.total > 0 || (isListed && !hidesNotes);
-    });
+  });
 }
 
 // Only the groups that the range touches are read, and sorted.
@@ -106,7 +133,8 @@ export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
   const shown = sumBy(groups, 'shown');
   const from = Math.max(0, Math.min(start, shown - count));
   const notes = await readRange(tx, view, resolved, groups, from, count);
-  return {groupBy: view.groupBy, groups, shown, start: from, notes};
+  const isFiltered = hasFilters(resolved.filters) || Boolean(view.search);
+  return {groupBy: view.groupBy, isFiltered, groups, shown, start: from, notes};
 }
 
 export async function readNoteIds(tx, view) {

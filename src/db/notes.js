@@ -1,24 +1,18 @@
 import {v7 as newId} from 'uuid';
-import {changedFields} from '../utils/changed_fields';
 import {dayOf} from '../utils/dates';
 import {readCatalog} from './catalog';
 import {LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
-import {BLANK_FEEDBACK, feedbackOf, revivingPatch} from './feedback';
+import {
+  BLANK_FEEDBACK,
+  countNotesIn,
+  feedbackOf,
+  revivingPatch,
+} from './feedback';
 import {describeNotes} from './note_details';
-import {retagNotes, tagNotes} from './tags';
+import {tagNotes} from './tags';
 
-const NOTE_FIELDS = [
-  'summary',
-  'comment',
-  'location',
-  'sectionId',
-  'fileId',
-  'flagged',
-  'priority',
-];
-
-// A note as Note detail holds it, which is also what `saveNote` takes.
+// A note as Note detail holds it.
 export async function readNote(tx, {noteId}) {
   const row = await liveRow(tx, 'notes', noteId);
   const catalog = row && (await readCatalog(tx, row));
@@ -53,7 +47,7 @@ export const readProjectsOfNotes = async (tx, {ids}) => [
   ...new Set((await liveNotes(tx, ids)).map(note => note.projectId)),
 ];
 
-// For `flagged`, `priority` and `sectionId`.
+// For `flagged`, `priority`, `sectionId` and `fileId`.
 export const updateNotes = async (tx, ids, fields) =>
   patchRows(tx, 'notes', idsOf(await liveNotes(tx, ids)), fields);
 
@@ -104,20 +98,29 @@ async function matchingFeedback(
   return id;
 }
 
-export async function saveNote(tx, form, original) {
-  const {id, projectId} = original;
-  const changes = changedFields(original, form, NOTE_FIELDS);
-  if (
-    form.readerId !== original.readerId ||
-    form.draftId !== original.draftId
-  ) {
-    changes.sessionId = await matchingFeedback(tx, original, form);
+// Left behind, it would claim that a reader read a draft and had no comments.
+async function dropIfBare(tx, sessionId) {
+  const session = await liveRow(tx, 'sessions', sessionId);
+  const saysMore = session?.sourceText || session?.fileId || session?.readAll;
+  if (!saysMore && (await countNotesIn(tx, {sessionId})) === 0) {
+    await deleteRows(tx, 'sessions', [sessionId]);
   }
-  await saveRows(tx, 'notes', revivingPatch(id, changes));
-  if (form.status !== original.status) {
-    await setNotesStatus(tx, [id], form.status);
-  }
-  await retagNotes(tx, [
-    {noteId: id, projectId, before: original.tags, after: form.tags},
-  ]);
 }
+
+// `changes` holds `readerId`, `draftId` or both.
+export async function reassignNote(tx, noteId, changes) {
+  const note = await readNote(tx, {noteId});
+  const wanted = {...note, ...changes};
+  if (
+    note &&
+    (wanted.readerId !== note.readerId || wanted.draftId !== note.draftId)
+  ) {
+    const sessionId = await matchingFeedback(tx, note, wanted);
+    await patchRows(tx, 'notes', [noteId], {sessionId});
+    await dropIfBare(tx, note.sessionId);
+  }
+}
+
+// `changes` holds any of `summary`, `comment` and `location`.
+export const saveNoteText = (tx, noteId, changes) =>
+  saveRows(tx, 'notes', revivingPatch(noteId, changes));

@@ -1,10 +1,6 @@
 import {NONE} from '../rules/filters';
 import {noteConditions} from './conditions';
 
-// Multiplying first keeps 29 of 50 at 58, where 0.58 × 100 would round down.
-export const percentOf = (readers, inScope) =>
-  inScope === 0 ? 0 : Math.floor((100 * readers) / inScope);
-
 function addTo(sets, key, readers) {
   const set = sets.get(key) ?? sets.set(key, new Set()).get(key);
   readers.forEach(reader => set.add(reader));

@@ -22,10 +22,14 @@ export const scopeOf = ({section, draft, reader}) => ({
   reader,
 });
 
-export const hasFilters = filters =>
-  filters.status !== null ||
-  filters.flagged ||
-  FACETS.some(facet => filters[facet].length > 0);
+export const countFilters = filters =>
+  [
+    filters.status,
+    filters.flagged,
+    ...FACETS.map(facet => filters[facet][0]),
+  ].filter(Boolean).length;
+
+export const hasFilters = filters => countFilters(filters) > 0;
 
 // Drops the values that have been deleted since they were chosen.
 export function liveFilters(catalog, filters) {

@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+import {normalize} from '../rules/text';
 
 // Accents, Hebrew and Arabic vowel points, and emoji presentation selectors.
 // Other marks, as in Devanagari or kana, make a different letter.
@@ -7,8 +8,7 @@ const DECORATIONS =
 
 // SQLite folds only ASCII, so text and search words are both folded here.
 export const foldForSearch = text =>
-  deburr(text.normalize('NFKD').replace(DECORATIONS, ''))
-    .normalize('NFC')
+  normalize(deburr(normalize(text, 'NFKD').replace(DECORATIONS, '')), 'NFC')
     .toLowerCase()
     .replace(/ς/g, 'σ')
     .replace(/[‘’‚‛ʼ]/g, "'")

@@ -68,9 +68,10 @@ function splitLongBlock(block, readHeading) {
 }
 
 // One `{summary, sectionId}` for each point of a reader's pasted feedback.
-export function splitIntoPoints(text, sections) {
+// Those above the first heading get `firstSectionId`.
+export function splitIntoPoints(text, sections, firstSectionId = null) {
   const readHeading = headingReader(sections);
-  let sectionId = null;
+  let sectionId = firstSectionId;
   return readBlocks(text, readHeading)
     .flatMap(block => splitLongBlock(block, readHeading))
     .map(({text: summary, heading}) => {

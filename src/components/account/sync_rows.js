@@ -1,0 +1,104 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Account from '../../stores/Account';
+import Sync from '../../stores/Sync';
+import {useSyncStatus} from '../../stores/SyncStatus';
+import {formatMoment} from '../../utils/dates';
+import GroupHeading from '../cells/group_heading';
+import LinkRow from '../cells/link_row';
+import Row from '../cells/row';
+import {askAboutData} from './questions';
+import {describeProblem, showProblem} from './request_problem';
+
+function describeState(t, {syncedAt}) {
+  if (Sync.is_running) {
+    return syncedAt
+      ? t('sync.running')
+      : t('sync.first', {count: Sync.rows_received});
+  }
+  if (!Sync.is_online) {
+    return t('sync.waiting');
+  }
+  return Sync.error_code
+    ? `${describeProblem(Sync.error_code)} ${t('sync.willRetry')}`
+    : null;
+}
+
+function Failures({status: {failures, failed}}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      {failures.map(({key, table, name, code}) => (
+        <Row
+          key={key}
+          icon="alert"
+          tone="danger"
+          title={[t(`sync.table.${table}`), name].filter(Boolean).join(': ')}
+          detail={t([`sync.refused.${code}`, 'sync.refused.other'])}
+        />
+      ))}
+      {failed > failures.length && (
+        <Row
+          tone="danger"
+          title={t('sync.moreFailed', {count: failed - failures.length})}
+        />
+      )}
+    </>
+  );
+}
+
+const Status = observer(function () {
+  const {t} = useTranslation();
+  const status = useSyncStatus();
+  return (
+    status && (
+      <>
+        <Row
+          title={t('sync.last')}
+          value={
+            status.syncedAt ? formatMoment(status.syncedAt) : t('sync.never')
+          }
+        />
+        <Row
+          title={t('sync.pending')}
+          value={t('sync.count', {count: status.pending})}
+        />
+        <Failures status={status} />
+        <Row
+          icon="sync"
+          tone="accentText"
+          title={t('sync.now')}
+          label={t('sync.now')}
+          detail={describeState(t, status)}
+          onPress={() => Sync.syncNow().catch(showProblem)}
+        />
+      </>
+    )
+  );
+});
+
+export default observer(function SyncRows() {
+  const {t} = useTranslation();
+  return (
+    <View>
+      <GroupHeading title={t('sync.title')} />
+      {Sync.is_on && <Status />}
+      {Account.must_choose && (
+        <LinkRow
+          icon="offline"
+          title={t('owner.choose')}
+          detail={t('owner.untilChosen')}
+          onPress={() => askAboutData().catch(showProblem)}
+        />
+      )}
+      {!Sync.is_on && !Account.must_choose && (
+        <Row
+          icon="offline"
+          title={t('sync.off')}
+          detail={t(Account.user ? 'sync.needsPremium' : 'sync.needsAccount')}
+        />
+      )}
+    </View>
+  );
+});

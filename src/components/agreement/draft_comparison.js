@@ -1,0 +1,124 @@
+import {useNavigation} from '@react-navigation/native';
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {readComparison} from '../../db/comparison';
+import {NONE} from '../../rules/filters';
+import {useRead} from '../../stores/use_read';
+import LinkRow from '../cells/link_row';
+import AppText from '../common/app_text';
+import Button from '../common/button';
+import EmptyState from '../common/empty_state';
+import Icon from '../common/icon';
+import List from '../common/list';
+import Pill from '../common/pill';
+import {choose} from '../sheets/open_sheet';
+import {optionFor} from '../sheets/pickers';
+import ComparisonRow from './comparison_row';
+import {useOpenNotes} from './use_open_notes';
+
+const keyOf = row => row.tag.id;
+
+export default observer(function DraftComparison({view}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const projectId = view.project_id;
+  const openNotes = useOpenNotes(projectId, 'comparison');
+  const comparison = useRead(readComparison, {
+    ...view.filtered,
+    draftIds: view.compared_drafts,
+  });
+  if (!comparison) {
+    return (
+      comparison === null && (
+        <EmptyState
+          icon="draft"
+          title={t('comparison.emptyTitle')}
+          message={t('comparison.emptyMessage')}>
+          <Button
+            kind="secondary"
+            title={t('comparison.addDrafts')}
+            onPress={() =>
+              navigation.navigate('Outline', {projectId, facet: 'draft'})
+            }
+          />
+        </EmptyState>
+      )
+    );
+  }
+  const {drafts, earlier, later, untagged, rows} = comparison;
+
+  function pickerFor(side, draft, other) {
+    const title = t(`comparison.${side}`);
+    async function pick() {
+      const options = drafts.filter(({id}) => id !== other.id).map(optionFor);
+      const id = await choose({title, options, chosen: draft.id});
+      view.update({compared_drafts: [id ?? draft.id, other.id]});
+    }
+    return (
+      <Pill
+        opensSheet
+        text={draft.name}
+        label={`${title}, ${draft.name}`}
+        onPress={pick}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.pair}>
+        {pickerFor('earlier', earlier, later)}
+        <Icon name="forward" tone="muted" size={18} />
+        {pickerFor('later', later, earlier)}
+      </View>
+      <AppText type="small" tone="muted" style={styles.scope}>
+        {t('comparison.scope')}
+        {view.with_subprojects && ` ${t('comparison.ownOnly')}`}
+      </AppText>
+      {untagged > 0 && (
+        <LinkRow
+          icon="tag"
+          tone="accentText"
+          title={t('comparison.untagged', {draft: later.name, count: untagged})}
+          onPress={() => openNotes({tag: NONE, draft: later.id})}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <List
+      data={rows}
+      keyExtractor={keyOf}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <AppText tone="muted">{t('comparison.noRows')}</AppText>
+      }
+      renderItem={({item}) => (
+        <ComparisonRow
+          row={item}
+          drafts={[earlier, later]}
+          onPress={() =>
+            openNotes({
+              tag: item.tag.id,
+              draft: earlier.id,
+              laterDraft: later.id,
+            })
+          }
+        />
+      )}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: 12},
+  pair: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  scope: {textAlign: 'center'},
+});

@@ -1,0 +1,90 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {NONE} from '../../rules/filters';
+import {cardStyle} from '../../theme/card';
+import {GUTTER} from '../../theme/metrics';
+import {themedStyles} from '../../theme/theme';
+import AppText from '../common/app_text';
+import Icon from '../common/icon';
+import List from '../common/list';
+import Meter from '../common/meter';
+import Touchable from '../common/touchable';
+import TagTitle from './tag_title';
+
+function TagCard({card, inScope, onOpen}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {tag, readers, percent, notes, open, topSections} = card;
+  const isUntagged = tag.id === NONE;
+  const name = tag.name ?? t('none.tag');
+  const share = [
+    t('agreement.share', {readers, count: inScope}),
+    t('agreement.percent', {percent}),
+  ];
+  const counts = [
+    t('count.notes', {count: notes}),
+    t('count.open', {count: open}),
+  ];
+  const places = topSections.map(place =>
+    t('agreement.place', {name: place.section.name, readers: place.readers}),
+  );
+  return (
+    <Touchable
+      label={[name, ...share, ...counts].join(', ')}
+      style={[styles.card, isUntagged && styles.untagged]}
+      onPress={() => onOpen({tag: tag.id})}>
+      <TagTitle name={name} color={tag.color}>
+        <AppText type="strong" tone={isUntagged ? 'muted' : 'text'}>
+          {share.join(' · ')}
+        </AppText>
+      </TagTitle>
+      <Meter
+        percent={percent}
+        tone={isUntagged ? 'muted' : 'accent'}
+        style={styles.meter}
+      />
+      <AppText type="detail" tone="muted">
+        {counts.join(' · ')}
+      </AppText>
+      {!isUntagged && places.length > 0 && (
+        <AppText type="detail">
+          {t('agreement.mostIn', {sections: places.join(', ')})}
+        </AppText>
+      )}
+      {isUntagged && (
+        <View style={styles.prompt}>
+          <AppText type="strong" tone="accentText">
+            {t('agreement.tagPrompt')}
+          </AppText>
+          <Icon name="forward" tone="accentText" size={18} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const keyOf = card => card.tag.id;
+
+export default function TagCards({agreement, onOpen}) {
+  const {cards, untagged, readers} = agreement;
+  return (
+    <List
+      data={untagged ? [...cards, untagged] : cards}
+      keyExtractor={keyOf}
+      renderItem={({item}) => (
+        <TagCard card={item} inScope={readers} onOpen={onOpen} />
+      )}
+    />
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  card: {...cardStyle(colors), gap: 2, marginBottom: GUTTER, padding: 12},
+  untagged: {
+    borderColor: colors.outline,
+    borderStyle: 'dashed',
+    backgroundColor: colors.page,
+  },
+  meter: {height: 10, marginVertical: 7},
+  prompt: {flexDirection: 'row', alignItems: 'center', marginTop: 4},
+}));

@@ -1,0 +1,15 @@
+import LongPressMenu from './long_press_menu';
+import SwipeRow from './swipe_row';
+
+// Gives a row its long-press menu, and a swipe to its destructive action.
+export default function ActionRow({id, name, actions, children}) {
+  return (
+    <SwipeRow
+      id={id}
+      onDelete={actions.find(action => action.isDestructive).onPress}>
+      <LongPressMenu name={name} actions={actions}>
+        {children}
+      </LongPressMenu>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,60 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {themedStyles} from '../../theme/theme';
+import Button from '../common/button';
+import {GestureContext} from '../common/touchable';
+
+// Swiping left uncovers Delete. `id` tells it when a list has reused the row.
+export default function SwipeRow({id, onDelete, children}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const swipeable = useRef();
+  const [swipedId, setSwipedId] = useState(null);
+  const isOpen = swipedId === id;
+
+  useEffect(() => {
+    if (swipedId !== null && !isOpen) {
+      swipeable.current.reset();
+      setSwipedId(null);
+    }
+  }, [isOpen, swipedId]);
+
+  // In a browser the end of a swipe is also a click on the row.
+  const gestures = useMemo(() => ({isSwiped: () => isOpen}), [isOpen]);
+
+  function remove() {
+    swipeable.current.close();
+    onDelete();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      childrenContainerStyle={styles.front}
+      onSwipeableOpenStartDrag={() => setSwipedId(id)}
+      onSwipeableClose={() => setSwipedId(null)}
+      renderRightActions={() => (
+        <View style={styles.back}>
+          {isOpen && (
+            <Button
+              kind="danger"
+              title={t('action.delete')}
+              style={styles.button}
+              onPress={remove}
+            />
+          )}
+        </View>
+      )}>
+      <GestureContext value={gestures}>{children}</GestureContext>
+    </Swipeable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  front: {backgroundColor: colors.page},
+  back: {width: 96, paddingLeft: 8},
+  button: {flex: 1, paddingHorizontal: 4},
+}));

@@ -1,0 +1,28 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet, View} from 'react-native';
+import {COLUMN, GUTTER} from '../../theme/metrics';
+
+// Holding a row in place would hide one that is added above it.
+const FROM_THE_TOP = {disabled: true};
+
+const idOf = item => item.id;
+
+// A long list in the app's column, with room below it for a floating button.
+export default function List(props) {
+  return (
+    <View style={styles.column}>
+      <FlashList
+        keyExtractor={idOf}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        contentContainerStyle={styles.content}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {...COLUMN, flex: 1},
+  content: {paddingHorizontal: GUTTER, paddingBottom: 90},
+});

@@ -1,0 +1,68 @@
+import {observer} from 'mobx-react';
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, View} from 'react-native';
+import Notices from '../../stores/Notices';
+import {COLUMN, GUTTER} from '../../theme/metrics';
+import {themedStyles} from '../../theme/theme';
+import AppText from './app_text';
+import IconButton from './icon_button';
+import Touchable from './touchable';
+
+export default observer(function NoticeBar({failuresOnly}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {undo} = Notices;
+  const message = failuresOnly && undo ? null : Notices.message;
+  const tone = undo ? 'onChip' : 'onDanger';
+
+  // The roles below speak by themselves only in a browser.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
+  return (
+    message && (
+      <View style={undo ? styles.undo : styles.failure}>
+        <View style={styles.row}>
+          <AppText
+            role={undo ? 'status' : 'alert'}
+            tone={tone}
+            style={styles.message}>
+            {message}
+          </AppText>
+          {undo && (
+            <Touchable label={t('action.undo')} onPress={undo}>
+              <AppText type="strong" tone={tone} style={styles.link}>
+                {t('action.undo')}
+              </AppText>
+            </Touchable>
+          )}
+          <IconButton
+            icon="close"
+            size={18}
+            tone={tone}
+            label={t('action.dismiss')}
+            onPress={Notices.clear}
+          />
+        </View>
+      </View>
+    )
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  undo: {backgroundColor: colors.chip},
+  failure: {backgroundColor: colors.danger},
+  row: {
+    ...COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingLeft: GUTTER,
+  },
+  message: {flex: 1, paddingVertical: 10},
+  link: {paddingHorizontal: 6, textDecorationLine: 'underline'},
+}));

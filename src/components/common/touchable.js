@@ -1,0 +1,53 @@
+import {createContext, useContext} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import {TOUCH_TARGET} from '../../theme/metrics';
+
+// What a row's gestures ask of the controls in it: `{onLongPress, isSwiped()}`.
+export const GestureContext = createContext({});
+
+// Everything that can be tapped: it has a role and a name, fits a thumb and
+// shows that it was pressed.
+export default function Touchable({
+  role = 'button',
+  label,
+  checked,
+  style,
+  onPress,
+  ...props
+}) {
+  const {onLongPress, isSwiped} = useContext(GestureContext);
+
+  // In a browser, Space by itself presses only buttons.
+  function pressOnSpace(event) {
+    if (event.key === ' ' && role !== 'button') {
+      event.preventDefault();
+      onPress();
+    }
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={checked}
+      onKeyDown={pressOnSpace}
+      onLongPress={onLongPress}
+      onPress={() => isSwiped?.() || onPress()}
+      style={({pressed}) => [
+        styles.target,
+        style,
+        (pressed || props.disabled) && styles.dimmed,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+  },
+  dimmed: {opacity: 0.5},
+});

@@ -1,0 +1,44 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatDay} from '../../utils/dates';
+import MoreButton from '../cells/more_button';
+import AppText from '../common/app_text';
+import Icon from '../common/icon';
+import Touchable from '../common/touchable';
+import {feedbackActions} from './feedback_actions';
+
+// One feedback, listed under its reader.
+export default function FeedbackRow({feedback}) {
+  const {t} = useTranslation();
+  const {id, projectId, reader, draft, receivedOn} = feedback;
+  const actions = feedbackActions(useNavigation(), {projectId, sessionId: id});
+  const day = [formatDay(receivedOn), draft?.name].filter(Boolean).join(' · ');
+  const label = t('feedback.rowLabel', {
+    reader: reader?.name ?? t('none.reader'),
+    day,
+  });
+  return (
+    <View style={styles.row}>
+      <Touchable label={label} style={styles.body} onPress={actions[0].onPress}>
+        <Icon name="source" tone="accentText" size={18} />
+        <AppText type="detail" tone="accentText" style={styles.text}>
+          {t('feedback.named', {day})}
+        </AppText>
+      </Touchable>
+      <MoreButton name={label} actions={actions} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 13,
+    paddingLeft: 14,
+  },
+  text: {flex: 1},
+});

@@ -1,0 +1,117 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {readCatalog} from '../../db/catalog';
+import {
+  countFilters,
+  FACETS,
+  hasFilters,
+  liveFilters,
+} from '../../rules/filters';
+import {useRead} from '../../stores/use_read';
+import {COLUMN, GUTTER} from '../../theme/metrics';
+import {themedStyles} from '../../theme/theme';
+import Button from '../common/button';
+import Pill from '../common/pill';
+import {openSheet} from '../sheets/open_sheet';
+import {nameIn} from '../sheets/pickers';
+
+export default observer(function FilterStrip({view}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const catalog = useRead(readCatalog, view.scope);
+  if (!catalog) {
+    return <View style={styles.strip} />;
+  }
+  const filters = liveFilters(catalog, view.filters);
+
+  function pillFor(facet, names) {
+    const [name, ...others] = names;
+    const text =
+      others.length > 0
+        ? t('filters.several', {name, count: others.length})
+        : name;
+    return (
+      <Pill
+        key={facet}
+        opensSheet
+        text={text ?? t(`facet.${facet}`)}
+        label={[t(`filters.by.${facet}`), ...names].join(', ')}
+        isActive={names.length > 0}
+        onPress={() =>
+          openSheet('filter', {view, facet, projects: catalog.projects})
+        }
+      />
+    );
+  }
+
+  return (
+    <View style={styles.strip}>
+      <View style={styles.row}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.pills}>
+          {catalog.hasSubprojects && (
+            <Pill
+              role="switch"
+              icon="subprojects"
+              text={t('filters.subprojects')}
+              checked={view.with_subprojects}
+              isActive={view.with_subprojects}
+              onPress={() =>
+                view.update({with_subprojects: !view.with_subprojects})
+              }
+            />
+          )}
+          {FACETS.map(facet =>
+            pillFor(
+              facet,
+              filters[facet].map(id => nameIn(catalog, facet, id)),
+            ),
+          )}
+          {pillFor(
+            'status',
+            filters.status ? [t(`status.${filters.status}`)] : [],
+          )}
+          <Pill
+            role="switch"
+            icon="flag"
+            text={t('filters.flagged')}
+            checked={filters.flagged}
+            isActive={filters.flagged}
+            onPress={() => view.setFilter('flagged', !filters.flagged)}
+          />
+        </ScrollView>
+        {hasFilters(filters) && (
+          <View style={styles.clear}>
+            <Button
+              kind="link"
+              title={t('filters.clearWithCount', {
+                count: countFilters(filters),
+              })}
+              label={t('filters.clear')}
+              onPress={view.clearFilters}
+            />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  strip: {
+    minHeight: 50,
+    justifyContent: 'center',
+    backgroundColor: colors.strip,
+  },
+  row: {...COLUMN, flexDirection: 'row'},
+  pills: {alignItems: 'center', gap: 6, paddingHorizontal: GUTTER},
+  clear: {
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.bar,
+  },
+}));

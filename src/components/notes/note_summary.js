@@ -1,0 +1,77 @@
+import {t} from 'i18next';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../common/app_text';
+import Icon from '../common/icon';
+import TagChip from '../tags/tag_chip';
+
+// What the note's heading does not say already.
+const originOf = (note, groupBy) =>
+  [
+    groupBy !== 'reader' && (note.reader?.name ?? t('none.reader')),
+    groupBy !== 'section' && note.section?.name,
+    groupBy !== 'draft' && note.draft?.name,
+    note.location,
+  ].filter(Boolean);
+
+const priorityOf = note =>
+  note.priority !== 'none' && t(`priority.${note.priority}`);
+
+export const spokenNote = (note, groupBy) =>
+  [
+    note.summary,
+    ...originOf(note, groupBy),
+    ...note.tags.map(tag => tag.name),
+    note.flagged && t('filters.flagged'),
+    priorityOf(note) && t('priority.named', {name: priorityOf(note)}),
+    note.comment && t('notes.hasComment'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+// The face of a note's card.
+export default function NoteSummary({note, groupBy}) {
+  const isDone = note.status === 'complete';
+  const origin = originOf(note, groupBy).join(' · ');
+  const priority = priorityOf(note);
+  return (
+    <>
+      <AppText tone={isDone ? 'muted' : 'text'} style={isDone && styles.done}>
+        {note.summary}
+      </AppText>
+      <View style={styles.details}>
+        {note.flagged && (
+          <Icon name="flag" tone="accentText" size={14} isFilled />
+        )}
+        {priority && (
+          <AppText
+            type="label"
+            tone={note.priority === 'high' ? 'danger' : 'accentText'}>
+            {priority}
+          </AppText>
+        )}
+        {note.tags.map(tag => (
+          <TagChip key={tag.id} name={tag.name} color={tag.color} />
+        ))}
+        {origin !== '' && (
+          <AppText type="detail" tone="muted" style={styles.origin}>
+            {origin}
+          </AppText>
+        )}
+        {note.comment !== '' && <Icon name="comment" tone="muted" size={14} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  done: {textDecorationLine: 'line-through'},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 4,
+    marginTop: 5,
+  },
+  origin: {flexShrink: 1, maxWidth: '100%'},
+});

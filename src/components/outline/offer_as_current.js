@@ -1,0 +1,23 @@
+import {t} from 'i18next';
+import {readCatalog} from '../../db/catalog';
+import {makeDraftCurrent} from '../../db/drafts';
+import {change, readOnce} from '../../stores/changes';
+import {confirm} from '../sheets/open_sheet';
+
+// A project's first draft is current by itself, so that one is not asked about.
+export async function offerAsCurrent(projectId, draftId) {
+  const {draft: drafts} = await readOnce(readCatalog, {projectId});
+  const {name, isCurrent} = drafts.find(draft => draft.id === draftId);
+  const isWanted =
+    !isCurrent &&
+    (await confirm({
+      title: t('outline.offerTitle', {name}),
+      message: t('outline.offerMessage'),
+      action: t('outline.makeCurrent'),
+      closeTitle: t('outline.notNow'),
+      kind: 'primary',
+    }));
+  if (isWanted) {
+    await change(tx => makeDraftCurrent(tx, projectId, draftId));
+  }
+}

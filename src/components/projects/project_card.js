@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {percentOf} from '../../rules/percent';
+import {cardStyle} from '../../theme/card';
+import {GUTTER} from '../../theme/metrics';
+import {themedStyles} from '../../theme/theme';
+import {formatMoment} from '../../utils/dates';
+import ActionRow from '../cells/action_row';
+import MoreButton from '../cells/more_button';
+import AppText from '../common/app_text';
+import Meter from '../common/meter';
+import Touchable from '../common/touchable';
+import {projectActions} from './project_actions';
+
+export default function ProjectCard({project}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {id, title, description, notes, open, complete} = project;
+  const actions = projectActions(navigation, project);
+  const counts = [
+    t('count.notes', {count: notes}),
+    t('count.open', {count: open}),
+    t('count.complete', {count: complete}),
+  ];
+  const changed = t('projects.changed', {
+    when: formatMoment(project.changedAt),
+  });
+  return (
+    <View style={styles.spacing}>
+      <ActionRow id={id} name={title} actions={actions}>
+        <View style={[styles.card, project.archived && styles.archived]}>
+          <Touchable
+            label={[title, ...counts, changed].join(', ')}
+            style={styles.body}
+            onPress={() => navigation.push('Project', {projectId: id})}>
+            <AppText type="title">{title}</AppText>
+            {description !== '' && (
+              <AppText numberOfLines={2}>{description}</AppText>
+            )}
+            {notes > 0 && (
+              <Meter
+                percent={percentOf(complete, notes)}
+                style={styles.meter}
+              />
+            )}
+            <AppText type="detail" tone="muted">
+              {counts.join(' · ')}
+            </AppText>
+            <AppText type="small" tone="muted">
+              {changed}
+            </AppText>
+          </Touchable>
+          <MoreButton name={title} actions={actions} />
+        </View>
+      </ActionRow>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  spacing: {paddingTop: GUTTER},
+  card: {...cardStyle(colors), flexDirection: 'row', alignItems: 'flex-start'},
+  archived: {borderColor: colors.border, backgroundColor: colors.strip},
+  body: {flex: 1, gap: 3, padding: 12, paddingRight: 0},
+  meter: {height: 6, marginVertical: 5},
+}));

@@ -1,0 +1,40 @@
+import uniqueId from 'lodash/uniqueId';
+import {Keyboard, Platform} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
+
+// iOS refuses to present anything until the sheet's modal has gone.
+const IOS_DISMISSAL_MS = 80;
+
+// Resolves, once the sheet has closed, to what it was closed with, or undefined.
+export async function openSheet(id, props) {
+  Keyboard.dismiss();
+  const closed = await SheetManager.show(id, {
+    payload: {key: uniqueId(), props},
+  });
+  if (Platform.OS === 'ios') {
+    await new Promise(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
+  }
+  return closed?.answer;
+}
+
+// Each choice is `{id, title, kind}`; the answer is an id.
+export const ask = question => openSheet('question', question);
+
+export async function confirm({action, kind = 'danger', ...question}) {
+  return (
+    (await ask({...question, choices: [{id: 'yes', title: action, kind}]})) ===
+    'yes'
+  );
+}
+
+// Each action is `{title, icon, isDestructive, onPress}`.
+export async function showActions(title, actions) {
+  (await openSheet('actions', {title, actions}))?.onPress();
+}
+
+// See choice_sheet.js. The answer is an option's id.
+export const choose = props => openSheet('choice', props);
+
+// Asks for one field of a row. `onSave(text)` resolves as `change` does, and the
+// sheet stays open with its text unless that worked.
+export const askForText = props => openSheet('text', props);

@@ -1,0 +1,23 @@
+import {registerSheet} from 'react-native-actions-sheet';
+import FilterSheet from '../filters/filter_sheet';
+import AddSectionsSheet from '../outline/add_sections_sheet';
+import ActionsSheet from './actions_sheet';
+import ChoiceSheet from './choice_sheet';
+import QuestionSheet from './question_sheet';
+import TextSheet from './text_sheet';
+
+const SHEETS = {
+  actions: ActionsSheet,
+  addSections: AddSectionsSheet,
+  filter: FilterSheet,
+  choice: ChoiceSheet,
+  question: QuestionSheet,
+  text: TextSheet,
+};
+
+// The key gives fresh state to a sheet that opens again as soon as it closes.
+for (const [id, Content] of Object.entries(SHEETS)) {
+  registerSheet(id, ({payload}) => (
+    <Content key={payload.key} {...payload.props} />
+  ));
+}

@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+import {Platform, ScrollView, View} from 'react-native';
+import ActionSheet, {useSheetRef} from 'react-native-actions-sheet';
+import {COLUMN_WIDTH, GUTTER} from '../../theme/metrics';
+import {themedStyles} from '../../theme/theme';
+import AppText from '../common/app_text';
+import Button from '../common/button';
+import NoticeBar from '../common/notice_bar';
+
+const IS_WEB = Platform.OS === 'web';
+
+export function useCloseSheet() {
+  const sheet = useSheetRef();
+  // Wrapped, since the library drops an answer that is falsy.
+  return answer => sheet.current.hide({answer});
+}
+
+// The library gives no way to name the dialog that it makes in a browser.
+const nameDialog = title => node => {
+  if (IS_WEB) {
+    node?.closest('[aria-modal]').setAttribute('aria-label', title);
+  }
+};
+
+// The frame of every sheet. With `hasList`, the children do their own scrolling.
+export default function Sheet({title, closeTitle, hasList, children}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const close = useCloseSheet();
+  const Body = hasList ? View : ScrollView;
+  return (
+    <ActionSheet
+      // In a browser a closing sheet would swallow the next keys typed.
+      animated={!IS_WEB}
+      defaultOverlayOpacity={0.45}
+      containerStyle={styles.sheet}
+      backdropProps={{'aria-hidden': true, tabIndex: -1}}>
+      <View ref={nameDialog(title)} style={styles.header}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          type="title"
+          numberOfLines={3}
+          style={styles.title}>
+          {title}
+        </AppText>
+        <Button
+          kind="link"
+          title={closeTitle ?? t('action.cancel')}
+          onPress={() => close()}
+        />
+      </View>
+      <Body keyboardShouldPersistTaps="handled" style={styles.body}>
+        <View style={styles.content}>{children}</View>
+      </Body>
+      <NoticeBar failuresOnly />
+    </ActionSheet>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  sheet: {
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    backgroundColor: colors.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    padding: 7,
+    paddingLeft: GUTTER,
+  },
+  title: {flex: 1, paddingVertical: 4},
+  body: {flexGrow: 0, flexShrink: 1},
+  content: {
+    flexShrink: 1,
+    gap: 10,
+    paddingHorizontal: GUTTER,
+    paddingBottom: GUTTER,
+  },
+}));

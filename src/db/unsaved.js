@@ -1,0 +1,19 @@
+import {readDeviceValue, writeDeviceValue} from './core/device_values';
+
+// Forms that were left, or killed, before Save. Each is `{route, snapshot}`.
+const PREFIX = 'unsaved:';
+
+export const readUnsaved = (tx, key) => readDeviceValue(tx, PREFIX + key);
+
+export const writeUnsaved = (tx, key, form) =>
+  writeDeviceValue(tx, PREFIX + key, form);
+
+// The routes that reopen a project's unsaved forms.
+export async function readUnsavedRoutes(tx, {projectId}) {
+  const rows = await tx.all(
+    `SELECT json -> 'route' AS route FROM deviceValues
+    WHERE key GLOB '${PREFIX}*' AND json ->> '$.route.params.projectId' = ? ORDER BY key`,
+    [projectId],
+  );
+  return rows.map(row => JSON.parse(row.route));
+}

@@ -1,0 +1,3 @@
+import Toast from 'react-native-simple-toast';
+
+export const showToast = message => Toast.show(message, Toast.SHORT);

@@ -1,0 +1,54 @@
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import EmptyState from '../../components/common/empty_state';
+import AddFeedbackButton from '../../components/feedback/add_feedback_button';
+import FilterStrip from '../../components/filters/filter_strip';
+import NoMatch from '../../components/filters/no_match';
+import NoteList from '../../components/notes/note_list';
+import NotesToolbar from '../../components/notes/notes_toolbar';
+import SelectionBar from '../../components/notes/selection_bar';
+import {Selection} from '../../stores/models/Selection';
+
+export default observer(function Notes({view}) {
+  const {t} = useTranslation();
+  const [selection] = useState(() => Selection.create());
+  const query = {
+    ...view.filtered,
+    search: view.search.trim(),
+    groupBy: view.group_by,
+  };
+
+  const renderEmpty = ({isFiltered}) =>
+    isFiltered ? (
+      <NoMatch view={view} />
+    ) : (
+      <EmptyState
+        icon="notes"
+        title={t('notes.emptyTitle')}
+        message={t('notes.emptyMessage')}
+      />
+    );
+
+  return (
+    <>
+      <FilterStrip view={view} />
+      <NotesToolbar view={view} selection={selection} />
+      <View style={styles.list}>
+        {/* Before the list, so that a keyboard reaches it without passing every note. */}
+        {!selection.is_active && (
+          <AddFeedbackButton projectId={view.project_id} />
+        )}
+        <NoteList
+          query={query}
+          selection={selection}
+          renderEmpty={renderEmpty}
+        />
+      </View>
+      <SelectionBar selection={selection} query={query} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({list: {flex: 1}});

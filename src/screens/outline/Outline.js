@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import Button from '../../components/common/button';
+import EmptyState from '../../components/common/empty_state';
+import FloatingButton from '../../components/common/floating_button';
+import Segments from '../../components/common/segments';
+import HeaderOptions from '../../components/header/header_options';
+import {addEntries} from '../../components/outline/outline_actions';
+import OutlineList from '../../components/outline/outline_list';
+import {readOutline} from '../../db/outline';
+import {useRead} from '../../stores/use_read';
+import {COLUMN, GUTTER} from '../../theme/metrics';
+
+const FACETS = ['section', 'draft'];
+
+function Entries({projectId, facet}) {
+  const {t} = useTranslation();
+  const entries = useRead(readOutline, {projectId, facet});
+  if (!entries) {
+    return null;
+  }
+  const outline = {projectId, facet, entries};
+  const add = {
+    title: t(`outline.${facet}.add`),
+    onPress: () => addEntries(outline),
+  };
+  return entries.length === 0 ? (
+    <EmptyState
+      icon={facet}
+      title={t(`outline.${facet}.emptyTitle`)}
+      message={t(`outline.${facet}.emptyMessage`)}>
+      <Button icon="add" {...add} />
+    </EmptyState>
+  ) : (
+    <>
+      <FloatingButton {...add} />
+      <OutlineList outline={outline} />
+    </>
+  );
+}
+
+export default function Outline({route}) {
+  const {t} = useTranslation();
+  const [facet, setFacet] = useState(
+    route.params.facet === 'draft' ? 'draft' : 'section',
+  );
+  return (
+    <>
+      <HeaderOptions title={t('outline.title')} />
+      <View style={styles.facets}>
+        <Segments
+          label={t('outline.title')}
+          options={FACETS.map(id => ({id, title: t(`outline.${id}.tab`)}))}
+          value={facet}
+          onChange={setFacet}
+        />
+      </View>
+      <View style={styles.entries}>
+        <Entries key={facet} projectId={route.params.projectId} facet={facet} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  facets: {...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 10},
+  entries: {flex: 1},
+});

@@ -1,0 +1,74 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import Field from '../../components/common/field';
+import Page from '../../components/common/page';
+import UnsavedBanner from '../../components/common/unsaved_banner';
+import FormHeader from '../../components/header/form_header';
+import {liveRow} from '../../db/core/rows';
+import {createProject, isAtFreeLimit, updateProject} from '../../db/projects';
+import {readOnce} from '../../stores/changes';
+import {textForm} from '../../stores/models/TextForm';
+import Premium from '../../stores/Premium';
+import {useForm} from '../../stores/use_form';
+
+const Form = textForm('projects', ['title', 'description']);
+
+export default observer(function ProjectForm({navigation, route}) {
+  const {t} = useTranslation();
+  const {editedId, parentId = null} = route.params ?? {};
+  const form = useForm(
+    Form,
+    `project:${editedId ?? `in ${parentId}`}`,
+    async tx => ({
+      original: editedId ? await liveRow(tx, 'projects', editedId) : null,
+    }),
+  );
+
+  async function save() {
+    // A browser can come here by its address, past the check on Projects.
+    if (
+      !editedId &&
+      !parentId &&
+      !Premium.is_premium &&
+      (await readOnce(isAtFreeLimit))
+    ) {
+      return navigation.replace('Premium');
+    }
+    const done = await form?.submit(tx =>
+      editedId
+        ? updateProject(tx, editedId, form.changes)
+        : createProject(tx, {...form.changes, parentId}),
+    );
+    if (done) {
+      navigation.goBack();
+    }
+  }
+
+  const newTitle = parentId ? 'projects.form.newSub' : 'projects.form.new';
+  return (
+    <>
+      <FormHeader
+        title={t(editedId ? 'projects.form.edit' : newTitle)}
+        onSave={save}
+      />
+      {form && (
+        <>
+          <Page>
+            <Field
+              autoFocus
+              label={t('projects.form.title')}
+              onReturn={save}
+              {...form.bind('title')}
+            />
+            <Field
+              isTall
+              label={t('projects.form.description')}
+              {...form.bind('description')}
+            />
+          </Page>
+          <UnsavedBanner form={form} />
+        </>
+      )}
+    </>
+  );
+});

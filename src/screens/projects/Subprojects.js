@@ -1,0 +1,35 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../../components/common/empty_state';
+import ProjectList from '../../components/projects/project_list';
+import {readCatalog} from '../../db/catalog';
+import {useRead} from '../../stores/use_read';
+
+export default function Subprojects({view}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const parentId = view.project_id;
+  if (useRead(readCatalog, view.scope)?.project?.parentId) {
+    return (
+      <EmptyState
+        icon="subprojects"
+        title={t('projects.isSubTitle')}
+        message={t('projects.isSubMessage')}
+      />
+    );
+  }
+  return (
+    <ProjectList
+      parentId={parentId}
+      empty={{
+        icon: 'subprojects',
+        title: t('projects.noSubsTitle'),
+        message: t('projects.noSubsMessage'),
+      }}
+      create={{
+        title: t('projects.createSub'),
+        onPress: () => navigation.navigate('ProjectForm', {parentId}),
+      }}
+    />
+  );
+}

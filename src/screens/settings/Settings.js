@@ -1,0 +1,39 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import AccountRows from '../../components/account/account_rows';
+import OverwrittenText from '../../components/account/overwritten_text';
+import SyncRows from '../../components/account/sync_rows';
+import GroupHeading from '../../components/cells/group_heading';
+import SwitchRow from '../../components/cells/switch_row';
+import AppText from '../../components/common/app_text';
+import Page from '../../components/common/page';
+import HeaderOptions from '../../components/header/header_options';
+import ExportRows from '../../components/settings/export_rows';
+import {settings} from '../../device/settings';
+import Preferences from '../../stores/Preferences';
+
+export default observer(function Settings() {
+  const {t} = useTranslation();
+  return (
+    <Page>
+      <HeaderOptions title={t('settings.title')} />
+      <OverwrittenText />
+      <AccountRows />
+      <SyncRows />
+      <ExportRows />
+      <View>
+        <GroupHeading title={t('settings.privacy')} />
+        <SwitchRow
+          title={t('settings.crashReports')}
+          detail={t('settings.crashDetail')}
+          isOn={Preferences.sends_crash_reports}
+          onChange={Preferences.allowCrashReports}
+        />
+      </View>
+      <AppText type="detail" tone="muted">
+        {t('settings.version', {version: settings.appVersion})}
+      </AppText>
+    </Page>
+  );
+});

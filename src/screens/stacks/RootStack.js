@@ -1,0 +1,124 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {observer} from 'mobx-react';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SheetProvider} from 'react-native-actions-sheet';
+import LeaveButton from '../../components/header/leave_button';
+import Preferences from '../../stores/Preferences';
+import {useColors} from '../../theme/theme';
+import Premium from '../account/Premium';
+import SignIn from '../account/SignIn';
+import FeedbackForm from '../feedback/FeedbackForm';
+import FileDetail from '../files/FileDetail';
+import NoteDetail from '../notes/NoteDetail';
+import NoteGroup from '../notes/NoteGroup';
+import Outline from '../outline/Outline';
+import ProjectForm from '../projects/ProjectForm';
+import Projects from '../projects/Projects';
+import ReaderProfile from '../readers/ReaderProfile';
+import Settings from '../settings/Settings';
+import Tags from '../tags/Tags';
+import Welcome from '../welcome/Welcome';
+import {linking} from './linking';
+import ProjectTabs from './ProjectTabs';
+import ScreenFrame from './ScreenFrame';
+
+const Stack = createNativeStackNavigator();
+
+const PUSHED = {
+  title: '',
+  headerTitleAlign: 'center',
+  headerTitleStyle: {fontFamily: 'System', fontSize: 17, fontWeight: '600'},
+  headerLeft: ({canGoBack}) => canGoBack && <LeaveButton />,
+};
+const MODAL = {
+  presentation: 'fullScreenModal',
+  headerLeft: () => <LeaveButton isModal />,
+};
+
+// Creating opens a modal; editing pushes a screen.
+const modalUnless =
+  idParam =>
+  ({route}) =>
+    route.params?.[idParam] ? {} : MODAL;
+
+const frame = props => <ScreenFrame {...props} />;
+
+function navigationTheme(colors) {
+  const base = colors.isDark ? DarkTheme : DefaultTheme;
+  const {
+    accentText: primary,
+    page: background,
+    bar: card,
+    text,
+    border,
+  } = colors;
+  return {
+    ...base,
+    colors: {...base.colors, primary, background, card, text, border},
+  };
+}
+
+export default observer(function RootStack() {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const theme = useMemo(() => navigationTheme(colors), [colors]);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: options =>
+          [options?.title, t('app.name')].filter(Boolean).join(' · '),
+      }}>
+      <SheetProvider>
+        <Stack.Navigator screenOptions={PUSHED} screenLayout={frame}>
+          {Preferences.has_seen_welcome ? (
+            <>
+              <Stack.Screen name="Projects" component={Projects} />
+              <Stack.Screen
+                name="ProjectForm"
+                component={ProjectForm}
+                options={modalUnless('editedId')}
+              />
+              <Stack.Screen
+                name="Project"
+                component={ProjectTabs}
+                options={{hasTabs: true}}
+              />
+              <Stack.Screen
+                name="FeedbackForm"
+                component={FeedbackForm}
+                options={modalUnless('sessionId')}
+              />
+              <Stack.Screen name="NoteDetail" component={NoteDetail} />
+              <Stack.Screen name="NoteGroup" component={NoteGroup} />
+              <Stack.Screen name="Outline" component={Outline} />
+              <Stack.Screen name="Tags" component={Tags} />
+              <Stack.Screen name="FileDetail" component={FileDetail} />
+              <Stack.Screen
+                name="ReaderProfile"
+                component={ReaderProfile}
+                options={modalUnless('readerId')}
+              />
+              <Stack.Screen name="Settings" component={Settings} />
+              <Stack.Screen name="SignIn" component={SignIn} />
+              <Stack.Screen name="Premium" component={Premium} />
+            </>
+          ) : (
+            <Stack.Screen
+              name="Welcome"
+              component={Welcome}
+              options={{headerShown: false}}
+            />
+          )}
+        </Stack.Navigator>
+      </SheetProvider>
+    </NavigationContainer>
+  );
+});

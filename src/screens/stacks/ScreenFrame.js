@@ -1,0 +1,44 @@
+import {useHeaderHeight} from '@react-navigation/elements';
+import {ErrorBoundary} from 'react-error-boundary';
+import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {SheetProvider} from 'react-native-actions-sheet';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import OfflineBanner from '../../components/account/offline_banner';
+import NoticeBar from '../../components/common/notice_bar';
+import {reportCrash} from '../../stores/services';
+import Crashed from '../startup/Crashed';
+import Covered from './Covered';
+
+const SIDES = ['left', 'right'];
+
+// What every screen stands in: clear of the keyboard and the safe areas, with
+// the notices around it and a way back if it throws.
+export default function ScreenFrame({route, options, children}) {
+  const {hasTabs, headerShown = true, presentation} = options;
+  const edges = [
+    ...SIDES,
+    ...(headerShown ? [] : ['top']),
+    ...(hasTabs ? [] : ['bottom']),
+  ];
+  return (
+    <Covered>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={useHeaderHeight()}
+        style={styles.fill}>
+        <SafeAreaView role="main" edges={edges} style={styles.fill}>
+          <OfflineBanner />
+          <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
+            {children}
+          </ErrorBoundary>
+          {!hasTabs && <NoticeBar />}
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+      {/* iOS shows a sheet over a modal only from inside it. The library picks
+          the newest provider whose name starts like this. */}
+      {presentation && <SheetProvider context={`$$-auto-${route.key}`} />}
+    </Covered>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

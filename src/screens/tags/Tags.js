@@ -1,0 +1,49 @@
+import {useTranslation} from 'react-i18next';
+import ActionRow from '../../components/cells/action_row';
+import MoreButton from '../../components/cells/more_button';
+import Row from '../../components/cells/row';
+import EmptyState from '../../components/common/empty_state';
+import List from '../../components/common/list';
+import HeaderOptions from '../../components/header/header_options';
+import {showActions} from '../../components/sheets/open_sheet';
+import ColorDot from '../../components/tags/color_dot';
+import {tagActions} from '../../components/tags/tag_actions';
+import {readTags} from '../../db/tags';
+import {viewOf} from '../../stores/ProjectViews';
+import {useRead} from '../../stores/use_read';
+
+export default function Tags({route}) {
+  const {t} = useTranslation();
+  const view = viewOf(route.params.projectId);
+  const tags = useRead(readTags, view.scope);
+
+  function renderTag({item: tag}) {
+    const actions = tagActions(view, tag, tags);
+    return (
+      <ActionRow id={tag.id} name={tag.name} actions={actions}>
+        <Row
+          title={tag.name}
+          value={t('count.notes', {count: tag.notes})}
+          lead={<ColorDot color={tag.color} />}
+          onPress={() => showActions(tag.name, actions)}>
+          <MoreButton name={tag.name} actions={actions} />
+        </Row>
+      </ActionRow>
+    );
+  }
+
+  return (
+    <>
+      <HeaderOptions title={t('tags.title')} />
+      {tags?.length === 0 ? (
+        <EmptyState
+          icon="tag"
+          title={t('tags.emptyTitle')}
+          message={t('tags.emptyMessage')}
+        />
+      ) : (
+        <List data={tags} renderItem={renderTag} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import PointCard from '../../components/account/point_card';
+import SignInForm from '../../components/account/sign_in_form';
+import AppText from '../../components/common/app_text';
+import Button from '../../components/common/button';
+import Page from '../../components/common/page';
+import {hasServer} from '../../device/settings';
+import Preferences from '../../stores/Preferences';
+
+export default function Welcome() {
+  const {t} = useTranslation();
+  return (
+    <Page>
+      <View style={styles.top}>
+        <AppText role="heading" type="display">
+          {t('app.name')}
+        </AppText>
+        <AppText tone="muted">{t('welcome.promise')}</AppText>
+      </View>
+      <PointCard
+        icon="notes"
+        title={t('welcome.condense.title')}
+        message={t('welcome.condense.message')}
+      />
+      <PointCard
+        icon="agreement"
+        title={t('welcome.group.title')}
+        message={t('welcome.group.message')}
+      />
+      <Button
+        title={t('welcome.withoutAccount')}
+        onPress={Preferences.leaveWelcome}
+      />
+      {hasServer && (
+        <>
+          <AppText role="heading" aria-level={2} type="title" style={styles.or}>
+            {t('welcome.orSignIn')}
+          </AppText>
+          <SignInForm kind="secondary" onSignedIn={Preferences.leaveWelcome} />
+        </>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {gap: 4, paddingTop: 20},
+  or: {paddingTop: 12},
+});

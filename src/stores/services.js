@@ -1,0 +1,65 @@
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {reaction} from 'mobx';
+import {AppState} from 'react-native';
+import {watchCrashes} from '../device/crashes';
+import * as files from '../device/files';
+import {watchConnection} from '../device/network';
+import {tidyAtLaunch} from '../sync/housekeeping';
+import Account from './Account';
+import AccountData from './AccountData';
+import {reportCrash, sendWaitingReport} from './CrashReports';
+import Preferences from './Preferences';
+import Premium from './Premium';
+import Sync from './Sync';
+import {refreshSyncStatus} from './SyncStatus';
+
+export {reportCrash};
+
+// React Query knows of a browser's focus and network, but not of a phone's.
+function followDevice() {
+  onlineManager.setEventListener(setOnline =>
+    watchConnection(isOnline => {
+      Sync.update({is_online: isOnline});
+      setOnline(isOnline);
+    }),
+  );
+  focusManager.setEventListener(setFocused => {
+    const subscription = AppState.addEventListener('change', state =>
+      setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  });
+}
+
+// With sync off, no other call would tell of premium bought on another device.
+function watchForPremium(isBack) {
+  if (isBack && Account.user && !Sync.is_on) {
+    Account.refresh().catch(() => {});
+  }
+}
+
+// Starts all that runs behind the screens. Without an account it makes no call.
+export async function startServices(db) {
+  await Promise.all([Preferences.load(), Account.load(), AccountData.load()]);
+  // What it can't do now, as on a full disk, it does at a later launch.
+  await tidyAtLaunch({db, files}, {isSyncOn: Sync.is_on}).catch(() => {});
+
+  followDevice();
+  focusManager.subscribe(watchForPremium);
+  onlineManager.subscribe(watchForPremium);
+  watchCrashes(reportCrash);
+  reaction(() => (Sync.is_on ? Account.api : null), Sync.connect, {
+    fireImmediately: true,
+  });
+  db.subscribe(({byUser}) => {
+    refreshSyncStatus();
+    if (byUser) {
+      Sync.afterChange();
+    }
+  });
+
+  sendWaitingReport();
+  if (Account.user) {
+    Premium.check();
+  }
+}

@@ -1,0 +1,24 @@
+import {findProblems} from '../rules/fields';
+import {TABLES} from '../rules/tables';
+import {cleanText, textLength} from '../rules/text';
+
+// As it will be stored: an optional field left blank is null.
+export function storedText(table, field, typed) {
+  const text = cleanText(typed);
+  return text === '' && TABLES[table].shape[field].type === 'nullable'
+    ? null
+    : text;
+}
+
+// Why typed text can't be saved in this field, or null if it can.
+export function fieldProblem(table, field, typed) {
+  const [problem] = findProblems(
+    TABLES[table].shape[field],
+    storedText(table, field, typed),
+  );
+  return problem ? {...problem, length: textLength(typed)} : null;
+}
+
+// A tag field left blank adds no tag, which is no problem.
+export const typedTagProblem = text =>
+  cleanText(text) === '' ? null : fieldProblem('tags', 'name', text);

@@ -1,0 +1,59 @@
+html {
+  color-scheme: light dark;
+  background: light-dark(#ffffff, #1d2530);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A covered screen keeps its size. With none, a list would measure its rows as
+   0 high, mount them all and freeze the tab. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* Grows with its text, as a phone's does. */
+textarea {
+  field-sizing: content;
+}
+
+:focus-visible {
+  outline: 2px solid light-dark(#b45309, #ff8800);
+  outline-offset: -2px;
+}
+
+.toast {
+  position: fixed;
+  top: 8px;
+  left: 50%;
+  transform: translateX(-50%);
+  padding: 10px 16px;
+  border-radius: 20px;
+  background: light-dark(#374151, #f9fafb);
+  color: light-dark(#f9fafb, #1f2937);
+  font:
+    15px system-ui,
+    sans-serif;
+  white-space: nowrap;
+  pointer-events: none;
+}
+
+input[type='date'] {
+  min-height: 44px;
+  border: 0;
+  background: none;
+  color: light-dark(#575e6b, #a7afbc);
+  font:
+    16px system-ui,
+    sans-serif;
+}
