@@ -1,7 +1,6 @@
 import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import {foldForSearch} from '../utils/search_text';
+import {byName} from '../utils/search_text';
 import {LIST} from './core/rows';
 
 // True of a project `p` whose contents show.
@@ -33,9 +32,6 @@ export async function draftsOf(tx, projectId) {
     isCurrent: id === current.id,
   }));
 }
-
-export const byName = entries =>
-  sortBy(entries, entry => foldForSearch(entry.name), 'id');
 
 // Every live tag row of these projects. The first of a key is the one shown.
 export const tagRowsOf = (tx, projectIds) =>

@@ -1,5 +1,5 @@
 import {NONE} from '../rules/filters';
-import {byName} from './catalog';
+import {byName} from '../utils/search_text';
 import {entryFinder} from './conditions';
 
 // Notes as screens show them. `placementsSql` selects rows of `placements`.

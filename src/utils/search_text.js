@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr';
+import sortBy from 'lodash/sortBy';
 import {normalize} from '../rules/text';
 
 // Accents, Hebrew and Arabic vowel points, and emoji presentation selectors.
@@ -16,3 +17,6 @@ export const foldForSearch = text =>
 
 export const searchWords = query =>
   foldForSearch(query).split(/\s+/).filter(Boolean);
+
+export const byName = entries =>
+  sortBy(entries, entry => foldForSearch(entry.name), 'id');

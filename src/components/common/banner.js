@@ -22,8 +22,10 @@ export default function Banner({icon, message, tone, children}) {
 
 const useStyles = themedStyles(colors => ({
   band: {
-    backgroundColor: colors.card,
+    backgroundColor: colors.bar,
+    borderTopWidth: 1,
     borderBottomWidth: 1,
+    marginTop: -1,
     borderColor: colors.border,
   },
   row: {

@@ -20,19 +20,17 @@ function QuickTags({note, tags}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <View style={styles.quickTags}>
-      <TagToggles
-        tags={tags}
-        offered={commonNames(tags)}
-        onChange={name => addTag([note.id], name)}
-        style={styles.offers}
-      />
+    <TagToggles
+      tags={tags}
+      offered={commonNames(tags)}
+      onChange={name => addTag([note.id], name)}
+      style={styles.quickTags}>
       <Pill
         icon="tag"
         text={t('notes.addTag')}
         onPress={() => askTag([note.id], note)}
       />
-    </View>
+    </TagToggles>
   );
 }
 
@@ -129,13 +127,9 @@ const useStyles = themedStyles(colors => ({
   body: {flex: 1, paddingVertical: 12},
   withoutMore: {marginRight: TOUCH_TARGET},
   quickTags: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
     marginTop: -8,
     paddingLeft: TOUCH_TARGET,
     paddingRight: 12,
     paddingBottom: 4,
   },
-  offers: {flexShrink: 1},
 }));

@@ -12,7 +12,7 @@ const MOST_OFFERS = 12;
 // or calls `onDone` if there is none. `listed` names are in view already.
 export default function TagFinder({
   tags,
-  listed,
+  listed = [],
   text,
   onChangeText,
   onPick,

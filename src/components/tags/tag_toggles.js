@@ -1,6 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import {StyleSheet, View} from 'react-native';
 import {nameKey} from '../../rules/text';
+import {byName} from '../../utils/search_text';
 import Touchable from '../common/touchable';
 import TagChip from './tag_chip';
 
@@ -12,10 +13,11 @@ export default function TagToggles({
   chosen = [],
   onChange,
   style,
+  children,
 }) {
   const names = uniqBy([...offered, ...chosen], nameKey);
   return (
-    names.length > 0 && (
+    (names.length > 0 || children) && (
       <View style={[styles.row, style]}>
         {names.map(typed => {
           const key = nameKey(typed);
@@ -33,6 +35,7 @@ export default function TagToggles({
             </Touchable>
           );
         })}
+        {children}
       </View>
     )
   );
@@ -40,9 +43,9 @@ export default function TagToggles({
 
 const COMMON_TAGS = 4;
 
-// `tags` is in order of use.
+// `tags` is in order of use. By name, the chips hold still as the counts change.
 export const commonNames = tags =>
-  tags.slice(0, COMMON_TAGS).map(tag => tag.name);
+  byName(tags.slice(0, COMMON_TAGS)).map(tag => tag.name);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},

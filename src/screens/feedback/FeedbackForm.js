@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/common/empty_state';
-import UnsavedBanner from '../../components/common/unsaved_banner';
+import FormStatus from '../../components/feedback/form_status';
 import LineList from '../../components/feedback/line_list';
 import SourcePanel from '../../components/feedback/source_panel';
 import FormHeader from '../../components/header/form_header';
@@ -10,7 +10,6 @@ import {readFeedback, saveFeedback} from '../../db/feedback';
 import {readTags} from '../../db/tags';
 import {showToast} from '../../device/toast';
 import {FeedbackEditor} from '../../stores/models/FeedbackEditor';
-import Notices from '../../stores/Notices';
 import {viewOf} from '../../stores/ProjectViews';
 import {useForm} from '../../stores/use_form';
 import {useRead} from '../../stores/use_read';
@@ -37,20 +36,12 @@ export default function FeedbackForm({navigation, route}) {
   const catalog = useRead(readCatalog, {projectId});
   const tags = useRead(readTags, {projectId});
 
-  // What the bar says about this form's lines would mean nothing after it.
-  useEffect(() => () => form?.is_closed === false && Notices.clear(), [form]);
+  useEffect(() => () => form?.withdrawUndo(), [form]);
 
   async function save() {
     const {values, original, faulty_lines: faulty} = form;
     if (faulty.length > 0) {
       form.focus(faulty[0]);
-      Notices.showFailure(
-        t('feedback.blocked', {
-          count: faulty.length,
-          first: form.focus_index + 1,
-        }),
-      );
-      return;
     }
     const keptCount = values.lines.filter(line => line.noteId).length;
     const undo =
@@ -86,7 +77,7 @@ export default function FeedbackForm({navigation, route}) {
         <>
           <SourcePanel form={form} />
           <LineList form={form} catalog={catalog} tags={tags} />
-          <UnsavedBanner form={form} />
+          <FormStatus form={form} />
         </>
       )}
     </>

@@ -2,7 +2,6 @@ import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Row from '../../components/cells/row';
-import AppText from '../../components/common/app_text';
 import EmptyState from '../../components/common/empty_state';
 import Field from '../../components/common/field';
 import Page from '../../components/common/page';
@@ -11,8 +10,7 @@ import {feedbackActions} from '../../components/feedback/feedback_actions';
 import OpenFileButton from '../../components/files/open_file_button';
 import FormHeader from '../../components/header/form_header';
 import NoteProperties from '../../components/notes/note_properties';
-import TagFinder from '../../components/tags/tag_finder';
-import TagToggles, {commonNames} from '../../components/tags/tag_toggles';
+import NoteTags from '../../components/notes/note_tags';
 import {readCatalog} from '../../db/catalog';
 import {
   addTagToNotes,
@@ -20,56 +18,13 @@ import {
   readNote,
   saveNoteText,
 } from '../../db/notes';
-import {readTags, untagNotes} from '../../db/tags';
-import {cleanText, nameKey} from '../../rules/text';
-import {change} from '../../stores/changes';
+import {cleanText} from '../../rules/text';
 import {textForm} from '../../stores/models/TextForm';
 import {useForm} from '../../stores/use_form';
 import {useRead} from '../../stores/use_read';
 import {typedTagProblem} from '../../utils/field_problem';
 
 const Form = textForm('notes', ['summary', 'comment', 'location']);
-
-const NoteTags = observer(function Tags({note, form}) {
-  const {t} = useTranslation();
-  const tags = useRead(readTags, {projectId: note.projectId}) ?? [];
-  const offered = commonNames(tags);
-  const setTag = (name, isOn) =>
-    change(tx =>
-      isOn
-        ? addTagToNotes(tx, [note.id], name)
-        : untagNotes(tx, [note.id], nameKey(name)),
-    );
-
-  async function addTyped(name) {
-    const typed = form.textOf('tag');
-    form.type('tag', '');
-    if (!(await setTag(name, true))) {
-      form.type('tag', typed);
-    }
-  }
-
-  return (
-    <View>
-      <AppText type="label" tone="muted">
-        {t('note.tags')}
-      </AppText>
-      <TagToggles
-        tags={tags}
-        offered={offered}
-        chosen={note.tags}
-        onChange={setTag}
-      />
-      <TagFinder
-        tags={form.textOf('tag') === '' ? [] : tags}
-        listed={[]}
-        text={form.textOf('tag')}
-        onChangeText={text => form.type('tag', text)}
-        onPick={addTyped}
-      />
-    </View>
-  );
-});
 
 // What is typed waits for Save; what is tapped is saved at once.
 export default observer(function NoteDetail({navigation, route}) {

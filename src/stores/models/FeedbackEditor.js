@@ -23,6 +23,7 @@ const FIELDS = [
   'sourceText',
 ];
 const RECENT_TAGS = 3;
+const LONGEST_PHRASE = 80;
 
 const id = types.maybeNull(types.string);
 
@@ -52,7 +53,7 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     lines: types.array(FeedbackLine),
     recent_tags: types.frozen([]),
   })
-  .volatile(() => ({focus_index: 0}))
+  .volatile(() => ({focus_index: 0, undo_removal: null}))
   .views(self => ({
     get values() {
       const lines = self.lines
@@ -105,9 +106,8 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
       const index = self.lines.indexOf(line);
       const removed = getSnapshot(line);
       if (!line.is_blank) {
-        Notices.offerUndo(t('feedback.line.removed'), () =>
-          self.restore(index, removed),
-        );
+        self.undo_removal = () => self.restore(index, removed);
+        Notices.offerUndo(t('feedback.line.removed'), self.undo_removal);
       }
       self.lines.splice(
         index,
@@ -119,6 +119,13 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     restore(index, line) {
       Notices.clear();
       self.lines.splice(index, 0, line);
+    },
+
+    // Once the form has closed, there is nowhere to put a line back.
+    withdrawUndo() {
+      if (Notices.undo && Notices.undo === self.undo_removal) {
+        Notices.clear();
+      }
     },
 
     // The new lines that still have the feedback's section go along with it.
@@ -185,11 +192,11 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
       const [first = {summary: text}, ...rest] = points;
       line.update(first);
       self.lines.splice(self.lines.indexOf(line) + 1, 0, ...rest);
-      // One short point is its own record.
+      // A phrase that went in unchanged may as well have been dictated.
       if (
         rest.length > 0 ||
         first.summary !== text.trim() ||
-        textLength(text) > LIMITS.summary
+        pasted.length > LONGEST_PHRASE
       ) {
         self.sourceText = sourceText;
       }

@@ -1,0 +1,150 @@
+import fc from 'fast-check';
+import {readAgreement} from '../../src/db/agreement';
+import {readCatalog} from '../../src/db/catalog';
+import {readComparison} from '../../src/db/comparison';
+import {FIELDS, selectRows, storeRows} from '../../src/db/core/rows';
+import {readNoteList} from '../../src/db/note_list';
+import {NONE} from '../../src/rules/filters';
+import {cardsOf, comparisonOf, mapOf} from '../support/answers';
+import {openTestDatabase} from '../support/database';
+import {EDITS} from '../support/edits';
+import {openNovel} from '../support/novel';
+import {
+  recountCards,
+  recountComparison,
+  recountList,
+  recountMap,
+} from '../support/recount';
+
+const OPENING = [
+  'addReader',
+  'addReader',
+  'addReader',
+  'insertSections',
+  'insertSections',
+  'addDraft',
+  'addDraft',
+  'addDraft',
+];
+
+const steps = fc.array(
+  fc.oneof(
+    {arbitrary: fc.constantFrom(...Object.keys(EDITS)), weight: 6},
+    {arbitrary: fc.constant('addFeedback'), weight: 3},
+    {arbitrary: fc.constant('undo'), weight: 1},
+  ),
+  {minLength: 10, maxLength: 40, size: 'max'},
+);
+
+// Choices that depend on what the book holds by then, from fast-check's seed.
+const dices = fc.infiniteStream(fc.noBias(fc.nat(9999))).map(numbers => {
+  const below = count => numbers.next().value % count;
+  const one = list => list[below(list.length)];
+  return {
+    below,
+    one,
+    maybe: list => one([...list, null]),
+    some: list => list.filter(() => below(4) === 0),
+  };
+});
+
+function randomFilters(book, catalog, dice) {
+  const values = list =>
+    dice.below(3) === 0 ? dice.some([...list, NONE]) : [];
+  return {
+    section: values(book.sections),
+    draft: values(book.drafts),
+    reader: values(book.readers),
+    tag: values(catalog.tag.map(tag => tag.id)),
+    status: dice.one([null, null, 'open', 'complete']),
+    flagged: dice.below(6) === 0,
+  };
+}
+
+async function expectSameAsBook(db, book, dice) {
+  const read = (reader, args) =>
+    db.read(tx => reader(tx, {projectId: book.projectId, ...args}));
+  const idsOf = list => list.map(item => item.id);
+  const catalog = await read(readCatalog);
+  expect(idsOf(catalog.section)).toEqual(book.sections);
+  expect(idsOf(catalog.draft)).toEqual(book.drafts);
+  expect(idsOf(catalog.draft.filter(draft => draft.isCurrent))).toEqual(
+    book.drafts.length > 0 ? [book.current] : [],
+  );
+
+  for (const filters of [{}, randomFilters(book, catalog, dice)]) {
+    const groupBy = dice.one(['section', 'draft', 'reader']);
+    const expected = recountList(book, filters, groupBy, book[`${groupBy}s`]);
+    const whole = await read(readNoteList, {filters, groupBy, count: 1000});
+    expect(idsOf(whole.notes)).toEqual(expected);
+    const part = await read(readNoteList, {
+      filters,
+      groupBy,
+      start: dice.below(20),
+      count: 4,
+    });
+    expect(idsOf(part.notes)).toEqual(
+      expected.slice(part.start, part.start + 4),
+    );
+
+    const agreement = await read(readAgreement, {filters});
+    expect(cardsOf(agreement)).toEqual(recountCards(book, filters));
+    expect(mapOf(agreement)).toEqual(recountMap(book, filters));
+    expect(comparisonOf(await read(readComparison, {filters}))).toEqual(
+      recountComparison(book, filters),
+    );
+  }
+}
+
+async function play(names, dice, afterEach = () => {}) {
+  const {db, projectId} = await openNovel();
+  let book = {
+    projectId,
+    made: 0,
+    readers: [],
+    sections: [],
+    drafts: [],
+    feedback: [],
+    notes: [],
+  };
+  let last = null;
+  for (const name of [...OPENING, ...names]) {
+    const {needs, apply} = EDITS[name] ?? {};
+    if (name === 'undo' && last) {
+      await last.undo();
+      [book, last] = [last.before, null];
+    } else if (apply && (!needs || book[needs].length > 0)) {
+      const before = JSON.parse(JSON.stringify(book));
+      last = {before, ...(await db.change(tx => apply(tx, book, dice)))};
+    }
+    await afterEach(db, book, dice);
+  }
+  return {db, book};
+}
+
+test('after any edit or Undo, the list, cards, map and comparison equal a recount', () =>
+  fc.assert(
+    fc.asyncProperty(steps, dices, async (names, dice) => {
+      await play(names, dice, expectSameAsBook);
+    }),
+    {seed: 3, numRuns: 60, endOnFailure: true},
+  ));
+
+test('rows that arrive one by one, in any order, give the same answers', () =>
+  fc.assert(
+    fc.asyncProperty(steps, dices, async (names, dice) => {
+      const {db, book} = await play(names, dice);
+      const rows = [];
+      for (const table of Object.keys(FIELDS)) {
+        const stored = await db.read(tx => selectRows(tx, table, 'true'));
+        rows.push(...stored.map(row => ({table, row})));
+      }
+      const copy = await openTestDatabase();
+      while (rows.length > 0) {
+        const [{table, row}] = rows.splice(dice.below(rows.length), 1);
+        await copy.transaction(tx => storeRows(tx, table, [row]));
+      }
+      await expectSameAsBook(copy, book, dice);
+    }),
+    {seed: 4, numRuns: 30, endOnFailure: true},
+  ));
