@@ -1,3 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {readExportable, readProjectCsv} from '../../db/export';
+import {shareTextFile} from '../../device/share';
+import {readOnce} from '../../stores/changes';
+import Notices from '../../stores/Notices';
+import {useRead} from '../../stores/use_read';
+import GroupHeading from '../cells/group_heading';
+import Row from '../cells/row';
+import {choose} from '../sheets/open_sheet';
+import {optionFor} from '../sheets/pickers';
+
 export default function ExportRows() {
-  return null;
+  const {t} = useTranslation();
+  const projects = useRead(readExportable);
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function pickProject() {
+    if (projects.length === 1) {
+      return projects[0];
+    }
+    const id = await choose({
+      title: t('export.choose'),
+      options: projects.map(optionFor),
+    });
+    return projects.find(project => project.id === id);
+  }
+
+  async function share({id: projectId, name}) {
+    setIsExporting(true);
+    try {
+      const text = await readOnce(readProjectCsv, {projectId});
+      await shareTextFile({name: `${name}.csv`, mimeType: 'text/csv', text});
+    } catch ({code}) {
+      Notices.showFailure(
+        t([`export.failure.${code}`, 'export.failure.unknown']),
+      );
+    } finally {
+      setIsExporting(false);
+    }
+  }
+
+  async function exportOne() {
+    const project = await pickProject();
+    if (project) {
+      await share(project);
+    }
+  }
+
+  const about = projects?.length === 0 ? 'export.noProjects' : 'export.detail';
+  return (
+    <View>
+      <GroupHeading title={t('export.title')} />
+      <Row
+        icon="export"
+        title={t('export.action')}
+        label={t('export.action')}
+        detail={t(isExporting ? 'export.running' : about)}
+        disabled={isExporting || !projects?.length}
+        onPress={exportOne}
+      />
+    </View>
+  );
 }

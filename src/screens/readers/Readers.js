@@ -1,3 +1,48 @@
-export default function Readers() {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import partition from 'lodash/partition';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/common/button';
+import EmptyState from '../../components/common/empty_state';
+import FloatingButton from '../../components/common/floating_button';
+import GroupedList from '../../components/files/grouped_list';
+import ReaderRow from '../../components/readers/reader_row';
+import {readReaders} from '../../db/readers';
+import {useRead} from '../../stores/use_read';
+
+export default function Readers({view}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const projectId = view.project_id;
+  const readers = useRead(readReaders, {projectId});
+  const add = {
+    title: t('readers.add'),
+    onPress: () => navigation.navigate('ReaderProfile', {projectId}),
+  };
+  if (readers?.length === 0) {
+    return (
+      <EmptyState
+        icon="readers"
+        title={t('readers.emptyTitle')}
+        message={t('readers.emptyMessage')}>
+        <Button icon="add" {...add} />
+      </EmptyState>
+    );
+  }
+  const [own, others] = partition(readers, 'isInProject');
+  return (
+    readers && (
+      <>
+        <FloatingButton {...add} />
+        <GroupedList
+          groups={[
+            {title: t('readers.own'), items: own},
+            {title: t('readers.others'), items: others},
+          ]}
+          renderRow={reader => (
+            <ReaderRow projectId={projectId} reader={reader} />
+          )}
+        />
+      </>
+    )
+  );
 }

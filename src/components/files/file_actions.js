@@ -1,0 +1,39 @@
+import {t} from 'i18next';
+import {deleteFile, updateFile} from '../../db/files';
+import {FILE_KINDS} from '../../rules/tables';
+import {change} from '../../stores/changes';
+import {askForText} from '../sheets/open_sheet';
+
+export const saveFile = (file, fields) =>
+  change(tx => updateFile(tx, file.id, fields));
+
+const rename = file =>
+  askForText({
+    title: t('files.renameTitle'),
+    label: t('files.name'),
+    table: 'files',
+    field: 'name',
+    initial: file.name,
+    onSave: name => saveFile(file, {name}),
+  });
+
+const remove = ({id, notes}) =>
+  change(tx => deleteFile(tx, id), {undo: t('files.deleted', {count: notes})});
+
+export function fileActions(file, onDeleted) {
+  const kind = FILE_KINDS.find(other => other !== file.kind);
+  return [
+    {title: t('action.rename'), icon: 'edit', onPress: () => rename(file)},
+    {
+      title: t('files.moveTo', {kind: t(`files.kinds.${kind}`)}),
+      icon: 'moveTo',
+      onPress: () => saveFile(file, {kind}),
+    },
+    {
+      title: t('action.delete'),
+      icon: 'delete',
+      isDestructive: true,
+      onPress: async () => (await remove(file)) && onDeleted?.(),
+    },
+  ];
+}

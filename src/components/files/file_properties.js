@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {FILE_KINDS} from '../../rules/tables';
+import {GUTTER} from '../../theme/metrics';
+import LinkRow from '../cells/link_row';
+import AppText from '../common/app_text';
+import Segments from '../common/segments';
+import {pickEntry} from '../sheets/pickers';
+import {saveFile} from './file_actions';
+import {formatSize} from './file_text';
+import OpenFileButton from './open_file_button';
+
+// The top of a file's screen. Each choice is saved by its tap.
+export default function FileProperties({file}) {
+  const {t} = useTranslation();
+
+  async function pick(facet) {
+    const id = await pickEntry(facet, file.projectId, file[facet]?.id ?? null);
+    if (id !== undefined) {
+      await saveFile(file, {[`${facet}Id`]: id});
+    }
+  }
+
+  return (
+    <View style={styles.column}>
+      <View>
+        <AppText role="heading" aria-level={2} type="heading">
+          {file.name}
+        </AppText>
+        <AppText type="detail" tone="muted">
+          {formatSize(file.sizeBytes)}
+        </AppText>
+      </View>
+      <OpenFileButton fileId={file.id} title={t('files.open')} />
+      <View>
+        <Segments
+          role="radio"
+          label={t('files.kind')}
+          options={FILE_KINDS.map(id => ({id, title: t(`files.kinds.${id}`)}))}
+          value={file.kind}
+          style={styles.kinds}
+          onChange={kind => saveFile(file, {kind})}
+        />
+        {['reader', 'draft'].map(facet => (
+          <LinkRow
+            key={facet}
+            icon={facet}
+            title={t(`facet.${facet}`)}
+            value={file[facet]?.name ?? t('files.notSet')}
+            onPress={() => pick(facet)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {gap: GUTTER, paddingTop: GUTTER},
+  kinds: {marginBottom: 5},
+});

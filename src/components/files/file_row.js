@@ -1,0 +1,23 @@
+import {useNavigation} from '@react-navigation/native';
+import ActionRow from '../cells/action_row';
+import MoreButton from '../cells/more_button';
+import Row from '../cells/row';
+import {fileActions} from './file_actions';
+import {describeFile} from './file_text';
+
+export default function FileRow({file}) {
+  const navigation = useNavigation();
+  const {id: fileId, projectId, name} = file;
+  const actions = fileActions(file);
+  return (
+    <ActionRow id={fileId} name={name} actions={actions}>
+      <Row
+        icon={file.kind === 'feedback' ? 'source' : 'file'}
+        title={name}
+        detail={describeFile(file)}
+        onPress={() => navigation.navigate('FileDetail', {projectId, fileId})}>
+        <MoreButton name={name} actions={actions} />
+      </Row>
+    </ActionRow>
+  );
+}

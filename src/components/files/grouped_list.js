@@ -1,0 +1,20 @@
+import GroupHeading from '../cells/group_heading';
+import List from '../common/list';
+
+const typeOf = item => (item.isHeading ? 'heading' : 'row');
+
+// Each group is `{title, items}`. One with no items is left out.
+export default function GroupedList({groups, renderRow}) {
+  const data = groups.flatMap(({title, items}) =>
+    items.length > 0 ? [{id: title, isHeading: true}, ...items] : [],
+  );
+  return (
+    <List
+      data={data}
+      getItemType={typeOf}
+      renderItem={({item}) =>
+        item.isHeading ? <GroupHeading title={item.id} /> : renderRow(item)
+      }
+    />
+  );
+}

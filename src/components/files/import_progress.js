@@ -1,0 +1,40 @@
+import {observer} from 'mobx-react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import FileImports from '../../stores/FileImports';
+import {useColors} from '../../theme/theme';
+import AppText from '../common/app_text';
+import Meter from '../common/meter';
+
+// A phone's copy reports nothing until it ends, so there is a spinner too.
+export default observer(function ImportProgress({projectId, style}) {
+  const {t} = useTranslation();
+  const colors = useColors();
+  return FileImports.runningIn(projectId).map(([id, {name, percent}]) => (
+    <View
+      key={id}
+      accessible
+      role="progressbar"
+      aria-label={t('files.importing', {name})}
+      aria-valuenow={percent}
+      style={[styles.row, style]}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <View style={styles.texts}>
+        <AppText type="detail" numberOfLines={1}>
+          {t('files.importing', {name})}
+        </AppText>
+        <Meter percent={percent} />
+      </View>
+    </View>
+  ));
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 10,
+  },
+  texts: {flex: 1, gap: 4},
+});

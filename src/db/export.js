@@ -1,0 +1,68 @@
+import {CSV_HEAD, csvLines} from '../utils/csv_notes';
+import {byName} from '../utils/search_text';
+import {readCatalog} from './catalog';
+import {describeNotes} from './note_details';
+
+const NOTES_PER_PART = 1000;
+
+// The order of the table's key, which is also the order of the Notes list.
+const ORDER = 'p.done, p.rank, p.id';
+const BEFORE_FIRST = {done: -1, rank: 0, id: ''};
+const PLACEMENTS = `SELECT * FROM placements p
+  WHERE project = ? AND section = ? AND (${ORDER}) > (?, ?, ?)
+  ORDER BY ${ORDER} LIMIT ${NOTES_PER_PART}`;
+
+// Top-level projects by name, archived ones too.
+export const readExportable = async tx =>
+  byName(
+    await tx.all(
+      'SELECT id, title AS name FROM projects WHERE parentId IS NULL AND deletedAt IS NULL',
+    ),
+  );
+
+async function readPart(tx, catalog, sectionNum, {done, rank, id}) {
+  const {num, title: projectTitle} = catalog.project;
+  const params = [num, sectionNum, done, rank, id];
+  const notes = await describeNotes(tx, catalog, PLACEMENTS, params, ORDER);
+  const extras = await tx.all(
+    `SELECT p.done, p.rank, n.updatedAt, s.receivedOn, f.name AS fileName
+    FROM (${PLACEMENTS}) p CROSS JOIN notes n ON n.num = p.note
+    LEFT JOIN sessions s ON s.id = n.sessionId AND s.deletedAt IS NULL
+    LEFT JOIN files f ON f.id = n.fileId AND f.deletedAt IS NULL
+    ORDER BY ${ORDER}`,
+    params,
+  );
+  return notes.map((note, index) =>
+    Object.assign(note, extras[index], {projectTitle}),
+  );
+}
+
+async function writeSection(tx, catalog, section, write) {
+  // Each part indexes the catalog, so it is given only the section it needs.
+  const names = {...catalog, section: section ? [section] : []};
+  let last = BEFORE_FIRST;
+  while (last) {
+    const notes = await readPart(tx, names, section?.num ?? 0, last);
+    await write(csvLines(notes));
+    last = notes[NOTES_PER_PART - 1];
+  }
+}
+
+// Hands `write` the CSV of a project and its subprojects, a part at a time, and
+// keeps none of it. It is one read, so no change can come between two parts.
+export async function writeProjectCsv(tx, {projectId, write}) {
+  const {projects} = await readCatalog(tx, {projectId, withSubprojects: true});
+  await write(CSV_HEAD);
+  for (const {id} of projects) {
+    const catalog = await readCatalog(tx, {projectId: id});
+    for (const section of [...catalog.section, null]) {
+      await writeSection(tx, catalog, section, write);
+    }
+  }
+}
+
+export async function readProjectCsv(tx, {projectId}) {
+  const parts = [];
+  await writeProjectCsv(tx, {projectId, write: part => parts.push(part)});
+  return parts.join('');
+}

@@ -1,0 +1,67 @@
+import keyBy from 'lodash/keyBy';
+import {codedError} from '../utils/errors';
+import {byName} from '../utils/search_text';
+import {readCatalog} from './catalog';
+import {deleteRows, patchRows, saveRows} from './core/write';
+import {describeNotes} from './note_details';
+import {setLocalPath} from './sync/transfers';
+
+export const NOTES_PER_PAGE = 40;
+
+const selectFiles = (tx, column, value) =>
+  tx.all(
+    `SELECT id, projectId, kind, name, mimeType, sizeBytes, localPath, readerId, draftId,
+      (SELECT count(*) FROM notes WHERE fileId = f.id AND deletedAt IS NULL) AS notes
+    FROM files f WHERE ${column} = ? AND deletedAt IS NULL`,
+    [value],
+  );
+
+// A deleted project shows no files, and a dead reader or draft reads as none.
+async function settleFiles(tx, projectId, rows) {
+  const catalog = await readCatalog(tx, {projectId});
+  const readers = keyBy(catalog.reader, 'id');
+  const drafts = keyBy(catalog.draft, 'id');
+  return (catalog.project ? rows : []).map(({readerId, draftId, ...file}) => ({
+    ...file,
+    reader: readers[readerId] ?? null,
+    draft: drafts[draftId] ?? null,
+  }));
+}
+
+export async function readFiles(tx, {projectId}) {
+  const rows = await selectFiles(tx, 'projectId', projectId);
+  return byName(await settleFiles(tx, projectId, rows));
+}
+
+export async function readFile(tx, {fileId}) {
+  const [row] = await selectFiles(tx, 'id', fileId);
+  const [file] = row ? await settleFiles(tx, row.projectId, [row]) : [];
+  return file ?? null;
+}
+
+// One page of the notes that link to a file, as they were entered.
+export const readNotesOfFile = async (tx, {projectId, fileId, page}) =>
+  describeNotes(
+    tx,
+    await readCatalog(tx, {projectId}),
+    `SELECT p.* FROM notes n CROSS JOIN placements p ON p.note = n.num
+    WHERE n.fileId = ? ORDER BY p.id LIMIT ${NOTES_PER_PAGE} OFFSET ?`,
+    [fileId, page * NOTES_PER_PAGE],
+  );
+
+// Records a file whose bytes are already at `localPath`.
+export async function addFile(tx, {localPath, ...file}) {
+  // The project may have gone while the bytes were being copied.
+  if (!(await readCatalog(tx, file)).project) {
+    throw codedError('project_gone');
+  }
+  await saveRows(tx, 'files', [{readerId: null, draftId: null, ...file}]);
+  await setLocalPath(tx, file.id, localPath);
+}
+
+// For `name`, `kind`, `readerId` and `draftId`.
+export const updateFile = (tx, id, fields) =>
+  patchRows(tx, 'files', [id], fields);
+
+// Its notes then read as having no file. Its bytes stay until the purge.
+export const deleteFile = (tx, id) => deleteRows(tx, 'files', [id]);
