@@ -38,25 +38,37 @@ function watchForPremium(isBack) {
   }
 }
 
+function afterCommit({byUser}) {
+  refreshSyncStatus();
+  if (byUser) {
+    Sync.afterChange();
+  }
+}
+
+let subscriptions = [];
+
+export function stopServices() {
+  subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+  Sync.connect(null);
+}
+
 // Starts all that runs behind the screens. Without an account it makes no call.
 export async function startServices(db) {
+  stopServices();
   await Promise.all([Preferences.load(), Account.load(), AccountData.load()]);
   // What it can't do now, as on a full disk, it does at a later launch.
   await tidyAtLaunch({db, files}, {isSyncOn: Sync.is_on}).catch(() => {});
 
   followDevice();
-  focusManager.subscribe(watchForPremium);
-  onlineManager.subscribe(watchForPremium);
-  watchCrashes(reportCrash);
-  reaction(() => (Sync.is_on ? Account.api : null), Sync.connect, {
-    fireImmediately: true,
-  });
-  db.subscribe(({byUser}) => {
-    refreshSyncStatus();
-    if (byUser) {
-      Sync.afterChange();
-    }
-  });
+  subscriptions = [
+    focusManager.subscribe(watchForPremium),
+    onlineManager.subscribe(watchForPremium),
+    watchCrashes(reportCrash),
+    db.subscribe(afterCommit),
+    reaction(() => (Sync.is_on ? Account.api : null), Sync.connect, {
+      fireImmediately: true,
+    }),
+  ];
 
   sendWaitingReport();
   if (Account.user) {

@@ -1,0 +1,234 @@
+const {startTokenIssuer} = require('../__tests__/support/token_issuer');
+const {
+  createAccount,
+  expect,
+  newEmail,
+  pending,
+  returnToApp,
+  startSignedIn,
+  submitSignIn,
+  test,
+} = require('./support/account_steps');
+const {startApp} = require('./support/fixtures');
+const {
+  addFeedback,
+  button,
+  createProject,
+  field,
+  sheet,
+  startInProject,
+  startWithoutAccount,
+  tap,
+  text,
+  toggle,
+} = require('./support/steps');
+
+const crash = (page, message) =>
+  page.evaluate(
+    words =>
+      dispatchEvent(new ErrorEvent('error', {error: new TypeError(words)})),
+    message,
+  );
+
+async function signInFromSettings(page, {email}) {
+  await tap(page, 'Sign in');
+  await submitSignIn(page, email);
+}
+
+test('"Use without account" makes no calls', async ({page, baseURL}) => {
+  const requests = [];
+  page.context().on('request', request => requests.push(request.url()));
+  await startInProject(page);
+  await addFeedback(page, {reader: 'Reader A', notes: ['Too slow']});
+  await tap(page, 'Back');
+  await tap(page, 'Settings');
+  await toggle(page, 'Send crash reports').click();
+  await crash(page, 'Too slow');
+  await returnToApp(page);
+  await page.reload();
+  await expect(toggle(page, 'Send crash reports')).toBeChecked();
+
+  const paths = requests.map(url => url.replace(baseURL, ''));
+  expect(
+    paths.filter(path => !/^\/(assets\/.*|icon\..*|settings|)$/.test(path)),
+  ).toEqual([]);
+});
+
+test('a fourth project asks for premium, which asks for an account', async ({
+  page,
+  other,
+}) => {
+  await startWithoutAccount(page);
+  for (const title of ['One', 'Two', 'Three']) {
+    await createProject(page, title);
+  }
+  await tap(page, 'Create project');
+  await expect(text(page, /Free use has room for 3 projects/)).toBeVisible();
+
+  const email = newEmail();
+  await tap(page, 'Buy premium');
+  await submitSignIn(page, email, 'Create account');
+  await expect(sheet(page)).toContainText(
+    'sending starts once you have premium',
+  );
+  await tap(page, 'Upload');
+  await tap(page, 'Buy premium');
+  await tap(page, 'Done');
+  await createProject(page, 'Four');
+  await tap(page, 'Settings');
+  await expect(pending(page)).toHaveText('Pending changes0');
+
+  await startSignedIn(other, {email});
+  for (const title of ['One', 'Four']) {
+    await expect(button(other, title)).toBeVisible();
+  }
+});
+
+test('signing in says what is wrong, and keeps what was typed', async ({
+  page,
+  request,
+}) => {
+  const {email} = await createAccount(request);
+  await page.goto('/');
+  await field(page, 'E-mail').fill('writer');
+  await tap(page, 'Sign in');
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter an address like name@example.com.',
+    'Use at least 8 characters.',
+  ]);
+  await submitSignIn(page, newEmail());
+  await expect(page.getByRole('alert')).toHaveText(/don’t match an account/);
+  await submitSignIn(page, ` ${email.toUpperCase()}`, 'Create account');
+  await expect(page.getByRole('alert')).toHaveText(/already has an account/);
+
+  await page.getByLabel('Password').press('Enter');
+  await tap(page, 'Settings');
+  await page.reload();
+  await expect(text(page, email)).toBeVisible();
+});
+
+test('platform sign-in leads from its button to Projects', async ({page}) => {
+  const issuer = await startTokenIssuer();
+  const app = await startApp(issuer.env);
+  try {
+    await page.goto(app.url);
+    for (const answer of ['Cancel', 'Continue']) {
+      const opened = page.waitForEvent('popup');
+      await tap(page, 'Continue with Apple');
+      await tap(await opened, answer);
+    }
+    await expect(text(page, 'No projects yet')).toBeVisible();
+    await tap(page, 'Settings');
+    await expect(text(page, issuer.person.email)).toBeVisible();
+  } finally {
+    await app.stop();
+    await issuer.stop();
+  }
+});
+
+test('another user’s work is sent nowhere after "Not now", and Erase names it', async ({
+  page,
+  request,
+}) => {
+  const first = await createAccount(request);
+  const second = await createAccount(request, 'premium');
+  await startSignedIn(page, first);
+  await createProject(page, 'Novel');
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
+  await tap(page, 'Sign out and keep data');
+
+  const syncCalls = [];
+  page.on(
+    'request',
+    call => /\/sync\//.test(call.url()) && syncCalls.push(call),
+  );
+  await signInFromSettings(page, second);
+  await expect(sheet(page)).toContainText('belong to another account');
+  await tap(page, 'Not now');
+  await expect(text(page, second.email)).toBeVisible();
+  await page.reload();
+  await tap(page, 'Upload or erase this device’s work');
+  await tap(page, 'Erase');
+  await expect(sheet(page)).toContainText('Never sent: 1 project.');
+  expect(syncCalls).toEqual([]);
+
+  await tap(page, 'Erase everything');
+  await expect(pending(page)).toHaveText('Pending changes0');
+  await tap(page, 'Back');
+  await expect(text(page, 'No projects yet')).toBeVisible();
+  expect(await second.rows('projects')).toEqual([]);
+});
+
+test('work erased at sign-out comes back from the account', async ({
+  page,
+  request,
+}) => {
+  const account = await createAccount(request, 'premium');
+  await startSignedIn(page, account);
+  await createProject(page, 'Novel');
+  await tap(page, 'Settings');
+  await expect(pending(page)).toHaveText('Pending changes0');
+  await tap(page, 'Sign out');
+  await tap(page, 'Sign out and erase data');
+  await tap(page, 'Erase everything');
+  await tap(page, 'Back');
+  await expect(text(page, 'No projects yet')).toBeVisible();
+
+  await tap(page, 'Settings');
+  await signInFromSettings(page, account);
+  await expect(text(page, account.email)).toBeVisible();
+  await tap(page, 'Back');
+  await expect(button(page, 'Novel')).toBeVisible();
+});
+
+test('deleting the account keeps the work, and the other device asks for sign-in', async ({
+  page,
+  other,
+  request,
+}) => {
+  const account = await createAccount(request, 'premium');
+  await startSignedIn(page, account);
+  await createProject(page, 'Novel');
+  await expect.poll(() => account.rows('projects')).toHaveLength(1);
+  await startSignedIn(other, account);
+  await expect(button(other, 'Novel')).toBeVisible();
+
+  await tap(page, 'Settings');
+  await tap(page, 'Delete account');
+  await tap(sheet(page), 'Delete account');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(button(page, 'Novel')).toBeVisible();
+
+  await returnToApp(other);
+  await expect(text(other, /Your sign-in has ended/)).toBeVisible();
+  await other.reload();
+  await expect(button(other, 'Novel')).toBeVisible();
+  await tap(other, 'Sign in');
+  await expect(field(other, 'E-mail')).toHaveValue(account.email);
+});
+
+test('a crash is reported only with the toggle on, and without its message', async ({
+  page,
+  request,
+}) => {
+  const reports = [];
+  page.on('response', response => {
+    if (response.url().endsWith('/crash')) {
+      reports.push([response.status(), response.request().postDataJSON()]);
+    }
+  });
+  await startSignedIn(page, await createAccount(request));
+  await tap(page, 'Settings');
+  await expect(toggle(page, 'Send crash reports')).not.toBeChecked();
+  await page.evaluate(() =>
+    dispatchEvent(new ErrorEvent('error', {error: new RangeError()})),
+  );
+  await toggle(page, 'Send crash reports').click();
+  await crash(page, 'Too slow\n    at Letter.js:1:2\nreader@example.com');
+
+  await expect
+    .poll(() => reports)
+    .toEqual([[204, {stack: 'TypeError', appVersion: expect.any(String)}]]);
+});

@@ -1,0 +1,72 @@
+import memoize from 'lodash/memoize';
+import {types} from 'mobx-state-tree';
+import * as files from '../device/files';
+import {retryFailures, runCycle} from '../sync/cycle';
+import {createDownloads} from '../sync/downloads';
+import {startSchedule} from '../sync/schedule';
+import Account from './Account';
+import Database from './Database';
+import Premium from './Premium';
+
+const IDLE = {is_running: false, error_code: null, rows_received: 0};
+
+const Sync = types
+  .model('Sync')
+  .volatile(() => ({...IDLE, is_online: true}))
+  .views(self => ({
+    get is_on() {
+      return Account.owns_data && Premium.is_premium;
+    },
+    get is_offline() {
+      return !self.is_online || self.error_code === 'unreachable';
+    },
+  }))
+  .actions(self => {
+    const downloads = memoize(db => createDownloads({db, files}));
+    let schedule = null;
+
+    function follow({isRunning, error}) {
+      self.update({is_running: isRunning});
+      if (!isRunning) {
+        self.update({error_code: error ? (error.code ?? 'unknown') : null});
+      }
+      if (error?.code === 'premium_required') {
+        Premium.lapse();
+      }
+    }
+
+    return {
+      update(changes) {
+        Object.assign(self, changes);
+      },
+
+      // Syncs through `api` from now on, or with null stops.
+      connect(api) {
+        schedule?.stop();
+        self.update(IDLE);
+        const onReceived = rows =>
+          self.update({rows_received: self.rows_received + rows});
+        schedule =
+          api &&
+          startSchedule({
+            cycle: signal =>
+              runCycle({db: Database.db, api, signal, onReceived}),
+            onState: follow,
+          });
+      },
+
+      afterChange: () => schedule?.soon(),
+
+      async syncNow() {
+        await retryFailures(Database.db);
+        await schedule?.now();
+      },
+
+      // Resolves to the file's `localPath`, after downloading it if need be.
+      // Rejects with 'file_unavailable', or 'storage_full'.
+      fetchFile: fileId =>
+        downloads(Database.db)(fileId, Account.owns_data ? Account.api : null),
+    };
+  });
+
+export default Sync.create();
