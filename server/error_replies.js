@@ -21,8 +21,11 @@ function toApiError(error) {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(FRAMEWORK_CODES[error.statusCode] ?? 'bad_request');
   }
+  // PostgreSQL calls an error fatal when it ends or refuses the connection.
   const isOutage =
-    OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);
+    error.severity === 'FATAL' ||
+    OUTAGE_CODE.test(error.code) ||
+    OUTAGE_MESSAGE.test(error.message);
   return new ApiError(isOutage ? 'unavailable' : 'internal');
 }
 

@@ -1,6 +1,7 @@
-import {generateKeyPairSync, sign} from 'node:crypto';
+import {generateKeyPair, sign} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
+import {promisify} from 'node:util';
 
 const PROVIDERS = {
   apple: {
@@ -42,7 +43,7 @@ const form = (action, label, fields) =>
 // Start the backend with `env`. The sign-in page has the buttons "Continue" and
 // "Cancel", and signs in whoever `person` says.
 export async function startTokenIssuer() {
-  const {publicKey, privateKey} = generateKeyPairSync('rsa', {
+  const {publicKey, privateKey} = await promisify(generateKeyPair)('rsa', {
     modulusLength: 2048,
   });
   const header = {alg: 'RS256', kid: 'test'};
@@ -99,7 +100,8 @@ export async function startTokenIssuer() {
         .setHeader('content-type', 'text/html')
         .end(signInPage(page, Object.fromEntries(searchParams)));
     } else {
-      response.writeHead(404).end();
+      // A browser asks for an icon, and would log a 404 as an error.
+      response.writeHead(204).end();
     }
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {ApiError, parseRequest} from '../errors.js';
+import {appStoreReceiptReader} from './app_store.js';
 import {playReceiptReader} from './google_play.js';
 import {isFromThisMachine, readLocalReceipt} from './local_store.js';
 import {
@@ -20,17 +21,14 @@ const RECEIPT = z.discriminatedUnion('store', [
 ]);
 
 // Each reader works offline, and throws unless the receipt is in order.
-const configuredReaders = async ({appStore, play, localBilling}) => ({
-  // Its certificate parser is slow to load, and most servers never need it.
-  apple:
-    appStore &&
-    (await import('./app_store.js')).appStoreReceiptReader(appStore),
+const configuredReaders = ({appStore, play, localBilling}) => ({
+  apple: appStore && appStoreReceiptReader(appStore),
   google: play && playReceiptReader(play),
   local: localBilling && readLocalReceipt,
 });
 
 export async function billingRoutes(app, {backend, guards}) {
-  const readers = await configuredReaders(backend.config);
+  const readers = configuredReaders(backend.config);
 
   async function readReceipt(receipt, request) {
     const read = readers[receipt.store];
