@@ -1,3 +1,5 @@
+const {randomBytes} = require('node:crypto');
+const {readFileSync} = require('node:fs');
 const {
   createAccount,
   expect,
@@ -64,6 +66,38 @@ test('an edit made offline reaches the second device', async ({
   await expect(text(page, OFFLINE)).toBeHidden();
   await returnToApp(other);
   await expect(button(other, 'The middle drags')).toBeVisible();
+});
+
+test('a file imported on one device opens on the other', async ({
+  page,
+  other,
+  request,
+}) => {
+  const account = await shareNote({page, other, request});
+  const buffer = randomBytes(10 * 1024 * 1024);
+  await tab(page, 'Files').click();
+  const picking = page.waitForEvent('filechooser');
+  await tap(page, 'Import file');
+  await (
+    await picking
+  ).setFiles({name: 'Zoë’s notes.zip', mimeType: 'application/zip', buffer});
+  await expectOnServer(account, 'files', {remotePath: expect.any(String)});
+
+  await returnToApp(other);
+  await tab(other, 'Files').click();
+  await tap(other, 'Zoë’s notes.zip');
+  await other.context().setOffline(true);
+  await tap(other, 'Open file');
+  await expect(text(other, 'File not available offline')).toBeVisible();
+
+  await other.context().setOffline(false);
+  await other.route('**/files/*', async route => {
+    await expect(button(other, 'Downloading…')).toBeVisible();
+    await route.continue();
+  });
+  const saving = other.waitForEvent('download');
+  await tap(other, 'Open file');
+  expect(readFileSync(await (await saving).path()).equals(buffer)).toBe(true);
 });
 
 test('a sync leaves a form alone, and its save keeps the other edit', async ({

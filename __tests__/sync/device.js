@@ -6,9 +6,9 @@ import {createSession} from '../../src/api/Session';
 import {selectRows} from '../../src/db/core/rows';
 import {saveRows} from '../../src/db/core/write';
 import {saveFeedback} from '../../src/db/feedback';
+import {addFile as recordFile} from '../../src/db/files';
 import {createProject} from '../../src/db/projects';
 import {readSyncStatus} from '../../src/db/sync/status';
-import {setLocalPath} from '../../src/db/sync/transfers';
 import {TABLES} from '../../src/rules/tables';
 import {runCycle} from '../../src/sync/cycle';
 import {createDownloads} from '../../src/sync/downloads';
@@ -142,21 +142,17 @@ export async function addFile(device, projectId, content) {
   const id = randomUUID();
   const bytes = Buffer.from(content);
   device.files.bytes.set(id, bytes);
-  await device.change(async tx => {
-    await saveRows(tx, 'files', [
-      {
-        id,
-        projectId,
-        kind: 'feedback',
-        name: 'Letter.txt',
-        mimeType: 'text/plain',
-        sizeBytes: bytes.length,
-        readerId: null,
-        draftId: null,
-      },
-    ]);
-    await setLocalPath(tx, id, id);
-  });
+  await device.change(tx =>
+    recordFile(tx, {
+      id,
+      projectId,
+      kind: 'feedback',
+      name: 'Letter.txt',
+      mimeType: 'text/plain',
+      sizeBytes: bytes.length,
+      localPath: id,
+    }),
+  );
   return id;
 }
 

@@ -69,7 +69,6 @@ const Status = observer(function () {
           icon="sync"
           tone="accentText"
           title={t('sync.now')}
-          label={t('sync.now')}
           detail={describeState(t, status)}
           onPress={() => Sync.syncNow().catch(showProblem)}
         />

@@ -1,0 +1,162 @@
+import {network} from '../account/phone_network';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import RNFS from 'react-native-fs';
+import {createProject, deleteProject} from '../../src/db/projects';
+import {listKeptFiles} from '../../src/device/files';
+import {settings} from '../../src/device/settings';
+import FileImports from '../../src/stores/FileImports';
+import {reportCrash, stopServices} from '../../src/stores/services';
+import Sync from '../../src/stores/Sync';
+import {phone, setConnected} from '../doubles/phone';
+import {
+  answer,
+  change,
+  control,
+  launch,
+  launchWithoutAccount,
+  press,
+  queryControl,
+  type,
+} from '../support/app';
+import {startServer} from '../support/server';
+
+jest.mock('../../app.json', () => ({
+  ...jest.requireActual('../../app.json'),
+  serverUrl: 'https://backend.example',
+}));
+
+let server;
+
+beforeAll(async () => {
+  server = await startServer();
+  network.resolve = url => url.replace(settings.serverUrl, server.url);
+  const {downloadFile} = RNFS;
+  RNFS.downloadFile = options =>
+    downloadFile({...options, fromUrl: network.resolve(options.fromUrl)});
+});
+afterAll(() => server.stop());
+beforeEach(() => {
+  network.calls = [];
+});
+afterEach(() => {
+  stopServices();
+  jest.restoreAllMocks();
+});
+
+const addProject = title => change(tx => createProject(tx, {title}));
+
+const restart = () => {
+  screen.unmount();
+  launch();
+};
+
+async function signIn({email, password}) {
+  await type('E-mail', email);
+  await type('Password', password);
+  await press('Sign in');
+}
+
+async function launchSignedIn(account) {
+  launch();
+  await signIn(account);
+  await control('Create project');
+}
+
+const expectOnServer = (account, table, row) =>
+  waitFor(async () =>
+    expect((await account.pullAll()).rows).toContainEqual({
+      table,
+      row: expect.objectContaining(row),
+    }),
+  );
+
+function importFile(projectId, content) {
+  phone.pick = {name: 'Letter.txt', content};
+  return act(() => FileImports.pickAndKeep({projectId, kind: 'feedback'}));
+}
+
+test('a sign-in lives in the keychain, and an offline change syncs on reconnecting', async () => {
+  const account = await server.registerPremium();
+  await launchSignedIn(account);
+  expect([...phone.keychain.values()].join()).toMatch(/refreshToken/);
+  expect([...phone.storage.values()].join()).not.toMatch(/Token/);
+
+  phone.isConnected = false;
+  restart();
+  await screen.findByText('Offline — changes will sync later');
+  await addProject('Novel');
+  await act(async () => setConnected(true));
+  await expectOnServer(account, 'projects', {title: 'Novel'});
+  expect(screen.queryByText(/^Offline/)).toBeNull();
+});
+
+test('a file is uploaded from the disk, erased at sign-out, and downloaded again', async () => {
+  const account = await server.registerPremium();
+  await launchSignedIn(account);
+  const id = await importFile(await addProject('Novel'), 'Dear writer');
+  await expectOnServer(account, 'files', {remotePath: `/files/${id}`});
+  expect(String((await account.download(id)).body)).toBe('Dear writer');
+
+  await press('Settings');
+  await press('Sign out');
+  await answer('Sign out and erase data');
+  await answer('Erase everything');
+  await waitFor(async () => expect(await listKeptFiles()).toEqual([]));
+  expect(phone.keychain.size).toBe(0);
+
+  await press('Sign in');
+  await signIn(account);
+  await control('Sync now');
+  await waitFor(() => Sync.fetchFile(id));
+  expect(await listKeptFiles()).toEqual([`${id}.txt`]);
+});
+
+test('a deleted project’s file is purged at a launch 31 days later, with no call', async () => {
+  await launchWithoutAccount();
+  const projectId = await addProject('Novel');
+  await importFile(projectId, 'Dear writer');
+  await change(tx => deleteProject(tx, projectId));
+
+  const {now} = Date;
+  jest.spyOn(Date, 'now').mockImplementation(() => now() + 31 * 86_400_000);
+  restart();
+  await control('Create project');
+  expect(await listKeptFiles()).toEqual([]);
+  expect(network.calls).toEqual([]);
+});
+
+test('a purchase that the backend does not confirm leaves free use', async () => {
+  await launchSignedIn(await server.register());
+  await press('Settings');
+  await press('Premium');
+  jest.spyOn(network, 'resolve').mockReturnValue(`${server.url}/missing`);
+  await press('Buy premium');
+  await screen.findByText('That didn’t work. Your notes are safe.');
+  expect(screen.queryByText('You have premium.')).toBeNull();
+});
+
+test('a build with no store says that purchases are unavailable', async () => {
+  jest.replaceProperty(settings, 'localBilling', false);
+  await launchWithoutAccount();
+  await press('Settings');
+  await press('Premium');
+  await screen.findByText(/Purchases are unavailable/);
+  expect(queryControl('Buy premium')).toBeNull();
+});
+
+test('a crash report that could not go out is sent at the next launch', async () => {
+  await launchSignedIn(await server.register());
+  await press('Settings');
+  await press('Send crash reports', 'switch');
+  jest.spyOn(network, 'resolve').mockReturnValueOnce(`${server.url}/missing`);
+  await reportCrash(new TypeError('Too slow'));
+
+  restart();
+  await control('Create project');
+  await waitFor(async () =>
+    expect(await server.db.selectFrom('crashes').selectAll().execute()).toEqual(
+      [expect.objectContaining({stack: expect.stringMatching(/^TypeError\n/)})],
+    ),
+  );
+  expect(JSON.stringify(network.calls)).not.toMatch(/Too slow/);
+});
