@@ -21,7 +21,7 @@ export async function readAgreement(tx, view) {
   const rows = [...catalog.section, null]
     .map(section => ({
       section,
-      readers: inScope.readersBySection.get(section?.num ?? 0)?.size ?? 0,
+      readers: inScope.bySection.get(section?.num ?? 0)?.total ?? 0,
     }))
     .filter(({section, readers}) =>
       filters.section.length > 0
@@ -31,24 +31,14 @@ export async function readAgreement(tx, view) {
 
   function cardFor(tag) {
     const {readers, notes, open, sections} = counted.tags.get(tag.id);
-    const cells = rows.map(
-      row => sections.get(row.section?.num ?? 0)?.size ?? 0,
-    );
+    const cells = rows.map(row => sections.get(row.section?.num ?? 0) ?? 0);
     const topSections = rows
       .map(({section}, index) => ({section, readers: cells[index]}))
       .filter(place => place.section && place.readers > 0)
       .sort((a, b) => b.readers - a.readers)
       .slice(0, TOP_SECTIONS);
-    const percent = percentOf(readers.size, inScope.readers);
-    return {
-      tag,
-      readers: readers.size,
-      percent,
-      notes,
-      open,
-      cells,
-      topSections,
-    };
+    const percent = percentOf(readers, inScope.readers);
+    return {tag, readers, percent, notes, open, cells, topSections};
   }
 
   // The catalog is in order of name, and this sort keeps that for ties.

@@ -2,11 +2,42 @@ import orderBy from 'lodash/orderBy';
 import {liveFilters, NO_FILTERS, NONE} from '../rules/filters';
 import {percentOf} from '../rules/percent';
 import {readCatalog} from './catalog';
-import {feedbackOf} from './feedback';
 import {tallyNotes} from './tally';
 
 // In the order shown: what still needs work comes first.
 const VERDICTS = ['still_raised', 'new', 'not_reread', 'not_raised_again'];
+
+// The plus keeps SQLite on the index by draft.
+const FEEDBACK_ON_DRAFT =
+  'FROM sessions WHERE draftId = ? AND +projectId = ? AND deletedAt IS NULL';
+
+async function draftsWithFeedback(tx, drafts) {
+  const read = [];
+  for (const draft of drafts) {
+    const rows = await tx.all(`SELECT 1 ${FEEDBACK_ON_DRAFT} LIMIT 1`, [
+      draft.id,
+      draft.projectId,
+    ]);
+    if (rows.length > 0) {
+      read.push(draft);
+    }
+  }
+  return read;
+}
+
+// What the chosen readers, or with none chosen all, say they read of a draft.
+async function readCoverage(tx, catalog, draft, readerIds) {
+  const rows = await tx.all(
+    `SELECT DISTINCT readerId, sectionId, readAll ${FEEDBACK_ON_DRAFT}`,
+    [draft.id, draft.projectId],
+  );
+  const known = new Set(catalog.reader.map(({id}) => id));
+  return rows.filter(
+    ({readerId}) =>
+      readerIds.length === 0 ||
+      readerIds.includes(known.has(readerId) ? readerId : NONE),
+  );
+}
 
 // The sections that the later draft has no feedback on; null is "no section".
 function findUnread(catalog, tally, feedback) {
@@ -14,7 +45,7 @@ function findUnread(catalog, tally, feedback) {
   const unread = feedback.some(item => item.readAll)
     ? []
     : catalog.section.filter(
-        ({id, num}) => !chosen.has(id) && !tally.readersBySection.has(num),
+        ({id, num}) => !chosen.has(id) && !tally.bySection.has(num),
       );
   return feedback.length > 0 ? unread : [...unread, null];
 }
@@ -27,16 +58,13 @@ function verdictFor(before, after, unread) {
 }
 
 // By default the latest two drafts that have feedback; always in their order.
-function choosePair(drafts, feedback, draftIds = []) {
+function choosePair(drafts, read, draftIds = []) {
   const chosen = drafts.filter(draft => draftIds.includes(draft.id));
-  const read = drafts.filter(draft =>
-    feedback.some(item => item.draft === draft),
-  );
   return chosen.length === 2 && read.length >= 2 ? chosen : read.slice(-2);
 }
 
 function shareOf(tally, key) {
-  const readers = tally.tags.get(key)?.readers.size ?? 0;
+  const readers = tally.tags.get(key)?.readers ?? 0;
   return {
     readers,
     of: tally.readers,
@@ -52,8 +80,8 @@ export async function readComparison(tx, {draftIds, ...view}) {
     view.filters,
   );
   const catalog = await readCatalog(tx, {projectId: view.projectId});
-  const feedback = await feedbackOf(tx, catalog);
-  const [earlier, later] = choosePair(catalog.draft, feedback, draftIds);
+  const read = await draftsWithFeedback(tx, catalog.draft);
+  const [earlier, later] = choosePair(catalog.draft, read, draftIds);
   if (!later) {
     return null;
   }
@@ -69,11 +97,7 @@ export async function readComparison(tx, {draftIds, ...view}) {
   const unreadInLater = findUnread(
     catalog,
     after,
-    feedback.filter(
-      item =>
-        item.draft === later &&
-        (reader.length === 0 || reader.includes(item.reader?.id ?? NONE)),
-    ),
+    await readCoverage(tx, catalog, later, reader),
   );
 
   // The tag filter picks rows. Counting other tags only on the chosen tags'

@@ -1,47 +1,59 @@
+import sortBy from 'lodash/sortBy';
 import {NONE} from '../rules/filters';
 import {noteConditions} from './conditions';
 
-function addTo(sets, key, readers) {
-  const set = sets.get(key) ?? sets.set(key, new Set()).get(key);
-  readers.forEach(reader => set.add(reader));
+// Counts distinct readers, in all and for each tag. Tags must come one after
+// another: then a reader's last tag tells a repeat, with no set for each cell.
+class ReaderCount {
+  total = 0;
+  lastTagOf = [];
+
+  // True if this reader had not yet raised this tag.
+  add(reader, tag) {
+    const last = this.lastTagOf[reader];
+    this.lastTagOf[reader] = tag;
+    this.total += last === undefined ? 1 : 0;
+    return last !== tag;
+  }
 }
 
 // Who raised what, and where: the one count behind the cards, the map and the
 // comparison. It follows the order of `taggings`, so SQLite sorts nothing, and
-// comes back as one string, since each row costs a trip across a bridge.
+// packs a tag's notes into one row, since each row costs a trip across a bridge.
 export async function tallyNotes(tx, catalog, ...filterSets) {
   const {where, params} = noteConditions(catalog, ...filterSets);
-  const [{cells}] = await tx.all(
-    `SELECT group_concat(cell) AS cells FROM (
-      SELECT format('[%s,%d,%d,[%s]]', json_quote(tag), section, sum(done), group_concat(reader)) AS cell
-      FROM taggings WHERE ${where} GROUP BY project, tag, section)`,
+  const rows = await tx.all(
+    `SELECT tag, count(*) AS notes, sum(done) AS done,
+      json_group_array(section) AS sections, json_group_array(reader) AS readers
+    FROM taggings WHERE ${where} GROUP BY project, tag`,
     params,
   );
+  const everywhere = new ReaderCount();
+  const bySection = new Map();
   const tags = new Map();
-  const readersBySection = new Map();
-  for (const [key, section, done, readers] of JSON.parse(`[${cells ?? ''}]`)) {
-    if (!tags.has(key)) {
-      tags.set(key, {
-        notes: 0,
-        open: 0,
-        readers: new Set(),
-        sections: new Map(),
-      });
-    }
-    const tag = tags.get(key);
-    tag.notes += readers.length;
-    tag.open += readers.length - done;
-    readers.forEach(reader => tag.readers.add(reader));
-    addTo(tag.sections, section, readers);
-    addTo(readersBySection, section, readers);
+
+  for (const {tag: key, notes, done, ...packed} of sortBy(rows, 'tag')) {
+    const tag = tags.get(key) ?? {
+      notes: 0,
+      open: 0,
+      readers: 0,
+      sections: new Map(),
+    };
+    tags.set(key, tag);
+    tag.notes += notes;
+    tag.open += notes - done;
+    const readers = JSON.parse(packed.readers);
+    JSON.parse(packed.sections).forEach((section, index) => {
+      if (!bySection.has(section)) {
+        bySection.set(section, new ReaderCount());
+      }
+      if (bySection.get(section).add(readers[index], tag)) {
+        tag.sections.set(section, (tag.sections.get(section) ?? 0) + 1);
+        tag.readers += everywhere.add(readers[index], tag) ? 1 : 0;
+      }
+    });
   }
-  const readers = new Set([...tags.values()].flatMap(tag => [...tag.readers]));
-  return {
-    tags,
-    untagged: tags.get(NONE),
-    readersBySection,
-    readers: readers.size,
-  };
+  return {tags, untagged: tags.get(NONE), bySection, readers: everywhere.total};
 }
 
 // The notes that pass `filters`, and beside them the scope that sets the "of 3".
