@@ -2,6 +2,8 @@ import {t} from 'i18next';
 import Database from './Database';
 import Notices from './Notices';
 
+let changesBegun = 0;
+
 async function reportingFailure(attempt) {
   try {
     return await attempt();
@@ -15,11 +17,15 @@ async function reportingFailure(attempt) {
 // the user why it failed. With an `undo` message, it offers to take it back.
 export const change = (job, {undo} = {}) =>
   reportingFailure(async () => {
+    const turn = ++changesBegun;
     const done = await Database.db.change(job);
     if (undo) {
       Notices.offerUndo(undo, () => {
-        Notices.clear();
-        return reportingFailure(done.undo);
+        // The offer stays on screen until the next change commits.
+        if (turn === changesBegun) {
+          Notices.clear();
+          reportingFailure(done.undo);
+        }
       });
     }
     return done;

@@ -1,16 +1,18 @@
 import {observer} from 'mobx-react';
-import {useEffect, useRef} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import Button from '../common/button';
+import Pages from '../common/pages';
 import FeedbackDetails from './feedback_details';
 import LineCard from './line_card';
 
-const FIRST_LINES = 12;
-// The list mounts other lines a moment late, which a fast typist would outrun.
-// So up to here, the line that is to take the focus counts among the first.
-const MOST_FIRST_LINES = 200;
+// The list mounts all but its first lines a moment late, which a fast typist
+// would outrun. So its first lines reach past the one that is to take the
+// focus, and pages keep that number small.
+const FIRST_LINES = 5;
+const PAGE = 200;
 
 const keyOf = line => line.key;
 
@@ -18,59 +20,69 @@ const keyOf = line => line.key;
 export default observer(function LineList({form, catalog, tags}) {
   const {t} = useTranslation();
   const list = useRef();
-  const lines = form.lines.slice();
-  const index = form.focus_index;
-  const shownCount = useRef(lines.length);
-
-  useEffect(() => {
-    if (index >= MOST_FIRST_LINES) {
-      list.current.scrollToIndex({index, animated: false, viewPosition: 0.5});
-    }
-  }, [index]);
+  const count = form.lines.length;
+  const shownCount = useRef(count);
+  const index = Math.min(form.focus_index, count - 1);
+  const start = index - (index % PAGE);
 
   // Keeps a new last line, and its controls, above the keyboard.
   function followLastLine() {
-    if (lines.length === shownCount.current + 1 && index === lines.length - 1) {
+    if (count === shownCount.current + 1 && index === count - 1) {
       list.current.scrollToEnd({animated: false});
     }
-    shownCount.current = lines.length;
+    shownCount.current = count;
   }
 
   return (
-    <FlatList
-      ref={list}
-      data={lines}
-      keyExtractor={keyOf}
-      renderItem={({item, index: at}) => (
-        <LineCard
-          line={item}
-          number={at + 1}
-          sections={catalog.section}
-          tags={tags}
-        />
-      )}
-      initialNumToRender={FIRST_LINES + (index < MOST_FIRST_LINES ? index : 0)}
-      removeClippedSubviews={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      onContentSizeChange={followLastLine}
-      onScrollToIndexFailed={({averageItemLength}) =>
-        list.current.scrollToOffset({
-          offset: averageItemLength * index,
-          animated: false,
-        })
-      }
-      ListHeaderComponent={<FeedbackDetails form={form} catalog={catalog} />}
-      ListFooterComponent={
-        <Button
-          kind="link"
-          icon="add"
-          title={t('feedback.addLine')}
-          style={styles.add}
-          onPress={() => form.continueAfter(lines.at(-1))}
-        />
-      }
-    />
+    <>
+      <Pages
+        count={count}
+        size={PAGE}
+        start={start}
+        onChange={from => form.update({focus_index: from})}
+      />
+      <FlatList
+        key={start}
+        ref={list}
+        data={form.lines.slice(start, start + PAGE)}
+        keyExtractor={keyOf}
+        renderItem={({item, index: at}) => (
+          <LineCard
+            line={item}
+            number={start + at + 1}
+            sections={catalog.section}
+            tags={tags}
+          />
+        )}
+        initialNumToRender={FIRST_LINES + index - start}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onContentSizeChange={followLastLine}
+        ListHeaderComponent={
+          start === 0 ? <FeedbackDetails form={form} catalog={catalog} /> : null
+        }
+        ListFooterComponent={
+          start + PAGE < count ? (
+            <Button
+              kind="link"
+              icon="forward"
+              title={t('feedback.nextPage')}
+              style={styles.add}
+              onPress={() => form.update({focus_index: start + PAGE})}
+            />
+          ) : (
+            <Button
+              kind="link"
+              icon="add"
+              title={t('feedback.addLine')}
+              style={styles.add}
+              onPress={() => form.continueAfter(form.lines.at(-1))}
+            />
+          )
+        }
+      />
+    </>
   );
 });
 

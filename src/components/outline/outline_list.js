@@ -1,38 +1,15 @@
-import range from 'lodash/range';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import {COLUMN, GUTTER} from '../../theme/metrics';
+import {COLUMN} from '../../theme/metrics';
 import {useOpenNotes} from '../agreement/use_open_notes';
-import Pill from '../common/pill';
+import Pages from '../common/pages';
 import {entryActions, moveEntry} from './outline_actions';
 import OutlineRow from './outline_row';
 
 // Dragging needs every row mounted, so a very long list comes in pages.
 const PAGE = 100;
-
-function Pages({count, start, onChange}) {
-  const {t} = useTranslation();
-  return (
-    <View style={COLUMN}>
-      <ScrollView horizontal contentContainerStyle={styles.pages}>
-        {range(0, count, PAGE).map(from => (
-          <Pill
-            key={from}
-            text={t('outline.range', {
-              from: from + 1,
-              to: Math.min(from + PAGE, count),
-            })}
-            isActive={from === start}
-            onPress={() => onChange(from)}
-          />
-        ))}
-      </ScrollView>
-    </View>
-  );
-}
 
 export default function OutlineList({outline}) {
   const {projectId, facet, entries} = outline;
@@ -54,9 +31,12 @@ export default function OutlineList({outline}) {
 
   return (
     <>
-      {entries.length > PAGE && (
-        <Pages count={entries.length} start={start} onChange={setPage} />
-      )}
+      <Pages
+        count={entries.length}
+        size={PAGE}
+        start={start}
+        onChange={setPage}
+      />
       <Animated.ScrollView
         ref={scroller}
         contentContainerStyle={styles.content}>
@@ -74,6 +54,8 @@ export default function OutlineList({outline}) {
           scrollableRef={scroller}
           overDrag="vertical"
           dragActivationDelay={0}
+          // The handle is only for dragging, so a quick start is never a scroll.
+          dragActivationFailOffset={Infinity}
           activeItemScale={1.02}
           inactiveItemOpacity={1}
           enableActiveItemSnap={false}
@@ -87,6 +69,5 @@ export default function OutlineList({outline}) {
 }
 
 const styles = StyleSheet.create({
-  pages: {gap: 6, paddingHorizontal: GUTTER},
   content: {...COLUMN, paddingRight: 6, paddingBottom: 90},
 });
