@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import {withOwnerLock} from '../db/owner_lock.js';
 
 // Keeps each statement under both databases' limits on bound values.
@@ -27,12 +28,15 @@ export function* inBatches(list) {
 export async function readRows(db, ownerId, ids) {
   const rows = new Map();
   for (const batch of inBatches(ids)) {
-    const records = await db
-      .selectFrom('synced_rows')
-      .select(['table_name', 'id', 'body'])
-      .where('owner_id', '=', ownerId)
-      .where('id', 'in', batch)
-      .execute();
+    // Given `id in (...)`, PostgreSQL expects an average owner and reads all
+    // their rows. A join makes both databases look up each key.
+    const keys = sql.join(batch.map(id => sql`(${ownerId}, ${id})`));
+    const {rows: records} = await sql`
+      with wanted (owner_id, id) as (values ${keys})
+      select table_name, held.id, body from wanted cross join synced_rows as held
+      where held.owner_id = wanted.owner_id and held.id = wanted.id`.execute(
+      db,
+    );
     for (const {table_name, id, body} of records) {
       rows.set(entryKey(table_name, id), JSON.parse(body));
     }
