@@ -1,11 +1,11 @@
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 import {settings} from './settings';
 
 let hasReceipt = false;
 
 async function fixedReceipt() {
   if (!settings.localBilling) {
-    throw deviceError('unavailable');
+    throw codedError('unavailable');
   }
   hasReceipt = true;
   return {store: 'local', receipt: 'premium'};

@@ -1,23 +1,23 @@
 import {LIMITS} from '../rules/limits';
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 
 const SLOWEST_BYTES_PER_MS = 50;
 
 export function checkSize(sizeBytes) {
   if (sizeBytes > LIMITS.fileBytes) {
-    throw deviceError('too_large', {sizeBytes});
+    throw codedError('too_large', {sizeBytes});
   }
 }
 
 export function checkStatus(status) {
   if (status !== 200) {
-    throw deviceError('download_failed', {status});
+    throw codedError('download_failed', {status});
   }
 }
 
 export function checkDownloadedSize(received, expected) {
   if (received !== expected) {
-    throw deviceError('size_mismatch', {status: 200});
+    throw codedError('size_mismatch', {status: 200});
   }
 }
 
@@ -35,5 +35,5 @@ export function asFileError(cause, code) {
   if (cause.message === cause.code) {
     return cause;
   }
-  return deviceError(isOutOfRoom(cause) ? 'storage_full' : code, {cause});
+  return codedError(isOutOfRoom(cause) ? 'storage_full' : code, {cause});
 }

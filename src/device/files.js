@@ -3,7 +3,7 @@ import uniqueId from 'lodash/uniqueId';
 import {Platform} from 'react-native';
 import FileViewer from 'react-native-file-viewer';
 import RNFS from 'react-native-fs';
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 import {
   asFileError,
   checkDownloadedSize,
@@ -33,7 +33,7 @@ export async function listKeptFiles() {
 
 async function requireFile(localPath) {
   if (!(await hasFile(localPath))) {
-    throw deviceError('missing_file');
+    throw codedError('missing_file');
   }
   return keptPath(localPath);
 }
@@ -102,7 +102,7 @@ export async function keepFile(picked, id, {onProgress} = {}) {
     const {size: sizeBytes} = await RNFS.stat(copy);
     checkSize(sizeBytes);
     if (sizeBytes === 0 && picked.sizeBytes > 0) {
-      throw deviceError('copy_failed');
+      throw codedError('copy_failed');
     }
     await moveIn(copy, localPath);
     onProgress?.(1);
@@ -120,7 +120,7 @@ export async function openFile({localPath, name}) {
   try {
     await FileViewer.open(path, {displayName: name});
   } catch (cause) {
-    throw deviceError('no_viewer', {cause});
+    throw codedError('no_viewer', {cause});
   }
 }
 
@@ -138,12 +138,12 @@ function fetchTo(toFile, {url, headers, sizeBytes}) {
       fromUrl: url,
       toFile,
       headers,
-      resumable: () => reject(deviceError('download_failed')),
+      resumable: () => reject(codedError('download_failed')),
     });
     promise.then(resolve, reject);
     deadline = setTimeout(() => {
       RNFS.stopDownload(jobId);
-      reject(deviceError('download_failed'));
+      reject(codedError('download_failed'));
     }, downloadDeadlineMs(sizeBytes));
   }).finally(() => clearTimeout(deadline));
 }

@@ -1,4 +1,4 @@
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 import {
   asFileError,
   checkDownloadedSize,
@@ -53,7 +53,7 @@ export async function listKeptFiles() {
 async function readFile(localPath) {
   const handle = await findFile(localPath);
   if (!handle) {
-    throw deviceError('missing_file');
+    throw codedError('missing_file');
   }
   return handle.getFile();
 }

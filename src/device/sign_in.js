@@ -1,5 +1,5 @@
 import {AppState, Linking} from 'react-native';
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 import {ANSWER_GRACE_MS, beginAttempt} from './sign_in_attempt';
 
 const RETURN_LINK = /^writerfeedback:\/\/identity\/?\?([\w.=&-]+)/;
@@ -23,7 +23,7 @@ export async function requestIdentity(provider) {
   try {
     // The library's own error would quote the URL.
     await Linking.openURL(attempt.startUrl).catch(() => {
-      throw deviceError('sign_in_failed');
+      throw codedError('sign_in_failed');
     });
     return await attempt.identity();
   } finally {

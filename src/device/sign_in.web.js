@@ -1,4 +1,4 @@
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 import {ANSWER_GRACE_MS, beginAttempt} from './sign_in_attempt';
 
 const POLL_MS = 250;
@@ -9,7 +9,7 @@ export async function requestIdentity(provider) {
   const attempt = beginAttempt(provider, 'browser');
   const popup = window.open(attempt.startUrl, '_blank', 'width=500,height=700');
   if (!popup) {
-    throw deviceError('popup_blocked');
+    throw codedError('popup_blocked');
   }
   const channel = new BroadcastChannel('identity');
   channel.onmessage = ({data}) => attempt.receive(data);

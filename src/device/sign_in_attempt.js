@@ -2,7 +2,7 @@
 import './random';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, randomBytes, utf8ToBytes} from '@noble/hashes/utils.js';
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 import {settings} from './settings';
 
 // The user is often back in the app a moment before the answer is.
@@ -40,7 +40,7 @@ export function beginAttempt(provider, client) {
         return null;
       }
       if (!answer.has('identityToken')) {
-        throw deviceError('sign_in_failed');
+        throw codedError('sign_in_failed');
       }
       return {provider, identityToken: answer.get('identityToken'), nonce};
     },

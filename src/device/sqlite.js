@@ -1,5 +1,5 @@
 import {open} from '@op-engineering/op-sqlite';
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 
 const SQLITE_FULL = 13;
 
@@ -13,7 +13,7 @@ export async function openSqlite(name) {
         return (await database.execute(sql, params)).rows;
       } catch (cause) {
         throw cause.code === SQLITE_FULL
-          ? deviceError('storage_full', {cause})
+          ? codedError('storage_full', {cause})
           : cause;
       }
     },

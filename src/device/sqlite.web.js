@@ -1,4 +1,4 @@
-import {deviceError} from './device_error';
+import {codedError} from '../utils/errors';
 import {holdLock} from './hold_lock';
 
 // A reload hands the lock over sooner than this.
@@ -25,7 +25,7 @@ function startWorker() {
   };
   worker.onerror = () => {
     worker.terminate();
-    failure = deviceError('worker_failed');
+    failure = codedError('worker_failed');
     pending.splice(0).forEach(({reject}) => reject(failure));
   };
 
@@ -60,7 +60,7 @@ async function connect(name) {
 
 export async function openSqlite(name, {onWaiting} = {}) {
   if (!window.isSecureContext) {
-    throw deviceError('insecure_context');
+    throw codedError('insecure_context');
   }
   // Not awaited: Firefox asks the user, and a refusal changes nothing here.
   navigator.storage.persist().catch(() => {});
