@@ -7,7 +7,7 @@ import LinkRow from '../cells/link_row';
 import Row from '../cells/row';
 import IconButton from '../common/icon_button';
 import {choose} from '../sheets/open_sheet';
-import {describeFile} from './file_text';
+import {describeFile, shortName} from './file_text';
 import ImportProgress from './import_progress';
 
 // Links a feedback or a note to one of the project's files, or to a new one.
@@ -49,7 +49,7 @@ export default function FileLinkRow({fileId, onChange, ...origin}) {
       ) : (
         <Row
           {...row}
-          value={linked?.name ?? t('files.none')}
+          value={linked ? shortName(linked) : t('files.none')}
           onPress={chooseOne}>
           <IconButton
             icon="add"

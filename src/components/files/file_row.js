@@ -3,7 +3,7 @@ import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import Row from '../cells/row';
 import {fileActions} from './file_actions';
-import {describeFile} from './file_text';
+import {describeFile, shortName} from './file_text';
 
 export default function FileRow({file}) {
   const navigation = useNavigation();
@@ -13,7 +13,7 @@ export default function FileRow({file}) {
     <ActionRow id={fileId} name={name} actions={actions}>
       <Row
         icon={file.kind === 'feedback' ? 'source' : 'file'}
-        title={name}
+        title={shortName(file)}
         detail={describeFile(file)}
         onPress={() => navigation.navigate('FileDetail', {projectId, fileId})}>
         <MoreButton name={name} actions={actions} />

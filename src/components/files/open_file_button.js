@@ -32,6 +32,10 @@ export default function OpenFileButton({fileId, title}) {
     );
 
   async function open() {
+    // An earlier failure goes; an offer to undo stays.
+    if (!Notices.undo) {
+      Notices.clear();
+    }
     try {
       await (file.localPath ? openKept() : downloadAndOpen());
     } catch ({code}) {

@@ -6,8 +6,8 @@ import {ask} from '../sheets/open_sheet';
 function askAboutNotes(name, {notes: count, projects}) {
   const where = t('readers.inProjects', {count: projects});
   return ask({
-    title: t('readers.deleteTitle', {name}),
-    message: t('readers.deleteMessage', {count, where}),
+    title: t('readers.deleteTitle'),
+    message: t('readers.deleteMessage', {name, count, where}),
     choices: [
       {id: 'keep', title: t('readers.keepNotes', {count})},
       {id: 'delete', title: t('readers.deleteNotes', {count}), kind: 'danger'},

@@ -28,6 +28,7 @@ export default function ExportRows() {
   }
 
   async function share({id: projectId, name}) {
+    Notices.clear();
     setIsExporting(true);
     try {
       const text = await readOnce(readProjectCsv, {projectId});

@@ -1,0 +1,194 @@
+import fc from 'fast-check';
+import range from 'lodash/range';
+import Papa from 'papaparse';
+import {v7 as newId} from 'uuid';
+import {readProjectCsv, writeProjectCsv} from '../../src/db/export';
+import {addFile, deleteFile} from '../../src/db/files';
+import {deleteNotes, setNotesStatus, updateNotes} from '../../src/db/notes';
+import {deleteProject} from '../../src/db/projects';
+import {deleteReader} from '../../src/db/readers';
+import {moveSection} from '../../src/db/sections';
+import {cleanText} from '../../src/rules/text';
+import {openNovel} from '../support/novel';
+
+function parse(csv) {
+  const {data, errors} = Papa.parse(csv, {
+    header: true,
+    delimiter: ',',
+    newline: '\r\n',
+    skipEmptyLines: true,
+  });
+  expect(errors).toEqual([]);
+  return data;
+}
+
+const exported = async novel => parse(await novel.read(readProjectCsv));
+
+const A_TIME = expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]{12}Z$/);
+
+test('a project with no notes is a byte-order mark and the headings', async () => {
+  const novel = await openNovel({sections: ['One']});
+  const csv = await novel.read(readProjectCsv);
+  expect([...Buffer.from(csv).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+  expect(csv.slice(1)).toMatch(/^Project,Section,[\w ,]+\r\n$/);
+});
+
+test('a row holds every field, and a dead reference is empty', async () => {
+  const novel = await openNovel({sections: ['One'], drafts: ['First']});
+  const {projectId, run} = novel;
+  const fileId = newId();
+  await run(tx =>
+    addFile(tx, {
+      id: fileId,
+      projectId,
+      kind: 'feedback',
+      name: 'a.pdf',
+      mimeType: 'application/pdf',
+      sizeBytes: 1,
+      localPath: 'a',
+    }),
+  );
+  const line = {
+    summary: 'It’s “flat”, Zoë\nand "slow"',
+    comment: 'More',
+    location: 'p. 4',
+    priority: 'high',
+    section: 'One',
+    tags: ['POV', 'a; b'],
+  };
+  const sessionId = await novel.add('Reader A', [line], {
+    draft: 'First',
+    fileId,
+  });
+  const ids = await novel.noteIds();
+  await run(tx => updateNotes(tx, ids, {flagged: true}));
+  await run(tx => setNotesStatus(tx, ids, 'complete'));
+  expect(await exported(novel)).toEqual([
+    {
+      Project: 'Novel',
+      Section: 'One',
+      Draft: 'First',
+      Reader: 'Reader A',
+      Summary: line.summary,
+      Comment: 'More',
+      Tags: '"a; b"; POV',
+      Priority: 'high',
+      Flagged: 'yes',
+      Status: 'complete',
+      File: 'a.pdf',
+      Location: 'p. 4',
+      Received: '2027-01-06',
+      Completed: A_TIME,
+      Updated: A_TIME,
+      'Note ID': ids[0],
+      'Feedback ID': sessionId,
+    },
+  ]);
+  await run(tx => deleteFile(tx, fileId));
+  await run(tx => deleteReader(tx, novel.ids['Reader A']));
+  expect(await exported(novel)).toMatchObject([{File: '', Reader: ''}]);
+});
+
+test.each(['=1+1', '+1', '-1', '@A1', '＝1+1', '=1+1\nmore', '=1\r\n+1'])(
+  '%j is a formula in no column',
+  async text => {
+    const novel = await openNovel({title: text});
+    await novel.add(text, [
+      {summary: text, comment: text, location: text, tags: [text]},
+    ]);
+    const [row] = await exported(novel);
+    for (const column of [
+      'Project',
+      'Reader',
+      'Summary',
+      'Comment',
+      'Location',
+    ]) {
+      expect(row[column]).toBe(`'${text}`);
+    }
+    expect(row.Tags).toMatch(/^['"]/);
+  },
+);
+
+test('rows follow the manuscript, then each live subproject', async () => {
+  const novel = await openNovel({sections: ['One', 'Two']});
+  const {db, projectId: parentId, run} = novel;
+  const part = await openNovel({db, parentId, title: 'Part'});
+  const cut = await openNovel({db, parentId, title: 'Cut'});
+  const other = await openNovel({db, title: 'Other'});
+  for (const project of [part, cut, other]) {
+    await project.add(null, [{summary: 'Elsewhere'}]);
+  }
+  await novel.add(null, [
+    {summary: 'Loose'},
+    {summary: 'Minor', section: 'One'},
+    {summary: 'Major', section: 'One', priority: 'high'},
+    {summary: 'Deleted', section: 'Two'},
+    {summary: 'Moved up', section: 'Two'},
+  ]);
+  await run(tx => moveSection(tx, parentId, novel.ids.Two, 0));
+  const [deleted] = await novel.noteIds();
+  await run(tx => deleteNotes(tx, [deleted]));
+  await run(tx => deleteProject(tx, cut.projectId));
+  expect(
+    (await exported(novel)).map(row => `${row.Project}: ${row.Summary}`),
+  ).toEqual([
+    'Novel: Moved up',
+    'Novel: Major',
+    'Novel: Minor',
+    'Novel: Loose',
+    'Part: Elsewhere',
+  ]);
+});
+
+test.each([2000, 2345])(
+  '%i notes come once each, in small parts',
+  async count => {
+    const novel = await openNovel();
+    await novel.add(
+      null,
+      range(count).map(n => ({
+        summary: `Point ${n}`,
+        priority: ['low', 'none', 'high'][n % 3],
+      })),
+    );
+    const ids = await novel.noteIds();
+    await novel.run(tx => setNotesStatus(tx, ids.slice(100, 1200), 'complete'));
+    const parts = [];
+    await novel.read(writeProjectCsv, {write: part => parts.push(part)});
+    expect(parse(parts.join('')).map(row => row['Note ID'])).toEqual(
+      await novel.noteIds(),
+    );
+    const lines = parts.map(part => part.split('\r\n').length - 1);
+    expect(Math.max(...lines)).toBe(1000);
+  },
+);
+
+test('any text reads back the same, the formula guard aside', () => {
+  const unit = fc.oneof(
+    fc.constantFrom(...'",;\r\n\t =+-@\'\ufeff'),
+    fc.string({unit: 'binary', minLength: 1, maxLength: 1}),
+  );
+  const text = fc.string({unit, maxLength: 20}).map(cleanText);
+  const line = fc.record({
+    summary: text.filter(Boolean),
+    comment: text,
+    location: text,
+  });
+  const guarded = cell =>
+    '=+-@＝＋－＠'.includes(cell[0]) ? `'${cell}` : cell;
+  return fc.assert(
+    fc.asyncProperty(fc.array(line), async lines => {
+      const novel = await openNovel();
+      await novel.add(null, lines);
+      expect(await exported(novel)).toMatchObject(
+        lines.map(({summary, comment, location}) => ({
+          Summary: guarded(summary),
+          Comment: guarded(comment),
+          Location: guarded(location),
+        })),
+      );
+    }),
+    {seed: 4, numRuns: 60},
+  );
+});

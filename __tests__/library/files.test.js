@@ -1,0 +1,117 @@
+import range from 'lodash/range';
+import {v7 as newId} from 'uuid';
+import {deleteDraft} from '../../src/db/drafts';
+import {
+  addFile,
+  deleteFile,
+  NOTES_PER_PAGE,
+  readFile,
+  readFiles,
+  readNotesOfFile,
+  updateFile,
+} from '../../src/db/files';
+import {deleteNotes} from '../../src/db/notes';
+import {deleteProject} from '../../src/db/projects';
+import {deleteReader} from '../../src/db/readers';
+import {openNovel} from '../support/novel';
+
+async function keep({run, projectId}, name, fields) {
+  const id = newId();
+  const file = {
+    id,
+    projectId,
+    name,
+    kind: 'feedback',
+    mimeType: 'text/plain',
+    sizeBytes: 5,
+    localPath: `${id}.txt`,
+  };
+  await run(tx => addFile(tx, {...file, ...fields}));
+  return id;
+}
+
+test('files are listed by name, and their local path is never queued', async () => {
+  const novel = await openNovel();
+  const later = await keep(novel, 'b.txt');
+  await keep(novel, 'À.txt');
+  expect(await novel.read(readFiles)).toMatchObject([
+    {name: 'À.txt'},
+    {name: 'b.txt', localPath: `${later}.txt`, notes: 0},
+  ]);
+  const [{payload}] = await novel.read(tx =>
+    tx.all('SELECT payload FROM syncQueue WHERE rowId = ?', [later]),
+  );
+  expect(JSON.parse(payload)).not.toHaveProperty('localPath');
+});
+
+test('a dead reader or draft reads as none', async () => {
+  const novel = await openNovel({drafts: ['First']});
+  await novel.add('Reader A', []);
+  const {First: draftId, 'Reader A': readerId} = novel.ids;
+  const fileId = await keep(novel, 'a.txt', {readerId, draftId});
+  expect(await novel.read(readFile, {fileId})).toMatchObject({
+    reader: {name: 'Reader A'},
+    draft: {name: 'First'},
+  });
+  await novel.run(tx => deleteReader(tx, readerId, {withNotes: true}));
+  await novel.run(tx => deleteDraft(tx, novel.projectId, draftId));
+  expect(await novel.read(readFile, {fileId})).toMatchObject({
+    reader: null,
+    draft: null,
+  });
+});
+
+test('deleting a file unlinks its notes, and Undo links them again', async () => {
+  const novel = await openNovel();
+  const fileId = await keep(novel, 'a.txt');
+  await novel.add('Reader A', [{}], {fileId});
+  const before = await novel.read(readFiles);
+  const {undo} = await novel.db.change(tx => deleteFile(tx, fileId));
+  expect(await novel.read(readFile, {fileId})).toBeNull();
+  expect((await novel.list()).notes).toMatchObject([{fileId: null}]);
+  await undo();
+  expect(await novel.read(readFiles)).toEqual(before);
+  expect((await novel.list()).notes).toMatchObject([{fileId}]);
+});
+
+test('the pages of a file’s notes hold each live note once', async () => {
+  const novel = await openNovel();
+  const fileId = await keep(novel, 'a.txt');
+  const summaries = range(2 * NOTES_PER_PAGE + 2).map(n => `Point ${n}`);
+  await novel.add(
+    'Reader A',
+    summaries.map(summary => ({summary})),
+    {fileId},
+  );
+  await novel.add('Reader B', [{summary: 'Not linked'}]);
+  const [first] = await novel.noteIds();
+  await novel.run(tx => deleteNotes(tx, [first]));
+  const pages = await Promise.all(
+    range(4).map(page => novel.read(readNotesOfFile, {fileId, page})),
+  );
+  expect(pages.flat().map(note => note.summary)).toEqual(summaries.slice(1));
+  expect(await novel.read(readFile, {fileId})).toMatchObject({
+    notes: summaries.length - 1,
+  });
+});
+
+test.each([{name: ''}, {name: 'x'.repeat(256)}, {kind: 'other'}])(
+  'a bad change is refused (%#)',
+  async fields => {
+    const novel = await openNovel();
+    const fileId = await keep(novel, 'a.txt');
+    await expect(
+      novel.run(tx => updateFile(tx, fileId, fields)),
+    ).rejects.toMatchObject({code: 'invalid_field'});
+  },
+);
+
+test('a deleted project shows no files, and takes none', async () => {
+  const novel = await openNovel();
+  const fileId = await keep(novel, 'a.txt');
+  await novel.run(tx => deleteProject(tx, novel.projectId));
+  expect(await novel.read(readFile, {fileId})).toBeNull();
+  await expect(keep(novel, 'b.txt')).rejects.toMatchObject({
+    code: 'project_gone',
+  });
+});

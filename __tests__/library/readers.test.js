@@ -1,0 +1,79 @@
+import {readCatalog} from '../../src/db/catalog';
+import {feedbackOf} from '../../src/db/feedback';
+import {deleteProject} from '../../src/db/projects';
+import {
+  countNotesOfReader,
+  deleteReader,
+  readReaders,
+  updateReader,
+} from '../../src/db/readers';
+import {openNovel} from '../support/novel';
+
+// Reader B has notes in a novel, its subproject and a second project.
+async function openShelf() {
+  const novel = await openNovel();
+  const {db, projectId: parentId} = novel;
+  const part = await openNovel({db, parentId, title: 'Part'});
+  const story = await openNovel({db, title: 'Story'});
+  await novel.add('Reader B', [{}, {}]);
+  await novel.add('Reader C', []);
+  await story.add('Reader A', [{}]);
+  const readerId = novel.ids['Reader B'];
+  await part.add(null, [{}], {readerId});
+  await story.add(null, [{}], {readerId});
+  return {novel, story, readerId};
+}
+
+const readersOfNotes = async project =>
+  (await project.list({withSubprojects: true})).notes.map(
+    note => note.reader?.name ?? null,
+  );
+
+test('a project’s readers are those it has feedback from', async () => {
+  const {novel} = await openShelf();
+  expect(await novel.read(readReaders)).toMatchObject([
+    {name: 'Reader A', isInProject: false, notes: 0},
+    {name: 'Reader B', isInProject: true, notes: 3},
+    {name: 'Reader C', isInProject: true, notes: 0},
+  ]);
+});
+
+test('a reader’s notes are counted in every project that shows', async () => {
+  const {novel, readerId} = await openShelf();
+  const count = () => novel.read(countNotesOfReader, {readerId});
+  expect(await count()).toEqual({notes: 4, projects: 3});
+  await novel.run(tx => deleteProject(tx, novel.projectId));
+  expect(await count()).toEqual({notes: 1, projects: 1});
+});
+
+test('kept notes lose their reader in every project', async () => {
+  const {novel, story, readerId} = await openShelf();
+  await novel.run(tx => deleteReader(tx, readerId));
+  expect(await readersOfNotes(novel)).toEqual([null, null, null]);
+  expect(await readersOfNotes(story)).toEqual(['Reader A', null]);
+});
+
+test('notes and feedback deleted with a reader come back by one Undo', async () => {
+  const {novel, story, readerId} = await openShelf();
+  const {undo} = await novel.db.change(tx =>
+    deleteReader(tx, readerId, {withNotes: true}),
+  );
+  expect(await readersOfNotes(novel)).toEqual([]);
+  expect(await readersOfNotes(story)).toEqual(['Reader A']);
+  const catalog = await novel.read(readCatalog);
+  expect(await novel.read(tx => feedbackOf(tx, catalog))).toMatchObject([
+    {reader: {name: 'Reader C'}},
+  ]);
+  await undo();
+  expect(await readersOfNotes(novel)).toEqual(Array(3).fill('Reader B'));
+  expect(await readersOfNotes(story)).toEqual(['Reader A', 'Reader B']);
+});
+
+test('saving a profile that was deleted meanwhile keeps what was typed', async () => {
+  const {novel, readerId} = await openShelf();
+  await novel.run(tx => deleteReader(tx, readerId));
+  await novel.run(tx => updateReader(tx, readerId, {phone: '+1 (555) 0100'}));
+  expect(await novel.read(readReaders)).toContainEqual(
+    expect.objectContaining({phone: '+1 (555) 0100', notes: 3}),
+  );
+});
