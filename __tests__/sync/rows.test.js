@@ -65,6 +65,25 @@ test('a new device gets every row, across pages and batches', async () => {
   });
 });
 
+test('a long pull joins pages, and a row that changes during it ends current', async () => {
+  const [a, b] = await openDevices(server, 2);
+  const {noteIds} = await addProject(a, Array(120).fill('Too slow'));
+  await a.sync();
+  let pages = 0;
+  b.network = async (request, deliver) => {
+    if (++pages > 115 && pages < 130) {
+      await a.edit('notes', noteIds[0], {location: `p. ${pages}`});
+      await a.edit('notes', noteIds[1], {location: `p. ${pages}`});
+      await a.sync();
+    }
+    return deliver({...request, params: {...request.params, limit: 1}});
+  };
+  const stored = [];
+  await b.sync({onReceived: rows => stored.push(rows)});
+  expect(Math.max(...stored)).toBeGreaterThan(2);
+  expect(await b.dump()).toEqual(await a.dump());
+});
+
 test('two offline devices end with one card, one current draft and one order', async () => {
   const [a, b] = await openDevices(server, 2);
   const {projectId} = await addProject(a);

@@ -9,7 +9,7 @@ const INDENTED_FRAME = /^\s+at (?:async |new )?(?:(\S+) [^(]*\()?(.*?)\)?$/;
 const FLAT_FRAME = /^(?:async\*)?([^@]*)@(.*)$/;
 const FUNCTION_NAME = /^[\w$.<>/]{1,80}$/;
 const SCRIPT =
-  /(?:^|[/\\ ])([\w.-]{1,80}\.(?:m?js|jsbundle|bundle))\b.*(:\d+:\d+)$/;
+  /(?:^|[/\\ ])([\w.-]{1,80}\.(?:m?js|jsbundle|bundle))(?:[?].*|\/\/.*)?(:\d+:\d+)$/;
 
 // Rebuilt from the parts that can only be code. The script's folder is left
 // out too: it may name the user or their server.

@@ -33,11 +33,12 @@ async function storePulledRows(tx, table, rows) {
 export async function storePage(tx, {rows, next}) {
   const byTable = groupBy(rows, 'table');
   for (const table of Object.keys(TABLES).filter(name => byTable[name])) {
-    await storePulledRows(
-      tx,
-      table,
+    // Joined pages can hold a row twice, and the later version counts.
+    const latest = keyBy(
       byTable[table].map(entry => entry.row),
+      'id',
     );
+    await storePulledRows(tx, table, Object.values(latest));
   }
   await moveCursor(tx, next);
 }
