@@ -63,9 +63,7 @@ test('a project is renamed, archived, and deleted with its counts named', async 
   await button(sheet(page), 'Delete').click();
   await expect(text(page, 'No projects yet')).toBeVisible();
   await tap(page, 'Undo');
-  await expect(button(page, `${title}, 2 notes`)).toContainText(
-    'In three parts',
-  );
+  await expect(button(page, `${title}, In three parts, 2 notes`)).toBeVisible();
 });
 
 test('three lines become three open notes of their reader', async ({page}) => {
@@ -137,7 +135,7 @@ test('a flagged, high, complete note is hidden by Open and shown by Flagged', as
   await tap(page, 'Clear filters');
   await toggle(page, 'Flagged').click();
   await page.reload();
-  await expectNames(notes, ['Fix me, Reader A, Flagged, High priority']);
+  await expectNames(notes, ['Fix me, Reader A, High priority, Flagged']);
 
   await addFeedback(page, {reader: 'Reader A', notes: ['Hide me']});
   await expect(
@@ -287,12 +285,12 @@ test('feedback, even with no notes, is edited and deleted from under its reader'
   await addFeedback(page, {reader: 'Reader A'});
   await pick(page, 'Group notes', 'By reader');
   await expect(text(page, 'Read, no comments')).toBeVisible();
-  await tap(page, 'Feedback from Reader A');
+  await tap(page, /^Feedback of .*, from Reader A/);
   await field(page, 'Note 1').fill('An afterthought');
   await page.getByLabel('Date received').fill('2026-03-01');
   await saveFeedback(page);
   await expect(button(page, 'An afterthought')).toBeVisible();
-  await act(page, 'Feedback from Reader A, Mar 1, 2026', 'Delete feedback');
+  await act(page, 'Feedback of Mar 1, 2026, from Reader A', 'Delete feedback');
   await expect(sheet(page)).toContainText('This removes 1 note');
   await button(sheet(page), 'Delete').click();
   await expect(text(page, 'No notes yet')).toBeVisible();

@@ -150,7 +150,7 @@ test('a whole revision: 30 chapters, 8 readers and 3 drafts', async ({
 
   await tab(page, 'Agreement').click();
   await expect(
-    button(page, 'pacing, 7 of 8 readers, 87%, 7 notes, 7 open'),
+    button(page, 'pacing, 7 of 8 readers, 87%, 7 notes, 7 open').locator('..'),
   ).toContainText('Most in Chapter 3 (4), Chapter 1 (3)');
   await tab(page, 'By section').click();
   const cells = button(page, /^\w+ in /);
@@ -181,7 +181,7 @@ test('a whole revision: 30 chapters, 8 readers and 3 drafts', async ({
     'ending, 1 of 3 to 0 of 3, Not re-read',
     'voice, 2 of 3 to 0 of 3, Not raised again',
   ]);
-  await expect(button(page, 'ending')).toContainText(
+  await expect(button(page, 'ending').locator('../..')).toContainText(
     'No feedback in Draft 3 on Chapter 30',
   );
   await pick(page, 'Earlier draft', 'Draft 1');

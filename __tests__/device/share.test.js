@@ -3,7 +3,15 @@ import {shareTextFile} from '../../src/device/share';
 import {phone, resetPhone} from '../doubles/phone';
 
 const text = '\ufeffSummary\r\nبطيء 😀\r\n';
-const share = name => shareTextFile({name, mimeType: 'text/csv', text});
+const share = name =>
+  shareTextFile({
+    name,
+    mimeType: 'text/csv',
+    async produce(write) {
+      await write(text.slice(0, 5));
+      await write(text.slice(5));
+    },
+  });
 
 afterEach(resetPhone);
 

@@ -45,6 +45,13 @@ async function download({fromUrl, toFile, headers, resumable}) {
 }
 
 // As in the real library, a missing file or parent folder rejects.
+const writingWith = write => async (file, text, encoding) => {
+  assertRoom();
+  // Android reads the path as a URI.
+  const isUri = Platform.OS === 'android';
+  write(isUri ? fileURLToPath(`file://${file}`) : file, text, encoding);
+};
+
 export default {
   get DocumentDirectoryPath() {
     return phoneFolder('Documents');
@@ -70,13 +77,8 @@ export default {
     }
     fs.renameSync(from, to);
   },
-  async writeFile(file, text, encoding) {
-    assertRoom();
-    // Android reads the path as a URI.
-    const isUri = Platform.OS === 'android';
-    const target = isUri ? fileURLToPath(`file://${file}`) : file;
-    fs.writeFileSync(target, text, encoding);
-  },
+  writeFile: writingWith(fs.writeFileSync),
+  appendFile: writingWith(fs.appendFileSync),
   downloadFile: options => ({jobId: 1, promise: download(options)}),
   stopDownload() {},
 };

@@ -4,7 +4,8 @@ import {asFileError} from './file_checks';
 import {safeFileName} from './file_names';
 import {removeIfThere, toFileUrl} from './file_paths';
 
-export async function shareTextFile({name, mimeType, text}) {
+// `produce(write)` hands over the text a part at a time, so it is never all in memory.
+export async function shareTextFile({name, mimeType, produce}) {
   // Android shares only from the caches folder. The other app may read the
   // file after the sheet has closed, so it stays until the next export.
   const folder = `${RNFS.CachesDirectoryPath}/shared`;
@@ -12,7 +13,8 @@ export async function shareTextFile({name, mimeType, text}) {
   try {
     await removeIfThere(folder);
     await RNFS.mkdir(folder);
-    await RNFS.writeFile(path, text, 'utf8');
+    await RNFS.writeFile(path, '', 'utf8');
+    await produce(text => RNFS.appendFile(path, text, 'utf8'));
     await Share.open({
       url: toFileUrl(path),
       type: mimeType,

@@ -1,4 +1,8 @@
 import {saveDownload} from './save_download';
 
-export const shareTextFile = async ({name, mimeType, text}) =>
-  saveDownload(text, {name, mimeType});
+// The browser may keep a Blob on disk, where a string has to stay in memory.
+export async function shareTextFile({name, mimeType, produce}) {
+  const parts = [];
+  await produce(text => parts.push(new Blob([text])));
+  saveDownload(new Blob(parts), {name, mimeType});
+}

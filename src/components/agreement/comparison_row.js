@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {cardStyle} from '../../theme/card';
-import {CHIP_RADIUS, GUTTER} from '../../theme/metrics';
+import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Meter from '../common/meter';
 import Touchable from '../common/touchable';
-import TagTitle from './tag_title';
+import TagTitle, {TITLE_LINE} from './tag_title';
+import TappableCard from './tappable_card';
 
 const VERDICT_TONES = {
   still_raised: 'onAccent',
@@ -46,28 +46,34 @@ export default function ComparisonRow({
   );
 
   return (
-    <Touchable
-      label={t('comparison.row', {tag: row.tag.name, ...shares, verdict})}
-      accessibilityHint={unread}
-      style={styles.card}
-      onPress={onPress}>
-      <TagTitle name={row.tag.name} color={row.tag.color}>
-        <View style={[styles.verdict, styles[row.verdict]]}>
+    <TappableCard style={styles.card} onPress={onPress}>
+      <View style={TITLE_LINE}>
+        <Touchable
+          label={t('comparison.row', {tag: row.tag.name, ...shares, verdict})}
+          style={styles.title}
+          onPress={onPress}>
+          <TagTitle name={row.tag.name} color={row.tag.color} />
+        </Touchable>
+        <View aria-hidden style={[styles.verdict, styles[row.verdict]]}>
           <AppText type="label" tone={VERDICT_TONES[row.verdict]}>
             {verdict}
           </AppText>
         </View>
-      </TagTitle>
-      <AppText type="strong">{t('comparison.change', shares)}</AppText>
-      {barFor(earlierDraft, row.earlier, 'muted')}
-      {barFor(laterDraft, row.later, 'accent')}
+      </View>
+      <View aria-hidden style={styles.bars}>
+        <AppText type="strong">{t('comparison.change', shares)}</AppText>
+        {barFor(earlierDraft, row.earlier, 'muted')}
+        {barFor(laterDraft, row.later, 'accent')}
+      </View>
       {unread && <AppText type="detail">{unread}</AppText>}
-    </Touchable>
+    </TappableCard>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  card: {...cardStyle(colors), gap: 4, marginBottom: GUTTER, padding: 12},
+  card: {paddingTop: 2},
+  title: {flexGrow: 1, maxWidth: '100%'},
+  bars: {gap: 4, marginTop: -4},
   verdict: {
     paddingHorizontal: 8,
     paddingVertical: 2,

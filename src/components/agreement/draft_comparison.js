@@ -115,10 +115,11 @@ export default observer(function DraftComparison({view}) {
 const styles = StyleSheet.create({
   header: {paddingBottom: 12},
   pair: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
+    columnGap: 8,
   },
   scope: {textAlign: 'center'},
 });

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import max from 'lodash/max';
+import round from 'lodash/round';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -10,7 +11,7 @@ import {
   View,
 } from 'react-native';
 import {NONE} from '../../rules/filters';
-import {GUTTER} from '../../theme/metrics';
+import {GUTTER, TYPE} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
@@ -19,7 +20,7 @@ import MapCell from './map_cell';
 import {useMapWindow} from './use_map_window';
 
 // At 360 points, four tags fit beside the names, with the edge of a fifth.
-function measure({width, fontScale}, tagCount) {
+function measure(width, fontScale, tagCount) {
   const nameWidth = clamp(width * 0.27, 86, 200) * Math.min(fontScale, 1.4);
   const cellWidth = clamp(
     (width - nameWidth - GUTTER) / tagCount,
@@ -36,7 +37,12 @@ export default function SectionMap({agreement: {cards, rows}, onOpen}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const screen = useWindowDimensions();
-  const {nameWidth, cellWidth, rowHeight} = measure(screen, cards.length);
+  const [textScale, setTextScale] = useState(screen.fontScale);
+  const {nameWidth, cellWidth, rowHeight} = measure(
+    screen.width,
+    textScale,
+    cards.length,
+  );
   const [rowIndexes, followDown] = useMapWindow(
     rows.length,
     rowHeight,
@@ -68,6 +74,18 @@ export default function SectionMap({agreement: {cards, rows}, onOpen}) {
 
   return (
     <View style={[styles.map, {maxWidth: nameWidth + across.width}]}>
+      {/* Neither a browser's text size nor Android's curve is in `fontScale`. */}
+      <AppText
+        aria-hidden
+        type="small"
+        style={styles.ruler}
+        onLayout={({nativeEvent}) =>
+          setTextScale(
+            round(nativeEvent.layout.height / TYPE.small.lineHeight, 1),
+          )
+        }>
+        0
+      </AppText>
       <View style={styles.header}>
         <AppText
           type="small"
@@ -75,7 +93,7 @@ export default function SectionMap({agreement: {cards, rows}, onOpen}) {
           style={[styles.legend, {width: nameWidth}]}>
           {t('agreement.legend')}
         </AppText>
-        <View style={styles.clip}>
+        <View testID="map tags" style={styles.clip}>
           <Animated.View
             style={[
               styles.row,
@@ -92,7 +110,7 @@ export default function SectionMap({agreement: {cards, rows}, onOpen}) {
                   tabIndex={-1}
                   style={[
                     styles.tag,
-                    {width: cellWidth, height: rowHeight + 18},
+                    {width: cellWidth, height: rowHeight + 20},
                   ]}
                   onPress={() => onOpen({tag: id})}>
                   <AppText
@@ -162,6 +180,7 @@ export default function SectionMap({agreement: {cards, rows}, onOpen}) {
 
 const useStyles = themedStyles(colors => ({
   map: {flex: 1, width: '100%', alignSelf: 'center'},
+  ruler: {position: 'absolute', opacity: 0},
   header: {
     flexDirection: 'row',
     alignItems: 'flex-end',

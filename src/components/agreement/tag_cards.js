@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {NONE} from '../../rules/filters';
-import {cardStyle} from '../../theme/card';
-import {GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import List from '../common/list';
 import Meter from '../common/meter';
 import Touchable from '../common/touchable';
-import TagTitle from './tag_title';
+import TagTitle, {TITLE_LINE} from './tag_title';
+import TappableCard from './tappable_card';
 
 function TagCard({card, inScope, onOpen}) {
   const {t} = useTranslation();
@@ -28,24 +27,27 @@ function TagCard({card, inScope, onOpen}) {
   const places = topSections.map(place =>
     t('agreement.place', {name: place.section.name, readers: place.readers}),
   );
+  const openNotes = () => onOpen({tag: tag.id});
   return (
-    <Touchable
-      label={[name, ...share, ...counts].join(', ')}
-      style={[styles.card, isUntagged && styles.untagged]}
-      onPress={() => onOpen({tag: tag.id})}>
-      <TagTitle name={name} color={tag.color}>
-        <AppText type="strong" tone={isUntagged ? 'muted' : 'text'}>
-          {share.join(' · ')}
+    <TappableCard style={isUntagged && styles.untagged} onPress={openNotes}>
+      <Touchable
+        label={[name, ...share, ...counts].join(', ')}
+        onPress={openNotes}>
+        <View style={TITLE_LINE}>
+          <TagTitle name={name} color={tag.color} />
+          <AppText type="strong" tone={isUntagged ? 'muted' : 'text'}>
+            {share.join(' · ')}
+          </AppText>
+        </View>
+        <Meter
+          percent={percent}
+          tone={isUntagged ? 'muted' : 'accent'}
+          style={styles.meter}
+        />
+        <AppText type="detail" tone="muted">
+          {counts.join(' · ')}
         </AppText>
-      </TagTitle>
-      <Meter
-        percent={percent}
-        tone={isUntagged ? 'muted' : 'accent'}
-        style={styles.meter}
-      />
-      <AppText type="detail" tone="muted">
-        {counts.join(' · ')}
-      </AppText>
+      </Touchable>
       {!isUntagged && places.length > 0 && (
         <AppText type="detail">
           {t('agreement.mostIn', {sections: places.join(', ')})}
@@ -59,7 +61,7 @@ function TagCard({card, inScope, onOpen}) {
           <Icon name="forward" tone="accentText" size={18} />
         </View>
       )}
-    </Touchable>
+    </TappableCard>
   );
 }
 
@@ -79,12 +81,11 @@ export default function TagCards({agreement, onOpen}) {
 }
 
 const useStyles = themedStyles(colors => ({
-  card: {...cardStyle(colors), gap: 2, marginBottom: GUTTER, padding: 12},
   untagged: {
     borderColor: colors.outline,
     borderStyle: 'dashed',
     backgroundColor: colors.page,
   },
-  meter: {height: 10, marginVertical: 7},
+  meter: {height: 10, marginVertical: 8},
   prompt: {flexDirection: 'row', alignItems: 'center', marginTop: 4},
 }));

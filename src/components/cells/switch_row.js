@@ -8,7 +8,6 @@ export default function SwitchRow({isOn, onChange, ...props}) {
   return (
     <Row
       role="switch"
-      label={props.title}
       checked={isOn}
       onPress={() => onChange(!isOn)}
       trail={

@@ -15,7 +15,10 @@ const TONES = [
   'onDanger',
 ];
 
-const types = StyleSheet.create(TYPE);
+// Without `minWidth`, a browser lets one long word push its neighbours off the screen.
+const types = StyleSheet.create(
+  mapValues(TYPE, type => ({...type, minWidth: 0})),
+);
 const useTones = themedStyles(colors =>
   mapValues(pick(colors, TONES), color => ({color})),
 );

@@ -45,6 +45,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
+import {StyleSheet} from 'react-native';
 import {ICON_SIZE} from '../../theme/metrics';
 import {useColors} from '../../theme/theme';
 
@@ -112,6 +113,9 @@ export default function Icon({
       fill={isFilled ? color : 'none'}
       size={size}
       strokeWidth={1.75}
+      style={styles.icon}
     />
   );
 }
+
+const styles = StyleSheet.create({icon: {flexShrink: 0}});

@@ -12,37 +12,27 @@ import DayRow from './day_row';
 export default observer(function FeedbackDetails({form, catalog}) {
   const {t} = useTranslation();
 
-  function pickerFor(
-    facet,
-    save,
-    value = nameIn(catalog, facet, form[`${facet}Id`]),
-  ) {
+  function pickerFor(facet, save) {
     const chosenId = form[`${facet}Id`];
     const choose = t(`picker.choose.${facet}`);
+    const value = nameIn(catalog, facet, chosenId);
     async function pick() {
       const id = await pickEntry(facet, form.projectId, chosenId);
       if (id !== undefined) {
         save(id);
       }
     }
-    return (
-      <LinkRow
-        icon={facet}
-        title={t(`facet.${facet}`)}
-        value={value}
-        label={chosenId ? `${choose}, ${value}` : choose}
-        onPress={pick}
-      />
-    );
+    // New feedback is from someone, so that row asks instead of saying "Unknown".
+    const texts =
+      facet === 'reader' && !chosenId && !form.original
+        ? {title: choose, tone: 'accentText'}
+        : {title: t(`facet.${facet}`), value, label: `${choose}, ${value}`};
+    return <LinkRow icon={facet} onPress={pick} {...texts} />;
   }
 
   return (
     <View>
-      {pickerFor(
-        'reader',
-        readerId => form.update({readerId}),
-        form.readerId || form.original ? undefined : t('picker.choose.reader'),
-      )}
+      {pickerFor('reader', readerId => form.update({readerId}))}
       {pickerFor('draft', draftId => form.update({draftId}))}
       {pickerFor('section', form.setSection)}
       <SwitchRow

@@ -25,6 +25,7 @@ export default observer(function SourcePanel({form}) {
         {isOpen && (
           <ScrollView
             tabIndex={0}
+            style={styles.scroller}
             role="region"
             aria-label={t('feedback.source')}
             contentContainerStyle={styles.text}>
@@ -41,7 +42,7 @@ const useStyles = themedStyles(colors => ({
     maxHeight: '40%',
     borderBottomWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.strip,
   },
-  text: {...COLUMN, paddingHorizontal: GUTTER, paddingBottom: GUTTER},
+  scroller: {backgroundColor: colors.strip},
+  text: {...COLUMN, padding: GUTTER},
 }));

@@ -11,6 +11,7 @@ import {
 import {useRead} from '../../stores/use_read';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
+import AppText from '../common/app_text';
 import Button from '../common/button';
 import Pill from '../common/pill';
 import {openSheet} from '../sheets/open_sheet';
@@ -86,11 +87,15 @@ export default observer(function FilterStrip({view}) {
         </ScrollView>
         {hasFilters(filters) && (
           <View style={styles.clear}>
+            {/* An active pill may have scrolled out of view. */}
+            <View aria-hidden style={styles.count}>
+              <AppText type="label" tone="onAccent">
+                {countFilters(filters)}
+              </AppText>
+            </View>
             <Button
               kind="link"
-              title={t('filters.clearWithCount', {
-                count: countFilters(filters),
-              })}
+              title={t('filters.clearShort')}
               label={t('filters.clear')}
               onPress={view.clearFilters}
             />
@@ -109,7 +114,15 @@ const useStyles = themedStyles(colors => ({
   },
   row: {...COLUMN, flexDirection: 'row'},
   pills: {alignItems: 'center', gap: 6, paddingHorizontal: GUTTER},
+  count: {
+    paddingHorizontal: 6,
+    borderRadius: 99,
+    backgroundColor: colors.accent,
+  },
   clear: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 8,
     borderLeftWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.bar,

@@ -16,13 +16,14 @@ const originOf = (note, groupBy) =>
 const priorityOf = note =>
   note.priority !== 'none' && t(`priority.${note.priority}`);
 
+// In the order shown, so that voice control can go by what is on the card.
 export const spokenNote = (note, groupBy) =>
   [
     note.summary,
     ...originOf(note, groupBy),
     ...note.tags.map(tag => tag.name),
-    note.flagged && t('filters.flagged'),
     priorityOf(note) && t('priority.named', {name: priorityOf(note)}),
+    note.flagged && t('filters.flagged'),
     note.comment && t('notes.hasComment'),
   ]
     .filter(Boolean)
@@ -39,9 +40,14 @@ export default function NoteSummary({note, groupBy}) {
         {note.summary}
       </AppText>
       <View style={styles.details}>
-        {note.flagged && (
-          <Icon name="flag" tone="accentText" size={14} isFilled />
+        {origin !== '' && (
+          <AppText type="detail" tone="muted" style={styles.origin}>
+            {origin}
+          </AppText>
         )}
+        {note.tags.map(tag => (
+          <TagChip key={tag.id} name={tag.name} color={tag.color} />
+        ))}
         {priority && (
           <AppText
             type="label"
@@ -49,13 +55,8 @@ export default function NoteSummary({note, groupBy}) {
             {priority}
           </AppText>
         )}
-        {note.tags.map(tag => (
-          <TagChip key={tag.id} name={tag.name} color={tag.color} />
-        ))}
-        {origin !== '' && (
-          <AppText type="detail" tone="muted" style={styles.origin}>
-            {origin}
-          </AppText>
+        {note.flagged && (
+          <Icon name="flag" tone="accentText" size={14} isFilled />
         )}
         {note.comment !== '' && <Icon name="comment" tone="muted" size={14} />}
       </View>

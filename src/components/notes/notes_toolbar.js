@@ -74,6 +74,7 @@ const useStyles = themedStyles(colors => ({
   bar: {borderBottomWidth: 1, borderColor: colors.border},
   row: {
     ...COLUMN,
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: GUTTER,
@@ -81,7 +82,7 @@ const useStyles = themedStyles(colors => ({
   },
   search: {
     flex: 1,
-    minWidth: 110,
+    minWidth: 135,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

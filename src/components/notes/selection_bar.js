@@ -81,7 +81,7 @@ const useStyles = themedStyles(colors => ({
   bar: {
     borderTopWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.strip,
+    backgroundColor: colors.bar,
   },
   row: {
     ...COLUMN,

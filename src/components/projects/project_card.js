@@ -32,7 +32,9 @@ export default function ProjectCard({project}) {
       <ActionRow id={id} name={title} actions={actions}>
         <View style={[styles.card, project.archived && styles.archived]}>
           <Touchable
-            label={[title, ...counts, changed].join(', ')}
+            label={[title, description, ...counts, changed]
+              .filter(Boolean)
+              .join(', ')}
             style={styles.body}
             onPress={() => navigation.push('Project', {projectId: id})}>
             <AppText type="title">{title}</AppText>

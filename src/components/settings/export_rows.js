@@ -1,13 +1,14 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {readExportable, readProjectCsv} from '../../db/export';
+import {StyleSheet, View} from 'react-native';
+import {readExportable, writeProjectCsv} from '../../db/export';
 import {shareTextFile} from '../../device/share';
 import {readOnce} from '../../stores/changes';
 import Notices from '../../stores/Notices';
 import {useRead} from '../../stores/use_read';
 import GroupHeading from '../cells/group_heading';
 import Row from '../cells/row';
+import AppText from '../common/app_text';
 import {choose} from '../sheets/open_sheet';
 import {optionFor} from '../sheets/pickers';
 
@@ -31,8 +32,11 @@ export default function ExportRows() {
     Notices.clear();
     setIsExporting(true);
     try {
-      const text = await readOnce(readProjectCsv, {projectId});
-      await shareTextFile({name: `${name}.csv`, mimeType: 'text/csv', text});
+      await shareTextFile({
+        name: `${name}.csv`,
+        mimeType: 'text/csv',
+        produce: write => readOnce(writeProjectCsv, {projectId, write}),
+      });
     } catch ({code}) {
       Notices.showFailure(
         t([`export.failure.${code}`, 'export.failure.unknown']),
@@ -56,11 +60,14 @@ export default function ExportRows() {
       <Row
         icon="export"
         title={t('export.action')}
-        label={t('export.action')}
-        detail={t(isExporting ? 'export.running' : about)}
         disabled={isExporting || !projects?.length}
         onPress={exportOne}
       />
+      <AppText role="status" type="detail" tone="muted" style={styles.about}>
+        {t(isExporting ? 'export.running' : about)}
+      </AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({about: {paddingTop: 6}});

@@ -15,7 +15,7 @@ export default function TabBar({state, descriptors, navigation, insets}) {
     <View>
       <NoticeBar />
       <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" testID="tab bar" style={styles.tabs}>
           {state.routes.map((route, index) => {
             const {title, icon} = descriptors[route.key].options;
             const isSelected = index === state.index;

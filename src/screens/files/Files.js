@@ -5,7 +5,7 @@ import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
 import FloatingButton from '../../components/common/floating_button';
 import FileRow from '../../components/files/file_row';
-import GroupedList from '../../components/files/grouped_list';
+import GroupedList from '../../components/common/grouped_list';
 import ImportProgress from '../../components/files/import_progress';
 import {readFiles} from '../../db/files';
 import {FILE_KINDS} from '../../rules/tables';

@@ -56,7 +56,14 @@ export default observer(function NoteGroup({route}) {
   const empty = isUntagged ? 'notes.allTagged' : 'notes.groupEmpty';
   return (
     <>
-      <HeaderOptions title={title}>
+      <HeaderOptions title={title} />
+      <Banner
+        icon="select"
+        message={t(
+          hasFilters(liveFilters(catalog, query.filters))
+            ? 'filters.applied'
+            : 'notes.singlyOrAll',
+        )}>
         <Button
           kind="link"
           title={t('notes.allAtOnce')}
@@ -64,10 +71,7 @@ export default observer(function NoteGroup({route}) {
             selection.start(await readOnce(readNoteIds, query))
           }
         />
-      </HeaderOptions>
-      {hasFilters(liveFilters(catalog, query.filters)) && (
-        <Banner icon="alert" message={t('filters.applied')} />
-      )}
+      </Banner>
       <View style={styles.list}>
         <NoteList
           query={query}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
 import FloatingButton from '../../components/common/floating_button';
-import GroupedList from '../../components/files/grouped_list';
+import GroupedList from '../../components/common/grouped_list';
 import ReaderRow from '../../components/readers/reader_row';
 import {readReaders} from '../../db/readers';
 import {useRead} from '../../stores/use_read';

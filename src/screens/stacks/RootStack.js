@@ -33,7 +33,6 @@ const Stack = createNativeStackNavigator();
 const PUSHED = {
   title: '',
   headerTitleAlign: 'center',
-  headerTitleStyle: {fontFamily: 'System', fontSize: 17, fontWeight: '600'},
   headerLeft: ({canGoBack}) => canGoBack && <LeaveButton />,
 };
 const MODAL = {

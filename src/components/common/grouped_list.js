@@ -1,5 +1,5 @@
 import GroupHeading from '../cells/group_heading';
-import List from '../common/list';
+import List from './list';
 
 const typeOf = item => (item.isHeading ? 'heading' : 'row');
 

@@ -1,0 +1,92 @@
+const {axeFaults, clippedText, doubleText} = require('./support/audits');
+const {visitEveryScreen} = require('./support/every_screen');
+const {test, expect} = require('./support/fixtures');
+const {button, checkbox, field, tab} = require('./support/steps');
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds no serious fault on any screen, in ${colorScheme}`, async ({
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({colorScheme});
+    await visitEveryScreen(page, name =>
+      // A control is dimmed for a moment after it is pressed.
+      expect.soft
+        .poll(() => axeFaults(page), {message: name, timeout: 5000})
+        .toEqual([]),
+    );
+  });
+}
+
+test('nothing is clipped at 320 points with the longest names, or with text doubled', async ({
+  page,
+}) => {
+  test.slow();
+  await visitEveryScreen(page, async name => {
+    await expect.soft
+      .poll(() => clippedText(page), {message: name, timeout: 5000})
+      .toEqual([]);
+    const restore = await doubleText(page);
+    await expect.soft
+      .poll(() => clippedText(page), {
+        message: `${name}, doubled`,
+        timeout: 5000,
+      })
+      .toEqual([]);
+    await restore();
+  });
+});
+
+test('the core job can be done by keyboard alone', async ({page}) => {
+  const {keyboard} = page;
+  async function reach(control, key = 'Tab') {
+    await expect(control).toBeVisible();
+    for (let presses = 0; presses < 60; presses++) {
+      if (await control.evaluate(node => node === document.activeElement)) {
+        return;
+      }
+      await keyboard.press(key);
+      expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+    }
+    throw new Error(`Tab never reached ${control}`);
+  }
+  async function activate(control, key = 'Enter') {
+    await reach(control);
+    await keyboard.press(key);
+  }
+  async function typeInto(name, words) {
+    await reach(field(page, name));
+    await keyboard.type(words);
+  }
+
+  await page.goto('/');
+  await activate(button(page, 'Use without account'));
+  await activate(button(page, 'Create project'));
+  await typeInto('Title', 'Novel\n');
+  await activate(button(page, 'Novel'));
+  for (const reader of ['Reader A', 'Reader B']) {
+    await activate(button(page, 'Add feedback'));
+    await activate(button(page, 'Choose reader'));
+    await typeInto('Find or add reader', `${reader}\n`);
+    await expect(button(page, `Choose reader, ${reader}`)).toBeFocused();
+    await typeInto('Note 1', 'Too slow');
+    if (reader === 'Reader A') {
+      await activate(button(page, 'Tags for note 1'));
+      await keyboard.type('pacing\n\n\nAnother point');
+      await expect(field(page, 'Note 2')).toHaveValue('Another point');
+    } else {
+      await activate(checkbox(page, 'pacing'), 'Space');
+    }
+    await activate(button(page, 'Save'));
+  }
+  await activate(tab(page, 'Agreement'));
+  await activate(button(page, 'Filter by reader'));
+  await reach(checkbox(page, 'Reader A'));
+  await keyboard.press('Escape');
+  await activate(button(page, 'pacing, 2 of 2 readers, 100%'));
+  await activate(checkbox(page, 'Complete Too slow').first(), 'Space');
+  await activate(button(page, 'Back'));
+  await expect(
+    button(page, 'pacing, 2 of 2 readers, 100%, 2 notes, 1 open'),
+  ).toBeVisible();
+});

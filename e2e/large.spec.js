@@ -1,0 +1,110 @@
+const {loadBrowser} = require('../bench/support/load_browser');
+const {test, expect} = require('./support/fixtures');
+const {button, checkbox, tab, tap} = require('./support/steps');
+
+const scrollerOf = control =>
+  control.evaluateHandle(node => {
+    while (
+      node.scrollHeight <= node.clientHeight ||
+      getComputedStyle(node).overflowY !== 'auto'
+    ) {
+      node = node.parentElement;
+    }
+    return node;
+  });
+
+test('20,000 notes scroll to their end with under 100 rows mounted, covered or not', async ({
+  page,
+  baseURL,
+}) => {
+  test.slow();
+  await loadBrowser(page, baseURL, {notes: 20_000});
+  await tap(page, 'Long novel, 20,000 notes');
+  const mounted = page.locator('[aria-label^="Complete "]');
+  const scroller = await scrollerOf(checkbox(page, /^Complete /).first());
+
+  for (const share of [0.001, 0.3, 0.7]) {
+    await scroller.evaluate(
+      (node, at) => (node.scrollTop = node.scrollHeight * at),
+      share,
+    );
+    await expect(
+      checkbox(page, /^Complete /).and(page.locator(':visible')),
+    ).not.toHaveCount(0);
+    expect(await mounted.count()).toBeLessThan(100);
+  }
+  // The last group is "No section", and its complete notes come last.
+  await expect(async () => {
+    await scroller.evaluate(node => (node.scrollTop = node.scrollHeight));
+    await expect(checkbox(page, /^Complete /).first()).toBeChecked({
+      timeout: 1000,
+    });
+    const gap = await mounted.evaluateAll(
+      nodes =>
+        innerHeight -
+        Math.max(...nodes.map(node => node.getBoundingClientRect().top)),
+    );
+    expect(gap).toBeGreaterThan(100);
+    expect(gap).toBeLessThan(400);
+  }).toPass();
+
+  await tap(page, 'Sections & drafts');
+  await expect(button(page, 'Chapter 60')).toBeAttached();
+  expect(await mounted.count()).toBeLessThan(100);
+});
+
+test('a map of 60 sections and 80 tags shows four tags at 360 points, and keeps its names in view', async ({
+  page,
+  baseURL,
+}) => {
+  await page.setViewportSize({width: 360, height: 740});
+  await loadBrowser(page, baseURL, {notes: 5000});
+  await tap(page, 'Long novel');
+  await tab(page, 'Agreement').click();
+  await tab(page, 'By section').click();
+  const cells = button(page, / in Chapter \d+, /);
+  const tags = page.getByTestId('map tags').getByRole('button');
+  const boxesOf = locator =>
+    locator.evaluateAll(nodes =>
+      nodes.map(node => ({
+        name: node.ariaLabel,
+        text: node.textContent,
+        ...node.firstChild.getBoundingClientRect().toJSON(),
+      })),
+    );
+
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({colorScheme});
+    await expect(cells.first()).toBeVisible();
+    const shown = (await boxesOf(tags)).filter(box => box.right <= 360);
+    expect(shown.length).toBeGreaterThanOrEqual(4);
+    shown
+      .slice(1)
+      .forEach((box, index) =>
+        expect(box.left).toBeGreaterThanOrEqual(shown[index].right),
+      );
+    for (const {name, text} of await boxesOf(cells)) {
+      expect(name).toContain(`, ${text} of `);
+    }
+  }
+
+  await cells.first().hover();
+  await page.mouse.wheel(1500, 0);
+  await page.mouse.wheel(0, 1500);
+  await expect(async () => {
+    const cell = (await boxesOf(cells)).find(
+      box =>
+        box.left > 110 && box.right < 340 && box.top > 400 && box.top < 600,
+    );
+    const [, tag, section] = cell.name.match(/^(.+) in (Chapter [34]\d),/);
+    const [column] = await boxesOf(tags.and(button(page, tag)));
+    const [row] = await boxesOf(button(page, section));
+    expect(
+      Math.abs(column.left + column.right - cell.left - cell.right),
+    ).toBeLessThan(4);
+    expect(
+      Math.abs(row.top + row.bottom - cell.top - cell.bottom),
+    ).toBeLessThan(4);
+    expect([row.left >= 0, column.top > 0]).toEqual([true, true]);
+  }).toPass({timeout: 15_000});
+});

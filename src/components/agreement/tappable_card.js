@@ -1,0 +1,24 @@
+import {Pressable} from 'react-native';
+import {cardStyle} from '../../theme/card';
+import {GUTTER} from '../../theme/metrics';
+import {themedStyles} from '../../theme/theme';
+
+// Takes a tap anywhere, but is no control itself: one `Touchable` inside carries
+// the name, and a screen reader can still reach the text around that.
+export default function TappableCard({onPress, style, children}) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      style={({pressed}) => [styles.card, style, pressed && styles.pressed]}
+      onPress={onPress}>
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  card: {...cardStyle(colors), gap: 3, marginBottom: GUTTER, padding: 12},
+  pressed: {opacity: 0.5},
+}));
