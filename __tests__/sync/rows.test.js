@@ -129,6 +129,16 @@ test('two offline devices end with one card, one current draft and one order', a
   expect(views[1]).toEqual(views[0]);
 });
 
+test('a pull leaves an unsent edit in view', async () => {
+  const {early, late, id} = await sharedNote();
+  await late.edit('notes', id, {summary: 'Mine'});
+  await early.edit('notes', id, {flagged: true});
+  await early.sync();
+  late.network = onPush(() => Promise.reject(codedError('timeout')));
+  await expect(late.sync()).rejects.toMatchObject({code: 'timeout'});
+  expect(await summaries(late)).toEqual(['Mine']);
+});
+
 test('the echo of a device’s own changes refreshes no screen', async () => {
   const {early, id} = await sharedNote();
   await early.edit('notes', id, {flagged: true});
