@@ -1,4 +1,5 @@
 import {readCatalog} from '../../src/db/catalog';
+import {saveFormEdits} from '../../src/db/core/form_edits';
 import {feedbackOf, readFeedback, saveFeedback} from '../../src/db/feedback';
 import {countHiddenNotes, readFilterCounts} from '../../src/db/note_list';
 import {
@@ -6,7 +7,6 @@ import {
   deleteNotes,
   readNote,
   reassignNote,
-  saveNoteText,
   setNotesStatus,
   updateNotes,
 } from '../../src/db/notes';
@@ -17,6 +17,7 @@ import {
   updateProject,
 } from '../../src/db/projects';
 import {deleteSection} from '../../src/db/sections';
+import {readConflicts} from '../../src/db/sync/conflicts';
 import {openNovel} from '../support/novel';
 
 describe('search', () => {
@@ -120,12 +121,38 @@ test('editing feedback leaves alone what changed elsewhere since it opened', asy
   });
 });
 
+test('text that arrived under an open feedback form is offered back', async () => {
+  const novel = await openNovel();
+  const sessionId = await novel.add('Reader A', [{summary: 'Old'}]);
+  const original = await novel.read(readFeedback, {sessionId});
+  const [line] = original.lines;
+  await novel.run(tx => updateNotes(tx, [line.noteId], {summary: 'Theirs'}));
+  await novel.run(tx =>
+    saveFeedback(
+      tx,
+      {...original, lines: [{...line, summary: 'Mine'}]},
+      original,
+    ),
+  );
+  expect(await novel.read(readConflicts)).toMatchObject([
+    {text: 'Theirs', current: 'Mine'},
+  ]);
+});
+
 test('text saved to a note that was deleted meanwhile brings it back', async () => {
   const novel = await openNovel();
   await novel.add('Reader A', [{}]);
   const ids = await novel.noteIds();
   await novel.run(tx => deleteNotes(tx, ids));
-  await novel.run(tx => saveNoteText(tx, ids[0], {summary: 'Still wanted'}));
+  await novel.run(tx =>
+    saveFormEdits(tx, 'notes', [
+      {
+        id: ids[0],
+        seen: {summary: 'A point'},
+        changes: {summary: 'Still wanted'},
+      },
+    ]),
+  );
   expect(await novel.summaries()).toEqual(['Still wanted']);
 });
 

@@ -1,3 +1,4 @@
+import {saveFormEdits} from '../../src/db/core/form_edits';
 import {readCatalog} from '../../src/db/catalog';
 import {feedbackOf} from '../../src/db/feedback';
 import {deleteProject} from '../../src/db/projects';
@@ -5,7 +6,6 @@ import {
   countNotesOfReader,
   deleteReader,
   readReaders,
-  updateReader,
 } from '../../src/db/readers';
 import {openNovel} from '../support/novel';
 
@@ -72,7 +72,11 @@ test('notes and feedback deleted with a reader come back by one Undo', async () 
 test('saving a profile that was deleted meanwhile keeps what was typed', async () => {
   const {novel, readerId} = await openShelf();
   await novel.run(tx => deleteReader(tx, readerId));
-  await novel.run(tx => updateReader(tx, readerId, {phone: '+1 (555) 0100'}));
+  await novel.run(tx =>
+    saveFormEdits(tx, 'readers', [
+      {id: readerId, seen: {}, changes: {phone: '+1 (555) 0100'}},
+    ]),
+  );
   expect(await novel.read(readReaders)).toContainEqual(
     expect.objectContaining({phone: '+1 (555) 0100', notes: 3}),
   );

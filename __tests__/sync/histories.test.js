@@ -82,8 +82,8 @@ const EDITS = {
   moveSection: changing('sections', (tx, {projectId, id}, pick) =>
     moveSection(tx, projectId, id, pick % 3),
   ),
-  addDraft: changing('projects', (tx, {id}) =>
-    addDraft(tx, id, 'Draft', {makeCurrent: true}),
+  addDraft: changing('projects', async (tx, {id}) =>
+    makeDraftCurrent(tx, id, await addDraft(tx, id, 'Draft')),
   ),
   chooseDraft: changing('drafts', (tx, {projectId, id}) =>
     makeDraftCurrent(tx, projectId, id),

@@ -5,12 +5,12 @@ import {deleteNotes, setNotesStatus} from '../../src/db/notes';
 import {addSections, moveSection} from '../../src/db/sections';
 import {
   dismissConflict,
-  keepUnseenText,
   readConflicts,
   restoreConflict,
 } from '../../src/db/sync/conflicts';
 import {eraseData} from '../../src/db/sync/ownership';
 import {retryFailures} from '../../src/sync/cycle';
+import {saveFormEdits} from '../../src/db/core/form_edits';
 import {codedError} from '../../src/utils/errors';
 import {
   addNotes,
@@ -190,8 +190,7 @@ describe('overwritten text', () => {
     await syncInTurn(late, early);
 
     const changes = {summary: 'Far too slow', comment: 'Mine'};
-    await early.change(tx => keepUnseenText(tx, 'notes', id, seen, changes));
-    await early.edit('notes', id, changes);
+    await early.change(tx => saveFormEdits(tx, 'notes', [{id, seen, changes}]));
     await syncInTurn(early, late);
     expect(await conflictsOn(late)).toMatchObject([
       {text: 'Theirs', current: 'Mine', context: 'Far too slow'},

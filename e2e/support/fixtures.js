@@ -43,7 +43,6 @@ async function startApp(env = {}) {
 
 const test = base.extend({
   app: [
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const app = await startApp();
       await provide(app);

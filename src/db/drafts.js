@@ -25,16 +25,10 @@ async function rewriteDrafts(tx, projectId, edit) {
   );
 }
 
-export async function addDraft(
-  tx,
-  projectId,
-  label,
-  {makeCurrent = false} = {},
-) {
+export async function addDraft(tx, projectId, label) {
   const id = newId();
   await rewriteDrafts(tx, projectId, drafts => ({
     list: [...drafts, {id, projectId, label: cleanText(label)}],
-    currentId: makeCurrent ? id : undefined,
   }));
   return id;
 }

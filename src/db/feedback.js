@@ -1,8 +1,10 @@
 import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
 import {v7 as newId} from 'uuid';
 import {cleanText, stripUnstorable} from '../rules/text';
 import {changedFields} from '../utils/changed_fields';
 import {readCatalog} from './catalog';
+import {saveFormEdits} from './core/form_edits';
 import {idsWhere, LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
 import {describeNotes} from './note_details';
@@ -86,23 +88,16 @@ export async function readFeedback(tx, {sessionId}) {
   };
 }
 
-// Writing to a row that another device deleted meanwhile brings it back, since
-// otherwise the words just typed would go nowhere.
-export const revivingPatch = (id, changes) =>
-  Object.keys(changes).length > 0 ? [{id, ...changes, deletedAt: null}] : [];
-
 function saveSession(tx, id, form, original) {
   const changes = changedFields(original, form, FEEDBACK_FIELDS);
   if ((form.sourceText ?? '') !== (original?.sourceText ?? '')) {
     changes.sourceText = stripUnstorable(form.sourceText).trim();
   }
-  return saveRows(
-    tx,
-    'sessions',
-    original
-      ? revivingPatch(id, changes)
-      : [{...BLANK_FEEDBACK, ...changes, id, projectId: form.projectId}],
-  );
+  return original
+    ? saveFormEdits(tx, 'sessions', [{id, seen: original, changes}])
+    : saveRows(tx, 'sessions', [
+        {...BLANK_FEEDBACK, ...changes, id, projectId: form.projectId},
+      ]);
 }
 
 // The notes that pointed at the feedback's file follow it to the new one.
@@ -138,24 +133,29 @@ export async function saveFeedback(tx, form, original = null) {
     'notes',
     Object.keys(before).filter(id => !kept.has(id)),
   );
+  const [edited, added] = partition(
+    lines.map(line => {
+      const seen = before[line.noteId];
+      return {
+        id: line.noteId,
+        seen,
+        changes: changedFields(seen, line, LINE_FIELDS),
+      };
+    }),
+    'seen',
+  );
+  await saveFormEdits(tx, 'notes', edited);
   await saveRows(
     tx,
     'notes',
-    lines.flatMap(line => {
-      const changes = changedFields(before[line.noteId], line, LINE_FIELDS);
-      return before[line.noteId]
-        ? revivingPatch(line.noteId, changes)
-        : [
-            {
-              ...BLANK_NOTE,
-              ...changes,
-              id: line.noteId,
-              projectId,
-              sessionId,
-              fileId,
-            },
-          ];
-    }),
+    added.map(({id, changes}) => ({
+      ...BLANK_NOTE,
+      ...changes,
+      id,
+      projectId,
+      sessionId,
+      fileId,
+    })),
   );
   await retagNotes(
     tx,

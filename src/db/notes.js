@@ -3,12 +3,7 @@ import {dayOf} from '../utils/dates';
 import {readCatalog} from './catalog';
 import {LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
-import {
-  BLANK_FEEDBACK,
-  countNotesIn,
-  feedbackOf,
-  revivingPatch,
-} from './feedback';
+import {BLANK_FEEDBACK, countNotesIn, feedbackOf} from './feedback';
 import {describeNotes} from './note_details';
 import {tagNotes} from './tags';
 
@@ -120,7 +115,3 @@ export async function reassignNote(tx, noteId, changes) {
     await dropIfBare(tx, note.sessionId);
   }
 }
-
-// `changes` holds any of `summary`, `comment` and `location`.
-export const saveNoteText = (tx, noteId, changes) =>
-  saveRows(tx, 'notes', revivingPatch(noteId, changes));

@@ -6,7 +6,6 @@ import {PROJECT_SHOWS, readCatalog} from './catalog';
 import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
 import {deleteRows, saveRows} from './core/write';
-import {revivingPatch} from './feedback';
 
 // Readers belong to the owner. A project's own are those whom its feedback or
 // files name, subprojects included.
@@ -45,9 +44,6 @@ export async function createReader(
   ]);
   return id;
 }
-
-export const updateReader = (tx, id, changes) =>
-  saveRows(tx, 'readers', revivingPatch(id, changes));
 
 const FEEDBACK_OF_READER = `SELECT s.id FROM sessions s CROSS JOIN projects p ON p.id = s.projectId
   WHERE s.readerId = ? AND s.deletedAt IS NULL AND ${PROJECT_SHOWS}`;

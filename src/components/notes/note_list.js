@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {readNoteList} from '../../db/note_list';
 import {useRead} from '../../stores/use_read';
 import List from '../common/list';
@@ -11,21 +11,22 @@ const STEP = 20;
 const WINDOW = 4 * STEP;
 const AT_ONCE = {minimumViewTime: 0};
 
-const isNote = row => typeof row === 'number';
-const typeOf = row => (isNote(row) ? 'note' : row.type);
-const keyOf = row => (isNote(row) ? String(row) : row.key);
+const isPlaceholder = row => typeof row === 'number';
+const typeOf = row => row.type ?? 'note';
+const keyOf = row => row.id ?? String(row);
 
-// A note's row is just its number in the whole list, from 1.
-function rowsOf(groups) {
+// A note outside the window is just its number in the whole list, from 1.
+function rowsOf({groups, start, notes}) {
   const rows = [];
   let number = 0;
   for (const group of groups) {
-    rows.push({type: 'group', key: group.entry?.id ?? 'none', group});
+    rows.push({type: 'group', id: group.entry?.id ?? 'none', group});
     group.feedback.forEach(feedback =>
-      rows.push({type: 'feedback', key: feedback.id, feedback}),
+      rows.push({type: 'feedback', id: feedback.id, feedback}),
     );
     for (let left = group.shown; left > 0; left--) {
-      rows.push(++number);
+      const at = number++ - start;
+      rows.push(at >= 0 && at < notes.length ? notes[at] : number);
     }
   }
   return rows;
@@ -45,8 +46,8 @@ export default function NoteList({
   const [place, setPlace] = useState({queryKey, start: 0});
   const start = place.queryKey === queryKey ? place.start : 0;
   const list = useRead(readNoteList, {...query, start, count: WINDOW});
-  const groups = list?.groups;
-  const rows = useMemo(() => rowsOf(groups ?? []), [groups]);
+  const rows = useMemo(() => list && rowsOf(list), [list]);
+  const groupBy = list?.groupBy;
 
   // Ticks on notes that are no longer in view would be acted on unseen.
   useEffect(() => {
@@ -54,40 +55,47 @@ export default function NoteList({
     selection.stop();
   }, [queryKey, selection]);
 
+  const renderRow = useCallback(
+    ({item: row}) => {
+      if (row.type) {
+        return row.group ? (
+          <GroupProgress group={row.group} groupBy={groupBy} />
+        ) : (
+          <FeedbackRow feedback={row.feedback} />
+        );
+      }
+      return isPlaceholder(row) ? (
+        <NotePlaceholder />
+      ) : (
+        <NoteCard
+          note={row}
+          groupBy={groupBy}
+          selection={selection}
+          tagsToOffer={tagsToOffer}
+        />
+      );
+    },
+    [groupBy, selection, tagsToOffer],
+  );
+
   if (!list) {
     return null;
   }
-  if (!groups.some(group => group.isRead)) {
+  if (!list.groups.some(group => group.isRead)) {
     return renderEmpty(list);
   }
 
   function follow({viewableItems}) {
-    const first = viewableItems.find(({item}) => isNote(item))?.item;
-    const wanted = Math.max(0, (Math.floor(first / STEP) - 1) * STEP);
-    if (first && wanted !== start) {
+    const row = viewableItems
+      .map(({index}) => rows[index])
+      .find(item => item && !item.type);
+    const number = isPlaceholder(row)
+      ? row
+      : list.start + list.notes.indexOf(row) + 1;
+    const wanted = Math.max(0, (Math.floor(number / STEP) - 1) * STEP);
+    if (row && wanted !== start) {
       setPlace({queryKey, start: wanted});
     }
-  }
-
-  function renderRow({item: row}) {
-    if (!isNote(row)) {
-      return row.group ? (
-        <GroupProgress group={row.group} groupBy={list.groupBy} />
-      ) : (
-        <FeedbackRow feedback={row.feedback} />
-      );
-    }
-    const note = list.notes[row - 1 - list.start];
-    return note ? (
-      <NoteCard
-        note={note}
-        groupBy={list.groupBy}
-        selection={selection}
-        tagsToOffer={tagsToOffer}
-      />
-    ) : (
-      <NotePlaceholder />
-    );
   }
 
   return (

@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
-import {v7 as newId} from 'uuid';
 import {TYPED_FIELDS} from '../../rules/tables';
 import {PROJECT_SHOWS} from '../catalog';
 import {isStub, rowsById} from '../core/rows';
@@ -50,28 +49,4 @@ export async function restoreConflict(tx, conflict) {
   const {tableName, rowId, field, text} = conflict;
   await saveRows(tx, tableName, [{id: rowId, [field]: text, deletedAt: null}]);
   await dismissConflict(tx, conflict);
-}
-
-// A sync can change a row while a form has it open, and the backend takes the
-// next save for a knowing one. Call this before saving `changes` over the row
-// that the form began with, `seen`.
-export async function keepUnseenText(tx, table, id, seen, changes) {
-  const fields = TYPED_FIELDS[table].filter(field => field in changes);
-  const [row] = fields.length > 0 ? await rowsById(tx, table, [id]) : [];
-  const unseen = fields.filter(
-    field =>
-      row?.[field] && ![seen[field], changes[field]].includes(row[field]),
-  );
-  await saveRows(
-    tx,
-    'conflicts',
-    unseen.map(field => ({
-      id: newId(),
-      projectId: table === 'projects' ? id : (row.projectId ?? null),
-      tableName: table,
-      rowId: id,
-      field,
-      text: row[field],
-    })),
-  );
 }

@@ -12,12 +12,7 @@ import FormHeader from '../../components/header/form_header';
 import NoteProperties from '../../components/notes/note_properties';
 import NoteTags from '../../components/notes/note_tags';
 import {readCatalog} from '../../db/catalog';
-import {
-  addTagToNotes,
-  deleteNotes,
-  readNote,
-  saveNoteText,
-} from '../../db/notes';
+import {addTagToNotes, deleteNotes, readNote} from '../../db/notes';
 import {cleanText} from '../../rules/text';
 import {textForm} from '../../stores/models/TextForm';
 import {useForm} from '../../stores/use_form';
@@ -42,7 +37,7 @@ export default observer(function NoteDetail({navigation, route}) {
       return;
     }
     const done = await form.submit(async tx => {
-      await saveNoteText(tx, noteId, form.changes);
+      await form.saveEdits(tx);
       if (tag !== '') {
         await addTagToNotes(tx, [noteId], tag);
       }

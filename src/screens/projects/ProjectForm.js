@@ -5,7 +5,7 @@ import Page from '../../components/common/page';
 import UnsavedBanner from '../../components/common/unsaved_banner';
 import FormHeader from '../../components/header/form_header';
 import {liveRow} from '../../db/core/rows';
-import {createProject, isAtFreeLimit, updateProject} from '../../db/projects';
+import {createProject, isAtFreeLimit} from '../../db/projects';
 import {readOnce} from '../../stores/changes';
 import {textForm} from '../../stores/models/TextForm';
 import Premium from '../../stores/Premium';
@@ -35,8 +35,8 @@ export default observer(function ProjectForm({navigation, route}) {
       return navigation.replace('Premium');
     }
     const done = await form?.submit(tx =>
-      editedId
-        ? updateProject(tx, editedId, form.changes)
+      form.original
+        ? form.saveEdits(tx)
         : createProject(tx, {...form.changes, parentId}),
     );
     if (done) {

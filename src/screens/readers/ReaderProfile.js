@@ -9,7 +9,7 @@ import {askAndDeleteReader} from '../../components/readers/reader_deletion';
 import ReaderFields from '../../components/readers/reader_fields';
 import ReaderNotes from '../../components/readers/reader_notes';
 import {liveRow} from '../../db/core/rows';
-import {createReader, updateReader} from '../../db/readers';
+import {createReader} from '../../db/readers';
 import {textForm} from '../../stores/models/TextForm';
 import {useForm} from '../../stores/use_form';
 
@@ -27,9 +27,7 @@ export default observer(function ReaderProfile({navigation, route}) {
   const save = async () =>
     leaveIf(
       await form?.submit(tx =>
-        readerId
-          ? updateReader(tx, readerId, form.changes)
-          : createReader(tx, form.changes),
+        readerId ? form.saveEdits(tx) : createReader(tx, form.changes),
       ),
     );
 

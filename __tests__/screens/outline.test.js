@@ -1,0 +1,70 @@
+import {screen} from '@testing-library/react-native';
+import Database from '../../src/stores/Database';
+import {
+  answer,
+  control,
+  launchWithoutAccount,
+  press,
+  type,
+} from '../support/app';
+import {openNovel} from '../support/novel';
+
+async function openReadNovel() {
+  await launchWithoutAccount();
+  const novel = await openNovel({
+    db: Database.db,
+    sections: ['A', 'B'],
+    drafts: ['One', 'Two'],
+  });
+  await novel.add(
+    'Reader A',
+    [
+      {section: 'A', tags: ['pacing']},
+      {section: 'B', tags: ['voice']},
+    ],
+    {draft: 'One'},
+  );
+  await novel.add('Reader B', [{section: 'A', tags: ['pacing']}], {
+    draft: 'Two',
+  });
+  await press('Novel');
+}
+
+test('the map and the comparison open their notes, under shared filters', async () => {
+  await openReadNovel();
+  await press('Agreement', 'tab');
+  await press('By draft', 'tab');
+  await control('pacing, 1 of 1 to 1 of 1, Still raised');
+  await control('voice, 1 of 1 to 0 of 1, Not re-read');
+  await press('By section', 'tab');
+  await control('pacing in A, 2 of 2 readers');
+  await press('Filter by draft');
+  await press('Two, 1 note', 'checkbox');
+  await answer('Done');
+  await press('pacing in A, 1 of 1 reader');
+  expect(
+    await screen.findByRole('heading', {name: 'Reader B'}),
+  ).toBeOnTheScreen();
+});
+
+test('the manager adds a run, merges with Undo, and changes the current draft', async () => {
+  await openReadNovel();
+  await press('Sections & drafts');
+  await press('Add sections');
+  await press('Numbered run', 'tab');
+  await type('To', '4');
+  await answer('Add 2 sections');
+  await control('Chapter 4, No notes');
+
+  await press('More for B');
+  await answer('Merge into');
+  await answer('A', 'radio');
+  await control('A, 3 notes, 3 open, 2 readers');
+  await press('Undo');
+  await control('B, 1 note, 1 open, 1 reader');
+
+  await press('Drafts', 'tab');
+  await press('More for Two');
+  await answer('Make current');
+  expect(await control('Two, Current')).toBeOnTheScreen();
+});
