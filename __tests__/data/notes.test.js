@@ -1,6 +1,11 @@
 import {readCatalog} from '../../src/db/catalog';
 import {saveFormEdits} from '../../src/db/core/form_edits';
-import {feedbackOf, readFeedback, saveFeedback} from '../../src/db/feedback';
+import {
+  deleteFeedback,
+  feedbackOf,
+  readFeedback,
+  saveFeedback,
+} from '../../src/db/feedback';
 import {countHiddenNotes, readFilterCounts} from '../../src/db/note_list';
 import {
   addTagToNotes,
@@ -18,6 +23,12 @@ import {
 } from '../../src/db/projects';
 import {deleteSection} from '../../src/db/sections';
 import {readConflicts} from '../../src/db/sync/conflicts';
+import {purgeDeletedRows} from '../../src/db/sync/purge';
+import {
+  dropPurgedForms,
+  readUnsavedRoutes,
+  writeUnsaved,
+} from '../../src/db/unsaved';
 import {openNovel} from '../support/novel';
 
 describe('search', () => {
@@ -137,6 +148,37 @@ test('text that arrived under an open feedback form is offered back', async () =
   expect(await novel.read(readConflicts)).toMatchObject([
     {text: 'Theirs', current: 'Mine'},
   ]);
+});
+
+test('a line added to feedback that was deleted meanwhile keeps its reader', async () => {
+  const novel = await openNovel();
+  const sessionId = await novel.add('Reader A', []);
+  const original = await novel.read(readFeedback, {sessionId});
+  await novel.run(tx => deleteFeedback(tx, sessionId));
+  await novel.run(tx =>
+    saveFeedback(tx, {...original, lines: [{summary: 'Late'}]}, original),
+  );
+  expect((await novel.list()).notes).toMatchObject([
+    {reader: {name: 'Reader A'}},
+  ]);
+});
+
+test('unsaved text goes only when its project is purged', async () => {
+  const novel = await openNovel();
+  const route = {name: 'FeedbackForm', params: {projectId: novel.projectId}};
+  await novel.run(tx => writeUnsaved(tx, 'feedback', {route}));
+  await novel.run(tx => deleteProject(tx, novel.projectId));
+  const routesAfter = days =>
+    novel.db.transaction(async tx => {
+      await purgeDeletedRows({
+        ...tx,
+        now: () => Date.now() + days * 86_400_000,
+      });
+      await dropPurgedForms(tx);
+      return readUnsavedRoutes(tx, novel);
+    });
+  expect(await routesAfter(29)).toEqual([route]);
+  expect(await routesAfter(31)).toEqual([]);
 });
 
 test('text saved to a note that was deleted meanwhile brings it back', async () => {

@@ -7,7 +7,7 @@ import {readNoteList} from '../../src/db/note_list';
 import {NONE} from '../../src/rules/filters';
 import {cardsOf, comparisonOf, mapOf} from '../support/answers';
 import {openTestDatabase} from '../support/database';
-import {EDITS} from '../support/edits';
+import {EDITS, SUMMARIES} from '../support/edits';
 import {openNovel} from '../support/novel';
 import {
   recountCards,
@@ -74,11 +74,24 @@ async function expectSameAsBook(db, book, dice) {
 
   for (const filters of [{}, randomFilters(book, catalog, dice)]) {
     const groupBy = dice.one(['section', 'draft', 'reader']);
-    const expected = recountList(book, filters, groupBy, book[`${groupBy}s`]);
-    const whole = await read(readNoteList, {filters, groupBy, count: 1000});
+    const search = dice.one(['', '', ...SUMMARIES]);
+    const notes = book.notes.filter(note => note.summary.includes(search));
+    const expected = recountList(
+      {notes},
+      filters,
+      groupBy,
+      book[`${groupBy}s`],
+    );
+    const whole = await read(readNoteList, {
+      filters,
+      search,
+      groupBy,
+      count: 1000,
+    });
     expect(idsOf(whole.notes)).toEqual(expected);
     const part = await read(readNoteList, {
       filters,
+      search,
       groupBy,
       start: dice.below(20),
       count: 4,

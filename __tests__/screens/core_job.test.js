@@ -76,6 +76,21 @@ test('Return starts a line, and a restart brings the lines back', async () => {
   expect(screen.getByLabelText('Note 2')).toHaveDisplayValue('Second');
 });
 
+test('a keyboard’s correction is not taken for a paste, and a second tap opens no second sheet', async () => {
+  await openNewProject();
+  await startFeedback('Reader A');
+  await type('Note 1', 'alot');
+  await type('Note 1', 'a lot ');
+  expect(screen.getByLabelText('Note 1')).toHaveDisplayValue('a lot ');
+  expect(queryControl('Show pasted text')).toBeNull();
+
+  await press('Priority for note 1');
+  await press('Priority for note 1');
+  await answer('High', 'radio');
+  expect(await control('Priority for note 1, High')).toBeOnTheScreen();
+  expect(queryControl('High', 'radio')).toBeNull();
+});
+
 test('a full disk saves nothing, says so and keeps the text', async () => {
   await openNewProject();
   await startFeedback('Reader A');

@@ -23,6 +23,7 @@ import {deleteTag, renameTag, untagNotes} from '../../src/db/tags';
 export const TAG_NAMES = ['pacing', 'Pacing', 'voice', 'ending', 'POV', 'pov '];
 export const keyOf = name => name.trim().toLowerCase();
 
+export const SUMMARIES = ['Too slow', 'Too fast', 'Unclear'];
 const PRIORITIES = ['none', 'low', 'medium', 'high'];
 
 const without = (list, item) => list.filter(other => other !== item);
@@ -134,7 +135,7 @@ export const EDITS = {
       ].map(dice.maybe);
       const readAll = dice.below(5) === 0;
       const lines = Array.from({length: dice.below(6)}, () => ({
-        summary: 'A point',
+        summary: dice.one(SUMMARIES),
         sectionId: dice.maybe(book.sections),
         priority: dice.one(PRIORITIES),
         tags: dice.some(TAG_NAMES),
@@ -155,7 +156,8 @@ export const EDITS = {
       );
       book.feedback.push({id, reader, draft, section, readAll});
       book.notes.push(
-        ...lines.map(({sectionId, priority, tags}, index) => ({
+        ...lines.map(({summary, sectionId, priority, tags}, index) => ({
+          summary,
           id: stored[index].id,
           feedback: id,
           reader,
@@ -213,6 +215,17 @@ export const EDITS = {
       notes.forEach(note =>
         Object.assign(note, {done, flagged, section, priority}),
       );
+    },
+  },
+  rewordNotes: {
+    async apply(tx, book, dice) {
+      const [notes, summary] = [dice.some(book.notes), dice.one(SUMMARIES)];
+      await updateNotes(
+        tx,
+        notes.map(note => note.id),
+        {summary},
+      );
+      notes.forEach(note => (note.summary = summary));
     },
   },
   tagNotes: {

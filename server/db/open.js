@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import {Kysely, Migrator, PostgresDialect, SqliteDialect} from 'kysely';
 import pg from 'pg';
@@ -20,7 +21,16 @@ function sqliteDialect(file) {
   const adapter = Object.create(dialect.createAdapter(), {
     supportsTransactionalDdl: {value: true},
   });
-  return Object.assign(dialect, {createAdapter: () => adapter});
+  // Its calls are synchronous. Without a pause after each, connections that are
+  // open would keep the event loop from accepting new ones.
+  const driver = dialect.createDriver();
+  const release = driver.releaseConnection.bind(driver);
+  driver.releaseConnection = connection =>
+    setImmediate().then(() => release(connection));
+  return Object.assign(dialect, {
+    createAdapter: () => adapter,
+    createDriver: () => driver,
+  });
 }
 
 function postgresDialect(connectionString) {

@@ -50,9 +50,13 @@ async function loadCatalog(tx, projectId, withSubprojects) {
   const projects = withSubprojects ? family : family.slice(0, 1);
   const section = [];
   const draft = [];
-  for (const {id} of projects) {
-    section.push(await sectionsOf(tx, id));
-    draft.push(await draftsOf(tx, id));
+  for (const project of projects) {
+    const owned = entries =>
+      project === family[0]
+        ? entries
+        : entries.map(entry => ({...entry, owner: project.title}));
+    section.push(owned(await sectionsOf(tx, project.id)));
+    draft.push(owned(await draftsOf(tx, project.id)));
   }
   const tagRows = await tagRowsOf(
     tx,
@@ -79,6 +83,7 @@ async function loadCatalog(tx, projectId, withSubprojects) {
 
 // The names that a project's notes can refer to, each list in the order shown.
 // A tag's `id` here is its key. `project` is null once the project is deleted.
+// A subproject's sections and drafts have its title as their `owner`.
 export async function readCatalog(tx, {projectId, withSubprojects = false}) {
   const key = `${projectId} ${withSubprojects}`;
   const catalog =

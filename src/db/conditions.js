@@ -6,27 +6,21 @@ import {LIST} from './core/rows';
 const MOST_SEARCH_WORDS = 50;
 
 // The derived tables name a section, draft or reader by `num`, and none by 0.
-export const numsOf = (catalog, facet, ids) => [
+const numsOf = (catalog, facet, ids) => [
   ...catalog[facet]
     .filter(entry => ids.includes(entry.id))
     .map(entry => entry.num),
   ...(ids.includes(NONE) ? [0] : []),
 ];
 
-// Looks up a catalog entry by what the derived tables call it; null for none.
-export function entryFinder(catalog, facet) {
-  const entries = new Map(
-    catalog[facet].map(entry => [entry.num ?? entry.id, entry]),
-  );
-  return value => entries.get(value) ?? null;
-}
-
-// A WHERE clause over `placements` or `taggings`, for the notes that pass every
-// set of filters given. Only integers from the database are written into it.
+// A WHERE clause for the notes that pass every set of filters given. It is over
+// `table`, and without a search it fits `taggings` too. Only integers from the
+// database are written into it.
 export function noteConditions(catalog, ...filterSets) {
   const inProjects = `project IN (${catalog.projects.map(({num}) => num)})`;
   const clauses = [inProjects];
   const params = [];
+  let table = 'placements';
   for (const filters of filterSets) {
     for (const facet of FACETS.filter(name => filters[name]?.length > 0)) {
       if (facet === 'tag') {
@@ -45,11 +39,11 @@ export function noteConditions(catalog, ...filterSets) {
       clauses.push('flagged');
     }
     const words = searchWords(filters.search ?? '').slice(0, MOST_SEARCH_WORDS);
-    if (words.length > 0) {
-      clauses.push(`+note IN (SELECT num FROM notes INDEXED BY notesForSearch
-        WHERE projectId IN ${LIST}${' AND instr(searchText, ?)'.repeat(words.length)})`);
-      params.push(JSON.stringify(catalog.projects.map(({id}) => id)), ...words);
+    for (const word of words) {
+      table = 'searchablePlacements';
+      clauses.push('instr(text, ?)');
+      params.push(word);
     }
   }
-  return {where: clauses.join(' AND '), params};
+  return {table, where: clauses.join(' AND '), params};
 }

@@ -3,7 +3,7 @@ import {byName} from '../utils/search_text';
 import {readCatalog} from './catalog';
 import {describeNotes} from './note_details';
 
-const NOTES_PER_PART = 1000;
+const NOTES_PER_PART = 200;
 
 // The order of the table's key, which is also the order of the Notes list.
 const ORDER = 'p.done, p.rank, p.id';
@@ -38,11 +38,9 @@ async function readPart(tx, catalog, sectionNum, {done, rank, id}) {
 }
 
 async function writeSection(tx, catalog, section, write) {
-  // Each part indexes the catalog, so it is given only the section it needs.
-  const names = {...catalog, section: section ? [section] : []};
   let last = BEFORE_FIRST;
   while (last) {
-    const notes = await readPart(tx, names, section?.num ?? 0, last);
+    const notes = await readPart(tx, catalog, section?.num ?? 0, last);
     await write(csvLines(notes));
     last = notes[NOTES_PER_PART - 1];
   }
@@ -59,10 +57,4 @@ export async function writeProjectCsv(tx, {projectId, write}) {
       await writeSection(tx, catalog, section, write);
     }
   }
-}
-
-export async function readProjectCsv(tx, {projectId}) {
-  const parts = [];
-  await writeProjectCsv(tx, {projectId, write: part => parts.push(part)});
-  return parts.join('');
 }

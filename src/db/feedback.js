@@ -11,7 +11,7 @@ import {describeNotes} from './note_details';
 import {retagNotes} from './tags';
 
 // One reader's feedback is a row of `sessions`; each of its lines is a note.
-const FEEDBACK_FIELDS = [
+export const FEEDBACK_FIELDS = [
   'readerId',
   'draftId',
   'sectionId',
@@ -88,13 +88,16 @@ export async function readFeedback(tx, {sessionId}) {
   };
 }
 
+// A feedback that was deleted meanwhile comes back, since new notes need its reader.
 function saveSession(tx, id, form, original) {
   const changes = changedFields(original, form, FEEDBACK_FIELDS);
   if ((form.sourceText ?? '') !== (original?.sourceText ?? '')) {
     changes.sourceText = stripUnstorable(form.sourceText).trim();
   }
   return original
-    ? saveFormEdits(tx, 'sessions', [{id, seen: original, changes}])
+    ? saveFormEdits(tx, 'sessions', [
+        {id, seen: original, changes: {...changes, deletedAt: null}},
+      ])
     : saveRows(tx, 'sessions', [
         {...BLANK_FEEDBACK, ...changes, id, projectId: form.projectId},
       ]);

@@ -1,6 +1,21 @@
-import {NONE} from '../rules/filters';
-import {byName} from '../utils/search_text';
-import {entryFinder} from './conditions';
+import {FACETS, NONE} from '../rules/filters';
+
+const indexes = new WeakMap();
+
+// For each list of a catalog, an entry's place by what the derived tables call it.
+function indexOf(catalog) {
+  if (!indexes.has(catalog)) {
+    const placesIn = facet =>
+      new Map(
+        catalog[facet].map((entry, place) => [entry.num ?? entry.id, place]),
+      );
+    indexes.set(
+      catalog,
+      Object.fromEntries(FACETS.map(facet => [facet, placesIn(facet)])),
+    );
+  }
+  return indexes.get(catalog);
+}
 
 // Notes as screens show them. `placementsSql` selects rows of `placements`.
 export async function describeNotes(
@@ -18,18 +33,17 @@ export async function describeNotes(
     FROM (${placementsSql}) p CROSS JOIN notes n ON n.num = p.note ORDER BY ${orderBy}`,
     params,
   );
-  const [section, draft, reader, tag] = [
-    'section',
-    'draft',
-    'reader',
-    'tag',
-  ].map(facet => entryFinder(catalog, facet));
-  return rows.map(row => ({
-    ...row,
-    flagged: row.flagged === 1,
-    section: section(row.section),
-    draft: draft(row.draft),
-    reader: reader(row.reader),
-    tags: byName(JSON.parse(row.tags).map(tag).filter(Boolean)),
-  }));
+  const {section, draft, reader, tag} = indexOf(catalog);
+  for (const row of rows) {
+    row.flagged = row.flagged === 1;
+    row.section = catalog.section[section.get(row.section)] ?? null;
+    row.draft = catalog.draft[draft.get(row.draft)] ?? null;
+    row.reader = catalog.reader[reader.get(row.reader)] ?? null;
+    row.tags = JSON.parse(row.tags)
+      .map(key => tag.get(key))
+      .sort((a, b) => a - b)
+      .map(place => catalog.tag[place])
+      .filter(Boolean);
+  }
+  return rows;
 }

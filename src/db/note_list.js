@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import {hasFilters, liveFilters, NONE} from '../rules/filters';
 import {readCatalog} from './catalog';
@@ -19,16 +20,35 @@ async function resolveView(tx, view) {
   return {catalog, filters, conditions};
 }
 
-async function countBy(tx, facet, {where, params}) {
-  const rows = await tx.all(
-    `SELECT ${facet} AS value, count(*) AS total, sum(done) AS done
-    FROM ${facet === 'tag' ? 'taggings' : 'placements'} WHERE ${where} GROUP BY ${facet}`,
+// A section's open or complete notes are a range of the table's key, and counting
+// a range reads no column.
+function countBySection(tx, nums, {where}) {
+  const count = done =>
+    `(SELECT count(*) FROM placements WHERE section = s.value AND done = ${done} AND ${where})`;
+  return tx.all(
+    `SELECT value, ${count(0)} AS open, ${count(1)} AS done FROM json_each(?) s`,
+    [JSON.stringify(nums)],
+  );
+}
+
+const countByScan = (tx, facet, {table, where, params}) =>
+  tx.all(
+    `SELECT ${facet} AS value, sum(NOT done) AS open, sum(done) AS done
+    FROM ${facet === 'tag' ? 'taggings' : table} WHERE ${where} GROUP BY ${facet}`,
     params,
   );
-  const counts = new Map(rows.map(row => [row.value, row]));
-  const none = facet === 'tag' ? NONE : 0;
-  return entry =>
-    counts.get(entry ? (entry.num ?? entry.id) : none) ?? {total: 0, done: 0};
+
+// Resolves to a function that gives `{total, done}` for each of `entries`.
+async function countBy(tx, facet, entries, conditions) {
+  const keyOf = entry =>
+    entry?.num ?? entry?.id ?? (facet === 'tag' ? NONE : 0);
+  const rows = await (facet === 'section' && conditions.params.length === 0
+    ? countBySection(tx, entries.map(keyOf), conditions)
+    : countByScan(tx, facet, conditions));
+  const counts = new Map(
+    rows.map(({value, open, done}) => [value, {total: open + done, done}]),
+  );
+  return entry => counts.get(keyOf(entry)) ?? {total: 0, done: 0};
 }
 
 const shownOf = ({total, done}, status) =>
@@ -49,9 +69,15 @@ function isFeedbackOn(item, facet, entry) {
 // Progress leaves the status filter out, or "Open" would always read "0 done".
 async function readGroups(tx, view, {catalog, filters, conditions}) {
   const {groupBy} = view;
-  const countOf = await countBy(tx, groupBy, conditions({status: null}));
   const entries = [...catalog[groupBy], null].filter(entry =>
     allows(filters[groupBy], entry?.id),
+  );
+  // `entries` already heeds the filter on what is grouped.
+  const countOf = await countBy(
+    tx,
+    groupBy,
+    entries,
+    conditions({status: null, [groupBy]: []}),
   );
   const isNarrowed = Boolean(view.within || view.search);
   // An empty group means "no notes" only while nothing else hides them.
@@ -78,15 +104,10 @@ async function readGroups(tx, view, {catalog, filters, conditions}) {
     const isListed =
       total > 0 || (listsEmpty && (groupBy === 'reader' ? isRead : entry));
     const shown = shownOf({total, done}, filters.status);
-    // A subproject's section or draft goes by that subproject's title too.
-    const owner = catalog.projects
-      .slice(1)
-      .find(({id}) => id === entry?.projectId)?.title;
     return isListed
       ? [
           {
             entry,
-            owner,
             total,
             done,
             shown,
@@ -111,7 +132,7 @@ function readRange(tx, view, {catalog, conditions}, groups, start, count) {
     }
     seen += shown;
   }
-  const {where, params} = conditions();
+  const {table, where, params} = conditions();
   const places = nums
     .map((num, place) => `WHEN ${num} THEN ${place}`)
     .join(' ');
@@ -119,7 +140,8 @@ function readRange(tx, view, {catalog, conditions}, groups, start, count) {
   return describeNotes(
     tx,
     catalog,
-    `SELECT * FROM placements p WHERE ${where} AND ${view.groupBy} IN (${nums})
+    `SELECT project, section, done, rank, id, note, draft, reader
+    FROM ${table} p WHERE ${where} AND ${view.groupBy} IN (${nums})
     ORDER BY ${order} LIMIT ${count} OFFSET ${offset}`,
     params,
     order,
@@ -138,8 +160,8 @@ export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
 }
 
 export async function readNoteIds(tx, view) {
-  const {where, params} = (await resolveView(tx, view)).conditions();
-  const rows = await tx.all(`SELECT id FROM placements WHERE ${where}`, params);
+  const {table, where, params} = (await resolveView(tx, view)).conditions();
+  const rows = await tx.all(`SELECT id FROM ${table} WHERE ${where}`, params);
   return rows.map(row => row.id);
 }
 
@@ -147,9 +169,9 @@ export async function readNoteIds(tx, view) {
 export async function readFilterCounts(tx, {facet, ...view}) {
   const {catalog, conditions} = await resolveView(tx, view);
   if (facet === 'status') {
-    const {where, params} = conditions({status: null});
+    const {table, where, params} = conditions({status: null});
     const [{total, done}] = await tx.all(
-      `SELECT count(*) AS total, coalesce(sum(done), 0) AS done FROM placements WHERE ${where}`,
+      `SELECT count(*) AS total, coalesce(sum(done), 0) AS done FROM ${table} WHERE ${where}`,
       params,
     );
     return ['open', 'complete'].map(id => ({
@@ -157,8 +179,11 @@ export async function readFilterCounts(tx, {facet, ...view}) {
       notes: shownOf({total, done}, id),
     }));
   }
-  const countOf = await countBy(tx, facet, conditions({[facet]: []}));
-  return [...catalog[facet], null].map(entry => ({
+  // "None" goes before the subprojects' lists, so that it is under no title.
+  const [owned, own] = partition(catalog[facet], 'owner');
+  const entries = [...own, null, ...owned];
+  const countOf = await countBy(tx, facet, entries, conditions({[facet]: []}));
+  return entries.map(entry => ({
     id: NONE,
     ...entry,
     notes: countOf(entry).total,
@@ -167,9 +192,9 @@ export async function readFilterCounts(tx, {facet, ...view}) {
 
 // How many of one feedback's notes the view leaves out.
 export async function countHiddenNotes(tx, {sessionId, ...view}) {
-  const {where, params} = (await resolveView(tx, view)).conditions();
+  const {table, where, params} = (await resolveView(tx, view)).conditions();
   const [{hidden}] = await tx.all(
-    `SELECT count(*) AS hidden FROM placements
+    `SELECT count(*) AS hidden FROM ${table}
     WHERE note IN (SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)
       AND NOT (${where})`,
     [sessionId, ...params],

@@ -10,11 +10,13 @@ export async function readOutline(tx, {projectId, facet}) {
     FROM placements WHERE ${noteConditions(catalog).where} GROUP BY ${facet}`,
   );
   const counts = new Map(rows.map(row => [row.num, row]));
-  return catalog[facet].map(entry => ({
+  return catalog[facet].map((entry, index, entries) => ({
     notes: 0,
     open: 0,
     readers: 0,
     ...entry,
     ...counts.get(entry.num),
+    index,
+    isLast: index === entries.length - 1,
   }));
 }

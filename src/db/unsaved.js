@@ -17,3 +17,11 @@ export async function readUnsavedRoutes(tx, {projectId}) {
   );
   return rows.map(row => JSON.parse(row.route));
 }
+
+// A purged project keeps only its id, so its unsaved text goes with the rest.
+export const dropPurgedForms = tx =>
+  tx.all(
+    `DELETE FROM deviceValues WHERE key GLOB '${PREFIX}*' AND coalesce(
+      json ->> '$.route.params.projectId', json ->> '$.route.params.editedId'
+    ) IN (SELECT id FROM projects WHERE title IS NULL)`,
+  );

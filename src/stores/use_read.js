@@ -3,20 +3,23 @@ import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import {createContext, useContext} from 'react';
 import {readOnce} from './changes';
+import {queryClient} from './query_client';
 
-// False inside a screen or tab that another one covers.
-export const VisibleContext = createContext(true);
+// Holds false inside a screen or tab that another one covers. It is a ref, so
+// that covering a screen does not draw it again.
+export const VisibleContext = createContext({current: true});
 
 // A function's name does not survive minifying.
 const keyOf = memoize(() => uniqueId());
 
 // The result of `read(tx, args)`, kept current as rows change; undefined until
 // it first arrives. A covered screen reads nothing until it shows again.
-export function useRead(read, args = {}, options = {}) {
+export function useRead(read, args = {}, {enabled = true, ...options} = {}) {
+  const isVisible = useContext(VisibleContext);
   return useQuery({
     queryKey: ['db', keyOf(read), args],
     queryFn: () => readOnce(read, args),
-    subscribed: useContext(VisibleContext),
+    enabled: () => enabled && isVisible.current,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 1000,
@@ -24,3 +27,13 @@ export function useRead(read, args = {}, options = {}) {
     ...options,
   }).data;
 }
+
+// Runs the reads that a screen put off while it was covered.
+export const catchUpReads = () =>
+  queryClient.refetchQueries(
+    {
+      type: 'active',
+      predicate: query => query.isStaleByTime(query.options.staleTime),
+    },
+    {cancelRefetch: false},
+  );

@@ -5,6 +5,7 @@ import {
   releasePurgedBytes,
   resetUploads,
 } from '../db/sync/transfers';
+import {dropPurgedForms} from '../db/unsaved';
 
 // Runs `job` in a transaction, then removes the bytes that no row owns. They
 // are listed first, so that an import which starts meanwhile is not among them.
@@ -26,6 +27,7 @@ export const tidyAtLaunch = (device, {isSyncOn}) =>
     if (!isSyncOn) {
       await purgeDeletedRows(tx);
     }
+    await dropPurgedForms(tx);
     await releasePurgedBytes(tx);
     await resetUploads(tx, 'uploading');
   });

@@ -6,7 +6,7 @@ export const dayOf = date =>
 
 export const dateOf = day => new Date(`${day}T12:00:00`);
 
-export const formatDate = date =>
+const formatDate = date =>
   date.toLocaleDateString(undefined, {
     day: 'numeric',
     month: 'short',

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -20,7 +20,6 @@ export default function ComparisonRow({
   drafts: [earlierDraft, laterDraft],
   onPress,
 }) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const shareText = share =>
     t(share.of > 0 ? 'comparison.share' : 'comparison.noNotes', share);

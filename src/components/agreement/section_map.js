@@ -13,6 +13,7 @@ import {
 import {NONE} from '../../rules/filters';
 import {GUTTER, TYPE} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
+import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
 import ColorDot from '../tags/color_dot';
@@ -133,7 +134,7 @@ export default function SectionMap({agreement: {cards, rows}, onOpen}) {
         <View style={[before, {width: nameWidth}]}>
           {rowIndexes.map(index => {
             const {section, readers} = rows[index];
-            const name = section?.name ?? t('none.section');
+            const name = entryName('section', section);
             return (
               <Touchable
                 key={index}

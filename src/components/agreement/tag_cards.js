@@ -1,7 +1,8 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View} from 'react-native';
 import {NONE} from '../../rules/filters';
 import {themedStyles} from '../../theme/theme';
+import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import List from '../common/list';
@@ -11,7 +12,6 @@ import TagTitle, {TITLE_LINE} from './tag_title';
 import TappableCard from './tappable_card';
 
 function TagCard({card, inScope, onOpen}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {tag, readers, percent, notes, open, topSections} = card;
   const isUntagged = tag.id === NONE;
@@ -25,7 +25,10 @@ function TagCard({card, inScope, onOpen}) {
     t('count.open', {count: open}),
   ];
   const places = topSections.map(place =>
-    t('agreement.place', {name: place.section.name, readers: place.readers}),
+    t('agreement.place', {
+      name: entryName('section', place.section),
+      readers: place.readers,
+    }),
   );
   const openNotes = () => onOpen({tag: tag.id});
   return (

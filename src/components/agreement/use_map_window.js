@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 
 // The window moves this many cells at a time, and reaches as far past the edges.
 const STEP = 2;
@@ -8,7 +8,9 @@ const STEP = 2;
 export function useMapWindow(count, cellSize, viewSize) {
   const [step, setStep] = useState(0);
   const inView = Math.ceil(viewSize / cellSize);
-  const end = Math.min(count, (step + 2) * STEP + inView);
+  // What is past the edge can wait until the rest has shown.
+  const margin = useDeferredValue(2 * STEP, 0);
+  const end = Math.min(count, step * STEP + inView + margin);
   const start = Math.max(
     0,
     Math.min((step - 1) * STEP, end - inView - 2 * STEP),

@@ -5,7 +5,7 @@ import {useCallback} from 'react';
 export function useOpenNotes(projectId, from) {
   const navigation = useNavigation();
   return useCallback(
-    within => navigation.push('NoteGroup', {projectId, from, ...within}),
+    within => navigation.navigate('NoteGroup', {projectId, from, ...within}),
     [navigation, projectId, from],
   );
 }

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import IconButton from '../common/icon_button';
 import {showActions} from '../sheets/open_sheet';
 
 // The visible way to what a long press or a swipe offers.
 export default function MoreButton({name, actions}) {
-  const {t} = useTranslation();
   return (
     <IconButton
       icon="more"

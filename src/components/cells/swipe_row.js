@@ -1,14 +1,15 @@
+import {t} from 'i18next';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {themedStyles} from '../../theme/theme';
 import Button from '../common/button';
 import {GestureContext} from '../common/touchable';
+import Swipeable from './swipeable';
+
+const BUTTON_WIDTH = 96;
 
 // Swiping left uncovers Delete. `id` tells it when a list has reused the row.
 export default function SwipeRow({id, onDelete, children}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const swipeable = useRef();
   const [swipedId, setSwipedId] = useState(null);
@@ -33,6 +34,7 @@ export default function SwipeRow({id, onDelete, children}) {
     <Swipeable
       ref={swipeable}
       overshootRight={false}
+      rightThreshold={BUTTON_WIDTH / 2}
       childrenContainerStyle={styles.front}
       onSwipeableOpenStartDrag={() => setSwipedId(id)}
       onSwipeableClose={() => setSwipedId(null)}
@@ -55,6 +57,6 @@ export default function SwipeRow({id, onDelete, children}) {
 
 const useStyles = themedStyles(colors => ({
   front: {backgroundColor: colors.page},
-  back: {width: 96, paddingLeft: 8},
+  back: {width: BUTTON_WIDTH, paddingLeft: 8},
   button: {flex: 1, paddingHorizontal: 4},
 }));

@@ -45,7 +45,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
-import {StyleSheet} from 'react-native';
+import {memo} from 'react';
 import {ICON_SIZE} from '../../theme/metrics';
 import {useColors} from '../../theme/theme';
 
@@ -98,7 +98,9 @@ const ICONS = {
   unchecked: Square,
 };
 
-export default function Icon({
+const RIGID = {flexShrink: 0};
+
+export default memo(function Icon({
   name,
   tone = 'text',
   size = ICON_SIZE,
@@ -113,9 +115,7 @@ export default function Icon({
       fill={isFilled ? color : 'none'}
       size={size}
       strokeWidth={1.75}
-      style={styles.icon}
+      style={RIGID}
     />
   );
-}
-
-const styles = StyleSheet.create({icon: {flexShrink: 0}});
+});

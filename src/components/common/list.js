@@ -5,6 +5,11 @@ import {COLUMN, GUTTER} from '../../theme/metrics';
 // Holding a row in place would hide one that is added above it.
 const FROM_THE_TOP = {disabled: true};
 
+// Each pass of the first draw is a whole render and layout, so it starts near
+// a screenful.
+const FIRST_DRAW = {initialDrawBatchSize: 6};
+const DRAW_DISTANCE = 150;
+
 const idOf = item => item.id;
 
 // A long list in the app's column, with room below it for a floating button.
@@ -13,6 +18,8 @@ export default function List(props) {
     <View style={styles.column}>
       <FlashList
         keyExtractor={idOf}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FROM_THE_TOP}
         contentContainerStyle={styles.content}

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import AppText from './app_text';
 
 // `problem` is a broken field rule, or `{message}` for anything else.
 export default function ProblemText({problem, style}) {
-  const {t} = useTranslation();
   return (
     problem && (
       <AppText role="alert" type="detail" tone="danger" style={style}>

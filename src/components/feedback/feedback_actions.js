@@ -24,7 +24,7 @@ export const feedbackActions = (
   {
     title: t('feedback.edit'),
     icon: 'edit',
-    onPress: () => navigation.push('FeedbackForm', {projectId, sessionId}),
+    onPress: () => navigation.navigate('FeedbackForm', {projectId, sessionId}),
   },
   {
     title: t('feedback.delete'),

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatDay} from '../../utils/dates';
 import MoreButton from '../cells/more_button';
@@ -10,7 +10,6 @@ import {feedbackActions} from './feedback_actions';
 
 // One feedback, listed under its reader.
 export default function FeedbackRow({feedback}) {
-  const {t} = useTranslation();
   const {id, projectId, reader, draft, receivedOn} = feedback;
   const actions = feedbackActions(useNavigation(), {projectId, sessionId: id});
   const day = [formatDay(receivedOn), draft?.name].filter(Boolean).join(' · ');

@@ -1,6 +1,6 @@
+import {t} from 'i18next';
 import {observer} from 'mobx-react';
 import {useLayoutEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {cardStyle} from '../../theme/card';
 import {themedStyles} from '../../theme/theme';
@@ -12,7 +12,6 @@ import ProblemText from '../common/problem_text';
 import LineControls from './line_controls';
 
 export default observer(function LineCard({line, number, sections, tags}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const input = useRef();
   const {form, summary_problem: problem, wants_focus: wantsFocus} = line;

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Input from '../common/input';
 import Pill from '../common/pill';
@@ -13,7 +13,6 @@ const named = (label, value) => (value ? `${label}, ${value}` : label);
 // A line's tags, section, priority and location. It does not read the summary,
 // so typing that never draws it again.
 export default observer(function LineControls({line, number, sections, tags}) {
-  const {t} = useTranslation();
   const {form} = line;
   const offered = [...commonNames(tags), ...form.recent_tags];
   const isTagging = line.is_tagging || line.typed_tag !== '';

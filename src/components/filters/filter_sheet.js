@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {readFilterCounts} from '../../db/note_list';
 import {useRead} from '../../stores/use_read';
@@ -8,7 +8,7 @@ import OptionList, {LONG_LIST, matchingOptions} from '../sheets/option_list';
 import Sheet from '../sheets/sheet';
 
 // Each tap applies at once, so the screen behind is ready when the sheet closes.
-export default observer(function FilterSheet({view, facet, projects}) {
+export default observer(function FilterSheet({view, facet}) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [args] = useState(() => ({...view.filtered, facet}));
@@ -16,27 +16,32 @@ export default observer(function FilterSheet({view, facet, projects}) {
   const isStatus = facet === 'status';
   const chosen = isStatus ? [view.filters.status] : view.filters[facet];
 
-  const options = (values ?? [])
-    // Readers belong to all projects; those with nothing in this one are noise.
-    .filter(
-      ({id, notes}) =>
-        facet !== 'reader' || notes > 0 || args.filters.reader.includes(id),
-    )
-    .map(({id, name, color, notes, projectId, isCurrent}) => ({
-      id,
-      color,
-      title: name ?? t(isStatus ? `status.${id}` : `none.${facet}`),
-      value: t('count.notes', {count: notes}),
-      detail: isCurrent ? t('picker.current') : undefined,
-      group:
-        projects.length > 1 &&
-        projects.find(project => project.id === projectId)?.title,
-    }));
+  const options = useMemo(
+    () =>
+      (values ?? [])
+        // Readers belong to all projects; those with nothing in this one are noise.
+        .filter(
+          ({id, notes}) =>
+            facet !== 'reader' || notes > 0 || args.filters.reader.includes(id),
+        )
+        .map(({id, name, color, notes, owner, isCurrent}) => ({
+          id,
+          color,
+          title: name ?? t(isStatus ? `status.${id}` : `none.${facet}`),
+          value: t('count.notes', {count: notes}),
+          detail: isCurrent ? t('picker.current') : undefined,
+          group: owner,
+        })),
+    [args, facet, isStatus, t, values],
+  );
 
-  const toggle = id =>
-    isStatus
-      ? view.setFilter('status', chosen.includes(id) ? null : id)
-      : view.toggleValue(facet, id);
+  const toggle = useCallback(
+    id =>
+      isStatus
+        ? view.setFilter('status', view.filters.status === id ? null : id)
+        : view.toggleValue(facet, id),
+    [facet, isStatus, view],
+  );
 
   return (
     <Sheet hasList title={t(`facet.${facet}`)} closeTitle={t('action.done')}>

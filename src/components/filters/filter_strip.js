@@ -39,9 +39,7 @@ export default observer(function FilterStrip({view}) {
         text={text ?? t(`facet.${facet}`)}
         label={[t(`filters.by.${facet}`), ...names].join(', ')}
         isActive={names.length > 0}
-        onPress={() =>
-          openSheet('filter', {view, facet, projects: catalog.projects})
-        }
+        onPress={() => openSheet('filter', {view, facet})}
       />
     );
   }

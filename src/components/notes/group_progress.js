@@ -1,15 +1,14 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import {percentOf} from '../../rules/percent';
+import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Meter from '../common/meter';
 
 // The heading of a section, draft or reader in the list, with how far along it is.
 export default function GroupProgress({group, groupBy}) {
-  const {t} = useTranslation();
-  const {entry, owner, total, done, isRead} = group;
-  const name = entry?.name ?? t(`none.${groupBy}`);
+  const {entry, total, done, isRead} = group;
   const isAllDone = total > 0 && done === total;
   const emptyText = t(isRead ? 'notes.noComments' : 'notes.noFeedback');
   return (
@@ -20,7 +19,7 @@ export default function GroupProgress({group, groupBy}) {
         type={total > 0 ? 'title' : 'body'}
         tone={total > 0 ? 'text' : 'muted'}
         style={styles.name}>
-        {owner ? `${owner} · ${name}` : name}
+        {entryName(groupBy, entry)}
       </AppText>
       <View style={styles.progress}>
         {isAllDone && <Icon name="check" tone="success" size={16} />}

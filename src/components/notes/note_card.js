@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import {t} from 'i18next';
+import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {cardStyle} from '../../theme/card';
 import {GUTTER, TOUCH_TARGET} from '../../theme/metrics';
@@ -17,7 +19,6 @@ import {addTag, askTag, setStatus} from './note_changes';
 import NoteSummary, {spokenNote} from './note_summary';
 
 function QuickTags({note, tags}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   return (
     <TagToggles
@@ -35,13 +36,12 @@ function QuickTags({note, tags}) {
 }
 
 // With `tagsToOffer`, the card is for tagging its note in one tap.
-export default observer(function NoteCard({
+const NoteCard = observer(function Card({
   note,
   groupBy,
   selection,
   tagsToOffer,
 }) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const {id, summary, projectId} = note;
@@ -89,7 +89,7 @@ export default observer(function NoteCard({
               label={label}
               style={styles.body}
               onPress={() =>
-                navigation.push('NoteDetail', {projectId, noteId: id})
+                navigation.navigate('NoteDetail', {projectId, noteId: id})
               }>
               {face}
             </Touchable>
@@ -101,6 +101,9 @@ export default observer(function NoteCard({
     </View>
   );
 });
+
+// Each read makes new objects of all the notes, though most have not changed.
+export default memo(NoteCard, isEqual);
 
 // Stands for a note that a fast scroll reached before it was read.
 export function NotePlaceholder() {

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import {readCatalog} from '../../db/catalog';
 import {
   addDraft,
   deleteDraft,
@@ -8,11 +9,12 @@ import {
 } from '../../db/drafts';
 import {deleteSection, moveSection, renameSection} from '../../db/sections';
 import {NONE} from '../../rules/filters';
-import {change} from '../../stores/changes';
+import {change, readOnce} from '../../stores/changes';
 import {askForText, choose, openSheet} from '../sheets/open_sheet';
 import {optionFor} from '../sheets/pickers';
 import {offerAsCurrent} from './offer_as_current';
 
+// `facet` is one of these, and `entry` a row of `readOutline`.
 const KINDS = {
   section: {
     table: 'sections',
@@ -30,8 +32,12 @@ const KINDS = {
   },
 };
 
-// An outline is `{projectId, facet, entries}`: a project's sections or its drafts.
-function askForName({facet}, props) {
+const othersOf = async (facet, {projectId, id}) =>
+  (await readOnce(readCatalog, {projectId}))[facet].filter(
+    other => other.id !== id,
+  );
+
+function askForName(facet, props) {
   const {table, field} = KINDS[facet];
   return askForText({
     label: t(`outline.${facet}.name`),
@@ -41,101 +47,98 @@ function askForName({facet}, props) {
   });
 }
 
-export async function addEntries(outline, index = outline.entries.length) {
-  const {projectId, facet, entries} = outline;
+// New sections go at `index`, or else last, as a new draft always does.
+export async function addEntries(facet, projectId, index) {
+  const {length: count} = await othersOf(facet, {projectId});
   if (facet === 'section') {
-    return openSheet('addSections', {projectId, index, count: entries.length});
+    return openSheet('addSections', {projectId, index, count});
   }
-  const id = await askForName(outline, {
+  const id = await askForName(facet, {
     title: t('outline.draft.add'),
     action: t('action.add'),
-    initial: t('outline.draft.suggested', {number: entries.length + 1}),
+    initial: t('outline.draft.suggested', {number: count + 1}),
     onSave: label => change(tx => addDraft(tx, projectId, label)),
   });
   return id && offerAsCurrent(projectId, id);
 }
 
-export const moveEntry = ({projectId, facet}, id, index) =>
+export const moveEntry = (facet, {projectId, id}, index) =>
   change(tx => KINDS[facet].move(tx, projectId, id, index));
 
-const othersOf = (outline, entry) =>
-  outline.entries.filter(other => other.id !== entry.id);
-
-async function askForPlace(outline, entry, index) {
-  const afterOthers = othersOf(outline, entry).map(({name}, at) => ({
+async function askForPlace(facet, entry) {
+  const afterOthers = (await othersOf(facet, entry)).map(({name}, at) => ({
     id: at + 1,
     title: t('outline.after', {place: at + 2, name}),
   }));
   const place = await choose({
-    title: t('outline.moveTitle', entry),
+    title: t('outline.moveTitle', {name: entry.name}),
     options: [{id: 0, title: t('outline.first')}, ...afterOthers],
-    chosen: index,
+    chosen: entry.index,
   });
-  return place !== undefined && moveEntry(outline, entry.id, place);
+  return place !== undefined && moveEntry(facet, entry, place);
 }
 
-const rename = (outline, entry) =>
-  askForName(outline, {
-    title: t(`outline.${outline.facet}.rename`),
+const rename = (facet, entry) =>
+  askForName(facet, {
+    title: t(`outline.${facet}.rename`),
     initial: entry.name,
     onSave: name =>
-      change(tx =>
-        KINDS[outline.facet].rename(tx, outline.projectId, entry.id, name),
-      ),
+      change(tx => KINDS[facet].rename(tx, entry.projectId, entry.id, name)),
   });
 
 // A merge is a delete whose notes must go to another section.
-async function removeInto(outline, entry, verb, extraOptions) {
-  const {projectId, facet} = outline;
-  const others = othersOf(outline, entry);
+async function removeInto(facet, entry, verb) {
+  const others = await othersOf(facet, entry);
+  const nowhere =
+    verb === 'delete' ? [{id: NONE, title: t(`none.${facet}`)}] : [];
   const homeId = await choose({
     title: t(`outline.${verb}Title`, {name: entry.name}),
     message: t(`outline.${verb}Message`, {count: entry.notes}),
-    options: [...extraOptions, ...others.map(optionFor)],
+    options: [...nowhere, ...others.map(optionFor)],
   });
   if (homeId) {
     const home = others.find(other => other.id === homeId);
-    await change(tx => KINDS[facet].remove(tx, projectId, entry.id, home?.id), {
-      undo: t(`outline.${verb}d`, {name: entry.name, home: home?.name}),
-    });
+    await change(
+      tx => KINDS[facet].remove(tx, entry.projectId, entry.id, home?.id),
+      {
+        undo: t(`outline.${verb}d`, {name: entry.name, home: home?.name}),
+      },
+    );
   }
 }
 
-export function entryActions(outline, entry) {
-  const {projectId, facet, entries} = outline;
-  const index = entries.findIndex(other => other.id === entry.id);
+export function entryActions(facet, entry) {
+  const {projectId, id, index, isLast} = entry;
   const isSection = facet === 'section';
-  const hasOthers = entries.length > 1;
+  const hasOthers = index > 0 || !isLast;
   const action = (isOffered, title, icon, onPress) =>
     isOffered && {title: t(title), icon, onPress};
   return [
     action(!isSection && !entry.isCurrent, 'outline.makeCurrent', 'star', () =>
-      change(tx => makeDraftCurrent(tx, projectId, entry.id)),
+      change(tx => makeDraftCurrent(tx, projectId, id)),
     ),
-    action(true, 'action.rename', 'edit', () => rename(outline, entry)),
+    action(true, 'action.rename', 'edit', () => rename(facet, entry)),
     action(index > 0, 'outline.moveUp', 'moveUp', () =>
-      moveEntry(outline, entry.id, index - 1),
+      moveEntry(facet, entry, index - 1),
     ),
-    action(index < entries.length - 1, 'outline.moveDown', 'moveDown', () =>
-      moveEntry(outline, entry.id, index + 1),
+    action(!isLast, 'outline.moveDown', 'moveDown', () =>
+      moveEntry(facet, entry, index + 1),
     ),
     action(hasOthers, 'outline.moveTo', 'moveTo', () =>
-      askForPlace(outline, entry, index),
+      askForPlace(facet, entry),
     ),
     action(isSection, 'outline.insertBefore', 'insert', () =>
-      addEntries(outline, index),
+      addEntries(facet, projectId, index),
     ),
     action(isSection, 'outline.insertAfter', 'insert', () =>
-      addEntries(outline, index + 1),
+      addEntries(facet, projectId, index + 1),
     ),
     action(isSection && hasOthers, 'outline.merge', 'merge', () =>
-      removeInto(outline, entry, 'merge', []),
+      removeInto(facet, entry, 'merge'),
     ),
     {
       ...action(true, 'action.delete', 'delete', () =>
-        removeInto(outline, entry, 'delete', [
-          {id: NONE, title: t(`none.${facet}`)},
-        ]),
+        removeInto(facet, entry, 'delete'),
       ),
       isDestructive: true,
     },

@@ -1,33 +1,45 @@
-import {useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import {COLUMN} from '../../theme/metrics';
-import {useOpenNotes} from '../agreement/use_open_notes';
 import Pages from '../common/pages';
-import {entryActions, moveEntry} from './outline_actions';
+import {moveEntry} from './outline_actions';
 import OutlineRow from './outline_row';
 
-// Dragging needs every row mounted, so a very long list comes in pages.
+// Dragging needs every row mounted, so a very long list comes in pages, and a
+// page's rows below the screen come just after the first ones have shown.
 const PAGE = 100;
+const FIRST_ROWS = 14;
 
-export default function OutlineList({outline}) {
-  const {projectId, facet, entries} = outline;
+export default function OutlineList({projectId, facet, entries}) {
   const scroller = useAnimatedRef();
-  const openNotes = useOpenNotes(projectId, 'outline');
   const [page, setPage] = useState(0);
   // A move that fails has to put the dragged row back.
   const [failedMoves, setFailedMoves] = useState(0);
   const start = page < entries.length ? page : 0;
+  const count = useDeferredValue(PAGE, FIRST_ROWS);
+  const rows = useMemo(
+    () => entries.slice(start, start + count),
+    [entries, start, count],
+  );
 
-  async function drop({key, fromIndex, toIndex}) {
-    if (
-      fromIndex !== toIndex &&
-      !(await moveEntry(outline, key, start + toIndex))
-    ) {
-      setFailedMoves(failedMoves + 1);
-    }
-  }
+  const renderRow = useCallback(
+    ({item}) => <OutlineRow facet={facet} entry={item} />,
+    [facet],
+  );
+
+  const drop = useCallback(
+    async ({key: id, fromIndex, toIndex}) => {
+      if (
+        fromIndex !== toIndex &&
+        !(await moveEntry(facet, {projectId, id}, start + toIndex))
+      ) {
+        setFailedMoves(failures => failures + 1);
+      }
+    },
+    [facet, projectId, start],
+  );
 
   return (
     <>
@@ -43,14 +55,8 @@ export default function OutlineList({outline}) {
         <Sortable.Grid
           key={`${start} ${failedMoves}`}
           customHandle
-          data={entries.slice(start, start + PAGE)}
-          renderItem={({item}) => (
-            <OutlineRow
-              entry={item}
-              actions={entryActions(outline, item)}
-              onOpen={id => openNotes({[facet]: id})}
-            />
-          )}
+          data={rows}
+          renderItem={renderRow}
           scrollableRef={scroller}
           overDrag="vertical"
           dragActivationDelay={0}
@@ -61,6 +67,7 @@ export default function OutlineList({outline}) {
           enableActiveItemSnap={false}
           itemEntering={null}
           itemExiting={null}
+          itemsLayoutTransitionMode="reorder"
           onDragEnd={drop}
         />
       </Animated.ScrollView>

@@ -1,18 +1,21 @@
+import {t} from 'i18next';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Sortable from 'react-native-sortables';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
+import {useOpenNotes} from '../agreement/use_open_notes';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
+import {entryActions} from './outline_actions';
 
 // The handle is for a finger or a mouse; More moves the row for everyone else.
-export default memo(function OutlineRow({entry, actions, onOpen}) {
-  const {t} = useTranslation();
+export default memo(function OutlineRow({facet, entry}) {
+  const openNotes = useOpenNotes(entry.projectId, 'outline');
+  const actions = entryActions(facet, entry);
   const styles = useStyles();
   const {id, name, number, isCurrent, notes, open, readers} = entry;
   const counts =
@@ -50,7 +53,7 @@ export default memo(function OutlineRow({entry, actions, onOpen}) {
                 </AppText>
               )
             }
-            onPress={() => onOpen(id)}>
+            onPress={() => openNotes({[facet]: id})}>
             <MoreButton name={name} actions={actions} />
           </Row>
         </ActionRow>

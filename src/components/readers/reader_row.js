@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import Row from '../cells/row';
 import {askAndDeleteReader} from './reader_deletion';
 
 export default function ReaderRow({projectId, reader}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {id: readerId, name, email, phone, notes, isInProject} = reader;
   const open = () =>

@@ -5,12 +5,21 @@ import {SheetManager} from 'react-native-actions-sheet';
 // iOS refuses to present anything until the sheet's modal has gone.
 const IOS_DISMISSAL_MS = 80;
 
+// A second tap before the sheet covers its button would act on one answer twice.
+const DOUBLE_TAP_MS = 500;
+let openedAt = 0;
+
 // Resolves, once the sheet has closed, to what it was closed with, or undefined.
 export async function openSheet(id, props) {
+  if (Date.now() - openedAt < DOUBLE_TAP_MS) {
+    return undefined;
+  }
+  openedAt = Date.now();
   Keyboard.dismiss();
   const closed = await SheetManager.show(id, {
     payload: {key: uniqueId(), props},
   });
+  openedAt = 0;
   if (Platform.OS === 'ios') {
     await new Promise(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
   }

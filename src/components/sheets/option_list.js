@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {foldForSearch, searchWords} from '../../utils/search_text';
@@ -10,8 +11,7 @@ import ColorDot from '../tags/color_dot';
 // With more options than this, a sheet offers to find one.
 export const LONG_LIST = 8;
 
-// Enough for the chapters of most books to be there from the start.
-const FIRST_ROWS = 40;
+const FIRST_ROWS = 12;
 
 export function matchingOptions(options, query) {
   const words = searchWords(query);
@@ -19,6 +19,43 @@ export function matchingOptions(options, query) {
     words.every(word => foldForSearch(option.title).includes(word)),
   );
 }
+
+const Option = memo(function OptionRow({
+  id,
+  color,
+  heading,
+  isChosen,
+  isMultiple,
+  onPress,
+  ...texts
+}) {
+  const mark = isMultiple
+    ? isChosen
+      ? 'checked'
+      : 'unchecked'
+    : isChosen && 'check';
+  return (
+    <>
+      {heading && <GroupHeading title={heading} />}
+      <Row
+        {...texts}
+        role={isMultiple ? 'checkbox' : 'radio'}
+        checked={isChosen}
+        lead={color && <ColorDot color={color} />}
+        trail={
+          mark && (
+            <Icon
+              name={mark}
+              size={20}
+              tone={isChosen ? 'accentText' : 'muted'}
+            />
+          )
+        }
+        onPress={() => onPress(id)}
+      />
+    </>
+  );
+});
 
 // Each option is `{id, title, value, detail, color, group}`. A sheet is as tall
 // as its content, which a FlashList cannot tell it.
@@ -32,37 +69,15 @@ export default function OptionList({
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
 
-  function renderOption({item: {id, color, group, ...texts}, index}) {
-    const isChosen = chosen.includes(id);
-    const mark = isMultiple
-      ? isChosen
-        ? 'checked'
-        : 'unchecked'
-      : isChosen && 'check';
-    return (
-      <>
-        {group && group !== options[index - 1]?.group && (
-          <GroupHeading title={group} />
-        )}
-        <Row
-          {...texts}
-          role={isMultiple ? 'checkbox' : 'radio'}
-          checked={isChosen}
-          lead={color && <ColorDot color={color} />}
-          trail={
-            mark && (
-              <Icon
-                name={mark}
-                size={20}
-                tone={isChosen ? 'accentText' : 'muted'}
-              />
-            )
-          }
-          onPress={() => onPress(id)}
-        />
-      </>
-    );
-  }
+  const renderOption = ({item: {group, ...option}, index}) => (
+    <Option
+      {...option}
+      heading={group !== options[index - 1]?.group && group}
+      isChosen={chosen.includes(option.id)}
+      isMultiple={isMultiple}
+      onPress={onPress}
+    />
+  );
 
   return (
     <FlatList
@@ -71,6 +86,7 @@ export default function OptionList({
       renderItem={renderOption}
       keyExtractor={option => String(option.id)}
       initialNumToRender={FIRST_ROWS}
+      maxToRenderPerBatch={2 * FIRST_ROWS}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={

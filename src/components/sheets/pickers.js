@@ -6,6 +6,7 @@ import {addSections} from '../../db/sections';
 import {NONE} from '../../rules/filters';
 import {PRIORITIES} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
+import {entryName} from '../../utils/entry_name';
 import {offerAsCurrent} from '../outline/offer_as_current';
 import {choose} from './open_sheet';
 
@@ -30,9 +31,11 @@ export const optionFor = entry => ({
   value: entry.isCurrent ? t('picker.current') : undefined,
 });
 
-// The name of a section, draft or reader, or the words for having none.
 export const nameIn = (catalog, facet, id) =>
-  catalog[facet].find(entry => entry.id === id)?.name ?? t(`none.${facet}`);
+  entryName(
+    facet,
+    catalog[facet].find(entry => entry.id === id),
+  );
 
 // Picks a section, draft or reader, or adds one on the spot. Resolves to its id,
 // to null for none, and to undefined if the user backs out.

@@ -76,7 +76,7 @@ async function recolor(view, tag) {
   }
 }
 
-export const removeTag = (view, tag) =>
+const removeTag = (view, tag) =>
   change(tx => deleteTag(tx, view.scope, tag.id), {
     undo: t('tags.deleted', {name: tag.name}),
   });

@@ -31,7 +31,7 @@ export const isStub = (table, row) =>
   row.deletedAt !== null &&
   FIELDS[table].slice(3).every(f => (row[f] ?? null) === null);
 
-export const stubOf = ({id, updatedAt, deletedAt}) => ({
+const stubOf = ({id, updatedAt, deletedAt}) => ({
   id,
   updatedAt,
   deletedAt,

@@ -2,11 +2,14 @@ import {NONE} from '../../rules/filters';
 
 // `placements` has a row for each live note, and `taggings` one for each of its
 // visible tags. Their references are settled: what is dead or missing is 0.
-// Lists and counts read only these two, so this is the one place that decides
+// `searchablePlacements` adds the text, which would slow every other scan.
+// Lists and counts read only these three, so this is the one place that decides
 // what a note's reader, section, draft and tags are.
 const UNSETTLED = '(SELECT note FROM unsettledNotes)';
 
 const STATEMENTS = [
+  `DELETE FROM searchablePlacements WHERE (project, section, note) IN (
+    SELECT project, section, note FROM placements WHERE note IN ${UNSETTLED})`,
   `DELETE FROM placements WHERE note IN ${UNSETTLED}`,
   `DELETE FROM taggings WHERE note IN ${UNSETTLED}`,
   `INSERT INTO placements
@@ -31,6 +34,9 @@ const STATEMENTS = [
   LEFT JOIN noteTags l ON l.noteId = p.id AND l.deletedAt IS NULL
     AND EXISTS (SELECT 1 FROM tags WHERE id = l.tagId AND deletedAt IS NULL)
   LEFT JOIN tags t ON t.id = l.tagId
+  WHERE p.note IN ${UNSETTLED}`,
+  `INSERT INTO searchablePlacements
+  SELECT p.*, n.searchText FROM placements p CROSS JOIN notes n ON n.num = p.note
   WHERE p.note IN ${UNSETTLED}`,
   'DELETE FROM unsettledNotes',
 ];

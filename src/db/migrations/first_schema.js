@@ -86,7 +86,6 @@ export default [
   'CREATE INDEX notesBySession ON notes (sessionId) WHERE deletedAt IS NULL',
   'CREATE INDEX notesBySection ON notes (sectionId) WHERE deletedAt IS NULL',
   'CREATE INDEX notesByFile ON notes (fileId) WHERE fileId IS NOT NULL',
-  'CREATE INDEX notesForSearch ON notes (projectId, searchText)',
   'CREATE INDEX noteTagsByNote ON noteTags (noteId)',
   'CREATE INDEX noteTagsByTag ON noteTags (tagId)',
 
@@ -113,6 +112,11 @@ export default [
     PRIMARY KEY (project, section, done, rank, id)
   ) WITHOUT ROWID`,
   'CREATE UNIQUE INDEX placementsByNote ON placements (note)',
+  `CREATE TABLE searchablePlacements (
+    project INTEGER, section INTEGER, done INTEGER, rank INTEGER, id TEXT,
+    note INTEGER, draft INTEGER, reader INTEGER, flagged INTEGER, text TEXT,
+    PRIMARY KEY (project, section, note)
+  ) WITHOUT ROWID`,
   `CREATE TABLE taggings (
     project INTEGER, tag TEXT, section INTEGER, note INTEGER,
     draft INTEGER, reader INTEGER, done INTEGER, flagged INTEGER,
@@ -131,6 +135,7 @@ export default [
       'flagged',
       'priority',
       'status',
+      'searchText',
     ],
     row => `VALUES (${row}.num)`,
   ),

@@ -20,10 +20,9 @@ function Entries({projectId, facet}) {
   if (!entries) {
     return null;
   }
-  const outline = {projectId, facet, entries};
   const add = {
     title: t(`outline.${facet}.add`),
-    onPress: () => addEntries(outline),
+    onPress: () => addEntries(facet, projectId),
   };
   return entries.length === 0 ? (
     <EmptyState
@@ -35,7 +34,7 @@ function Entries({projectId, facet}) {
   ) : (
     <>
       <FloatingButton {...add} />
-      <OutlineList outline={outline} />
+      <OutlineList projectId={projectId} facet={facet} entries={entries} />
     </>
   );
 }

@@ -1,12 +1,22 @@
 import {useIsFocused} from '@react-navigation/native';
+import {useLayoutEffect, useRef} from 'react';
 import Inert from '../../components/common/inert';
-import {VisibleContext} from '../../stores/use_read';
+import {catchUpReads, VisibleContext} from '../../stores/use_read';
 
 // While a screen or tab is covered, it reads nothing and takes no keys.
 export default function Covered({children}) {
   const isFocused = useIsFocused();
+  const isVisible = useRef(isFocused);
+
+  useLayoutEffect(() => {
+    isVisible.current = isFocused;
+    if (isFocused) {
+      catchUpReads();
+    }
+  }, [isFocused]);
+
   return (
-    <VisibleContext value={isFocused}>
+    <VisibleContext value={isVisible}>
       <Inert isInert={!isFocused}>{children}</Inert>
     </VisibleContext>
   );

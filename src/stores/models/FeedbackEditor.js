@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 import {getSnapshot, types} from 'mobx-state-tree';
+import {FEEDBACK_FIELDS} from '../../db/feedback';
 import {LIMITS} from '../../rules/limits';
 import {cleanText, nameKey, textLength} from '../../rules/text';
 import {typedTagProblem} from '../../utils/field_problem';
@@ -12,16 +13,7 @@ import Notices from '../Notices';
 import {FeedbackLine} from './FeedbackLine';
 import {KeptForm} from './KeptForm';
 
-const FIELDS = [
-  'projectId',
-  'readerId',
-  'draftId',
-  'sectionId',
-  'fileId',
-  'receivedOn',
-  'readAll',
-  'sourceText',
-];
+const FIELDS = ['projectId', 'sourceText', ...FEEDBACK_FIELDS];
 const RECENT_TAGS = 3;
 const LONGEST_PHRASE = 80;
 
@@ -190,16 +182,15 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
         return refuse('feedback.tooManyLines', LIMITS.feedbackLines);
       }
       const [first = {summary: text}, ...rest] = points;
-      line.update(first);
+      // A phrase that goes in unchanged may be dictation, or a keyboard's
+      // correction, so it keeps the space that the next word needs.
+      const isUnchanged = rest.length === 0 && first.summary === text.trim();
+      const isPhrase = isUnchanged && pasted.length <= LONGEST_PHRASE;
+      line.update(
+        isPhrase && !/[\n\r]/.test(text) ? {...first, summary: text} : first,
+      );
       self.lines.splice(self.lines.indexOf(line) + 1, 0, ...rest);
-      // A phrase that went in unchanged may as well have been dictated.
-      if (
-        rest.length > 0 ||
-        first.summary !== text.trim() ||
-        pasted.length > LONGEST_PHRASE
-      ) {
-        self.sourceText = sourceText;
-      }
+      self.sourceText = isPhrase ? self.sourceText : sourceText;
     },
   }))
   .preProcessSnapshot(({kept, original, blank}) => {

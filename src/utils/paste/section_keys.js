@@ -43,7 +43,7 @@ const TWO_WORD_NUMBER = new RegExp(
 export const isKind = word => KIND_WORDS.includes(word.toLowerCase());
 
 // The number that a token spells, in digits, if it spells one.
-export const readNumber = (token = '') =>
+const readNumber = (token = '') =>
   /^\d/.test(token) ? token.replace(/^0+(?=\d)/, '') : SPELLED.get(token);
 
 // A name's words in one spelling: "**CH. VII:**" gives ['chapter', '7'].
