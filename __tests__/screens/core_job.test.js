@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {readCatalog} from '../../src/db/catalog';
 import {feedbackOf} from '../../src/db/feedback';
 import {readProjects} from '../../src/db/projects';
@@ -89,6 +90,17 @@ test('a keyboard’s correction is not taken for a paste, and a second tap opens
   await answer('High', 'radio');
   expect(await control('Priority for note 1, High')).toBeOnTheScreen();
   expect(queryControl('High', 'radio')).toBeNull();
+});
+
+test('a screen reader hears once that a line is too long', async () => {
+  await openNewProject();
+  await startFeedback('Reader A');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await type('Note 1', 'a'.repeat(281));
+  await type('Note 1', 'a'.repeat(282));
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Too long: 281 characters, and the limit is 280.'],
+  ]);
 });
 
 test('a full disk saves nothing, says so and keeps the text', async () => {

@@ -7,6 +7,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
+import {Platform} from 'react-native';
 import App from '../../src/screens/App';
 import Database from '../../src/stores/Database';
 import Notices from '../../src/stores/Notices';
@@ -18,11 +19,14 @@ configure({asyncUtilTimeout: 20_000});
 const named = name =>
   typeof name === 'string' ? new RegExp(`^${escapeRegExp(name)}(,|$)`) : name;
 
+const roleOnPhone = role =>
+  role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+
 export const control = (name, role = 'button') =>
-  screen.findByRole(role, {name: named(name)});
+  screen.findByRole(roleOnPhone(role), {name: named(name)});
 
 export const queryControl = (name, role = 'button') =>
-  screen.queryByRole(role, {name: named(name)});
+  screen.queryByRole(roleOnPhone(role), {name: named(name)});
 
 export async function press(name, role) {
   const target = await control(name, role);

@@ -6,7 +6,7 @@ import Account from './Account';
 const Premium = types
   .model('Premium')
   .views(() => ({
-    get is_premium() {
+    get is_unlocked() {
       return Account.user?.isPremium === true;
     },
   }))
@@ -33,7 +33,7 @@ const Premium = types
           await Account.refresh();
           if (
             billing.isAvailable &&
-            (self.is_premium || (await billing.isPremium()))
+            (self.is_unlocked || (await billing.isPremium()))
           ) {
             await self.restore();
           }

@@ -15,7 +15,7 @@ const Sync = types
   .volatile(() => ({...IDLE, is_online: true}))
   .views(self => ({
     get is_on() {
-      return Account.owns_data && Premium.is_premium;
+      return Account.owns_data && Premium.is_unlocked;
     },
     get is_offline() {
       return !self.is_online || self.error_code === 'unreachable';

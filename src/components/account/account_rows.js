@@ -31,7 +31,7 @@ export default observer(function AccountRows() {
       <LinkRow
         icon="star"
         title={t('premium.title')}
-        detail={t(Premium.is_premium ? 'premium.on' : 'premium.off', {
+        detail={t(Premium.is_unlocked ? 'premium.on' : 'premium.off', {
           limit: LIMITS.freeProjects,
         })}
         onPress={() => navigation.navigate('Premium')}

@@ -26,7 +26,7 @@ export async function askAboutData() {
     title: t('owner.title'),
     message: [
       t(AccountData.owner_id ? 'owner.anothers' : 'owner.nobodys'),
-      t(Premium.is_premium ? 'owner.sendsNow' : 'owner.sendsLater'),
+      t(Premium.is_unlocked ? 'owner.sendsNow' : 'owner.sendsLater'),
     ].join(' '),
     choices: [
       {id: 'upload', title: t('owner.upload')},

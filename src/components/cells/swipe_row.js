@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {themedStyles} from '../../theme/theme';
 import Button from '../common/button';
 import {GestureContext} from '../common/touchable';
@@ -17,13 +17,18 @@ export default function SwipeRow({id, onDelete, children}) {
 
   useEffect(() => {
     if (swipedId !== null && !isOpen) {
+      // Only `close` turns off the tap that an open row listens for.
       swipeable.current.reset();
+      swipeable.current.close();
       setSwipedId(null);
     }
   }, [isOpen, swipedId]);
 
   // In a browser the end of a swipe is also a click on the row.
-  const gestures = useMemo(() => ({isSwiped: () => isOpen}), [isOpen]);
+  const gestures = useMemo(
+    () => ({isSwiped: () => Platform.OS === 'web' && isOpen}),
+    [isOpen],
+  );
 
   function remove() {
     swipeable.current.close();

@@ -3,10 +3,12 @@ import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from './app_text';
 import Icon from './icon';
+import {useAnnouncement} from './use_announcement';
 
 // A line of news across the screen. Its children are link buttons.
 export default function Banner({icon, message, tone, children}) {
   const styles = useStyles();
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <View role="status" style={styles.band}>
       <View style={styles.row}>

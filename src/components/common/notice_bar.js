@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import Notices from '../../stores/Notices';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from './app_text';
 import IconButton from './icon_button';
 import Touchable from './touchable';
+import {useAnnouncement} from './use_announcement';
 
 export default observer(function NoticeBar({failuresOnly}) {
   const {t} = useTranslation();
@@ -16,12 +16,7 @@ export default observer(function NoticeBar({failuresOnly}) {
   const message = failuresOnly && undo ? null : Notices.message;
   const tone = undo ? 'onChip' : 'onDanger';
 
-  // The roles below speak by themselves only in a browser.
-  useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     message && (

@@ -1,9 +1,12 @@
 import {createContext, useContext} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {Platform, Pressable, StyleSheet} from 'react-native';
 import {TOUCH_TARGET} from '../../theme/metrics';
 
 // What a row's gestures ask of the controls in it: `{onLongPress, isSwiped()}`.
 export const GestureContext = createContext({});
+
+// Sooner than Android opens its menu, so that the same press is no tap too.
+const LONG_PRESS_MS = Platform.OS === 'android' ? 350 : undefined;
 
 // Everything that can be tapped: it has a role and a name, fits a thumb and
 // shows that it was pressed.
@@ -27,11 +30,13 @@ export default function Touchable({
 
   return (
     <Pressable
-      role={role}
+      // VoiceOver has no trait for a tab, and would not say that it can be tapped.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       aria-checked={checked}
       onKeyDown={pressOnSpace}
       onLongPress={onLongPress}
+      delayLongPress={LONG_PRESS_MS}
       onPress={() => isSwiped?.() || onPress()}
       style={({pressed}) => [
         styles.target,

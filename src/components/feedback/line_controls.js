@@ -14,7 +14,7 @@ const named = (label, value) => (value ? `${label}, ${value}` : label);
 // so typing that never draws it again.
 export default observer(function LineControls({line, number, sections, tags}) {
   const {form} = line;
-  const offered = [...commonNames(tags), ...form.recent_tags];
+  const offered = [...commonNames(tags), ...form.typed_names];
   const isTagging = line.is_tagging || line.typed_tag !== '';
   const section = sections.find(entry => entry.id === line.sectionId)?.name;
   const priority = line.priority !== 'none' && t(`priority.${line.priority}`);

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Selection} from '../../stores/models/Selection';
+import {TickedNotes} from '../../stores/models/TickedNotes';
 import {GUTTER} from '../../theme/metrics';
 import GroupHeading from '../cells/group_heading';
 import AppText from '../common/app_text';
@@ -12,7 +12,7 @@ import SelectionBar from '../notes/selection_bar';
 // One reader's notes in a project and its subprojects, under its children.
 export default function ReaderNotes({projectId, readerId, children}) {
   const {t} = useTranslation();
-  const [selection] = useState(() => Selection.create());
+  const [selection] = useState(() => TickedNotes.create());
   const query = {
     projectId,
     withSubprojects: true,

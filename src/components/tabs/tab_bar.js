@@ -5,12 +5,17 @@ import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import NoticeBar from '../common/notice_bar';
 import Touchable from '../common/touchable';
+import {useKeyboardShown} from './use_keyboard_shown';
 
 // Five names share the width, so they grow only a little with the text size.
 const LARGEST_TEXT = 1.15;
 
 export default function TabBar({state, descriptors, navigation, insets}) {
   const styles = useStyles();
+  // Above a keyboard it would take the room that search results need.
+  if (useKeyboardShown()) {
+    return <NoticeBar />;
+  }
   return (
     <View>
       <NoticeBar />

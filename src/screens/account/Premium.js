@@ -46,7 +46,7 @@ const Offer = observer(function ({navigation}) {
 
 export default observer(function Premium({navigation}) {
   const {t} = useTranslation();
-  const isPremium = PremiumStore.is_premium;
+  const isPremium = PremiumStore.is_unlocked;
   const limit = LIMITS.freeProjects;
   return (
     <Page>

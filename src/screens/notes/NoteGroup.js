@@ -14,7 +14,7 @@ import {readNoteIds} from '../../db/note_list';
 import {readTags} from '../../db/tags';
 import {hasFilters, liveFilters, NONE} from '../../rules/filters';
 import {readOnce} from '../../stores/changes';
-import {Selection} from '../../stores/models/Selection';
+import {TickedNotes} from '../../stores/models/TickedNotes';
 import {viewOf} from '../../stores/ProjectViews';
 import {useRead} from '../../stores/use_read';
 
@@ -34,7 +34,7 @@ const listOf = (...ids) => ids.filter(Boolean);
 // The notes behind one card, cell or row.
 export default observer(function NoteGroup({route}) {
   const {t} = useTranslation();
-  const [selection] = useState(() => Selection.create());
+  const [selection] = useState(() => TickedNotes.create());
   const {projectId, from, tag, section, draft, laterDraft} = route.params;
   const view = viewOf(projectId);
   const within = {

@@ -9,11 +9,11 @@ import NoMatch from '../../components/filters/no_match';
 import NoteList from '../../components/notes/note_list';
 import NotesToolbar from '../../components/notes/notes_toolbar';
 import SelectionBar from '../../components/notes/selection_bar';
-import {Selection} from '../../stores/models/Selection';
+import {TickedNotes} from '../../stores/models/TickedNotes';
 
 export default observer(function Notes({view}) {
   const {t} = useTranslation();
-  const [selection] = useState(() => Selection.create());
+  const [selection] = useState(() => TickedNotes.create());
   const query = {
     ...view.filtered,
     search: view.search.trim(),

@@ -29,7 +29,7 @@ export default observer(function ProjectForm({navigation, route}) {
     if (
       !editedId &&
       !parentId &&
-      !Premium.is_premium &&
+      !Premium.is_unlocked &&
       (await readOnce(isAtFreeLimit))
     ) {
       return navigation.replace('Premium');

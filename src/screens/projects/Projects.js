@@ -10,7 +10,8 @@ export default function Projects({navigation}) {
   const {t} = useTranslation();
 
   async function create() {
-    const needsPremium = !Premium.is_premium && (await readOnce(isAtFreeLimit));
+    const needsPremium =
+      !Premium.is_unlocked && (await readOnce(isAtFreeLimit));
     navigation.navigate(needsPremium ? 'Premium' : 'ProjectForm');
   }
 

@@ -33,7 +33,7 @@ const Stack = createNativeStackNavigator();
 const PUSHED = {
   title: '',
   headerTitleAlign: 'center',
-  headerLeft: ({canGoBack}) => canGoBack && <LeaveButton />,
+  headerLeft: ({canGoBack}) => (canGoBack ? <LeaveButton /> : null),
 };
 const MODAL = {
   presentation: 'fullScreenModal',

@@ -14,7 +14,7 @@ import {FeedbackLine} from './FeedbackLine';
 import {KeptForm} from './KeptForm';
 
 const FIELDS = ['projectId', 'sourceText', ...FEEDBACK_FIELDS];
-const RECENT_TAGS = 3;
+const TYPED_NAMES_OFFERED = 3;
 const LONGEST_PHRASE = 80;
 
 const id = types.maybeNull(types.string);
@@ -43,7 +43,7 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     readAll: false,
     sourceText: '',
     lines: types.array(FeedbackLine),
-    recent_tags: types.frozen([]),
+    typed_names: types.frozen([]),
   })
   .volatile(() => ({focus_index: 0, undo_removal: null}))
   .views(self => ({
@@ -143,8 +143,8 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     addTypedTag(line, name) {
       line.setTag(name, true);
       line.update({typed_tag: ''});
-      self.recent_tags = uniqBy([...self.recent_tags, name], nameKey).slice(
-        -RECENT_TAGS,
+      self.typed_names = uniqBy([...self.typed_names, name], nameKey).slice(
+        -TYPED_NAMES_OFFERED,
       );
     },
 
