@@ -332,7 +332,9 @@ test('Include subprojects adds the child’s notes to the counts', async ({
     'pacing, 2 of 2 readers, 100%, 2 notes, 2 open',
   ]);
   await tab(page, 'By section').click();
-  await expect(button(page, 'pacing in Prologue, 1 of 1 reader')).toBeVisible();
+  await expect(
+    button(page, 'pacing in Book two · Prologue, 1 of 1 reader'),
+  ).toBeVisible();
   await tab(page, 'Notes').click();
   await expectNames(page.getByRole('heading', {level: 2}), [
     'Book two · Prologue',

@@ -124,9 +124,10 @@ test('a whole revision: 30 chapters, 8 readers and 3 drafts', async ({
     draft: 'Draft 1',
     notes: [note('pacing', 3)],
   });
+  await expect(button(page, 'About pacing, Reader H')).toBeAttached();
+  await page.setViewportSize({width: 800, height: 3000});
   await checkbox(page, 'Complete About names').click();
   await expect(text(page, '1 of 4 done')).toBeVisible();
-  await page.setViewportSize({width: 800, height: 3000});
   await page.reload();
 
   const plan = page.getByRole('heading', {level: 2}).locator('..');

@@ -53,7 +53,6 @@ input[type='date'] {
   border: 0;
   background: none;
   color: light-dark(#575e6b, #a7afbc);
-  font:
-    16px system-ui,
-    sans-serif;
+  margin: -8px 0;
+  font: inherit;
 }

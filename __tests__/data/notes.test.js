@@ -24,11 +24,7 @@ import {
 import {deleteSection} from '../../src/db/sections';
 import {readConflicts} from '../../src/db/sync/conflicts';
 import {purgeDeletedRows} from '../../src/db/sync/purge';
-import {
-  dropPurgedForms,
-  readUnsavedRoutes,
-  writeUnsaved,
-} from '../../src/db/unsaved';
+import {dropPurgedForms, readUnsaved, writeUnsaved} from '../../src/db/unsaved';
 import {openNovel} from '../support/novel';
 
 describe('search', () => {
@@ -168,17 +164,17 @@ test('unsaved text goes only when its project is purged', async () => {
   const route = {name: 'FeedbackForm', params: {projectId: novel.projectId}};
   await novel.run(tx => writeUnsaved(tx, 'feedback', {route}));
   await novel.run(tx => deleteProject(tx, novel.projectId));
-  const routesAfter = days =>
+  const routeAfter = days =>
     novel.db.transaction(async tx => {
       await purgeDeletedRows({
         ...tx,
         now: () => Date.now() + days * 86_400_000,
       });
       await dropPurgedForms(tx);
-      return readUnsavedRoutes(tx, novel);
+      return (await readUnsaved(tx, 'feedback'))?.route;
     });
-  expect(await routesAfter(29)).toEqual([route]);
-  expect(await routesAfter(31)).toEqual([]);
+  expect(await routeAfter(29)).toEqual(route);
+  expect(await routeAfter(31)).toBeUndefined();
 });
 
 test('text saved to a note that was deleted meanwhile brings it back', async () => {

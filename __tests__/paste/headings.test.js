@@ -157,3 +157,23 @@ test('a split paragraph follows the headings inside it', () => {
     ['2', 'Ch 2: fine.'],
   ]);
 });
+
+test.each([
+  'Overall thoughts',
+  'General:',
+  'Overall: I loved it',
+  '**Final notes**',
+])('%s ends the section above it', line => {
+  expect(between(line)).toEqual([
+    [null, line],
+    [null, 'Slow'],
+  ]);
+});
+
+test('a place within a chapter still names the chapter', () => {
+  const line = 'Ch 7, the dinner scene: too long';
+  expect(between(line, 'Chapter 7')).toEqual([
+    ['Chapter 7', line],
+    ['Chapter 7', 'Slow'],
+  ]);
+});

@@ -1,8 +1,8 @@
 import {v7 as newId} from 'uuid';
 import {cleanText} from '../rules/text';
 import {draftsOf} from './catalog';
-import {idsWhere} from './core/rows';
-import {deleteRows, patchRows, saveRows} from './core/write';
+import {deleteRows, saveRows} from './core/write';
+import {rehome} from './rehome';
 
 const currentOf = drafts => drafts.find(draft => draft.isCurrent)?.id;
 
@@ -52,10 +52,7 @@ export const moveDraft = (tx, projectId, id, index) =>
 
 // Its feedback and files go to `homeId`, or else read as having no draft.
 export async function deleteDraft(tx, projectId, id, homeId = null) {
-  for (const table of homeId ? ['sessions', 'files'] : []) {
-    const ids = await idsWhere(tx, table, 'draftId', id);
-    await patchRows(tx, table, ids, {draftId: homeId});
-  }
+  await rehome(tx, ['sessions', 'files'], 'draftId', id, homeId);
   await rewriteDrafts(tx, projectId, drafts => ({
     list: drafts.filter(draft => draft.id !== id),
   }));

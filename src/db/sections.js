@@ -3,8 +3,8 @@ import {LIMITS} from '../rules/limits';
 import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
 import {sectionsOf} from './catalog';
-import {idsWhere} from './core/rows';
-import {deleteRows, patchRows, saveRows} from './core/write';
+import {deleteRows, saveRows} from './core/write';
+import {rehome} from './rehome';
 
 const SPACING = 1024;
 const LARGEST_ORDER = 2 ** 31 - 1;
@@ -61,9 +61,6 @@ export const renameSection = (tx, projectId, id, name) =>
 
 // With a `homeId` this is a merge. Without, the notes read as having no section.
 export async function deleteSection(tx, projectId, id, homeId = null) {
-  for (const table of homeId ? ['notes', 'sessions'] : []) {
-    const ids = await idsWhere(tx, table, 'sectionId', id);
-    await patchRows(tx, table, ids, {sectionId: homeId});
-  }
+  await rehome(tx, ['notes', 'sessions'], 'sectionId', id, homeId);
   await deleteRows(tx, 'sections', [id]);
 }

@@ -11,6 +11,7 @@ import {readCatalog, tagRowsOf} from './catalog';
 import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
+import {renameUnsavedTag} from './unsaved';
 
 // The project's tags with their note counts, the most used first.
 export async function readTags(tx, scope) {
@@ -116,11 +117,15 @@ const idsOf = rows => rows.map(row => row.id);
 export async function renameTag(tx, scope, key, name) {
   const rows = await rowsWithKeys(tx, scope, [key, nameKey(name)]);
   const other = rows.find(row => row.key !== key);
-  await patchRows(
+  const fields = other
+    ? {name: other.name, color: other.color}
+    : {name: cleanText(name)};
+  await patchRows(tx, 'tags', idsOf(rows), fields);
+  await renameUnsavedTag(
     tx,
-    'tags',
-    idsOf(rows),
-    other ? {name: other.name, color: other.color} : {name: cleanText(name)},
+    rows.map(row => row.projectId),
+    key,
+    fields.name,
   );
 }
 

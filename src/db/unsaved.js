@@ -1,4 +1,6 @@
+import {nameKey} from '../rules/text';
 import {readDeviceValue, writeDeviceValue} from './core/device_values';
+import {LIST} from './core/rows';
 
 // Forms that were left, or killed, before Save. Each is `{route, snapshot}`.
 const PREFIX = 'unsaved:';
@@ -8,11 +10,13 @@ export const readUnsaved = (tx, key) => readDeviceValue(tx, PREFIX + key);
 export const writeUnsaved = (tx, key, form) =>
   writeDeviceValue(tx, PREFIX + key, form);
 
-// The routes that reopen a project's unsaved forms.
+// The routes that reopen the unsaved forms of a project and its subprojects.
 export async function readUnsavedRoutes(tx, {projectId}) {
   const rows = await tx.all(
     `SELECT json -> 'route' AS route FROM deviceValues
-    WHERE key GLOB '${PREFIX}*' AND json ->> '$.route.params.projectId' = ? ORDER BY key`,
+    WHERE key GLOB '${PREFIX}*' AND json ->> '$.route.params.projectId' IN (
+      SELECT id FROM projects WHERE ? IN (id, parentId) AND deletedAt IS NULL)
+    ORDER BY key`,
     [projectId],
   );
   return rows.map(row => JSON.parse(row.route));
@@ -25,3 +29,26 @@ export const dropPurgedForms = tx =>
       json ->> '$.route.params.projectId', json ->> '$.route.params.editedId'
     ) IN (SELECT id FROM projects WHERE title IS NULL)`,
   );
+
+// When a section's or a draft's notes move to another, unsaved lines go too.
+export const redirectUnsaved = (tx, fromId, toId) =>
+  tx.all(
+    `UPDATE deviceValues SET json = replace(json, ?, ?) WHERE key GLOB '${PREFIX}*'`,
+    [fromId, toId],
+  );
+
+// Unsaved lines hold tags by name, and would make a renamed one again.
+export async function renameUnsavedTag(tx, projectIds, key, name) {
+  const rows = await tx.all(
+    `SELECT key, json FROM deviceValues WHERE key GLOB '${PREFIX}*'
+    AND json ->> '$.route.params.projectId' IN ${LIST}`,
+    [JSON.stringify(projectIds)],
+  );
+  const rename = (field, value) =>
+    field === 'tags'
+      ? value.map(tag => (nameKey(tag) === key ? name : tag))
+      : value;
+  for (const row of rows) {
+    await writeDeviceValue(tx, row.key, JSON.parse(row.json, rename));
+  }
+}

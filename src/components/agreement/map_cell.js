@@ -3,6 +3,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {NONE} from '../../rules/filters';
 import {themedStyles, useColors} from '../../theme/theme';
+import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
 
@@ -16,7 +17,7 @@ export default memo(function MapCell({tag, row, readers, most, width, onOpen}) {
   const level = Math.ceil((heat.length * readers) / Math.max(most, 2)) - 1;
   const label = t('agreement.cell', {
     tag: tag.name,
-    section: row.section?.name ?? t('none.section'),
+    section: entryName('section', row.section),
     share: t('agreement.share', {readers, count: row.readers}),
   });
   return (

@@ -2,9 +2,29 @@ import {useContext} from 'react';
 import {GestureContext} from '../common/touchable';
 import {showActions} from '../sheets/open_sheet';
 
+// Lifting the finger would click whatever the sheet has put under it.
+function ignoreRelease() {
+  const nextPress = new AbortController();
+  const options = {capture: true, signal: nextPress.signal};
+  window.addEventListener('click', event => event.stopPropagation(), {
+    ...options,
+    once: true,
+  });
+  for (const type of ['pointerdown', 'keydown']) {
+    window.addEventListener(type, () => nextPress.abort(), options);
+  }
+}
+
 export default function LongPressMenu({name, actions, children}) {
   const gestures = useContext(GestureContext);
-  const onLongPress = () => gestures.isSwiped?.() || showActions(name, actions);
+
+  function onLongPress() {
+    if (!gestures.isSwiped?.()) {
+      ignoreRelease();
+      showActions(name, actions);
+    }
+  }
+
   return (
     <GestureContext value={{...gestures, onLongPress}}>
       {children}

@@ -71,6 +71,7 @@ const useStyles = themedStyles(colors => ({
   },
   texts: {flex: 1},
   line: {
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

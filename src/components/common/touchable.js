@@ -1,6 +1,7 @@
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useId} from 'react';
 import {Platform, Pressable, StyleSheet} from 'react-native';
 import {TOUCH_TARGET} from '../../theme/metrics';
+import {isStrayTap} from './double_tap';
 
 // What a row's gestures ask of the controls in it: `{onLongPress, isSwiped()}`.
 export const GestureContext = createContext({});
@@ -19,6 +20,7 @@ export default function Touchable({
   ...props
 }) {
   const {onLongPress, isSwiped} = useContext(GestureContext);
+  const id = useId();
 
   // In a browser, Space by itself presses only buttons.
   function pressOnSpace(event) {
@@ -37,7 +39,9 @@ export default function Touchable({
       onKeyDown={pressOnSpace}
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_MS}
-      onPress={() => isSwiped?.() || onPress()}
+      onPress={event =>
+        isSwiped?.() || isStrayTap(id, event?.nativeEvent) || onPress()
+      }
       style={({pressed}) => [
         styles.target,
         style,

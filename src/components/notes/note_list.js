@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {readNoteList} from '../../db/note_list';
+import {NONE} from '../../rules/filters';
 import {useRead} from '../../stores/use_read';
 import List from '../common/list';
 import FeedbackRow from '../feedback/feedback_row';
@@ -20,7 +21,7 @@ function rowsOf({groups, start, notes}) {
   const rows = [];
   let number = 0;
   for (const group of groups) {
-    rows.push({type: 'group', id: group.entry?.id ?? 'none', group});
+    rows.push({type: 'group', id: group.entry?.id ?? NONE, group});
     group.feedback.forEach(feedback =>
       rows.push({type: 'feedback', id: feedback.id, feedback}),
     );
@@ -33,13 +34,16 @@ function rowsOf({groups, start, notes}) {
 }
 
 // `query` is a view as db/note_list.js takes it. `renderEmpty(list)` is for a
-// list with nothing in it.
+// list with nothing in it. Once the group `groupToShow` has notes, the list
+// scrolls to it if it has to, and calls `onShown`.
 export default function NoteList({
   query,
   selection,
   tagsToOffer,
   renderEmpty,
   header,
+  groupToShow,
+  onShown,
 }) {
   const listRef = useRef();
   const queryKey = JSON.stringify(query);
@@ -54,6 +58,23 @@ export default function NoteList({
     listRef.current?.scrollToOffset({offset: 0, animated: false});
     selection.stop();
   }, [queryKey, selection]);
+
+  useEffect(() => {
+    const index =
+      groupToShow && rows
+        ? rows.findIndex(row => row.id === groupToShow && row.group?.shown)
+        : -1;
+    if (index >= 0) {
+      const {startIndex, endIndex} = listRef.current.computeVisibleIndices();
+      if (
+        index + 1 > endIndex ||
+        index + rows[index].group.shown < startIndex
+      ) {
+        listRef.current.scrollToIndex({index});
+      }
+      onShown();
+    }
+  }, [groupToShow, onShown, rows]);
 
   const renderRow = useCallback(
     ({item: row}) => {

@@ -46,7 +46,9 @@ export default function AddSectionsSheet({projectId, index, count}) {
   };
 
   return (
-    <Sheet title={t('outline.section.add')}>
+    <Sheet
+      title={t('outline.section.add')}
+      holdsText={typed.name + typed.contents !== ''}>
       <Segments
         label={t('outline.adding.way')}
         options={Object.keys(SECTION_NAMES).map(id => ({

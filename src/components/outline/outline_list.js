@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -23,6 +23,25 @@ export default function OutlineList({projectId, facet, entries}) {
     () => entries.slice(start, start + count),
     [entries, start, count],
   );
+
+  // Entries that are added at the end would otherwise arrive out of sight.
+  const lastId = entries.at(-1).id;
+  const [known, setKnown] = useState(entries);
+  const wantsEnd = useRef(false);
+  if (known !== entries) {
+    setKnown(entries);
+    if (!known.some(entry => entry.id === lastId)) {
+      wantsEnd.current = true;
+      setPage(entries.length - 1 - ((entries.length - 1) % PAGE));
+    }
+  }
+
+  function showEnd() {
+    if (wantsEnd.current) {
+      wantsEnd.current = false;
+      scroller.current.scrollToEnd();
+    }
+  }
 
   const renderRow = useCallback(
     ({item}) => <OutlineRow facet={facet} entry={item} />,
@@ -51,6 +70,7 @@ export default function OutlineList({projectId, facet, entries}) {
       />
       <Animated.ScrollView
         ref={scroller}
+        onContentSizeChange={showEnd}
         contentContainerStyle={styles.content}>
         <Sortable.Grid
           key={`${start} ${failedMoves}`}

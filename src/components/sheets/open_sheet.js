@@ -1,6 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
 import {Keyboard, Platform} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
+import {navigationRef} from '../../stores/navigation_ref';
 
 // iOS refuses to present anything until the sheet's modal has gone.
 const IOS_DISMISSAL_MS = 80;
@@ -9,6 +10,16 @@ const IOS_DISMISSAL_MS = 80;
 const DOUBLE_TAP_MS = 500;
 let openedAt = 0;
 
+// A browser's Back button changes the screen under an open sheet.
+function closeOnLeaving(id) {
+  const routeKey = () => navigationRef.getCurrentRoute().key;
+  const openedOn = routeKey();
+  return navigationRef.addListener(
+    'state',
+    () => routeKey() !== openedOn && SheetManager.hide(id),
+  );
+}
+
 // Resolves, once the sheet has closed, to what it was closed with, or undefined.
 export async function openSheet(id, props) {
   if (Date.now() - openedAt < DOUBLE_TAP_MS) {
@@ -16,9 +27,11 @@ export async function openSheet(id, props) {
   }
   openedAt = Date.now();
   Keyboard.dismiss();
+  const stopWatching = closeOnLeaving(id);
   const closed = await SheetManager.show(id, {
     payload: {key: uniqueId(), props},
   });
+  stopWatching();
   openedAt = 0;
   if (Platform.OS === 'ios') {
     await new Promise(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));

@@ -23,7 +23,14 @@ const nameDialog = title => node => {
 };
 
 // The frame of every sheet. With `hasList`, the children do their own scrolling.
-export default function Sheet({title, closeTitle, hasList, children}) {
+// While it `holdsText`, a stray tap outside does not close it.
+export default function Sheet({
+  title,
+  closeTitle,
+  hasList,
+  holdsText,
+  children,
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const close = useCloseSheet();
@@ -32,6 +39,7 @@ export default function Sheet({title, closeTitle, hasList, children}) {
     <ActionSheet
       // In a browser a closing sheet would swallow the next keys typed.
       animated={!IS_WEB}
+      closeOnTouchBackdrop={!holdsText}
       defaultOverlayOpacity={0.45}
       containerStyle={styles.sheet}
       backdropProps={{'aria-hidden': true, tabIndex: -1}}>

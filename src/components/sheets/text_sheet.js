@@ -23,7 +23,7 @@ export default function TextSheet({
     onSave(cleanText(text)),
   );
   return (
-    <Sheet title={title}>
+    <Sheet title={title} holdsText={text !== initial}>
       <Field
         autoFocus
         label={label}

@@ -98,3 +98,11 @@ export async function reverseChange(tx, reversals) {
     await saveRows(tx, table, patches);
   }
 }
+
+// Makes the change's Undo restore only these rows, and leave the rest saved.
+export function limitUndoTo(tx, ids) {
+  const kept = new Set(ids);
+  for (const reversal of tx.reversals) {
+    reversal.patches = reversal.patches.filter(patch => kept.has(patch.id));
+  }
+}

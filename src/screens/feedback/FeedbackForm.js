@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/common/empty_state';
@@ -6,6 +7,7 @@ import LineList from '../../components/feedback/line_list';
 import SourcePanel from '../../components/feedback/source_panel';
 import FormHeader from '../../components/header/form_header';
 import {draftsOf, readCatalog} from '../../db/catalog';
+import {limitUndoTo} from '../../db/core/write';
 import {readFeedback, saveFeedback} from '../../db/feedback';
 import {readTags} from '../../db/tags';
 import {showToast} from '../../device/toast';
@@ -43,22 +45,37 @@ export default function FeedbackForm({navigation, route}) {
     if (faulty.length > 0) {
       form.focus(faulty[0]);
     }
-    const keptCount = values.lines.filter(line => line.noteId).length;
+    const removed = differenceBy(original?.lines, values.lines, 'noteId').map(
+      line => line.noteId,
+    );
     const undo =
-      keptCount < original?.lines.length
-        ? t('feedback.savedWithDeletes')
+      removed.length > 0
+        ? t('notes.did.delete', {count: removed.length})
         : undefined;
-    const done = await form.submit(tx => saveFeedback(tx, values, original), {
-      undo,
-    });
+    const done = await form.submit(
+      async tx => {
+        const id = await saveFeedback(tx, values, original);
+        limitUndoTo(tx, removed);
+        return id;
+      },
+      {undo},
+    );
     if (done) {
-      viewOf(projectId).update({saved_session_id: done.result});
-      showToast(t('feedback.saved'));
+      viewOf(projectId).noteSaved(done.result, values);
+      showToast(
+        t(values.lines.length > 0 ? 'feedback.saved' : 'feedback.savedEmpty'),
+      );
       navigation.popTo('Project', {screen: 'Notes'}, {merge: true});
     }
   }
 
-  if (sessionId && form && !form.original) {
+  if (
+    sessionId &&
+    form &&
+    !form.original &&
+    !form.is_dirty &&
+    !form.is_closed
+  ) {
     return (
       <EmptyState
         icon="source"

@@ -44,6 +44,8 @@ export default observer(function Notes({view}) {
           query={query}
           selection={selection}
           renderEmpty={renderEmpty}
+          groupToShow={view.group_to_show}
+          onShown={() => view.update({group_to_show: null})}
         />
       </View>
       <SelectionBar selection={selection} query={query} />

@@ -9,6 +9,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SheetProvider} from 'react-native-actions-sheet';
 import LeaveButton from '../../components/header/leave_button';
+import {navigationRef} from '../../stores/navigation_ref';
 import Preferences from '../../stores/Preferences';
 import {useColors} from '../../theme/theme';
 import Premium from '../account/Premium';
@@ -69,6 +70,7 @@ export default observer(function RootStack() {
   const theme = useMemo(() => navigationTheme(colors), [colors]);
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       linking={linking}
       documentTitle={{

@@ -9,6 +9,7 @@ import {cleanText, nameKey, textLength} from '../../rules/text';
 import {typedTagProblem} from '../../utils/field_problem';
 import {findInsertion} from '../../utils/paste/edit';
 import {splitIntoPoints} from '../../utils/paste/points';
+import {resumeFeedback} from '../../utils/resume_feedback';
 import Notices from '../Notices';
 import {FeedbackLine} from './FeedbackLine';
 import {KeptForm} from './KeptForm';
@@ -45,7 +46,7 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     lines: types.array(FeedbackLine),
     typed_names: types.frozen([]),
   })
-  .volatile(() => ({focus_index: 0, undo_removal: null}))
+  .volatile(() => ({focus_index: 0, removed: []}))
   .views(self => ({
     get values() {
       const lines = self.lines
@@ -94,12 +95,17 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
       self.focus(self.lines[index]);
     },
 
+    // Lines that are removed one after another come back with one Undo.
     remove(line) {
       const index = self.lines.indexOf(line);
-      const removed = getSnapshot(line);
       if (!line.is_blank) {
-        self.undo_removal = () => self.restore(index, removed);
-        Notices.offerUndo(t('feedback.line.removed'), self.undo_removal);
+        const earlier =
+          Notices.undo === self.restoreRemoved ? self.removed : [];
+        self.removed = [{index, line: getSnapshot(line)}, ...earlier];
+        Notices.offerUndo(
+          t('feedback.line.removed', {count: self.removed.length}),
+          self.restoreRemoved,
+        );
       }
       self.lines.splice(
         index,
@@ -108,14 +114,16 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
       );
     },
 
-    restore(index, line) {
+    restoreRemoved() {
       Notices.clear();
-      self.lines.splice(index, 0, line);
+      self.removed.forEach(({index, line}) =>
+        self.lines.splice(index, 0, line),
+      );
     },
 
     // Once the form has closed, there is nowhere to put a line back.
     withdrawUndo() {
-      if (Notices.undo && Notices.undo === self.undo_removal) {
+      if (Notices.undo === self.restoreRemoved) {
         Notices.clear();
       }
     },
@@ -194,14 +202,13 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     },
   }))
   .preProcessSnapshot(({kept, original, blank}) => {
-    const opened = original ? {...pick(original, FIELDS), original} : blank;
-    return (
-      kept ?? {
-        ...opened,
-        lines:
-          original?.lines.length > 0
-            ? original.lines
-            : [{sectionId: opened.sectionId}],
-      }
-    );
+    const fresh = original
+      ? {...pick(original, [...FIELDS, 'lines']), original}
+      : blank;
+    const opened = kept?.original
+      ? resumeFeedback(kept, original, FIELDS)
+      : (kept ?? fresh);
+    return opened.lines?.length > 0
+      ? opened
+      : {...opened, lines: [{sectionId: opened.sectionId}]};
   });

@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import {types} from 'mobx-state-tree';
-import {NO_FILTERS} from '../../rules/filters';
+import {NO_FILTERS, NONE} from '../../rules/filters';
 
 // How one project is being looked at. Notes and Agreement share it.
 export const ProjectView = types
@@ -11,7 +11,12 @@ export const ProjectView = types
     group_by: 'section',
     agreement_by: 'tag',
   })
-  .volatile(() => ({search: '', compared_drafts: [], saved_session_id: null}))
+  .volatile(() => ({
+    search: '',
+    compared_drafts: [],
+    saved_session_id: null,
+    group_to_show: null,
+  }))
   .views(self => ({
     // The arguments that db/ reads take.
     get scope() {
@@ -30,7 +35,18 @@ export const ProjectView = types
     },
     setFilter(name, value) {
       self.filters = {...self.filters, [name]: value};
-      self.saved_session_id = null;
+      self.update({saved_session_id: null, group_to_show: null});
+    },
+    // The list then goes to the new notes, or says that filters hide them.
+    noteSaved(sessionId, {readerId, draftId, lines}) {
+      const added = lines.find(line => !line.noteId);
+      const groups = {
+        section: added?.sectionId,
+        draft: draftId,
+        reader: readerId,
+      };
+      self.saved_session_id = sessionId;
+      self.group_to_show = added ? (groups[self.group_by] ?? NONE) : null;
     },
     toggleValue(facet, id) {
       self.setFilter(facet, xor(self.filters[facet], [id]));

@@ -14,6 +14,8 @@ const TRAILER =
 // "Chapter 9 The Return", but not "Chapter 9 is slow".
 const LABEL_THEN_TITLE =
   /^(\S+ \S+) \p{Lu}\p{Ll}\S*(?: (?:\p{Lu}\p{Ll}\S*|of|the|a|and|in|to))*$/u;
+// The "Ch 7" of "Ch 7, the dinner scene: too long".
+const LABEL_THEN_PLACE = /^(\p{L}+\.? ?\d+), \D+$/u;
 const FINAL_STOP = /[.!?]$/;
 // "Chapter 7!!" says something, so it stays as a note.
 const REACTION = /[!?\p{So}]|[:;]-?[()]/u;
@@ -21,6 +23,8 @@ const REACTION = /[!?\p{So}]|[:;]-?[()]/u;
 // These end the section above them even if the project has no such section.
 const MAIN_KINDS = ['chapter', 'part', 'act', 'book'];
 const UNNUMBERED = /^(?:prologue|epilogue|interlude|afterword)$/;
+const GENERAL =
+  /^(?:overall|in general|general|generally|big picture|summary|in summary|misc|(?:overall|general|final|other|closing) (?:thoughts|notes|comments|impressions?))$/;
 const NUMBERED = /^(\S+?)s? \d\S*(?: (?:and |to )?\d\S*)*$/;
 const NUMBER_THEN_REST = /^((\S+) \d\S*) (.+)$/;
 
@@ -72,7 +76,7 @@ function sectionFinder(sections) {
   function isMissingSection(name, key) {
     // The numbers of "Chapter 7: 8/10" are not one name.
     const [, kind] = (!/[:(]| [-–—] /.test(name) && NUMBERED.exec(key)) || [];
-    return kinds.has(kind) || UNNUMBERED.test(key);
+    return kinds.has(kind) || UNNUMBERED.test(key) || GENERAL.test(key);
   }
 
   return name => {
@@ -112,7 +116,10 @@ export function headingReader(sections) {
   function findBeforeNote(line) {
     for (const {0: separator, index} of findSeparators(line)) {
       const name = line.slice(0, index);
-      const section = find(name) ?? findSurrounded(name);
+      const [, label] =
+        (separator === ':' && LABEL_THEN_PLACE.exec(name)) || [];
+      const section =
+        find(name) ?? findSurrounded(name) ?? (label && find(label));
       // "Anna. She never listens." and "7:30 is too early" are prose.
       const isProse =
         (separator.startsWith('.') && !hasNumber(name)) || /^\d+$/.test(name);

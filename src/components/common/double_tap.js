@@ -1,0 +1,22 @@
+import {Platform} from 'react-native';
+
+const WITHIN_MS = 300;
+const WITHIN_POINTS = 24;
+
+let last = null;
+
+// A tap often puts something else under the finger: the next row, a sheet, the
+// screen below. True for the second tap of a double tap that lands on that.
+export function isStrayTap(control, {pageX, pageY, detail} = {}) {
+  const previous = last;
+  last = {control, pageX, pageY, time: Date.now()};
+  if (!previous || previous.control === control) {
+    return false;
+  }
+  // A browser counts the clicks itself.
+  return Platform.OS === 'web'
+    ? detail > 1
+    : last.time - previous.time < WITHIN_MS &&
+        Math.hypot(pageX - previous.pageX, pageY - previous.pageY) <
+          WITHIN_POINTS;
+}
