@@ -31,7 +31,14 @@ async function createAccount(request, receipt) {
         data: {store: 'local', receipt: answer},
       }),
     async rows(table) {
-      const {rows} = await (await request.get('/sync/pull', {headers})).json();
+      const rows = [];
+      let page = {hasMore: true, next: new Date(0).toISOString()};
+      while (page.hasMore) {
+        page = await (
+          await request.get('/sync/pull', {headers, params: {since: page.next}})
+        ).json();
+        rows.push(...page.rows);
+      }
       return rows.filter(row => row.table === table).map(({row}) => row);
     },
   };
