@@ -42,6 +42,7 @@ export default function FeedbackForm({navigation, route}) {
 
   async function save() {
     const {values, original, faulty_lines: faulty} = form;
+    // `submit` refuses these; this leads to the first.
     if (faulty.length > 0) {
       form.focus(faulty[0]);
     }

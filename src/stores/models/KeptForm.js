@@ -25,7 +25,6 @@ export const KeptForm = types
       Database.db
         .read(tx => {
           isQueued = false;
-
           return writeUnsaved(
             tx,
             key,
