@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import uniqBy from 'lodash/uniqBy';
 import {byName} from '../utils/search_text';
@@ -90,4 +91,15 @@ export async function readCatalog(tx, {projectId, withSubprojects = false}) {
     tx.memo?.get(key) ?? (await loadCatalog(tx, projectId, withSubprojects));
   tx.memo?.set(key, catalog);
   return catalog;
+}
+
+// Swaps each row's `readerId` and `draftId` for entries. A dead one is null.
+export function withReaderAndDraft(catalog, rows) {
+  const readers = keyBy(catalog.reader, 'id');
+  const drafts = keyBy(catalog.draft, 'id');
+  return rows.map(({readerId, draftId, ...row}) => ({
+    ...row,
+    reader: readers[readerId] ?? null,
+    draft: drafts[draftId] ?? null,
+  }));
 }

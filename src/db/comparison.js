@@ -1,7 +1,7 @@
 import orderBy from 'lodash/orderBy';
-import {liveFilters, NO_FILTERS, NONE} from '../rules/filters';
+import {allows, liveFilters, NO_FILTERS} from '../rules/filters';
 import {percentOf} from '../rules/percent';
-import {readCatalog} from './catalog';
+import {readCatalog, withReaderAndDraft} from './catalog';
 import {tallyNotes} from './tally';
 
 // In the order shown: what still needs work comes first.
@@ -31,11 +31,8 @@ async function readCoverage(tx, catalog, draft, readerIds) {
     `SELECT DISTINCT readerId, sectionId, readAll ${FEEDBACK_ON_DRAFT}`,
     [draft.id, draft.projectId],
   );
-  const known = new Set(catalog.reader.map(({id}) => id));
-  return rows.filter(
-    ({readerId}) =>
-      readerIds.length === 0 ||
-      readerIds.includes(known.has(readerId) ? readerId : NONE),
+  return withReaderAndDraft(catalog, rows).filter(row =>
+    allows(readerIds, row.reader?.id),
   );
 }
 
@@ -104,7 +101,7 @@ export async function readComparison(tx, {draftIds, ...view}) {
   // notes would call them "not raised again" where they were.
   const rows = catalog.tag
     .filter(({id}) => before.tags.has(id) || after.tags.has(id))
-    .filter(({id}) => tag.length === 0 || tag.includes(id))
+    .filter(({id}) => allows(tag, id))
     .map(entry => {
       const was = before.tags.get(entry.id);
       const is = after.tags.get(entry.id);

@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import {v7 as newId} from 'uuid';
 import {cleanText, stripUnstorable} from '../rules/text';
 import {changedFields} from '../utils/changed_fields';
-import {readCatalog} from './catalog';
+import {readCatalog, withReaderAndDraft} from './catalog';
 import {saveFormEdits} from './core/form_edits';
 import {idsWhere, LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
@@ -48,13 +48,7 @@ export async function feedbackOf(tx, catalog) {
     ORDER BY receivedOn, id`,
     [JSON.stringify(catalog.projects.map(project => project.id))],
   );
-  const readers = keyBy(catalog.reader, 'id');
-  const drafts = keyBy(catalog.draft, 'id');
-  return rows.map(({readerId, draftId, ...row}) => ({
-    ...row,
-    reader: readers[readerId] ?? null,
-    draft: drafts[draftId] ?? null,
-  }));
+  return withReaderAndDraft(catalog, rows);
 }
 
 export async function countNotesIn(tx, {sessionId}) {

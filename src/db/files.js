@@ -1,7 +1,6 @@
-import keyBy from 'lodash/keyBy';
 import {codedError} from '../utils/errors';
 import {byName} from '../utils/search_text';
-import {readCatalog} from './catalog';
+import {readCatalog, withReaderAndDraft} from './catalog';
 import {deleteRows, patchRows, saveRows} from './core/write';
 import {describeNotes} from './note_details';
 import {setLocalPath} from './sync/transfers';
@@ -19,13 +18,7 @@ const selectFiles = (tx, column, value) =>
 // A deleted project shows no files, and a dead reader or draft reads as none.
 async function settleFiles(tx, projectId, rows) {
   const catalog = await readCatalog(tx, {projectId});
-  const readers = keyBy(catalog.reader, 'id');
-  const drafts = keyBy(catalog.draft, 'id');
-  return (catalog.project ? rows : []).map(({readerId, draftId, ...file}) => ({
-    ...file,
-    reader: readers[readerId] ?? null,
-    draft: drafts[draftId] ?? null,
-  }));
+  return catalog.project ? withReaderAndDraft(catalog, rows) : [];
 }
 
 export async function readFiles(tx, {projectId}) {

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
-import {hasFilters, liveFilters, NONE} from '../rules/filters';
+import {allows, hasFilters, liveFilters, NONE} from '../rules/filters';
 import {readCatalog} from './catalog';
 import {noteConditions} from './conditions';
 import {feedbackOf} from './feedback';
@@ -53,9 +53,6 @@ async function countBy(tx, facet, entries, conditions) {
 
 const shownOf = ({total, done}, status) =>
   ({open: total - done, complete: done})[status] ?? total;
-
-const allows = (chosen, id) =>
-  chosen.length === 0 || chosen.includes(id ?? NONE);
 
 // Whether this feedback is on a section, or on a draft, or from a reader.
 function isFeedbackOn(item, facet, entry) {

@@ -20,8 +20,8 @@ class ReaderCount {
 // Who raised what, and where: the one count behind the cards, the map and the
 // comparison. It follows the order of `taggings`, so SQLite sorts nothing, and
 // packs a tag's notes into one row, since each row costs a trip across a bridge.
-export async function tallyNotes(tx, catalog, ...filterSets) {
-  const {where, params} = noteConditions(catalog, ...filterSets);
+export async function tallyNotes(tx, catalog, filters) {
+  const {where, params} = noteConditions(catalog, filters);
   const rows = await tx.all(
     `SELECT tag, count(*) AS notes, sum(done) AS done,
       json_group_array(section) AS sections, json_group_array(reader) AS readers

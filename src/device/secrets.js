@@ -5,6 +5,7 @@ import {
   getItem,
   setItem,
 } from 'react-native-sensitive-info';
+import {createQueue} from '../utils/queue';
 
 // The library's default would ask for a face or a fingerprint on each read.
 const KEYCHAIN = {service: 'writer-feedback', accessControl: 'none'};
@@ -20,12 +21,8 @@ async function forgetEarlierInstall() {
 }
 
 // One at a time, so that a first launch's clearing cannot undo a write.
-let last = Promise.resolve();
-function inTurn(action) {
-  const result = last.then(forgetEarlierInstall).then(action);
-  last = result.catch(() => {});
-  return result;
-}
+const queue = createQueue();
+const inTurn = action => queue(() => forgetEarlierInstall().then(action));
 
 export async function readSecret(key) {
   const item = await inTurn(() => getItem(key, KEYCHAIN));

@@ -1,4 +1,3 @@
-/* global btoa */
 import './random';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, randomBytes, utf8ToBytes} from '@noble/hashes/utils.js';

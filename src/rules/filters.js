@@ -31,6 +31,10 @@ export const countFilters = filters =>
 
 export const hasFilters = filters => countFilters(filters) > 0;
 
+// Whether one filter lets an id through. A missing id is "none".
+export const allows = (chosen, id) =>
+  chosen.length === 0 || chosen.includes(id ?? NONE);
+
 // Drops the values that have been deleted since they were chosen.
 export function liveFilters(catalog, filters) {
   const live = {...NO_FILTERS, ...filters};

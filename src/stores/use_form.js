@@ -7,7 +7,7 @@ import {readOnce} from './changes';
 // Opens a `KeptForm` model once, with any text left unsaved under `key`, so that
 // nothing a sync brings can disturb it. `load(tx)` gives the rest of what the
 // model starts from, such as `{original}`. Null while it opens.
-export function useForm(Model, key, load = () => ({})) {
+export function useForm(Model, key, load) {
   const {name, params} = useRoute();
   const {showBoundary} = useErrorBoundary();
   const [form, setForm] = useState(null);

@@ -2,6 +2,7 @@ import {t} from 'i18next';
 import {View} from 'react-native';
 import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
+import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Meter from '../common/meter';
 import Touchable from '../common/touchable';
@@ -30,7 +31,7 @@ export default function ComparisonRow({
       ? t('comparison.unread', {
           draft: laterDraft.name,
           sections: row.unread
-            .map(section => section?.name ?? t('none.section'))
+            .map(section => entryName('section', section))
             .join(', '),
         })
       : undefined;

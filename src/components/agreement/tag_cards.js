@@ -15,7 +15,7 @@ function TagCard({card, inScope, onOpen}) {
   const styles = useStyles();
   const {tag, readers, percent, notes, open, topSections} = card;
   const isUntagged = tag.id === NONE;
-  const name = tag.name ?? t('none.tag');
+  const name = entryName('tag', tag);
   const share = [
     t('agreement.share', {readers, count: inScope}),
     t('agreement.percent', {percent}),

@@ -12,7 +12,6 @@ export default function Field({
   problem = null,
   isTall,
   style,
-  inputStyle,
   ...props
 }) {
   const styles = useStyles();
@@ -28,12 +27,7 @@ export default function Field({
         placeholder={hideLabel ? label : undefined}
         aria-invalid={problem !== null}
         multiline={isTall}
-        style={[
-          styles.input,
-          isTall && styles.tall,
-          inputStyle,
-          problem && styles.invalid,
-        ]}
+        style={[styles.input, isTall && styles.tall, problem && styles.invalid]}
         {...props}
       />
       <ProblemText problem={problem} />

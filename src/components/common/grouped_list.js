@@ -3,10 +3,12 @@ import List from './list';
 
 const typeOf = item => (item.isHeading ? 'heading' : 'row');
 
-// Each group is `{title, items}`. One with no items is left out.
+// Each group is `{title, items}`. One with no title or no items has no heading.
 export default function GroupedList({groups, renderRow}) {
   const data = groups.flatMap(({title, items}) =>
-    items.length > 0 ? [{id: title, isHeading: true}, ...items] : [],
+    title && items.length > 0
+      ? [{id: title, isHeading: true}, ...items]
+      : items,
   );
   return (
     <List

@@ -24,9 +24,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import ListTree from 'lucide-react-native/icons/list-tree';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Merge from 'lucide-react-native/icons/merge';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Palette from 'lucide-react-native/icons/palette';
@@ -70,9 +68,7 @@ const ICONS = {
   file: FileText,
   flag: Flag,
   forward: ChevronRight,
-  group: ListTree,
   insert: ListPlus,
-  location: MapPin,
   merge: Merge,
   more: Ellipsis,
   moveDown: ArrowDown,

@@ -21,5 +21,4 @@ const useStyles = themedStyles(colors => ({
   fill: {height: '100%', borderRadius: 4},
   accent: {backgroundColor: colors.accent},
   muted: {backgroundColor: colors.outline},
-  success: {backgroundColor: colors.success},
 }));

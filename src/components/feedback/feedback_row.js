@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatDay} from '../../utils/dates';
+import {entryName} from '../../utils/entry_name';
 import MoreButton from '../cells/more_button';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
@@ -14,7 +15,7 @@ export default function FeedbackRow({feedback}) {
   const actions = feedbackActions(useNavigation(), {projectId, sessionId: id});
   const day = [formatDay(receivedOn), draft?.name].filter(Boolean).join(' · ');
   const label = t('feedback.rowLabel', {
-    reader: reader?.name ?? t('none.reader'),
+    reader: entryName('reader', reader),
     day,
   });
   return (

@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
+import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import TagChip from '../tags/tag_chip';
@@ -7,7 +8,7 @@ import TagChip from '../tags/tag_chip';
 // What the note's heading does not say already.
 const originOf = (note, groupBy) =>
   [
-    groupBy !== 'reader' && (note.reader?.name ?? t('none.reader')),
+    groupBy !== 'reader' && entryName('reader', note.reader),
     groupBy !== 'section' && note.section?.name,
     groupBy !== 'draft' && note.draft?.name,
     note.location,

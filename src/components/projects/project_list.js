@@ -2,14 +2,11 @@ import partition from 'lodash/partition';
 import {useTranslation} from 'react-i18next';
 import {readProjects} from '../../db/projects';
 import {useRead} from '../../stores/use_read';
-import GroupHeading from '../cells/group_heading';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
 import FloatingButton from '../common/floating_button';
-import List from '../common/list';
+import GroupedList from '../common/grouped_list';
 import ProjectCard from './project_card';
-
-const ARCHIVED = {id: 'archived'};
 
 // The top-level projects, or one project's subprojects.
 export default function ProjectList({parentId = null, empty, create}) {
@@ -28,16 +25,12 @@ export default function ProjectList({parentId = null, empty, create}) {
   const [archived, active] = partition(projects, 'archived');
   return (
     <>
-      <List
-        data={archived.length > 0 ? [...active, ARCHIVED, ...archived] : active}
-        getItemType={item => String(item === ARCHIVED)}
-        renderItem={({item}) =>
-          item === ARCHIVED ? (
-            <GroupHeading title={t('projects.archived')} />
-          ) : (
-            <ProjectCard project={item} />
-          )
-        }
+      <GroupedList
+        groups={[
+          {items: active},
+          {title: t('projects.archived'), items: archived},
+        ]}
+        renderRow={project => <ProjectCard project={project} />}
       />
       <FloatingButton {...create} />
     </>

@@ -1,4 +1,5 @@
 import {useRef, useState} from 'react';
+import {problemToShow} from '../../utils/field_problem';
 import {useCloseSheet} from './sheet';
 
 // Saves once, however often it is tapped, and closes the sheet with the result.
@@ -23,6 +24,6 @@ export function useSheetSubmit(problem, save) {
 
   return {
     submit,
-    shownProblem: hasTried || problem?.reason === 'too_long' ? problem : null,
+    shownProblem: problemToShow(problem, hasTried),
   };
 }

@@ -1,3 +1,4 @@
+import {createQueue} from '../../utils/queue';
 import {migrate, pendingMigrations} from './migrate';
 import {settleNotes} from './settle';
 import {reverseChange} from './write';
@@ -17,15 +18,10 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
   const all = (sql, params = []) => driver.execute(sql, params);
   const listeners = new Set();
   const memo = new Map();
-  let lastInQueue = Promise.resolve();
 
   // One connection serves everyone, so a statement sent while a transaction is
   // open would become part of it.
-  function inTurn(job) {
-    const result = lastInQueue.then(job);
-    lastInQueue = result.catch(() => {});
-    return result;
-  }
+  const inTurn = createQueue();
 
   const commit = (job, byUser) =>
     inTurn(async () => {
