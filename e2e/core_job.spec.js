@@ -66,6 +66,19 @@ test('a project is renamed, archived, and deleted with its counts named', async 
   await expect(button(page, `${title}, In three parts, 2 notes`)).toBeVisible();
 });
 
+test('the form of a project that is gone makes no fourth project', async ({
+  page,
+}) => {
+  await startWithoutAccount(page);
+  for (const title of ['One', 'Two', 'Three']) {
+    await createProject(page, title);
+  }
+  await page.goto('/projects/form?editedId=gone');
+  await field(page, 'Title').fill('Four');
+  await tap(page, 'Save');
+  await expect(button(page, 'Buy premium')).toBeVisible();
+});
+
 test('three lines become three open notes of their reader', async ({page}) => {
   await startInProject(page);
   await addFeedback(page, {reader: 'Reader A', notes: ['One', 'Two', 'Three']});

@@ -145,6 +145,17 @@ test('a note is deleted from its menu, and Undo brings it back', async () => {
   expect(await control('Slow start, Reader A')).toBeOnTheScreen();
 });
 
+test('a screen reader hears a notice once, however many screens are open', async () => {
+  await openNewProject();
+  await addFeedback('Reader A', 'Slow start');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await press('Complete Slow start', 'checkbox');
+  await control('Undo');
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Note completed'],
+  ]);
+});
+
 test('a database that will not open is explained, and opens on a retry', async () => {
   phone.openError = new Error('disk I/O error');
   launch();

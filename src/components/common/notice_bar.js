@@ -7,7 +7,6 @@ import {themedStyles} from '../../theme/theme';
 import AppText from './app_text';
 import IconButton from './icon_button';
 import Touchable from './touchable';
-import {useAnnouncement} from './use_announcement';
 
 export default observer(function NoticeBar({failuresOnly}) {
   const {t} = useTranslation();
@@ -15,8 +14,6 @@ export default observer(function NoticeBar({failuresOnly}) {
   const {undo} = Notices;
   const message = failuresOnly && undo ? null : Notices.message;
   const tone = undo ? 'onChip' : 'onDanger';
-
-  useAnnouncement(message);
 
   return (
     message && (

@@ -28,7 +28,7 @@ export default function LinkedNote({file: {id: fileId, projectId}, place}) {
       label={spokenNote(note)}
       style={styles.card}
       onPress={() =>
-        navigation.push('NoteDetail', {projectId, noteId: note.id})
+        navigation.navigate('NoteDetail', {projectId, noteId: note.id})
       }>
       <NoteSummary note={note} />
     </Touchable>

@@ -27,7 +27,8 @@ export default observer(function ProjectForm({navigation, route}) {
   async function save() {
     // A browser can come here by its address, past the check on Projects.
     if (
-      !editedId &&
+      form &&
+      !form.original &&
       !parentId &&
       !Premium.is_unlocked &&
       (await readOnce(isAtFreeLimit))

@@ -8,8 +8,10 @@ import {observer} from 'mobx-react';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SheetProvider} from 'react-native-actions-sheet';
+import {useAnnouncement} from '../../components/common/use_announcement';
 import LeaveButton from '../../components/header/leave_button';
 import {navigationRef} from '../../stores/navigation_ref';
+import Notices from '../../stores/Notices';
 import Preferences from '../../stores/Preferences';
 import {useColors} from '../../theme/theme';
 import Premium from '../account/Premium';
@@ -64,6 +66,12 @@ function navigationTheme(colors) {
   };
 }
 
+// Every screen and sheet has a notice bar, so the speaking is done here, once.
+const SpokenNotices = observer(function Spoken() {
+  useAnnouncement(Notices.message);
+  return null;
+});
+
 export default observer(function RootStack() {
   const {t} = useTranslation();
   const colors = useColors();
@@ -77,6 +85,7 @@ export default observer(function RootStack() {
         formatter: options =>
           [options?.title, t('app.name')].filter(Boolean).join(' · '),
       }}>
+      <SpokenNotices />
       <SheetProvider>
         <Stack.Navigator screenOptions={PUSHED} screenLayout={frame}>
           {Preferences.has_seen_welcome ? (
