@@ -95,7 +95,7 @@ test('a row holds every field, and a dead reference is empty', async () => {
   expect(await exported(novel)).toMatchObject([{File: '', Reader: ''}]);
 });
 
-test.each(['=1+1', '+1', '-1', '@A1', '＝1+1', '=1+1\nmore', '=1\r\n+1'])(
+test.each(['=1+1', '+1', '-1', '@A1', '＝1+1', '=1+1\nmore', '=1\r\nmore'])(
   '%j is a formula in no column',
   async text => {
     const novel = await openNovel({title: text});
@@ -182,7 +182,7 @@ test('any text reads back the same, the formula guard aside', () => {
     location: text,
   });
   const guarded = cell =>
-    '=+-@＝＋－＠'.includes(cell[0]) ? `'${cell}` : cell;
+    cell.replace(/(?<=^|[;\t\r\n][\s"]*)[-=+@＝＋－＠]/g, sign => `'${sign}`);
   return fc.assert(
     fc.asyncProperty(fc.array(line), async lines => {
       const novel = await openNovel();

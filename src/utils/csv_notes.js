@@ -3,9 +3,19 @@ import Papa from 'papaparse';
 // Without it Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
 
-// Papa's own pattern misses a cell with a line break. The full-width signs
-// start a formula in East Asian spreadsheets.
-const STARTS_FORMULA = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/;
+// The full-width signs start a formula in East Asian spreadsheets.
+const SIGN = '[-=+@＝＋－＠]';
+
+// Papa's own pattern misses a cell with a line break.
+const STARTS_FORMULA = new RegExp(`^(?:[\\t\\r]|\\s*${SIGN})`);
+
+// A spreadsheet that splits at semicolons or tabs meets our quotes in mid-cell,
+// and ignores them. So a cell can start after either, or after a line break, and
+// may lose its leading spaces and quotes.
+const BEFORE_INNER_FORMULA = new RegExp(
+  `[;\\t\\r\\n](?:"|[^\\S\\t\\r\\n])*(?=${SIGN})`,
+  'g',
+);
 
 const listOf = names => Papa.unparse([names], {delimiter: '; '});
 
@@ -31,11 +41,13 @@ const COLUMNS = {
 
 const CELLS = Object.values(COLUMNS);
 
-const linesOf = rows =>
-  `${Papa.unparse(rows, {escapeFormulae: STARTS_FORMULA})}\r\n`;
+function lineOf(cells) {
+  const line = Papa.unparse([cells], {escapeFormulae: STARTS_FORMULA});
+  return `${line.replace(BEFORE_INNER_FORMULA, match => `${match}'`)}\r\n`;
+}
 
-export const CSV_HEAD = BYTE_ORDER_MARK + linesOf([Object.keys(COLUMNS)]);
+export const CSV_HEAD = BYTE_ORDER_MARK + lineOf(Object.keys(COLUMNS));
 
 // Joined, since a string built by `+=` holds on to all of its pieces.
 export const csvLines = notes =>
-  notes.map(note => linesOf([CELLS.map(cellOf => cellOf(note))])).join('');
+  notes.map(note => lineOf(CELLS.map(cellOf => cellOf(note)))).join('');
