@@ -71,6 +71,12 @@ test.each([
   expect(between(heading, name, 'Chapter 20')).toEqual([[name, 'Slow']]);
 });
 
+test('an ordinal is not read as its first digit', () => {
+  expect(between('Chapter 1', '1. Dawn', '12th Night')).toEqual([
+    ['1. Dawn', 'Slow'],
+  ]);
+});
+
 test('a whole name outranks a part of another', () => {
   expect(between('Chapter 3', '3 Days Later', 'Chapter 3: Home')).toEqual([
     ['Chapter 3: Home', 'Slow'],

@@ -55,11 +55,21 @@ describe('hard-wrapped lines', () => {
   test.each([
     [`${WRAPPED}, e.g.`, 'the letter'],
     [`${WRAPPED} on page`, '12.'],
+    [`${WRAPPED} in chapter`, '12. Then it picks up.'],
+    [`${WRAPPED} (see page`, '12) and why.'],
   ])('%s goes on in %s', (first, second) => {
     expect(summaries(`${first}\n${second}`)).toEqual([`${first} ${second}`]);
   });
 
+  test('keep a number that is not the next of their list', () => {
+    expect(
+      summaries(`1. ${WRAPPED} in\n   12. ${WRAPPED}\n2. ${WRAPPED}\n3) Flat`),
+    ).toEqual([`${WRAPPED} in 12. ${WRAPPED}`, WRAPPED, 'Flat']);
+  });
+
   test.each([
+    ['a first item', `${WRAPPED}:\n1. What`],
+    ['the next item of a list begun in mid-line', `So (1) ${WRAPPED}\n2) What`],
     ['a blank line', `${WRAPPED}\n\nwhat`],
     ['a marker', `${WRAPPED}\n- what`],
     ['a capital', `${WRAPPED}\nÉmile`],

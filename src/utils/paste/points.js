@@ -16,9 +16,19 @@ const isWrapped = line =>
   line.length <= LONGEST_WRAPPED &&
   endsMidSentence(line);
 
-function canContinue(line, content, heading) {
+const ITEM_NUMBER = /(?<![\d.])\d{1,3}(?=[.)](?!\d))/g;
+
+// A wrap can bring the "12." of "in chapter 12. Then" to the front of a line. An
+// item of a list is the first, or has the number before it somewhere above.
+function isOutOfTurn(line, numbersAbove) {
+  const number = Number(/^(\d+)[.)] /.exec(line)?.[1]);
+  return number > 1 && !numbersAbove.has(number - 1);
+}
+
+function canContinue(line, content, heading, numbersAbove) {
   // A lone "12." ends the sentence above it; it marks no item.
-  const hasMarker = content !== line && content !== '';
+  const hasMarker =
+    content !== line && content !== '' && !isOutOfTurn(line, numbersAbove);
   return (
     !hasMarker &&
     !startsWithCapital(line) &&
@@ -29,6 +39,7 @@ function canContinue(line, content, heading) {
 // Paragraphs and list items as `{text, heading}`, their wrapped lines joined.
 function readBlocks(text, readHeading) {
   const blocks = [];
+  const numbersAbove = new Set();
   let isOpen = false;
   for (const line of splitLines(text).map(squeezeSpaces)) {
     if (!hasWords(line)) {
@@ -39,7 +50,7 @@ function readBlocks(text, readHeading) {
     // The "7." of "7. The Storm" may be part of a section's name.
     const marked = content === line ? null : readHeading(line);
     const heading = marked?.isBare && content ? marked : readHeading(content);
-    if (isOpen && canContinue(line, content, heading)) {
+    if (isOpen && canContinue(line, content, heading, numbersAbove)) {
       blocks[blocks.length - 1].text += ` ${line}`;
       isOpen = isWrapped(line);
     } else if (hasWords(content)) {
@@ -48,6 +59,7 @@ function readBlocks(text, readHeading) {
     } else {
       isOpen = false;
     }
+    line.match(ITEM_NUMBER)?.forEach(item => numbersAbove.add(Number(item)));
   }
   return blocks;
 }

@@ -34,7 +34,7 @@ const SPELLED = new Map(
   ),
 );
 
-const TOKEN = /\d+(?:\.\d+)*[a-z]?(?![a-z])|[\p{L}\p{M}]+|\p{N}+/gu;
+const TOKEN = /\d+(?:\.\d+)*[a-z]?(?![a-z\d])|[\p{L}\p{M}]+|\p{N}+/gu;
 const TWO_WORD_NUMBER = new RegExp(
   `\\b(${TENS.join('|')})[- ](${UNITS.join('|')})\\b`,
   'g',
