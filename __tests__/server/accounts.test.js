@@ -78,6 +78,23 @@ describe.each(DATABASES)('accounts on %s', database => {
     expect(unknown.body).toEqual(wrong.body);
   });
 
+  test('takes the longest password decomposed, and refuses a huge one unread', async () => {
+    const password = 'ᾂ'.repeat(128);
+    const {email, user} = await backend.register({password});
+    expect(
+      await backend.logIn({email, password: password.normalize('NFD')}),
+    ).toMatchObject({user});
+
+    const huge = '\u0301'.repeat(16_000) + '\u0323'.repeat(16_000);
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+    const reply = await backend.post('/auth/login', {email, password: huge});
+    const normalized = normalize.mock.contexts.map(String);
+    normalize.mockRestore();
+    expect(refusal(reply)).toBe('401 invalid_credentials');
+    expect(normalized).toContain(email);
+    expect(normalized.includes(huge)).toBe(false);
+  });
+
   test('stores neither the password nor the refresh token', async () => {
     const {refreshToken} = await backend.register();
     const stored = JSON.stringify([

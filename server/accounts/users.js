@@ -1,8 +1,13 @@
 import {randomUUID} from 'node:crypto';
+import {LIMITS} from '../../src/rules/limits.js';
 import {cleanText} from '../../src/rules/text.js';
 import {withOwnerLock} from '../db/owner_lock.js';
 import {ApiError} from '../errors.js';
 import {hashPassword, matchesPassword} from './passwords.js';
+
+// No spelling of an allowed password is this long, and normalizing a longer one
+// can hold up the whole server.
+const LONGEST_GUESS = 16 * LIMITS.passwordMax;
 
 export const normalizeEmail = email => cleanText(email.toLowerCase());
 
@@ -36,6 +41,9 @@ export async function createPasswordUser(backend, {email, password}) {
 }
 
 export async function checkCredentials({db, scryptCost}, {email, password}) {
+  if (password.length > LONGEST_GUESS) {
+    throw new ApiError('invalid_credentials');
+  }
   const user = await findPasswordUser(db, email);
   if (!user) {
     // An unknown address takes as long as a wrong password.
