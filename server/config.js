@@ -38,8 +38,14 @@ const safeUrl = converted(value => new URL(value), 'must be a URL').refine(
   'must use https',
 );
 
-const isAddressRange = range =>
-  range === 'loopback' || isIP(range.replace(/\/\d+$/, '')) > 0;
+const ADDRESS_BITS = {4: 32, 6: 128};
+
+function isAddressRange(range) {
+  const [, address, bits = 1] = /^(.*?)(?:\/(\d+))?$/.exec(range);
+  return (
+    range === 'loopback' || (bits >= 1 && bits <= ADDRESS_BITS[isIP(address)])
+  );
+}
 
 const ENVIRONMENT = z.object({
   NODE_ENV: text,

@@ -37,6 +37,8 @@ test.each([
   ],
   [{TOKEN_SECRET: 'short'}, 'TOKEN_SECRET must have at least 32'],
   [{TRUST_PROXY: 'yes'}, 'TRUST_PROXY must list'],
+  [{TRUST_PROXY: '0.0.0.0/0'}, 'TRUST_PROXY must list'],
+  [{TRUST_PROXY: '::1/128, 192.0.2.0/33'}, 'TRUST_PROXY must list'],
   [{BILLING_LOCAL: '1', HOST: '0.0.0.0'}, 'BILLING_LOCAL gives premium away'],
   [
     {BILLING_LOCAL: '1', NODE_ENV: 'production'},

@@ -60,7 +60,10 @@ describe.each(DATABASES)('rate limits on %s', database => {
   });
 
   test('tells clients apart behind a trusted proxy, and stores no address', async () => {
-    await backend.restart({TRUST_PROXY: 'loopback', HOURLY_LIMIT: '1'});
+    await backend.restart({
+      TRUST_PROXY: 'loopback, 198.51.100.1, 198.51.100.0/32, 2001:db8:1::/48',
+      HOURLY_LIMIT: '1',
+    });
     const statuses = [];
     for (const address of [
       '192.0.2.1',
