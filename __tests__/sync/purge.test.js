@@ -11,9 +11,9 @@ import {
 } from './device';
 
 const DAY_MS = 86_400_000;
-let daysLater;
+let daysLater = 0;
 const now = () => Date.now() + daysLater * DAY_MS;
-const server = serverForTests({now: () => (daysLater ? now() : Date.now())});
+const server = serverForTests({now});
 
 beforeEach(() => {
   daysLater = 0;

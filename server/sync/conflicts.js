@@ -1,14 +1,9 @@
-import {v5} from 'uuid';
-import {TYPED_FIELDS} from '../../src/rules/tables.js';
+import {derivedId, TYPED_FIELDS} from '../../src/rules/tables.js';
 import {cleanText} from '../../src/rules/text.js';
 
 // The same loss gets the same id, so a repeated push keeps its text only once.
-// The namespace goes in as bytes, since a row id may be of any UUID version.
 const conflictId = (table, field, loser) =>
-  v5(
-    [table, field, loser.updatedAt, loser[field]].join('|'),
-    Buffer.from(loser.id.replaceAll('-', ''), 'hex'),
-  );
+  derivedId(loser.id, [table, field, loser.updatedAt, loser[field]].join('|'));
 
 // A `conflicts` row for each text that the loser's author typed and the winner
 // lacks. `base` is the row as the pushing device last knew it.

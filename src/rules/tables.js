@@ -6,13 +6,16 @@ import {LIMITS} from './limits.js';
 export const PRIORITIES = ['none', 'low', 'medium', 'high'];
 export const FILE_KINDS = ['original', 'feedback'];
 
-// Two devices that put one tag on one note make the same link. The namespace
-// goes in as bytes, since `v5` refuses ids of versions it does not know.
-export const noteTagId = (noteId, tagId) =>
+// The same id wherever it is made. The namespace goes in as bytes, since `v5`
+// refuses ids of versions it does not know.
+export const derivedId = (namespace, name) =>
   v5(
-    tagId,
-    noteId.match(/[0-9a-f]{2}/g).map(pair => parseInt(pair, 16)),
+    name,
+    namespace.match(/[0-9a-f]{2}/g).map(pair => parseInt(pair, 16)),
   );
+
+// Two devices that put one tag on one note make the same link.
+export const noteTagId = (noteId, tagId) => derivedId(noteId, tagId);
 
 const reference = rowId.nullable();
 const times = {
