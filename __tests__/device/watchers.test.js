@@ -4,9 +4,10 @@ import {resetPhone, setConnected} from '../doubles/phone';
 
 afterEach(resetPhone);
 
-test('reports the connection until stopped, taking unknown for connected', () => {
+test('reports the connection until stopped, taking unknown for connected', async () => {
   const seen = [];
   const stop = watchConnection(isConnected => seen.push(isConnected));
+  await Promise.resolve();
   setConnected(false);
   setConnected(null);
   stop();

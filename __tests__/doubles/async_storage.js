@@ -1,21 +1,20 @@
 import {assertRoom} from './fs';
 import {phone} from './phone';
 
-export function createAsyncStorage(name) {
-  const slot = key => `${name}/${key}`;
-  return {
-    getItem: async key => phone.storage.get(slot(key)) ?? null,
-    async setItem(key, value) {
-      if (typeof value !== 'string') {
-        throw new Error('AsyncStorage holds only strings');
-      }
+export default {
+  getItem: async key => phone.storage.get(key) ?? null,
+  async setItem(key, value) {
+    if (typeof value !== 'string') {
+      throw new Error('AsyncStorage holds only strings');
+    }
+    assertRoom();
+    phone.storage.set(key, value);
+  },
+  async removeItem(key) {
+    // Removing writes too: a new manifest on iOS, a transaction on Android.
+    if (phone.storage.has(key)) {
       assertRoom();
-      phone.storage.set(slot(key), value);
-    },
-    async removeItem(key) {
-      phone.storage.delete(slot(key));
-    },
-  };
-}
-
-export default createAsyncStorage('legacy');
+    }
+    phone.storage.delete(key);
+  },
+};

@@ -9,7 +9,8 @@ export default {
       throw new Error('NetInfo would now poll an outside address');
     }
     phone.connectionListeners.add(listener);
-    listener({isConnected: phone.isConnected});
+    // The first state has to be fetched, so it is never there at once.
+    Promise.resolve().then(() => listener({isConnected: phone.isConnected}));
     return () => phone.connectionListeners.delete(listener);
   },
 };
