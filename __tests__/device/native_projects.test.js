@@ -74,6 +74,17 @@ describe('the Android project', () => {
     }
   });
 
+  test('uses a Kotlin for which AsyncStorage knows the KSP plugin', () => {
+    const [kotlin] = findAll(
+      read('android/build.gradle'),
+      /kotlinVersion = "(.+)"/g,
+    );
+    const config = read(
+      'node_modules/@react-native-async-storage/async-storage/android/config.gradle',
+    );
+    expect(findAll(config, /"([\d.]+)-[\d.]+",/g)).toContain(kotlin);
+  });
+
   test('signs only debug builds with the debug key', () => {
     expect(findAll(gradle, /(\w+) \{[^{}]*signingConfigs\.debug/g)).toEqual([
       'debug',
