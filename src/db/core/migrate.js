@@ -1,8 +1,9 @@
 import {codedError} from '../../utils/errors';
 import firstSchema from '../migrations/first_schema';
+import hebrewPoints from '../migrations/hebrew_points';
 
 // Append only. The database's `user_version` counts those that have run.
-const MIGRATIONS = [firstSchema];
+const MIGRATIONS = [firstSchema, hebrewPoints];
 
 export async function pendingMigrations(execute) {
   const [{user_version: version}] = await execute('PRAGMA user_version');

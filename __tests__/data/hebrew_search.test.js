@@ -1,0 +1,21 @@
+import {openDatabase} from '../../src/db/core/open';
+import {nodeDriver} from '../support/database';
+import {openNovel} from '../support/novel';
+
+const POINTED = 'שָׁלוֹם';
+
+test('pointed Hebrew is found by its letters, as release 0.1.0 stored it too', async () => {
+  const driver = nodeDriver();
+  const novel = await openNovel({db: await openDatabase(driver)});
+  const found = () => novel.summaries({search: 'שלום'});
+  await novel.add(null, [{summary: POINTED}]);
+  expect(await found()).toEqual([POINTED]);
+
+  await novel.db.transaction(tx =>
+    tx.all('UPDATE notes SET searchText = ?', ['ש\u05c1לום']),
+  );
+  await driver.execute('PRAGMA user_version = 1', []);
+  expect(await found()).toEqual([]);
+  await openDatabase(driver);
+  expect(await found()).toEqual([POINTED]);
+});
