@@ -49,29 +49,31 @@ async function loadCatalog(tx, projectId, withSubprojects) {
     [projectId, projectId],
   );
   const projects = withSubprojects ? family : family.slice(0, 1);
-  const section = [];
-  const draft = [];
-  for (const project of projects) {
-    const owned = entries =>
-      project === family[0]
-        ? entries
-        : entries.map(entry => ({...entry, owner: project.title}));
-    section.push(owned(await sectionsOf(tx, project.id)));
-    draft.push(owned(await draftsOf(tx, project.id)));
-  }
-  const tagRows = await tagRowsOf(
-    tx,
-    projects.map(project => project.id),
-  );
+  const ofEach = read =>
+    Promise.all(
+      projects.map(async project =>
+        (await read(tx, project.id)).map(entry =>
+          project === family[0] ? entry : {...entry, owner: project.title},
+        ),
+      ),
+    );
+  // Sent together, so that they wait for the database's thread only once.
+  const [section, draft, readers, tagRows] = await Promise.all([
+    ofEach(sectionsOf),
+    ofEach(draftsOf),
+    tx.all('SELECT id, num, name FROM readers WHERE deletedAt IS NULL'),
+    tagRowsOf(
+      tx,
+      projects.map(project => project.id),
+    ),
+  ]);
   return {
     project: family[0] ?? null,
     hasSubprojects: family.length > 1,
     projects,
     section: section.flat(),
     draft: draft.flat(),
-    reader: byName(
-      await tx.all('SELECT id, num, name FROM readers WHERE deletedAt IS NULL'),
-    ),
+    reader: byName(readers),
     tag: byName(
       uniqBy(tagRows, 'key').map(({key, name, color}) => ({
         id: key,
@@ -82,15 +84,16 @@ async function loadCatalog(tx, projectId, withSubprojects) {
   };
 }
 
+const CATALOG_TABLES = ['projects', 'sections', 'drafts', 'readers', 'tags'];
+
 // The names that a project's notes can refer to, each list in the order shown.
 // A tag's `id` here is its key. `project` is null once the project is deleted.
 // A subproject's sections and drafts have its title as their `owner`.
-export async function readCatalog(tx, {projectId, withSubprojects = false}) {
-  const key = `${projectId} ${withSubprojects}`;
-  const catalog =
-    tx.memo?.get(key) ?? (await loadCatalog(tx, projectId, withSubprojects));
-  tx.memo?.set(key, catalog);
-  return catalog;
+export function readCatalog(tx, {projectId, withSubprojects = false}) {
+  const load = () => loadCatalog(tx, projectId, withSubprojects);
+  return tx.memo
+    ? tx.memo.recall(`${projectId} ${withSubprojects}`, CATALOG_TABLES, load)
+    : load();
 }
 
 // Swaps each row's `readerId` and `draftId` for entries. A dead one is null.

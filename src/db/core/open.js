@@ -1,6 +1,7 @@
 import {createQueue} from '../../utils/queue';
+import {createMemo} from './memo';
 import {migrate, pendingMigrations} from './migrate';
-import {settleNotes} from './settle';
+import {prepareSettling, settleNotes} from './settle';
 import {reverseChange} from './write';
 
 const PRAGMAS = [
@@ -17,7 +18,7 @@ const PRAGMAS = [
 export async function openDatabase(driver, {now = Date.now} = {}) {
   const all = (sql, params = []) => driver.execute(sql, params);
   const listeners = new Set();
-  const memo = new Map();
+  const memo = createMemo();
 
   // One connection serves everyone, so a statement sent while a transaction is
   // open would become part of it.
@@ -37,7 +38,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
         await all('ROLLBACK').catch(() => {});
         throw error;
       }
-      memo.clear();
+      memo.forget(tx.touched);
       listeners.forEach(listener => listener({byUser, touched: tx.touched}));
       return {result, reversals: tx.reversals};
     });
@@ -70,8 +71,11 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
   for (const pragma of PRAGMAS) {
     await all(`PRAGMA ${pragma}`);
   }
-  if (migrations.length > 0) {
-    await db.transaction(tx => migrate(tx, migrations));
-  }
+  await db.transaction(async tx => {
+    if (migrations.length > 0) {
+      await migrate(tx, migrations);
+    }
+    await prepareSettling(tx);
+  });
   return db;
 }

@@ -41,10 +41,16 @@ const STATEMENTS = [
   'DELETE FROM unsettledNotes',
 ];
 
-// Triggers list the notes that a transaction outdated; this runs as it commits.
-export async function settleNotes(tx) {
-  const unsettled = await tx.all('SELECT 1 FROM unsettledNotes LIMIT 1');
-  for (const statement of unsettled.length > 0 ? STATEMENTS : []) {
-    await tx.all(statement);
-  }
+// The statements run as a trigger, so that a commit crosses to SQLite once for
+// all of them. It is temporary, so changing them needs no migration.
+export async function prepareSettling(tx) {
+  await tx.all('CREATE TEMP VIEW IF NOT EXISTS settling AS SELECT 1');
+  await tx.all(
+    `CREATE TEMP TRIGGER IF NOT EXISTS settle INSTEAD OF INSERT ON settling
+    BEGIN ${STATEMENTS.join(';')}; END`,
+  );
 }
+
+// Triggers list the notes that a transaction outdated; this runs as it commits.
+export const settleNotes = tx =>
+  tx.all('INSERT INTO settling SELECT 1 FROM unsettledNotes LIMIT 1');
