@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {publicApi} from '../api/backend';
 import {crashReport} from '../api/crash_report';
 import {settings} from '../device/settings';
+import {readValue, removeValue, writeValue} from '../device/small_values';
 import Account from './Account';
 import Preferences from './Preferences';
 
@@ -16,7 +16,7 @@ async function deliver(report) {
   if (isAllowed()) {
     await publicApi.reportCrash(report);
   }
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await removeValue(STORAGE_KEY);
 }
 
 // Neither of these may reject: that would be a crash to report.
@@ -25,7 +25,7 @@ export async function reportCrash(error) {
     const report = crashReport(error, settings.appVersion);
     if (isAllowed() && !reported.has(report.stack)) {
       reported.add(report.stack);
-      await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(report));
+      await writeValue(STORAGE_KEY, report);
       await deliver(report);
     }
   } catch {}
@@ -33,7 +33,7 @@ export async function reportCrash(error) {
 
 export async function sendWaitingReport() {
   try {
-    const report = JSON.parse(await AsyncStorage.getItem(STORAGE_KEY));
+    const report = await readValue(STORAGE_KEY);
     if (report) {
       await deliver(report);
     }

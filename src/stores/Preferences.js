@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {t} from 'i18next';
 import {applySnapshot, flow, getSnapshot, types} from 'mobx-state-tree';
+import {readValue, writeValue} from '../device/small_values';
 import Notices from './Notices';
 
 const STORAGE_KEY = 'preferences';
@@ -10,16 +10,14 @@ const Preferences = types
   .actions(self => {
     function update(changes) {
       Object.assign(self, changes);
-      AsyncStorage.setItem(
-        STORAGE_KEY,
-        JSON.stringify(getSnapshot(self)),
-      ).catch(() => Notices.showFailure(t('settings.notKept')));
+      writeValue(STORAGE_KEY, getSnapshot(self)).catch(() =>
+        Notices.showFailure(t('settings.notKept')),
+      );
     }
 
     return {
       load: flow(function* () {
-        const stored = yield AsyncStorage.getItem(STORAGE_KEY);
-        applySnapshot(self, JSON.parse(stored ?? '{}'));
+        applySnapshot(self, (yield readValue(STORAGE_KEY)) ?? {});
       }),
       leaveWelcome: () => update({has_seen_welcome: true}),
       allowCrashReports: isOn => update({sends_crash_reports: isOn}),

@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {onSnapshot} from 'mobx-state-tree';
+import {readValue, removeValue, writeValue} from '../device/small_values';
 import {ProjectView} from './models/ProjectView';
 
 const STORAGE_KEY = 'project-views';
@@ -8,13 +8,13 @@ const views = new Map();
 let remembered = {};
 
 export async function loadProjectViews() {
-  remembered = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}');
+  remembered = (await readValue(STORAGE_KEY)) ?? {};
   views.clear();
 }
 
 // Tag filters are tag names, so erasing the device's data has to take them too.
 export async function forgetProjectViews() {
-  await AsyncStorage.removeItem(STORAGE_KEY);
+  await removeValue(STORAGE_KEY);
   await loadProjectViews();
 }
 
@@ -27,9 +27,7 @@ export function viewOf(projectId) {
     onSnapshot(view, snapshot => {
       remembered[projectId] = snapshot;
       // On a full disk the filters still work; they just aren't remembered.
-      AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(remembered)).catch(
-        () => {},
-      );
+      writeValue(STORAGE_KEY, remembered).catch(() => {});
     });
     views.set(projectId, view);
   }
