@@ -23,7 +23,7 @@ const nameDialog = title => node => {
 };
 
 // The frame of every sheet. With `hasList`, the children do their own scrolling.
-// While it `holdsText`, a stray tap outside does not close it.
+// While it `holdsText`, neither a stray tap outside nor Android's Back closes it.
 export default function Sheet({
   title,
   closeTitle,
@@ -40,6 +40,7 @@ export default function Sheet({
       // In a browser a closing sheet would swallow the next keys typed.
       animated={!IS_WEB}
       closeOnTouchBackdrop={!holdsText}
+      closeOnPressBack={IS_WEB || !holdsText}
       defaultOverlayOpacity={0.45}
       containerStyle={styles.sheet}
       backdropProps={{'aria-hidden': true, tabIndex: -1}}>

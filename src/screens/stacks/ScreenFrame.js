@@ -22,18 +22,19 @@ export default function ScreenFrame({route, options, children}) {
   ];
   return (
     <Covered>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={useHeaderHeight()}
-        style={styles.fill}>
-        <SafeAreaView role="main" edges={edges} style={styles.fill}>
+      {/* Outermost, or it would pad for the home bar above the keyboard too. */}
+      <SafeAreaView role="main" edges={edges} style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={useHeaderHeight()}
+          style={styles.fill}>
           <OfflineBanner />
           <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
             {children}
           </ErrorBoundary>
           {!hasTabs && <NoticeBar />}
-        </SafeAreaView>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </SafeAreaView>
       {/* iOS shows a sheet over a modal only from inside it. The library picks
           the newest provider whose name starts like this. */}
       {presentation && <SheetProvider context={`$$-auto-${route.key}`} />}
