@@ -19,7 +19,7 @@ body,
    0 high, mount them all and freeze the tab. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* Grows with its text, as a phone's does. */

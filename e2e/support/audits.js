@@ -26,11 +26,7 @@ const clippedText = page =>
     const hasEllipsis = node =>
       getComputedStyle(node).textOverflow === 'ellipsis';
     return [...scope.querySelectorAll('[dir=auto]:not(input, textarea)')]
-      .filter(
-        node =>
-          node.checkVisibility({visibilityProperty: true}) &&
-          !node.closest('[inert]'),
-      )
+      .filter(node => node.checkVisibility())
       .filter(node => {
         const box = node.getBoundingClientRect();
         const holder = (

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import noop from 'lodash/noop';
 import Database from './Database';
 import Notices from './Notices';
 
@@ -13,6 +14,21 @@ async function reportingFailure(attempt) {
   }
 }
 
+async function offerUndo(turn, message, undo) {
+  // Behind the reads that the change set off, so both show in one frame.
+  await Database.db.read(noop);
+  // The offer stays on screen until the next change commits.
+  const isLatest = () => turn === changesBegun;
+  if (isLatest()) {
+    Notices.offerUndo(message, () => {
+      if (isLatest()) {
+        Notices.clear();
+        reportingFailure(undo);
+      }
+    });
+  }
+}
+
 // Runs `job(tx)` as one change. Resolves to `{result}`, or to null after telling
 // the user why it failed. With an `undo` message, it offers to take it back.
 export const change = (job, {undo} = {}) =>
@@ -20,13 +36,7 @@ export const change = (job, {undo} = {}) =>
     const turn = ++changesBegun;
     const done = await Database.db.change(job);
     if (undo) {
-      Notices.offerUndo(undo, () => {
-        // The offer stays on screen until the next change commits.
-        if (turn === changesBegun) {
-          Notices.clear();
-          reportingFailure(done.undo);
-        }
-      });
+      offerUndo(turn, undo, done.undo);
     }
     return done;
   });

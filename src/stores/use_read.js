@@ -1,7 +1,7 @@
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
-import {createContext, useContext} from 'react';
+import {createContext, useContext, useRef} from 'react';
 import {readOnce} from './changes';
 import {queryClient} from './query_client';
 
@@ -13,19 +13,22 @@ export const VisibleContext = createContext({current: true});
 const keyOf = memoize(() => uniqueId());
 
 // The result of `read(tx, args)`, kept current as rows change; undefined until
-// it first arrives. A covered screen reads nothing until it shows again.
+// it first arrives. After that, a covered screen reads nothing until it shows.
 export function useRead(read, args = {}, {enabled = true, ...options} = {}) {
   const isVisible = useContext(VisibleContext);
-  return useQuery({
+  const hasArrived = useRef(false);
+  const {data} = useQuery({
     queryKey: ['db', keyOf(read), args],
     queryFn: () => readOnce(read, args),
-    enabled: () => enabled && isVisible.current,
+    enabled: () => enabled && (isVisible.current || !hasArrived.current),
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 1000,
     throwOnError: true,
     ...options,
-  }).data;
+  });
+  hasArrived.current ||= data !== undefined;
+  return data;
 }
 
 // Runs the reads that a screen put off while it was covered.

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import max from 'lodash/max';
 import round from 'lodash/round';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Animated,
@@ -34,7 +34,7 @@ function measure(width, fontScale, tagCount) {
 // Sections down, tags across. The names scroll with the cells one way, and the
 // tags follow them the other, so both stay in view. Only cells near the screen
 // are drawn.
-export default function SectionMap({agreement: {cards, rows}, onOpen}) {
+export default memo(function SectionMap({agreement: {cards, rows}, onOpen}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const screen = useWindowDimensions();
@@ -177,7 +177,7 @@ export default function SectionMap({agreement: {cards, rows}, onOpen}) {
       </ScrollView>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   map: {flex: 1, width: '100%', alignSelf: 'center'},

@@ -1,4 +1,5 @@
 import {t} from 'i18next';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {NONE} from '../../rules/filters';
 import {themedStyles} from '../../theme/theme';
@@ -11,7 +12,7 @@ import Touchable from '../common/touchable';
 import TagTitle, {TITLE_LINE} from './tag_title';
 import TappableCard from './tappable_card';
 
-function TagCard({card, inScope, onOpen}) {
+const TagCard = memo(function Card({card, inScope, onOpen}) {
   const styles = useStyles();
   const {tag, readers, percent, notes, open, topSections} = card;
   const isUntagged = tag.id === NONE;
@@ -66,11 +67,11 @@ function TagCard({card, inScope, onOpen}) {
       )}
     </TappableCard>
   );
-}
+});
 
 const keyOf = card => card.tag.id;
 
-export default function TagCards({agreement, onOpen}) {
+export default memo(function TagCards({agreement, onOpen}) {
   const {cards, untagged, readers} = agreement;
   return (
     <List
@@ -81,7 +82,7 @@ export default function TagCards({agreement, onOpen}) {
       )}
     />
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   untagged: {

@@ -1,10 +1,8 @@
-const NO_BOX = {display: 'contents'};
+const SHOWN = {flex: 1, minHeight: 0, display: 'flex', flexDirection: 'column'};
+const HIDDEN = {...SHOWN, contentVisibility: 'hidden'};
 
-// Keeps the keyboard out of a tab or screen that another one covers.
+// Keeps the keyboard out of a tab or screen that another one covers, and spares
+// the browser its style, layout and paint. Its rows keep their sizes.
 export default function Inert({isInert, children}) {
-  return (
-    <div inert={isInert} style={NO_BOX}>
-      {children}
-    </div>
-  );
+  return <div style={isInert ? HIDDEN : SHOWN}>{children}</div>;
 }

@@ -1,4 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, useFlashListContext} from '@shopify/flash-list';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 
@@ -12,12 +13,27 @@ const DRAW_DISTANCE = 150;
 
 const idOf = item => item.id;
 
+// A row's layout event can arrive after the list has shrunk, and FlashList
+// throws for a row that it no longer has.
+function Cell({index, onLayout, ...props}) {
+  const list = useFlashListContext();
+  return (
+    <View
+      {...props}
+      onLayout={event => list.getRef()?.getLayout(index) && onLayout(event)}
+    />
+  );
+}
+
 // A long list in the app's column, with room below it for a floating button.
-export default function List(props) {
+export default memo(function List(props) {
   return (
     <View style={styles.column}>
       <FlashList
         keyExtractor={idOf}
+        CellRendererComponent={Cell}
+        // It also throws for a spare row that is past the end of a shrunken list.
+        maxItemsInRecyclePool={0}
         drawDistance={DRAW_DISTANCE}
         overrideProps={FIRST_DRAW}
         keyboardShouldPersistTaps="handled"
@@ -27,7 +43,7 @@ export default function List(props) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: {...COLUMN, flex: 1},

@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import FloatingButton from '../common/floating_button';
 
-export default function AddFeedbackButton({projectId}) {
+export default memo(function AddFeedbackButton({projectId}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -11,4 +12,4 @@ export default function AddFeedbackButton({projectId}) {
       onPress={() => navigation.navigate('FeedbackForm', {projectId})}
     />
   );
-}
+});

@@ -14,7 +14,10 @@ export default observer(function FilterSheet({view, facet}) {
   const [args] = useState(() => ({...view.filtered, facet}));
   const values = useRead(readFilterCounts, args);
   const isStatus = facet === 'status';
-  const chosen = isStatus ? [view.filters.status] : view.filters[facet];
+  const chosenIds = useCallback(
+    () => [view.filters[facet]].flat(),
+    [facet, view],
+  );
 
   const options = useMemo(
     () =>
@@ -57,7 +60,7 @@ export default observer(function FilterSheet({view, facet}) {
         <OptionList
           isMultiple
           options={matchingOptions(options, query)}
-          chosen={chosen}
+          chosenIds={chosenIds}
           onPress={toggle}
         />
       )}

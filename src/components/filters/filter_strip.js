@@ -1,5 +1,7 @@
+import {t} from 'i18next';
+import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 import {readCatalog} from '../../db/catalog';
 import {
@@ -17,8 +19,24 @@ import Pill from '../common/pill';
 import {openSheet} from '../sheets/open_sheet';
 import {nameIn} from '../sheets/pickers';
 
+const FacetPill = memo(function Facet({view, facet, names}) {
+  const [name, ...others] = names;
+  const text =
+    others.length > 0
+      ? t('filters.several', {name, count: others.length})
+      : name;
+  return (
+    <Pill
+      opensSheet
+      text={text ?? t(`facet.${facet}`)}
+      label={[t(`filters.by.${facet}`), ...names].join(', ')}
+      isActive={names.length > 0}
+      onPress={() => openSheet('filter', {view, facet})}
+    />
+  );
+}, isEqual);
+
 export default observer(function FilterStrip({view}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const catalog = useRead(readCatalog, view.scope);
   if (!catalog) {
@@ -26,23 +44,9 @@ export default observer(function FilterStrip({view}) {
   }
   const filters = liveFilters(catalog, view.filters);
 
-  function pillFor(facet, names) {
-    const [name, ...others] = names;
-    const text =
-      others.length > 0
-        ? t('filters.several', {name, count: others.length})
-        : name;
-    return (
-      <Pill
-        key={facet}
-        opensSheet
-        text={text ?? t(`facet.${facet}`)}
-        label={[t(`filters.by.${facet}`), ...names].join(', ')}
-        isActive={names.length > 0}
-        onPress={() => openSheet('filter', {view, facet})}
-      />
-    );
-  }
+  const pillFor = (facet, names) => (
+    <FacetPill key={facet} view={view} facet={facet} names={names} />
+  );
 
   return (
     <View style={styles.strip}>

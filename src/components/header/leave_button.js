@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import IconButton from '../common/icon_button';
 
-export default function LeaveButton({isModal}) {
+export default memo(function LeaveButton({isModal}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const icon = isModal ? 'close' : 'back';
@@ -14,4 +15,4 @@ export default function LeaveButton({isModal}) {
       onPress={navigation.goBack}
     />
   );
-}
+});

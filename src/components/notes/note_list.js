@@ -47,8 +47,12 @@ export default function NoteList({
 }) {
   const listRef = useRef();
   const queryKey = JSON.stringify(query);
-  const [place, setPlace] = useState({queryKey, start: 0});
-  const start = place.queryKey === queryKey ? place.start : 0;
+  const [start, setStart] = useState(0);
+  const [shownKey, setShownKey] = useState(queryKey);
+  if (shownKey !== queryKey) {
+    setShownKey(queryKey);
+    setStart(0);
+  }
   const list = useRead(readNoteList, {...query, start, count: WINDOW});
   const rows = useMemo(() => list && rowsOf(list), [list]);
   const groupBy = list?.groupBy;
@@ -99,24 +103,26 @@ export default function NoteList({
     [groupBy, selection, tagsToOffer],
   );
 
+  const follow = useCallback(
+    ({viewableItems}) => {
+      const row = viewableItems
+        .map(({index}) => rows[index])
+        .find(item => item && !item.type);
+      if (row) {
+        const number = isPlaceholder(row)
+          ? row
+          : list.start + list.notes.indexOf(row) + 1;
+        setStart(Math.max(0, (Math.floor(number / STEP) - 1) * STEP));
+      }
+    },
+    [list, rows],
+  );
+
   if (!list) {
     return null;
   }
   if (!list.groups.some(group => group.isRead)) {
     return renderEmpty(list);
-  }
-
-  function follow({viewableItems}) {
-    const row = viewableItems
-      .map(({index}) => rows[index])
-      .find(item => item && !item.type);
-    const number = isPlaceholder(row)
-      ? row
-      : list.start + list.notes.indexOf(row) + 1;
-    const wanted = Math.max(0, (Math.floor(number / STEP) - 1) * STEP);
-    if (row && wanted !== start) {
-      setPlace({queryKey, start: wanted});
-    }
   }
 
   return (

@@ -46,8 +46,9 @@ export default function NoteSummary({note, groupBy}) {
             {origin}
           </AppText>
         )}
-        {note.tags.map(tag => (
-          <TagChip key={tag.id} name={tag.name} color={tag.color} />
+        {/* By place, so that a recycled card reuses its chips. */}
+        {note.tags.map((tag, place) => (
+          <TagChip key={place} name={tag.name} color={tag.color} />
         ))}
         {priority && (
           <AppText

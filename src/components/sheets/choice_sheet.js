@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {cleanText, nameKey} from '../../rules/text';
@@ -16,6 +16,7 @@ export default function ChoiceSheet({title, message, options, chosen, adding}) {
   const {t} = useTranslation();
   const close = useCloseSheet();
   const [query, setQuery] = useState('');
+  const chosenIds = useCallback(() => [chosen], [chosen]);
   const name = cleanText(query);
   const matches = matchingOptions(options, query);
   const named = matches.find(option => nameKey(option.title) === nameKey(name));
@@ -52,7 +53,7 @@ export default function ChoiceSheet({title, message, options, chosen, adding}) {
       )}
       <OptionList
         options={matches}
-        chosen={[chosen]}
+        chosenIds={chosenIds}
         onPress={close}
         header={
           isNew ? (

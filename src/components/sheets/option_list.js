@@ -1,4 +1,5 @@
-import {memo} from 'react';
+import {computed} from 'mobx';
+import {observer} from 'mobx-react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
 import {foldForSearch, searchWords} from '../../utils/search_text';
@@ -12,6 +13,7 @@ import ColorDot from '../tags/color_dot';
 export const LONG_LIST = 8;
 
 const FIRST_ROWS = 12;
+const SCREENFULS_MOUNTED = 5;
 
 export function matchingOptions(options, query) {
   const words = searchWords(query);
@@ -20,15 +22,17 @@ export function matchingOptions(options, query) {
   );
 }
 
-const Option = memo(function OptionRow({
+// Each row watches its own tick, so that a tap draws neither the list nor the rest.
+const Option = observer(function OptionRow({
   id,
   color,
   heading,
-  isChosen,
+  chosenIds,
   isMultiple,
   onPress,
   ...texts
 }) {
+  const isChosen = computed(() => chosenIds().includes(id)).get();
   const mark = isMultiple
     ? isChosen
       ? 'checked'
@@ -57,11 +61,11 @@ const Option = memo(function OptionRow({
   );
 });
 
-// Each option is `{id, title, value, detail, color, group}`. A sheet is as tall
-// as its content, which a FlashList cannot tell it.
+// Each option is `{id, title, value, detail, color, group}`, and `chosenIds` is a
+// function. A sheet is as tall as its content, which a FlashList cannot tell it.
 export default function OptionList({
   options,
-  chosen,
+  chosenIds,
   isMultiple,
   onPress,
   header,
@@ -73,7 +77,7 @@ export default function OptionList({
     <Option
       {...option}
       heading={group !== options[index - 1]?.group && group}
-      isChosen={chosen.includes(option.id)}
+      chosenIds={chosenIds}
       isMultiple={isMultiple}
       onPress={onPress}
     />
@@ -82,11 +86,11 @@ export default function OptionList({
   return (
     <FlatList
       data={options}
-      extraData={chosen}
       renderItem={renderOption}
       keyExtractor={option => String(option.id)}
       initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={2 * FIRST_ROWS}
+      maxToRenderPerBatch={FIRST_ROWS}
+      windowSize={SCREENFULS_MOUNTED}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={

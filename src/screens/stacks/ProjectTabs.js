@@ -1,17 +1,14 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {observer} from 'mobx-react';
-import {useMemo} from 'react';
+import {memo, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import MoreButton from '../../components/cells/more_button';
 import EmptyState from '../../components/common/empty_state';
-import IconButton from '../../components/common/icon_button';
-import HeaderOptions from '../../components/header/header_options';
-import {editProjectAction} from '../../components/projects/project_actions';
 import {
   HiddenNotes,
   UnsavedForms,
 } from '../../components/projects/project_banners';
 import ProjectDescription from '../../components/projects/project_description';
+import ProjectHeader from '../../components/projects/project_header';
 import TabBar from '../../components/tabs/tab_bar';
 import {readCatalog} from '../../db/catalog';
 import {viewOf} from '../../stores/ProjectViews';
@@ -36,11 +33,16 @@ const TABS = [
 const tabBar = props => <TabBar {...props} />;
 const cover = ({children}) => <Covered>{children}</Covered>;
 
-export default observer(function ProjectTabs({navigation, route}) {
+// The other tabs are drawn behind the first while the user is still reading it.
+const DRAW_AHEAD_MS = 400;
+
+const TabScreens = memo(function Screens({view}) {
   const {t} = useTranslation();
-  const {projectId} = route.params;
-  const view = viewOf(projectId);
-  const project = useRead(readCatalog, view.scope)?.project;
+  const [lazy, setLazy] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setLazy(false), DRAW_AHEAD_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const screens = useMemo(
     () =>
@@ -58,43 +60,36 @@ export default observer(function ProjectTabs({navigation, route}) {
     [t, view],
   );
 
-  if (project === null) {
-    return (
-      <EmptyState
-        icon="project"
-        title={t('projects.goneTitle')}
-        message={t('projects.goneMessage')}
-      />
-    );
-  }
-  const actions = [
-    editProjectAction(navigation, projectId),
-    {
-      title: t('tags.manage'),
-      icon: 'tag',
-      onPress: () => navigation.navigate('Tags', {projectId}),
-    },
-  ];
   return (
+    <Tabs.Navigator
+      backBehavior="none"
+      tabBar={tabBar}
+      screenLayout={cover}
+      screenOptions={{headerShown: false, lazy}}>
+      {screens}
+    </Tabs.Navigator>
+  );
+});
+
+export default observer(function ProjectTabs({route}) {
+  const {t} = useTranslation();
+  const {projectId} = route.params;
+  const view = viewOf(projectId);
+  const project = useRead(readCatalog, view.scope)?.project;
+
+  return project === null ? (
+    <EmptyState
+      icon="project"
+      title={t('projects.goneTitle')}
+      message={t('projects.goneMessage')}
+    />
+  ) : (
     <>
-      <HeaderOptions title={project?.title ?? ''}>
-        <IconButton
-          icon="section"
-          label={t('outline.title')}
-          onPress={() => navigation.navigate('Outline', {projectId})}
-        />
-        <MoreButton name={project?.title ?? ''} actions={actions} />
-      </HeaderOptions>
+      <ProjectHeader projectId={projectId} title={project?.title ?? ''} />
       <ProjectDescription text={project?.description ?? ''} />
       <UnsavedForms projectId={projectId} />
       <HiddenNotes view={view} />
-      <Tabs.Navigator
-        backBehavior="none"
-        tabBar={tabBar}
-        screenLayout={cover}
-        screenOptions={{headerShown: false}}>
-        {screens}
-      </Tabs.Navigator>
+      <TabScreens view={view} />
     </>
   );
 });
