@@ -22,6 +22,12 @@ body,
   content-visibility: hidden;
 }
 
+/* Sortable rows carry a clear shadow until one is dragged, and a filter on each
+   makes every frame slow. */
+[style*='drop-shadow(rgba(0, 0, 0, 0)'] {
+  filter: none !important;
+}
+
 /* Grows with its text, as a phone's does. */
 textarea {
   field-sizing: content;

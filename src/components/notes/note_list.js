@@ -59,7 +59,9 @@ export default function NoteList({
 
   // Ticks on notes that are no longer in view would be acted on unseen.
   useEffect(() => {
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
+    if (listRef.current?.getAbsoluteLastScrollOffset() > 0) {
+      listRef.current.scrollToOffset({offset: 0, animated: false});
+    }
     selection.stop();
   }, [queryKey, selection]);
 

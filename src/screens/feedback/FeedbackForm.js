@@ -1,3 +1,4 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import differenceBy from 'lodash/differenceBy';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -25,6 +26,16 @@ async function load(tx, {projectId, sessionId}) {
     original: sessionId && (await readFeedback(tx, {sessionId})),
     blank: {projectId, draftId: current?.id, receivedOn: dayOf(new Date())},
   };
+}
+
+// Naming the tab draws the navigators twice, so it is named only to change it.
+function returnToNotes(navigation) {
+  const {routes} = navigation.getState();
+  const project = routes.findLast(({name}) => name === 'Project');
+  const tab = getFocusedRouteNameFromRoute(project) ?? 'Notes';
+  navigation.popTo('Project', tab === 'Notes' ? undefined : {screen: 'Notes'}, {
+    merge: true,
+  });
 }
 
 export default function FeedbackForm({navigation, route}) {
@@ -66,7 +77,7 @@ export default function FeedbackForm({navigation, route}) {
       showToast(
         t(values.lines.length > 0 ? 'feedback.saved' : 'feedback.savedEmpty'),
       );
-      navigation.popTo('Project', {screen: 'Notes'}, {merge: true});
+      returnToNotes(navigation);
     }
   }
 
