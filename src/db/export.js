@@ -1,7 +1,7 @@
 import {CSV_HEAD, csvLines} from '../utils/csv_notes';
 import {byName} from '../utils/search_text';
 import {readCatalog} from './catalog';
-import {describeNotes} from './note_details';
+import {describeNotes, ofFile} from './note_details';
 
 const NOTES_PER_PART = 200;
 
@@ -11,6 +11,17 @@ const BEFORE_FIRST = {done: -1, rank: 0, id: ''};
 const PLACEMENTS = `SELECT * FROM placements p
   WHERE project = ? AND section = ? AND (${ORDER}) > (?, ?, ?)
   ORDER BY ${ORDER} LIMIT ${NOTES_PER_PART}`;
+
+const EXTRAS = {
+  done: 'p.done',
+  rank: 'p.rank',
+  sessionId: 'n.sessionId',
+  completedAt: 'n.completedAt',
+  updatedAt: 'n.updatedAt',
+  fileName: ofFile('name'),
+  receivedOn:
+    '(SELECT receivedOn FROM sessions WHERE id = n.sessionId AND deletedAt IS NULL)',
+};
 
 // Top-level projects by name, archived ones too.
 export const readExportable = async tx =>
@@ -23,18 +34,11 @@ export const readExportable = async tx =>
 async function readPart(tx, catalog, sectionNum, {done, rank, id}) {
   const {num, title: projectTitle} = catalog.project;
   const params = [num, sectionNum, done, rank, id];
-  const notes = await describeNotes(tx, catalog, PLACEMENTS, params, ORDER);
-  const extras = await tx.all(
-    `SELECT p.done, p.rank, n.updatedAt, s.receivedOn, f.name AS fileName
-    FROM (${PLACEMENTS}) p CROSS JOIN notes n ON n.num = p.note
-    LEFT JOIN sessions s ON s.id = n.sessionId AND s.deletedAt IS NULL
-    LEFT JOIN files f ON f.id = n.fileId AND f.deletedAt IS NULL
-    ORDER BY ${ORDER}`,
-    params,
-  );
-  return notes.map((note, index) =>
-    Object.assign(note, extras[index], {projectTitle}),
-  );
+  const notes = await describeNotes(tx, catalog, PLACEMENTS, params, {
+    orderBy: ORDER,
+    extras: EXTRAS,
+  });
+  return notes.map(note => Object.assign(note, {projectTitle}));
 }
 
 async function writeSection(tx, catalog, section, write) {

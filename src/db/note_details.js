@@ -17,29 +17,51 @@ function indexOf(catalog) {
   return indexes.get(catalog);
 }
 
-// Notes as screens show them. `placementsSql` selects rows of `placements`.
+const pairsOf = columns =>
+  Object.entries(columns).map(([name, sql]) => `'${name}', ${sql}`);
+
+const CARD_COLUMNS = pairsOf({
+  id: 'n.id',
+  projectId: 'n.projectId',
+  summary: 'n.summary',
+  comment: 'n.comment',
+  location: 'n.location',
+  flagged: 'n.flagged',
+  priority: 'n.priority',
+  status: 'n.status',
+  section: 'p.section',
+  draft: 'p.draft',
+  reader: 'p.reader',
+  tags: `(SELECT json_group_array(tag) FROM taggings WHERE note = p.note AND tag <> '${NONE}')`,
+}).join();
+
+// A column of the note's file, unless that is deleted.
+export const ofFile = column =>
+  `(SELECT ${column} FROM files WHERE id = n.fileId AND deletedAt IS NULL)`;
+
+// Notes as cards show them. `placementsSql` selects rows of `placements`, and
+// `extras` names further columns, as SQL over that `p` and its note `n`.
 export async function describeNotes(
   tx,
   catalog,
   placementsSql,
   params,
-  orderBy = 'p.id',
+  {orderBy = 'p.id', extras = {}} = {},
 ) {
-  const rows = await tx.all(
-    `SELECT n.id, n.projectId, n.sessionId, n.summary, n.comment, n.location,
-      n.flagged, n.priority, n.status, n.completedAt, p.section, p.draft, p.reader,
-      (SELECT id FROM files WHERE id = n.fileId AND deletedAt IS NULL) AS fileId,
-      (SELECT json_group_array(tag) FROM taggings WHERE note = p.note AND tag <> '${NONE}') AS tags
+  // One cell of JSON crosses from SQLite faster than a dozen plain ones.
+  const packed = await tx.all(
+    `SELECT json_object(${[CARD_COLUMNS, ...pairsOf(extras)]}) AS json
     FROM (${placementsSql}) p CROSS JOIN notes n ON n.num = p.note ORDER BY ${orderBy}`,
     params,
   );
+  const rows = packed.map(({json}) => JSON.parse(json));
   const {section, draft, reader, tag} = indexOf(catalog);
   for (const row of rows) {
     row.flagged = row.flagged === 1;
     row.section = catalog.section[section.get(row.section)] ?? null;
     row.draft = catalog.draft[draft.get(row.draft)] ?? null;
     row.reader = catalog.reader[reader.get(row.reader)] ?? null;
-    row.tags = JSON.parse(row.tags)
+    row.tags = row.tags
       .map(key => tag.get(key))
       .sort((a, b) => a - b)
       .map(place => catalog.tag[place])

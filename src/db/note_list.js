@@ -141,7 +141,7 @@ function readRange(tx, view, {catalog, conditions}, groups, start, count) {
     FROM ${table} p WHERE ${where} AND ${view.groupBy} IN (${nums})
     ORDER BY ${order} LIMIT ${count} OFFSET ${offset}`,
     params,
-    order,
+    {orderBy: order},
   );
 }
 

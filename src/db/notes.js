@@ -4,7 +4,7 @@ import {readCatalog} from './catalog';
 import {LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
 import {BLANK_FEEDBACK, countNotesIn, feedbackOf} from './feedback';
-import {describeNotes} from './note_details';
+import {describeNotes, ofFile} from './note_details';
 import {tagNotes} from './tags';
 
 // A note as Note detail holds it.
@@ -19,10 +19,13 @@ export async function readNote(tx, {noteId}) {
     catalog,
     'SELECT * FROM placements WHERE note = (SELECT num FROM notes WHERE id = ?)',
     [noteId],
+    {extras: {fileId: ofFile('id')}},
   );
   return {
     ...note,
-    hasFeedback: (await liveRow(tx, 'sessions', note.sessionId)) !== null,
+    sessionId: row.sessionId,
+    completedAt: row.completedAt,
+    hasFeedback: (await liveRow(tx, 'sessions', row.sessionId)) !== null,
     sectionId: section?.id ?? null,
     draftId: draft?.id ?? null,
     readerId: reader?.id ?? null,
