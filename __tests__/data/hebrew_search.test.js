@@ -4,7 +4,7 @@ import {openNovel} from '../support/novel';
 
 const POINTED = 'שָׁלוֹם';
 
-test('pointed Hebrew is found by its letters, as release 0.1.0 stored it too', async () => {
+test('pointed Hebrew is found by its letters, as the first schema stored it too', async () => {
   const driver = nodeDriver();
   const novel = await openNovel({db: await openDatabase(driver)});
   const found = () => novel.summaries({search: 'שלום'});

@@ -8,9 +8,10 @@ import {
   readFile,
   readFiles,
   readNotesOfFile,
+  renameFile,
   updateFile,
 } from '../../src/db/files';
-import {deleteNotes} from '../../src/db/notes';
+import {deleteNotes, readNote} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {deleteReader} from '../../src/db/readers';
 import {openNovel} from '../support/novel';
@@ -68,10 +69,11 @@ test('deleting a file unlinks its notes, and Undo links them again', async () =>
   const before = await novel.read(readFiles);
   const {undo} = await novel.db.change(tx => deleteFile(tx, fileId));
   expect(await novel.read(readFile, {fileId})).toBeNull();
-  expect((await novel.list()).notes).toMatchObject([{fileId: null}]);
+  const [noteId] = await novel.noteIds();
+  expect(await novel.read(readNote, {noteId})).toMatchObject({fileId: null});
   await undo();
   expect(await novel.read(readFiles)).toEqual(before);
-  expect((await novel.list()).notes).toMatchObject([{fileId}]);
+  expect(await novel.read(readNote, {noteId})).toMatchObject({fileId});
 });
 
 test('the pages of a file’s notes hold each live note once', async () => {
@@ -95,16 +97,17 @@ test('the pages of a file’s notes hold each live note once', async () => {
   });
 });
 
-test.each([{name: ''}, {name: 'x'.repeat(256)}, {kind: 'other'}])(
-  'a bad change is refused (%#)',
-  async fields => {
-    const novel = await openNovel();
-    const fileId = await keep(novel, 'a.txt');
-    await expect(
-      novel.run(tx => updateFile(tx, fileId, fields)),
-    ).rejects.toMatchObject({code: 'invalid_field'});
-  },
-);
+test.each([
+  ['no name', (tx, file) => renameFile(tx, file, '')],
+  ['a long name', (tx, file) => renameFile(tx, file, 'x'.repeat(256))],
+  ['an unknown kind', (tx, {id}) => updateFile(tx, id, {kind: 'other'})],
+])('%s is refused', async (_, edit) => {
+  const novel = await openNovel();
+  const file = {id: await keep(novel, 'a.txt'), name: 'a.txt'};
+  await expect(novel.run(tx => edit(tx, file))).rejects.toMatchObject({
+    code: 'invalid_field',
+  });
+});
 
 test('a deleted project shows no files, and takes none', async () => {
   const novel = await openNovel();

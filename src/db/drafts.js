@@ -1,6 +1,7 @@
 import {v7 as newId} from 'uuid';
 import {cleanText} from '../rules/text';
 import {draftsOf} from './catalog';
+import {saveName} from './core/form_edits';
 import {deleteRows, saveRows} from './core/write';
 import {rehome} from './rehome';
 
@@ -36,12 +37,12 @@ export async function addDraft(tx, projectId, label) {
 export const makeDraftCurrent = (tx, projectId, id) =>
   rewriteDrafts(tx, projectId, list => ({list, currentId: id}));
 
-export const renameDraft = (tx, projectId, id, label) =>
-  rewriteDrafts(tx, projectId, drafts => ({
-    list: drafts.map(draft =>
-      draft.id === id ? {id, label: cleanText(label)} : draft,
-    ),
-  }));
+// The new stamp must not make it current, should it have a stale flag.
+export async function renameDraft(tx, draft, label) {
+  const currentId = currentOf(await draftsOf(tx, draft.projectId));
+  await saveName(tx, 'drafts', 'label', draft, label);
+  await makeDraftCurrent(tx, draft.projectId, currentId);
+}
 
 export const moveDraft = (tx, projectId, id, index) =>
   rewriteDrafts(tx, projectId, drafts => {

@@ -1,6 +1,7 @@
 import {codedError} from '../utils/errors';
 import {byName} from '../utils/search_text';
 import {readCatalog, withReaderAndDraft} from './catalog';
+import {saveName} from './core/form_edits';
 import {deleteRows, patchRows, saveRows} from './core/write';
 import {describeNotes} from './note_details';
 import {setLocalPath} from './sync/transfers';
@@ -52,7 +53,10 @@ export async function addFile(tx, {localPath, ...file}) {
   await setLocalPath(tx, file.id, localPath);
 }
 
-// For `name`, `kind`, `readerId` and `draftId`.
+export const renameFile = (tx, file, name) =>
+  saveName(tx, 'files', 'name', file, name);
+
+// For `kind`, `readerId` and `draftId`.
 export const updateFile = (tx, id, fields) =>
   patchRows(tx, 'files', [id], fields);
 

@@ -3,6 +3,7 @@ import {LIMITS} from '../rules/limits';
 import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
 import {sectionsOf} from './catalog';
+import {saveName} from './core/form_edits';
 import {deleteRows, saveRows} from './core/write';
 import {rehome} from './rehome';
 
@@ -56,8 +57,8 @@ export async function moveSection(tx, projectId, id, index) {
   );
 }
 
-export const renameSection = (tx, projectId, id, name) =>
-  saveRows(tx, 'sections', [{id, name: cleanText(name)}]);
+export const renameSection = (tx, section, name) =>
+  saveName(tx, 'sections', 'name', section, name);
 
 // With a `homeId` this is a merge. Without, the notes read as having no section.
 export async function deleteSection(tx, projectId, id, homeId = null) {

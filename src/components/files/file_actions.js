@@ -1,5 +1,5 @@
 import {t} from 'i18next';
-import {deleteFile, updateFile} from '../../db/files';
+import {deleteFile, renameFile, updateFile} from '../../db/files';
 import {FILE_KINDS} from '../../rules/tables';
 import {change} from '../../stores/changes';
 import {askForText} from '../sheets/open_sheet';
@@ -14,7 +14,7 @@ const rename = file =>
     table: 'files',
     field: 'name',
     initial: file.name,
-    onSave: name => saveFile(file, {name}),
+    onSave: name => change(tx => renameFile(tx, file, name)),
   });
 
 const remove = ({id, notes}) =>

@@ -10,6 +10,7 @@ import {
 import {deleteSection, moveSection, renameSection} from '../../db/sections';
 import {NONE} from '../../rules/filters';
 import {change, readOnce} from '../../stores/changes';
+import {NAME_FIELDS} from '../../utils/entry_name';
 import {askForText, choose, openSheet} from '../sheets/open_sheet';
 import {optionFor} from '../sheets/pickers';
 import {offerAsCurrent} from './offer_as_current';
@@ -17,15 +18,11 @@ import {offerAsCurrent} from './offer_as_current';
 // `facet` is one of these, and `entry` a row of `readOutline`.
 const KINDS = {
   section: {
-    table: 'sections',
-    field: 'name',
     move: moveSection,
     rename: renameSection,
     remove: deleteSection,
   },
   draft: {
-    table: 'drafts',
-    field: 'label',
     move: moveDraft,
     rename: renameDraft,
     remove: deleteDraft,
@@ -37,15 +34,12 @@ const othersOf = async (facet, {projectId, id}) =>
     other => other.id !== id,
   );
 
-function askForName(facet, props) {
-  const {table, field} = KINDS[facet];
-  return askForText({
+const askForName = (facet, props) =>
+  askForText({
     label: t(`outline.${facet}.name`),
-    table,
-    field,
+    ...NAME_FIELDS[facet],
     ...props,
   });
-}
 
 // New sections go at `index`, or else last, as a new draft always does.
 export async function addEntries(facet, projectId, index) {
@@ -82,8 +76,7 @@ const rename = (facet, entry) =>
   askForName(facet, {
     title: t(`outline.${facet}.rename`),
     initial: entry.name,
-    onSave: name =>
-      change(tx => KINDS[facet].rename(tx, entry.projectId, entry.id, name)),
+    onSave: name => change(tx => KINDS[facet].rename(tx, entry, name)),
   });
 
 // A merge is a delete whose notes must go to another section.

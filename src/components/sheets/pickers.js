@@ -6,23 +6,15 @@ import {addSections} from '../../db/sections';
 import {NONE} from '../../rules/filters';
 import {PRIORITIES} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
-import {entryName} from '../../utils/entry_name';
+import {entryName, NAME_FIELDS} from '../../utils/entry_name';
 import {offerAsCurrent} from '../outline/offer_as_current';
 import {choose} from './open_sheet';
 
-const ADDING = {
-  section: {
-    table: 'sections',
-    field: 'name',
-    add: async (tx, projectId, name) =>
-      (await addSections(tx, projectId, [name]))[0],
-  },
-  draft: {table: 'drafts', field: 'label', add: addDraft},
-  reader: {
-    table: 'readers',
-    field: 'name',
-    add: (tx, projectId, name) => createReader(tx, {name}),
-  },
+const ADD = {
+  section: async (tx, projectId, name) =>
+    (await addSections(tx, projectId, [name]))[0],
+  draft: addDraft,
+  reader: (tx, projectId, name) => createReader(tx, {name}),
 };
 
 export const optionFor = entry => ({
@@ -41,15 +33,14 @@ export const nameIn = (catalog, facet, id) =>
 // to null for none, and to undefined if the user backs out.
 export async function pickEntry(facet, projectId, chosenId) {
   const entries = (await readOnce(readCatalog, {projectId}))[facet];
-  const {add, ...rule} = ADDING[facet];
   const id = await choose({
     title: t(`picker.choose.${facet}`),
     options: [...entries.map(optionFor), {id: NONE, title: t(`none.${facet}`)}],
     chosen: chosenId === null ? NONE : chosenId,
     adding: {
-      ...rule,
+      ...NAME_FIELDS[facet],
       label: t(`picker.find.${facet}`),
-      onAdd: name => change(tx => add(tx, projectId, name)),
+      onAdd: name => change(tx => ADD[facet](tx, projectId, name)),
     },
   });
   if (id === NONE) {
