@@ -78,6 +78,7 @@ test('the core job can be done by keyboard alone', async ({page}) => {
       await activate(checkbox(page, 'pacing'), 'Space');
     }
     await activate(button(page, 'Save'));
+    await expect(button(page, 'Add feedback')).toBeFocused();
   }
   await activate(tab(page, 'Agreement'));
   await activate(button(page, 'Filter by reader'));
@@ -88,5 +89,5 @@ test('the core job can be done by keyboard alone', async ({page}) => {
   await activate(button(page, 'Back'));
   await expect(
     button(page, 'pacing, 2 of 2 readers, 100%, 2 notes, 1 open'),
-  ).toBeVisible();
+  ).toBeFocused();
 });
