@@ -1,6 +1,13 @@
 const {loadBrowser} = require('../bench/support/load_browser');
 const {test, expect} = require('./support/fixtures');
-const {button, checkbox, tab, tap} = require('./support/steps');
+const {
+  button,
+  checkbox,
+  namesOf,
+  tab,
+  tap,
+  toggle,
+} = require('./support/steps');
 
 const scrollerOf = control =>
   control.evaluateHandle(node => {
@@ -51,6 +58,26 @@ test('20,000 notes scroll to their end with under 100 rows mounted, covered or n
   await tap(page, 'Sections & drafts');
   await expect(button(page, 'Chapter 60')).toBeAttached();
   expect(await mounted.count()).toBeLessThan(100);
+});
+
+test('a filter that is turned on and off again shows the top of the list', async ({
+  page,
+  baseURL,
+}) => {
+  await loadBrowser(page, baseURL, {notes: 2000});
+  await tap(page, 'Long novel');
+  const notes = checkbox(page, /^Complete /);
+  await expect(notes.first()).toBeVisible();
+  const [first] = await namesOf(notes);
+  const scroller = await scrollerOf(notes.first());
+  await scroller.evaluate(node => (node.scrollTop = node.scrollHeight / 2));
+  await expect(checkbox(page, first)).toBeHidden();
+  await expect(notes.first()).toBeVisible();
+
+  await toggle(page, 'Flagged').click();
+  await expect(button(page, /, Flagged/).nth(4)).toBeVisible();
+  await tap(page, 'Clear filters');
+  await expect(checkbox(page, first)).toBeInViewport();
 });
 
 test('a map of 60 sections and 80 tags shows four tags at 360 points, and keeps its names in view', async ({

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import Database from '../../src/stores/Database';
 import {
   answer,
@@ -67,4 +68,15 @@ test('the manager adds a run, merges with Undo, and changes the current draft', 
   await press('More for Two');
   await answer('Make current');
   expect(await control('Two, Current')).toBeOnTheScreen();
+});
+
+test('the phone’s Back spares a sheet that holds typed text', async () => {
+  await openReadNovel();
+  await press('Sections & drafts');
+  await press('More for A');
+  await answer('Rename');
+  await type('Section name', 'The Storm');
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  await answer('Save');
+  expect(await control('The Storm, 2 notes')).toBeOnTheScreen();
 });
