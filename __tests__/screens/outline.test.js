@@ -77,6 +77,8 @@ test('the phone’s Back spares a sheet that holds typed text', async () => {
   await answer('Rename');
   await type('Section name', 'The Storm');
   await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  // Longer than a sheet takes to slide away.
+  await act(() => new Promise(resolve => setTimeout(resolve, 400)));
   await answer('Save');
   expect(await control('The Storm, 2 notes')).toBeOnTheScreen();
 });
