@@ -76,7 +76,7 @@ export default function NoteList({
         index + 1 > endIndex ||
         index + rows[index].group.shown < startIndex
       ) {
-        listRef.current.scrollToIndex({index});
+        listRef.current.scrollToIndex({index, animated: false});
       }
       onShown();
     }
