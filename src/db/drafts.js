@@ -40,7 +40,7 @@ export const makeDraftCurrent = (tx, projectId, id) =>
 // The new stamp must not make it current, should it have a stale flag.
 export async function renameDraft(tx, draft, label) {
   const currentId = currentOf(await draftsOf(tx, draft.projectId));
-  await saveName(tx, 'drafts', 'label', draft, label);
+  await saveName(tx, 'draft', draft, label);
   await makeDraftCurrent(tx, draft.projectId, currentId);
 }
 

@@ -53,8 +53,7 @@ export async function addFile(tx, {localPath, ...file}) {
   await setLocalPath(tx, file.id, localPath);
 }
 
-export const renameFile = (tx, file, name) =>
-  saveName(tx, 'files', 'name', file, name);
+export const renameFile = (tx, file, name) => saveName(tx, 'file', file, name);
 
 // For `kind`, `readerId` and `draftId`.
 export const updateFile = (tx, id, fields) =>

@@ -58,7 +58,7 @@ export async function moveSection(tx, projectId, id, index) {
 }
 
 export const renameSection = (tx, section, name) =>
-  saveName(tx, 'sections', 'name', section, name);
+  saveName(tx, 'section', section, name);
 
 // With a `homeId` this is a merge. Without, the notes read as having no section.
 export async function deleteSection(tx, projectId, id, homeId = null) {

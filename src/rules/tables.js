@@ -118,3 +118,11 @@ export const TYPED_FIELDS = {
   sessions: ['sourceText'],
   notes: ['summary', 'comment', 'location'],
 };
+
+// Where each thing that goes by a name stores it.
+export const NAME_FIELDS = {
+  section: {table: 'sections', field: 'name'},
+  draft: {table: 'drafts', field: 'label'},
+  reader: {table: 'readers', field: 'name'},
+  file: {table: 'files', field: 'name'},
+};

@@ -1,11 +1,5 @@
 import {t} from 'i18next';
 
-export const NAME_FIELDS = {
-  section: {table: 'sections', field: 'name'},
-  draft: {table: 'drafts', field: 'label'},
-  reader: {table: 'readers', field: 'name'},
-};
-
 // What a section, draft, reader or tag goes by, or the words for having none.
 // Two projects can each have a "Chapter 1", so a subproject's says whose it is.
 export function entryName(facet, entry) {

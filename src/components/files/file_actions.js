@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {deleteFile, renameFile, updateFile} from '../../db/files';
-import {FILE_KINDS} from '../../rules/tables';
+import {FILE_KINDS, NAME_FIELDS} from '../../rules/tables';
 import {change} from '../../stores/changes';
 import {askForText} from '../sheets/open_sheet';
 
@@ -11,8 +11,7 @@ const rename = file =>
   askForText({
     title: t('files.renameTitle'),
     label: t('files.name'),
-    table: 'files',
-    field: 'name',
+    ...NAME_FIELDS.file,
     initial: file.name,
     onSave: name => change(tx => renameFile(tx, file, name)),
   });

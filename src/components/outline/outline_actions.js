@@ -9,8 +9,8 @@ import {
 } from '../../db/drafts';
 import {deleteSection, moveSection, renameSection} from '../../db/sections';
 import {NONE} from '../../rules/filters';
+import {NAME_FIELDS} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
-import {NAME_FIELDS} from '../../utils/entry_name';
 import {askForText, choose, openSheet} from '../sheets/open_sheet';
 import {optionFor} from '../sheets/pickers';
 import {offerAsCurrent} from './offer_as_current';

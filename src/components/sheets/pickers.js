@@ -4,9 +4,9 @@ import {addDraft} from '../../db/drafts';
 import {createReader} from '../../db/readers';
 import {addSections} from '../../db/sections';
 import {NONE} from '../../rules/filters';
-import {PRIORITIES} from '../../rules/tables';
+import {NAME_FIELDS, PRIORITIES} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
-import {entryName, NAME_FIELDS} from '../../utils/entry_name';
+import {entryName} from '../../utils/entry_name';
 import {offerAsCurrent} from '../outline/offer_as_current';
 import {choose} from './open_sheet';
 

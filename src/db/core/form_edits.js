@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import {v7 as newId} from 'uuid';
-import {TYPED_FIELDS} from '../../rules/tables';
+import {NAME_FIELDS, TYPED_FIELDS} from '../../rules/tables';
 import {changedFields} from '../../utils/changed_fields';
 import {rowsById} from './rows';
 import {saveRows} from './write';
@@ -51,7 +51,8 @@ export async function saveFormEdits(tx, table, allEdits) {
 }
 
 // `entry` is `{id, name}`, as the row was when its user began to rename it.
-export function saveName(tx, table, field, entry, name) {
+export function saveName(tx, kind, entry, name) {
+  const {table, field} = NAME_FIELDS[kind];
   const seen = {[field]: entry.name};
   const changes = changedFields(seen, {[field]: name}, [field]);
   return saveFormEdits(tx, table, [{id: entry.id, seen, changes}]);

@@ -3,7 +3,8 @@ import {useLayoutEffect, useRef} from 'react';
 import Inert from '../../components/common/inert';
 import {catchUpReads, VisibleContext} from '../../stores/use_read';
 
-// While a screen or tab is covered, it reads nothing and takes no keys.
+// While a screen or tab is covered, it takes no keys and makes only its first
+// reads.
 export default function Covered({children}) {
   const isFocused = useIsFocused();
   const isVisible = useRef(isFocused);
