@@ -160,7 +160,20 @@ test('another user’s work is sent nowhere after "Not now", and Erase names it'
   expect(await second.rows('projects')).toEqual([]);
 });
 
-test('work erased at sign-out comes back from the account', async ({
+// Whether the bytes of any file in the browser's storage have `words`.
+const isOnDisk = (page, words) =>
+  page.evaluate(async wanted => {
+    async function holds(entry) {
+      if (entry.kind === 'file') {
+        return (await (await entry.getFile()).text()).includes(wanted);
+      }
+      const found = await Array.fromAsync(entry.values(), holds);
+      return found.includes(true);
+    }
+    return holds(await navigator.storage.getDirectory());
+  }, words);
+
+test('work erased at sign-out leaves the disk, and comes back from the account', async ({
   page,
   request,
 }) => {
@@ -169,11 +182,13 @@ test('work erased at sign-out comes back from the account', async ({
   await createProject(page, 'Novel');
   await tap(page, 'Settings');
   await expect(pending(page)).toHaveText('Pending changes0');
+  expect(await isOnDisk(page, 'Novel')).toBe(true);
   await tap(page, 'Sign out');
   await tap(page, 'Sign out and erase data');
   await tap(page, 'Erase everything');
   await tap(page, 'Back');
   await expect(text(page, 'No projects yet')).toBeVisible();
+  await expect.poll(() => isOnDisk(page, 'Novel')).toBe(false);
 
   await tap(page, 'Settings');
   await signInFromSettings(page, account);

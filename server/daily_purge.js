@@ -1,3 +1,4 @@
+import {emptyLog} from './db/empty_log.js';
 import {purgeDeletedRows} from './sync/purge.js';
 
 export async function runDailyPurge(backend) {
@@ -6,5 +7,6 @@ export async function runDailyPurge(backend) {
     await db.deleteFrom(table).where('expires_at', '<=', now()).execute();
   }
   await purgeDeletedRows(backend);
+  await emptyLog(backend);
   await files.dropAbandonedUploads();
 }

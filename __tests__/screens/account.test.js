@@ -7,7 +7,7 @@ import {settings} from '../../src/device/settings';
 import FileImports from '../../src/stores/FileImports';
 import {reportCrash, stopServices} from '../../src/stores/services';
 import Sync from '../../src/stores/Sync';
-import {phone, setConnected} from '../doubles/phone';
+import {phone, phoneFolder, setConnected} from '../doubles/phone';
 import {
   answer,
   change,
@@ -18,6 +18,7 @@ import {
   queryControl,
   type,
 } from '../support/app';
+import {filesHolding} from '../support/raw_files';
 import {startServer} from '../support/server';
 
 jest.mock('../../app.json', () => ({
@@ -44,6 +45,8 @@ afterEach(() => {
 });
 
 const addProject = title => change(tx => createProject(tx, {title}));
+
+const databaseFilesWith = words => filesHolding(phoneFolder('Library'), words);
 
 const restart = () => {
   screen.unmount();
@@ -96,12 +99,14 @@ test('a file is uploaded from the disk, erased at sign-out, and downloaded again
   const id = await importFile(await addProject('Novel'), 'Dear writer');
   await expectOnServer(account, 'files', {remotePath: `/files/${id}`});
   expect(String((await account.download(id)).body)).toBe('Dear writer');
+  expect(databaseFilesWith('Novel')).not.toEqual([]);
 
   await press('Settings');
   await press('Sign out');
   await answer('Sign out and erase data');
   await answer('Erase everything');
   await waitFor(async () => expect(await listKeptFiles()).toEqual([]));
+  await waitFor(() => expect(databaseFilesWith('Novel')).toEqual([]));
   expect(phone.keychain.size).toBe(0);
 
   await press('Sign in');
@@ -122,6 +127,7 @@ test('a deleted project’s file is purged at a launch 31 days later, with no ca
   restart();
   await control('Create project');
   expect(await listKeptFiles()).toEqual([]);
+  expect(databaseFilesWith('Novel')).toEqual([]);
   expect(network.calls).toEqual([]);
 });
 

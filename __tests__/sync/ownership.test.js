@@ -5,11 +5,10 @@ import {createReader} from '../../src/db/readers';
 import {
   claimIfEmpty,
   countUnsent,
-  eraseData,
   handOver,
   readOwner,
 } from '../../src/db/sync/ownership';
-import {withUnownedBytesRemoved} from '../../src/sync/housekeeping';
+import {eraseDevice} from '../../src/sync/housekeeping';
 import {
   addFile,
   addProject,
@@ -92,7 +91,7 @@ test('Erase can name what was never sent, and leaves nothing', async () => {
     changes: 1,
   });
 
-  await withUnownedBytesRemoved(device, tx => eraseData(tx, null));
+  await eraseDevice(device, null);
   expect(Object.values(await device.dump()).flat()).toEqual([]);
   for (const table of ['syncQueue', 'deviceValues', 'placements', 'taggings']) {
     expect(await device.all(`SELECT * FROM ${table}`)).toEqual([]);

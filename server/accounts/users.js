@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {LIMITS} from '../../src/rules/limits.js';
 import {cleanText} from '../../src/rules/text.js';
+import {emptyLog} from '../db/empty_log.js';
 import {withOwnerLock} from '../db/owner_lock.js';
 import {ApiError} from '../errors.js';
 import {hashPassword, matchesPassword} from './passwords.js';
@@ -70,8 +71,10 @@ export async function findOrCreatePlatformUser(
   return user.id;
 }
 
-export const deleteUser = ({db, files}, userId) =>
-  withOwnerLock(db, userId, async trx => {
+export async function deleteUser(backend, userId) {
+  await withOwnerLock(backend.db, userId, async trx => {
     await trx.deleteFrom('users').where('id', '=', userId).execute();
-    await files.eraseOwner(userId);
+    await backend.files.eraseOwner(userId);
   });
+  await emptyLog(backend);
+}

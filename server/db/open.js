@@ -14,6 +14,9 @@ function sqliteDialect(file) {
       // An acknowledged row has left the device's queue, so it must be on disk.
       database.pragma('synchronous = FULL');
       database.pragma('secure_delete = ON');
+      // Ids are random, so in a large table one push rewrites hundreds of pages.
+      // A longer log, here 32 MB, copies each of them back less often.
+      database.pragma('wal_autocheckpoint = 8000');
       return database;
     },
   });

@@ -1,12 +1,7 @@
 import {flow, types} from 'mobx-state-tree';
-import {
-  claimIfEmpty,
-  eraseData,
-  handOver,
-  readOwner,
-} from '../db/sync/ownership';
+import {claimIfEmpty, handOver, readOwner} from '../db/sync/ownership';
 import * as files from '../device/files';
-import {withUnownedBytesRemoved} from '../sync/housekeeping';
+import {eraseDevice} from '../sync/housekeeping';
 import Database from './Database';
 import Notices from './Notices';
 import {forgetProjectViews} from './ProjectViews';
@@ -33,11 +28,7 @@ const AccountData = types
       claimIfEmpty: changeOwner(claimIfEmpty),
       handOver: changeOwner(handOver),
       async erase(userId) {
-        await afterChanging(
-          withUnownedBytesRemoved({db: Database.db, files}, tx =>
-            eraseData(tx, userId),
-          ),
-        );
+        await afterChanging(eraseDevice({db: Database.db, files}, userId));
         await forgetProjectViews();
       },
     };

@@ -1,4 +1,6 @@
 import difference from 'lodash/difference';
+import {emptyLog, rewriteFile} from '../db/core/traces';
+import {eraseData} from '../db/sync/ownership';
 import {purgeDeletedRows} from '../db/sync/purge';
 import {
   readLocalPaths,
@@ -9,7 +11,7 @@ import {dropPurgedForms} from '../db/unsaved';
 
 // Runs `job` in a transaction, then removes the bytes that no row owns. They
 // are listed first, so that an import which starts meanwhile is not among them.
-export async function withUnownedBytesRemoved({db, files}, job) {
+async function withUnownedBytesRemoved({db, files}, job) {
   const kept = await files.listKeptFiles();
   const owned = await db.transaction(async tx => {
     await job(tx);
@@ -22,8 +24,8 @@ export async function withUnownedBytesRemoved({db, files}, job) {
 }
 
 // With sync on the backend purges, and its stubs arrive by pull.
-export const tidyAtLaunch = (device, {isSyncOn}) =>
-  withUnownedBytesRemoved(device, async tx => {
+export async function tidyAtLaunch(device, {isSyncOn}) {
+  await withUnownedBytesRemoved(device, async tx => {
     if (!isSyncOn) {
       await purgeDeletedRows(tx);
     }
@@ -31,3 +33,12 @@ export const tidyAtLaunch = (device, {isSyncOn}) =>
     await releasePurgedBytes(tx);
     await resetUploads(tx, 'uploading');
   });
+  await device.db.read(emptyLog);
+}
+
+// Leaves an empty device that belongs to `userId`, or with null to nobody.
+export async function eraseDevice(device, userId) {
+  await withUnownedBytesRemoved(device, tx => eraseData(tx, userId));
+  // The rows are gone either way, and the next launch empties the log.
+  await device.db.read(rewriteFile).catch(() => {});
+}

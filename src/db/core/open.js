@@ -9,6 +9,8 @@ const PRAGMAS = [
   'journal_mode = WAL',
   // The device may hold the only copy.
   'synchronous = FULL',
+  // Otherwise erased text stays in the file's free pages.
+  'secure_delete = ON',
   'cache_size = -8000',
   'temp_store = MEMORY',
 ];
