@@ -40,3 +40,13 @@ export const catchUpReads = () =>
     },
     {cancelRefetch: false},
   );
+
+// Runs one such read early, so that its screen is current when it is uncovered.
+export const readAhead = read =>
+  Promise.allSettled(
+    queryClient
+      .getQueryCache()
+      .findAll({queryKey: ['db', keyOf(read)]})
+      .filter(query => query.getObserversCount() > 0)
+      .map(query => query.fetch()),
+  );

@@ -10,12 +10,13 @@ import FormHeader from '../../components/header/form_header';
 import {draftsOf, readCatalog} from '../../db/catalog';
 import {limitUndoTo} from '../../db/core/write';
 import {readFeedback, saveFeedback} from '../../db/feedback';
+import {readNoteList} from '../../db/note_list';
 import {readTags} from '../../db/tags';
 import {showToast} from '../../device/toast';
 import {FeedbackEditor} from '../../stores/models/FeedbackEditor';
 import {viewOf} from '../../stores/ProjectViews';
 import {useForm} from '../../stores/use_form';
-import {useRead} from '../../stores/use_read';
+import {readAhead, useRead} from '../../stores/use_read';
 import {dayOf} from '../../utils/dates';
 
 async function load(tx, {projectId, sessionId}) {
@@ -73,6 +74,7 @@ export default function FeedbackForm({navigation, route}) {
       {undo},
     );
     if (done) {
+      await readAhead(readNoteList);
       viewOf(projectId).noteSaved(done.result, values);
       showToast(
         t(values.lines.length > 0 ? 'feedback.saved' : 'feedback.savedEmpty'),

@@ -1,4 +1,3 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {observer} from 'mobx-react';
 import {memo, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,8 +18,7 @@ import Notes from '../notes/Notes';
 import Subprojects from '../projects/Subprojects';
 import Readers from '../readers/Readers';
 import Covered from './Covered';
-
-const Tabs = createBottomTabNavigator();
+import Tabs from './TabNavigator';
 
 const TABS = [
   {name: 'Notes', icon: 'notes', Screen: Notes},
