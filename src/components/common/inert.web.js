@@ -1,6 +1,12 @@
 import {useLayoutEffect, useRef} from 'react';
 
-const SHOWN = {flex: 1, minHeight: 0, minWidth: 0, display: 'flex', flexDirection: 'column'};
+const SHOWN = {
+  flex: 1,
+  minHeight: 0,
+  minWidth: 0,
+  display: 'flex',
+  flexDirection: 'column',
+};
 const HIDDEN = {...SHOWN, contentVisibility: 'hidden'};
 
 // Not a field: focusing one would raise a phone's keyboard.

@@ -1,4 +1,4 @@
-import {t} from 'i18next';
+import {fixedText} from '../../locales/fixed_text';
 import {
   askPriority,
   askSection,
@@ -8,7 +8,11 @@ import {
   setStatus,
 } from './note_changes';
 
-const action = (title, icon, onPress) => ({title: t(title), icon, onPress});
+const action = (title, icon, onPress) => ({
+  title: fixedText(title),
+  icon,
+  onPress,
+});
 
 const deleteAction = ids => ({
   ...action('action.delete', 'delete', () => remove(ids)),

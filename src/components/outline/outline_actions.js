@@ -8,6 +8,7 @@ import {
   renameDraft,
 } from '../../db/drafts';
 import {deleteSection, moveSection, renameSection} from '../../db/sections';
+import {fixedText} from '../../locales/fixed_text';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
@@ -105,7 +106,7 @@ export function entryActions(facet, entry) {
   const isSection = facet === 'section';
   const hasOthers = index > 0 || !isLast;
   const action = (isOffered, title, icon, onPress) =>
-    isOffered && {title: t(title), icon, onPress};
+    isOffered && {title: fixedText(title), icon, onPress};
   return [
     action(!isSection && !entry.isCurrent, 'outline.makeCurrent', 'star', () =>
       change(tx => makeDraftCurrent(tx, projectId, id)),

@@ -1,4 +1,5 @@
 import {useHeaderHeight} from '@react-navigation/elements';
+import {useIsFocused} from '@react-navigation/native';
 import {ErrorBoundary} from 'react-error-boundary';
 import {KeyboardAvoidingView, StyleSheet} from 'react-native';
 import {SheetProvider} from 'react-native-actions-sheet';
@@ -10,6 +11,8 @@ import Crashed from '../startup/Crashed';
 import Covered from './Covered';
 
 const SIDES = ['left', 'right'];
+
+const NoticesWhileFocused = () => useIsFocused() && <NoticeBar />;
 
 // What every screen stands in: clear of the keyboard and the safe areas, with
 // the notices around it and a way back if it throws.
@@ -32,7 +35,7 @@ export default function ScreenFrame({route, options, children}) {
           <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
             {children}
           </ErrorBoundary>
-          {!hasTabs && <NoticeBar />}
+          {!hasTabs && <NoticesWhileFocused />}
         </KeyboardAvoidingView>
       </SafeAreaView>
       {/* iOS shows a sheet over a modal only from inside it. The library picks
