@@ -45,6 +45,23 @@ test('notes take only their text and Return, and two taps on Save save them once
   await expect(button(page, 'Point 25')).toBeVisible();
 });
 
+test('the list has the new note by the time that its form closes', async ({
+  page,
+}) => {
+  await addFeedback(page, {reader: 'Reader A', notes: ['First']});
+  await tap(page, 'Add feedback');
+  await field(page, 'Note 1').fill('Second');
+  const uncovered = await field(page, 'Note 1').evaluateHandle(line => ({
+    text: new Promise(resolve =>
+      new MutationObserver(
+        () => line.isConnected || resolve(document.body.textContent),
+      ).observe(document.body, {subtree: true, childList: true}),
+    ),
+  }));
+  await saveFeedback(page);
+  expect(await uncovered.evaluate(seen => seen.text)).toContain('0 of 2 done');
+});
+
 test('a line over 280 blocks Save, and its overflow moves to the comment', async ({
   page,
 }) => {

@@ -18,3 +18,6 @@ jest.mock(
 jest.mock('react-native-sensitive-info', () => require('./sensitive_info'));
 jest.mock('react-native-share', () => require('./share'));
 jest.mock('react-native-simple-toast', () => require('./toast'));
+
+// React calls this for a throw that it got past by drawing again.
+globalThis.reportError = jest.fn();

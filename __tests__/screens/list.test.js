@@ -3,21 +3,32 @@ import times from 'lodash/times';
 import {Text} from 'react-native';
 import List from '../../src/components/common/list';
 
-const listOf = count => (
+const listOf = (places, props) => (
   <List
-    data={times(count, place => ({id: `Row ${place}`}))}
+    data={places.map(place => ({id: `Row ${place}`}))}
     renderItem={({item}) => <Text>{item.id}</Text>}
+    {...props}
   />
 );
 
 test('a layout event for a row that has gone is ignored', async () => {
-  render(listOf(6));
+  render(listOf(times(6)));
   let cell = await screen.findByText('Row 5');
   while (!cell.props.onLayout) {
     cell = cell.parent;
   }
   const {onLayout} = cell.props;
-  screen.rerender(listOf(2));
+  screen.rerender(listOf(times(2)));
   act(() => onLayout({nativeEvent: {layout: {width: 390, height: 80}}}));
   expect(screen.getAllByText(/^Row/)).toHaveLength(2);
+});
+
+test('a list can shrink past the rows that it has stopped drawing', async () => {
+  render(listOf(times(40)));
+  await screen.findByText('Row 28');
+  // Three rows fewer are drawn, as after a scroll from short rows to tall ones.
+  const nearer = {drawDistance: 10};
+  screen.rerender(listOf(times(40), nearer));
+  screen.rerender(listOf([...times(24), 26, 27, 25, 39], nearer));
+  expect(screen.getByText('Row 27')).toBeOnTheScreen();
 });

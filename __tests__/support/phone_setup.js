@@ -20,4 +20,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 afterEach(() => {
   cleanup();
   resetPhone();
+  expect(globalThis.reportError.mock.calls.splice(0)).toEqual([]);
 });
