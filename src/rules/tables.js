@@ -125,4 +125,5 @@ export const NAME_FIELDS = {
   draft: {table: 'drafts', field: 'label'},
   reader: {table: 'readers', field: 'name'},
   file: {table: 'files', field: 'name'},
+  tag: {table: 'tags', field: 'name'},
 };

@@ -7,6 +7,7 @@ import {
   updateNotes,
 } from '../../db/notes';
 import {readTags} from '../../db/tags';
+import {NAME_FIELDS} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
 import Notices from '../../stores/Notices';
 import {choose} from '../sheets/open_sheet';
@@ -48,8 +49,7 @@ export async function askTag(ids, {projectId, withSubprojects}) {
     ),
     adding: {
       label: t('picker.find.tag'),
-      table: 'tags',
-      field: 'name',
+      ...NAME_FIELDS.tag,
       onAdd: typed => ({result: typed}),
     },
   });

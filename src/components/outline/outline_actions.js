@@ -8,10 +8,10 @@ import {
   renameDraft,
 } from '../../db/drafts';
 import {deleteSection, moveSection, renameSection} from '../../db/sections';
-import {fixedText} from '../../locales/fixed_text';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
+import {menuAction} from '../cells/menu_action';
 import {askForText, choose, openSheet} from '../sheets/open_sheet';
 import {optionFor} from '../sheets/pickers';
 import {offerAsCurrent} from './offer_as_current';
@@ -105,33 +105,38 @@ export function entryActions(facet, entry) {
   const {projectId, id, index, isLast} = entry;
   const isSection = facet === 'section';
   const hasOthers = index > 0 || !isLast;
-  const action = (isOffered, title, icon, onPress) =>
-    isOffered && {title: fixedText(title), icon, onPress};
   return [
-    action(!isSection && !entry.isCurrent, 'outline.makeCurrent', 'star', () =>
-      change(tx => makeDraftCurrent(tx, projectId, id)),
-    ),
-    action(true, 'action.rename', 'edit', () => rename(facet, entry)),
-    action(index > 0, 'outline.moveUp', 'moveUp', () =>
-      moveEntry(facet, entry, index - 1),
-    ),
-    action(!isLast, 'outline.moveDown', 'moveDown', () =>
-      moveEntry(facet, entry, index + 1),
-    ),
-    action(hasOthers, 'outline.moveTo', 'moveTo', () =>
-      askForPlace(facet, entry),
-    ),
-    action(isSection, 'outline.insertBefore', 'insert', () =>
-      addEntries(facet, projectId, index),
-    ),
-    action(isSection, 'outline.insertAfter', 'insert', () =>
-      addEntries(facet, projectId, index + 1),
-    ),
-    action(isSection && hasOthers, 'outline.merge', 'merge', () =>
-      removeInto(facet, entry, 'merge'),
-    ),
+    !isSection &&
+      !entry.isCurrent &&
+      menuAction('outline.makeCurrent', 'star', () =>
+        change(tx => makeDraftCurrent(tx, projectId, id)),
+      ),
+    menuAction('action.rename', 'edit', () => rename(facet, entry)),
+    index > 0 &&
+      menuAction('outline.moveUp', 'moveUp', () =>
+        moveEntry(facet, entry, index - 1),
+      ),
+    !isLast &&
+      menuAction('outline.moveDown', 'moveDown', () =>
+        moveEntry(facet, entry, index + 1),
+      ),
+    hasOthers &&
+      menuAction('outline.moveTo', 'moveTo', () => askForPlace(facet, entry)),
+    isSection &&
+      menuAction('outline.insertBefore', 'insert', () =>
+        addEntries(facet, projectId, index),
+      ),
+    isSection &&
+      menuAction('outline.insertAfter', 'insert', () =>
+        addEntries(facet, projectId, index + 1),
+      ),
+    isSection &&
+      hasOthers &&
+      menuAction('outline.merge', 'merge', () =>
+        removeInto(facet, entry, 'merge'),
+      ),
     {
-      ...action(true, 'action.delete', 'delete', () =>
+      ...menuAction('action.delete', 'delete', () =>
         removeInto(facet, entry, 'delete'),
       ),
       isDestructive: true,

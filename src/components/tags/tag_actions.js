@@ -1,5 +1,6 @@
 import {t} from 'i18next';
 import {deleteTag, recolorTag, renameTag} from '../../db/tags';
+import {NAME_FIELDS} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
 import {change} from '../../stores/changes';
 import {TAG_COLORS} from '../../theme/tag_colors';
@@ -38,8 +39,7 @@ async function rename(view, tag, others) {
   const takenName = await askForText({
     title: t('tags.renameTitle'),
     label: t('tags.name'),
-    table: 'tags',
-    field: 'name',
+    ...NAME_FIELDS.tag,
     initial: tag.name,
     onSave(name) {
       const taken = others.find(other => other.id === nameKey(name));
