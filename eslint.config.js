@@ -9,7 +9,7 @@ const LAYERS = [
   ['stores'],
   ['sync'],
   ['db', 'api'],
-  ['device'],
+  ['device', 'intake'],
   ['utils', 'theme', 'locales'],
   ['rules'],
 ];

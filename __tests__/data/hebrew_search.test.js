@@ -1,4 +1,5 @@
 import {openDatabase} from '../../src/db/core/open';
+import hebrewPoints from '../../src/db/migrations/hebrew_points';
 import {nodeDriver} from '../support/database';
 import {openNovel} from '../support/novel';
 
@@ -14,8 +15,9 @@ test('pointed Hebrew is found by its letters, as the first schema stored it too'
   await novel.db.transaction(tx =>
     tx.all('UPDATE notes SET searchText = ?', ['ש\u05c1לום']),
   );
-  await driver.execute('PRAGMA user_version = 1', []);
   expect(await found()).toEqual([]);
-  await openDatabase(driver);
+  await novel.db.transaction(tx =>
+    Promise.all(hebrewPoints.map(statement => tx.all(statement))),
+  );
   expect(await found()).toEqual([POINTED]);
 });

@@ -1,6 +1,6 @@
 import {readAgreement} from '../../src/db/agreement';
 import {setNotesStatus} from '../../src/db/notes';
-import {splitOverflow} from '../../src/utils/paste/overflow';
+import {splitOverflow} from '../../src/intake/paste/overflow';
 import {cardsOf, mapOf} from '../support/answers';
 import {openNovel} from '../support/novel';
 import {recountCards, recountMap} from '../support/recount';

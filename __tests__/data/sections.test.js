@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import {readOutline} from '../../src/db/outline';
 import {addSections, moveSection} from '../../src/db/sections';
-import {SECTION_NAMES} from '../../src/utils/section_names';
+import {SECTION_NAMES} from '../../src/intake/section_names';
 import {openNovel} from '../support/novel';
 
 const outlineOf = async novel =>

@@ -1,4 +1,4 @@
-import {splitIntoNames} from '../../src/utils/paste/contents';
+import {splitIntoNames} from '../../src/intake/contents';
 
 const NAMES = ['Prologue', '1. The Storm', 'Chapter 2', '1984', 'Zoë’s War'];
 

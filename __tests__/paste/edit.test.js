@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {isStorable} from '../../src/rules/text';
-import {findInsertion} from '../../src/utils/paste/edit';
+import {findInsertion} from '../../src/intake/paste/edit';
 
 test.each([
   ['a paste into an empty field', '', 'One\nTwo', ''],

@@ -1,4 +1,4 @@
-import {splitIntoPoints} from '../../src/utils/paste/points';
+import {splitIntoPoints} from '../../src/intake/paste/points';
 
 const read = (text, ...names) =>
   splitIntoPoints(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {textLength} from '../../src/rules/text';
-import {splitOverflow} from '../../src/utils/paste/overflow';
+import {splitOverflow} from '../../src/intake/paste/overflow';
 
 const letters = count => 'a'.repeat(count);
 

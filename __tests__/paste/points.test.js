@@ -1,4 +1,4 @@
-import {splitIntoPoints} from '../../src/utils/paste/points';
+import {splitIntoPoints} from '../../src/intake/paste/points';
 
 const summaries = text => splitIntoPoints(text, []).map(point => point.summary);
 const LONG = `This sentence is ${'very '.repeat(55)}long.`;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {LIMITS} from '../../src/rules/limits';
 import {isStorable, textLength} from '../../src/rules/text';
-import {splitIntoPoints} from '../../src/utils/paste/points';
+import {splitIntoPoints} from '../../src/intake/paste/points';
 import {works} from '../support/shared_works';
 
 const quote = (text, prefix) => text.replace(/^/gm, prefix);

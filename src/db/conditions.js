@@ -1,4 +1,5 @@
 import {FACETS, NONE} from '../rules/filters';
+import {RANKS, STATE} from '../rules/note_states';
 import {searchWords} from '../utils/search_text';
 import {LIST} from './core/rows';
 
@@ -33,7 +34,10 @@ export function noteConditions(catalog, ...filterSets) {
       }
     }
     if (filters.status) {
-      clauses.push(`done = ${filters.status === 'complete' ? 1 : 0}`);
+      clauses.push(`state = ${STATE[filters.status]}`);
+    }
+    if (filters.priority) {
+      clauses.push(`rank = ${RANKS.indexOf(filters.priority)}`);
     }
     if (filters.flagged) {
       clauses.push('flagged');

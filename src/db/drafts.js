@@ -2,8 +2,8 @@ import {v7 as newId} from 'uuid';
 import {cleanText} from '../rules/text';
 import {draftsOf} from './catalog';
 import {saveName} from './core/form_edits';
-import {deleteRows, saveRows} from './core/write';
-import {rehome} from './rehome';
+import {saveRows} from './core/write';
+import {removeInto} from './merges';
 
 const currentOf = drafts => drafts.find(draft => draft.isCurrent)?.id;
 
@@ -53,9 +53,8 @@ export const moveDraft = (tx, projectId, id, index) =>
 
 // Its feedback and files go to `homeId`, or else read as having no draft.
 export async function deleteDraft(tx, projectId, id, homeId = null) {
-  await rehome(tx, ['sessions', 'files'], 'draftId', id, homeId);
   await rewriteDrafts(tx, projectId, drafts => ({
     list: drafts.filter(draft => draft.id !== id),
   }));
-  await deleteRows(tx, 'drafts', [id]);
+  await removeInto(tx, 'drafts', id, homeId);
 }

@@ -6,14 +6,14 @@ import {describeNotes, ofFile} from './note_details';
 const NOTES_PER_PART = 200;
 
 // The order of the table's key, which is also the order of the Notes list.
-const ORDER = 'p.done, p.rank, p.id';
-const BEFORE_FIRST = {done: -1, rank: 0, id: ''};
+const ORDER = 'p.state, p.rank, p.id';
+const BEFORE_FIRST = {stateCode: -1, rank: 0, id: ''};
 const PLACEMENTS = `SELECT * FROM placements p
   WHERE project = ? AND section = ? AND (${ORDER}) > (?, ?, ?)
   ORDER BY ${ORDER} LIMIT ${NOTES_PER_PART}`;
 
 const EXTRAS = {
-  done: 'p.done',
+  stateCode: 'p.state',
   rank: 'p.rank',
   sessionId: 'n.sessionId',
   completedAt: 'n.completedAt',
@@ -31,9 +31,9 @@ export const readExportable = async tx =>
     ),
   );
 
-async function readPart(tx, catalog, sectionNum, {done, rank, id}) {
+async function readPart(tx, catalog, sectionNum, {stateCode, rank, id}) {
   const {num, title: projectTitle} = catalog.project;
-  const params = [num, sectionNum, done, rank, id];
+  const params = [num, sectionNum, stateCode, rank, id];
   const notes = await describeNotes(tx, catalog, PLACEMENTS, params, {
     orderBy: ORDER,
     extras: EXTRAS,

@@ -1,4 +1,5 @@
 import {FACETS, NONE} from '../rules/filters';
+import {STATES} from '../rules/note_states';
 
 const indexes = new WeakMap();
 
@@ -29,6 +30,7 @@ const CARD_COLUMNS = pairsOf({
   flagged: 'n.flagged',
   priority: 'n.priority',
   status: 'n.status',
+  state: 'p.state',
   section: 'p.section',
   draft: 'p.draft',
   reader: 'p.reader',
@@ -58,6 +60,7 @@ export async function describeNotes(
   const {section, draft, reader, tag} = indexOf(catalog);
   for (const row of rows) {
     row.flagged = row.flagged === 1;
+    row.state = STATES[row.state];
     row.section = catalog.section[section.get(row.section)] ?? null;
     row.draft = catalog.draft[draft.get(row.draft)] ?? null;
     row.reader = catalog.reader[reader.get(row.reader)] ?? null;

@@ -24,7 +24,7 @@ async function resolveView(tx, view) {
 // a range reads no column.
 function countBySection(tx, nums, {where}) {
   const count = done =>
-    `(SELECT count(*) FROM placements WHERE section = s.value AND done = ${done} AND ${where})`;
+    `(SELECT count(*) FROM placements WHERE section = s.value AND state = ${done} AND ${where})`;
   return tx.all(
     `SELECT value, ${count(0)} AS open, ${count(1)} AS done FROM json_each(?) s`,
     [JSON.stringify(nums)],
@@ -33,7 +33,7 @@ function countBySection(tx, nums, {where}) {
 
 const countByScan = (tx, facet, {table, where, params}) =>
   tx.all(
-    `SELECT ${facet} AS value, sum(NOT done) AS open, sum(done) AS done
+    `SELECT ${facet} AS value, sum(state = 0) AS open, sum(state = 1) AS done
     FROM ${facet === 'tag' ? 'taggings' : table} WHERE ${where} GROUP BY ${facet}`,
     params,
   );
@@ -133,11 +133,11 @@ function readRange(tx, view, {catalog, conditions}, groups, start, count) {
   const places = nums
     .map((num, place) => `WHEN ${num} THEN ${place}`)
     .join(' ');
-  const order = `${nums.length > 1 ? `CASE p.${view.groupBy} ${places} END,` : ''} p.done, p.rank, p.id`;
+  const order = `${nums.length > 1 ? `CASE p.${view.groupBy} ${places} END,` : ''} p.state, p.rank, p.id`;
   return describeNotes(
     tx,
     catalog,
-    `SELECT project, section, done, rank, id, note, draft, reader
+    `SELECT project, section, state, rank, id, note, draft, reader
     FROM ${table} p WHERE ${where} AND ${view.groupBy} IN (${nums})
     ORDER BY ${order} LIMIT ${count} OFFSET ${offset}`,
     params,
@@ -168,7 +168,7 @@ export async function readFilterCounts(tx, {facet, ...view}) {
   if (facet === 'status') {
     const {table, where, params} = conditions({status: null});
     const [{total, done}] = await tx.all(
-      `SELECT count(*) AS total, coalesce(sum(done), 0) AS done FROM ${table} WHERE ${where}`,
+      `SELECT count(*) AS total, coalesce(sum(state = 1), 0) AS done FROM ${table} WHERE ${where}`,
       params,
     );
     return ['open', 'complete'].map(id => ({

@@ -1,3 +1,4 @@
+import {STATE} from '../rules/note_states';
 import {readCatalog} from './catalog';
 import {noteConditions} from './conditions';
 
@@ -5,7 +6,7 @@ import {noteConditions} from './conditions';
 export async function readOutline(tx, {projectId, facet}) {
   const catalog = await readCatalog(tx, {projectId});
   const rows = await tx.all(
-    `SELECT ${facet} AS num, count(*) AS notes, sum(NOT done) AS open,
+    `SELECT ${facet} AS num, count(*) AS notes, sum(state = ${STATE.open}) AS open,
       count(DISTINCT reader) AS readers
     FROM placements WHERE ${noteConditions(catalog).where} GROUP BY ${facet}`,
   );

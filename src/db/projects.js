@@ -25,7 +25,7 @@ export async function readProjects(tx, {parentId = null} = {}) {
     `SELECT top.id, top.title, top.description, top.archived,
       sum(p.deletedAt IS NULL AND p.id <> top.id) AS subprojects,
       sum((SELECT count(*) FROM placements WHERE project = p.num AND p.deletedAt IS NULL)) AS notes,
-      sum((SELECT count(*) FROM placements WHERE project = p.num AND p.deletedAt IS NULL AND done)) AS complete,
+      sum((SELECT count(*) FROM placements WHERE project = p.num AND p.deletedAt IS NULL AND state = 1)) AS complete,
       sum((SELECT count(*) FROM files WHERE projectId = p.id AND p.deletedAt IS NULL AND deletedAt IS NULL)) AS files,
       max(max(p.updatedAt, ${CHILD_TABLES.map(latestIn).join(', ')})) AS changedAt
     FROM projects top JOIN projects p ON top.id IN (p.id, p.parentId)

@@ -4,8 +4,8 @@ import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
 import {sectionsOf} from './catalog';
 import {saveName} from './core/form_edits';
-import {deleteRows, saveRows} from './core/write';
-import {rehome} from './rehome';
+import {saveRows} from './core/write';
+import {removeInto} from './merges';
 
 const SPACING = 1024;
 const LARGEST_ORDER = 2 ** 31 - 1;
@@ -61,7 +61,5 @@ export const renameSection = (tx, section, name) =>
   saveName(tx, 'section', section, name);
 
 // With a `homeId` this is a merge. Without, the notes read as having no section.
-export async function deleteSection(tx, projectId, id, homeId = null) {
-  await rehome(tx, ['notes', 'sessions'], 'sectionId', id, homeId);
-  await deleteRows(tx, 'sections', [id]);
-}
+export const deleteSection = (tx, projectId, id, homeId = null) =>
+  removeInto(tx, 'sections', id, homeId);

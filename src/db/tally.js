@@ -23,7 +23,7 @@ class ReaderCount {
 export async function tallyNotes(tx, catalog, filters) {
   const {where, params} = noteConditions(catalog, filters);
   const rows = await tx.all(
-    `SELECT tag, count(*) AS notes, sum(done) AS done,
+    `SELECT tag, count(*) AS notes, sum(state > 0) AS done,
       json_group_array(section) AS sections, json_group_array(reader) AS readers
     FROM taggings WHERE ${where} GROUP BY project, tag`,
     params,

@@ -11,6 +11,7 @@ export const NO_FILTERS = {
   reader: [],
   tag: [],
   status: null,
+  priority: null,
   flagged: false,
 };
 
@@ -25,6 +26,7 @@ export const scopeOf = ({section, draft, reader}) => ({
 export const countFilters = filters =>
   [
     filters.status,
+    filters.priority,
     filters.flagged,
     ...FACETS.map(facet => filters[facet][0]),
   ].filter(Boolean).length;

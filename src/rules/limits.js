@@ -17,6 +17,7 @@ export const LIMITS = {
   comment: 2000,
   location: 60,
   tagName: 40,
+  tagFix: 1000,
   sectionsAtOnce: 1000,
   draftNumber: 1_000_000,
   freeProjects: 3,

@@ -24,6 +24,7 @@ const times = {
   deletedAt: timestamp.nullable(),
 };
 const row = fields => z.strictObject({...times, ...fields});
+const mergedInto = rowId.or(z.literal('')).nullish();
 const onlyIfValid = {when: ({issues}) => issues.length === 0};
 
 // Every synced table, as the device stores it and the backend accepts it.
@@ -39,18 +40,21 @@ export const TABLES = {
     projectId: rowId,
     name: text(1, LIMITS.sectionName),
     order: z.int32(),
+    mergedInto,
   }),
   drafts: row({
     projectId: rowId,
     label: text(1, LIMITS.draftLabel),
     number: z.int().min(1).max(LIMITS.draftNumber),
     isCurrent: z.boolean(),
+    mergedInto,
   }),
   readers: row({
     name: text(1, LIMITS.readerName),
     email: email.nullable(),
     phone: phone.nullable(),
     info: text(0, LIMITS.readerInfo),
+    mergedInto,
   }),
   files: row({
     projectId: rowId,
@@ -83,6 +87,8 @@ export const TABLES = {
     priority: z.enum(PRIORITIES),
     status: z.enum(['open', 'complete']),
     completedAt: timestamp.nullable(),
+    praise: z.boolean().nullish(),
+    declined: z.boolean().nullish(),
   }).refine(
     note => (note.status === 'complete') === (note.completedAt !== null),
     {path: ['completedAt'], ...onlyIfValid},
@@ -91,6 +97,8 @@ export const TABLES = {
     projectId: rowId,
     name: text(1, LIMITS.tagName),
     color: z.string().regex(/^#[0-9a-fA-F]{6}$/),
+    fix: text(0, LIMITS.tagFix).nullish(),
+    mergedInto,
   }),
   noteTags: row({projectId: rowId, noteId: rowId, tagId: rowId}).refine(
     link => link.id === noteTagId(link.noteId, link.tagId),
@@ -105,6 +113,17 @@ export const TABLES = {
   }),
 };
 
+// Fields that a row may lack or hold as null, with what that stands for. A device
+// that has neither received nor set one leaves it out of its pushes, so clearing
+// one has to write this value.
+export const OPTIONAL_FIELDS = {
+  sections: {mergedInto: ''},
+  drafts: {mergedInto: ''},
+  readers: {mergedInto: ''},
+  notes: {praise: false, declined: false},
+  tags: {fix: '', mergedInto: ''},
+};
+
 // What is left of a deleted row once its content is purged.
 export const STUB = z.strictObject({...times, deletedAt: timestamp});
 
@@ -117,6 +136,7 @@ export const TYPED_FIELDS = {
   files: ['name'],
   sessions: ['sourceText'],
   notes: ['summary', 'comment', 'location'],
+  tags: ['name', 'fix'],
 };
 
 // Where each thing that goes by a name stores it.

@@ -1,4 +1,3 @@
-import '../locales/i18n';
 import '../components/sheets/registry';
 import {QueryClientProvider} from '@tanstack/react-query';
 import {StatusBar, StyleSheet, useColorScheme} from 'react-native';

@@ -1,9 +1,9 @@
-import {t} from 'i18next';
 import ceil from 'lodash/ceil';
 import {types} from 'mobx-state-tree';
 import {v7 as newId} from 'uuid';
 import {addFile} from '../db/files';
 import {keepFile, pickFile, removeFile} from '../device/files';
+import {t} from '../locales/i18n';
 import {LIMITS} from '../rules/limits';
 import {change} from './changes';
 import Notices from './Notices';

@@ -1,6 +1,6 @@
-import {t} from 'i18next';
 import {applySnapshot, flow, getSnapshot, types} from 'mobx-state-tree';
 import {readValue, writeValue} from '../device/small_values';
+import {t} from '../locales/i18n';
 import Notices from './Notices';
 
 const STORAGE_KEY = 'preferences';

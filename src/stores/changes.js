@@ -1,5 +1,5 @@
-import {t} from 'i18next';
 import noop from 'lodash/noop';
+import {t} from '../locales/i18n';
 import Database from './Database';
 import Notices from './Notices';
 

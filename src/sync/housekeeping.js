@@ -33,12 +33,12 @@ export async function tidyAtLaunch(device, {isSyncOn}) {
     await releasePurgedBytes(tx);
     await resetUploads(tx, 'uploading');
   });
-  await device.db.read(emptyLog);
+  await device.db.writeQuietly(emptyLog);
 }
 
 // Leaves an empty device that belongs to `userId`, or with null to nobody.
 export async function eraseDevice(device, userId) {
   await withUnownedBytesRemoved(device, tx => eraseData(tx, userId));
   // The rows are gone either way, and the next launch empties the log.
-  await device.db.read(rewriteFile).catch(() => {});
+  await device.db.writeQuietly(rewriteFile).catch(() => {});
 }

@@ -22,6 +22,7 @@ export const LIGHT = {
   danger: '#A94442',
   onDanger: '#FFFFFF',
   success: '#166534',
+  praise: '#BE185D',
   heat: ['#FFF1D6', '#FFD699', '#FFB04D', '#FF8800'],
   onHeat: ['#000000', '#000000', '#000000', '#000000'],
 };
@@ -49,6 +50,7 @@ export const DARK = {
   danger: '#F87171',
   onDanger: '#000000',
   success: '#6EE7A0',
+  praise: '#F9A8D4',
   heat: ['#3D352B', '#75491A', '#CC7410', '#FF9D2E'],
   onHeat: ['#E5E7EB', '#FFFFFF', '#000000', '#000000'],
 };

@@ -1,4 +1,4 @@
-import {t} from 'i18next';
+import {t} from '../locales/i18n';
 
 // What a section, draft, reader or tag goes by, or the words for having none.
 // Two projects can each have a "Chapter 1", so a subproject's says whose it is.

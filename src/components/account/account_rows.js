@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import Account from '../../stores/Account';
 import Premium from '../../stores/Premium';
@@ -12,7 +12,6 @@ import {askToDeleteAccount, askToSignOut} from './questions';
 import {showProblem} from './request_problem';
 
 export default observer(function AccountRows() {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {user, expired_user: expired} = Account;
   return (

@@ -1,7 +1,7 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {readConflicts} from '../../db/sync/conflicts';
+import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
 import Sync from '../../stores/Sync';
 import {useRead} from '../../stores/use_read';
@@ -12,7 +12,6 @@ import Button from '../common/button';
 const OVERVIEWS = ['Projects', 'Project'];
 
 const SyncNews = observer(function () {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const count = useRead(readConflicts, {}, {throwOnError: false})?.length;
   const link = (title, screen) => (
@@ -40,7 +39,6 @@ const SyncNews = observer(function () {
 });
 
 export default observer(function OfflineBanner() {
-  const {t} = useTranslation();
   const {name} = useRoute();
   return (
     <>

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   dismissConflict,
   readConflicts,
   restoreConflict,
 } from '../../db/sync/conflicts';
+import {t} from '../../locales/i18n';
 import {change} from '../../stores/changes';
 import {useRead} from '../../stores/use_read';
 import {cardStyle} from '../../theme/card';
@@ -17,7 +17,6 @@ import Button from '../common/button';
 const SHOWN_AT_ONCE = 10;
 
 function ConflictCard({conflict}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {tableName, field, projectTitle, context, text, current} = conflict;
   const place = t(`overwritten.field.${tableName}.${field}`);
@@ -51,7 +50,6 @@ function ConflictCard({conflict}) {
 }
 
 export default function OverwrittenText() {
-  const {t} = useTranslation();
   const styles = useStyles();
   const conflicts = useRead(readConflicts) ?? [];
   return (

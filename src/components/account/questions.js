@@ -1,11 +1,11 @@
-import {t} from 'i18next';
 import {countUnsent} from '../../db/sync/ownership';
 import {showToast} from '../../device/toast';
+import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
 import AccountData from '../../stores/AccountData';
 import {readOnce} from '../../stores/changes';
 import Premium from '../../stores/Premium';
-import {ask, confirm} from '../sheets/open_sheet';
+import {ask, confirm} from '../sheets/prompts';
 
 async function confirmErase() {
   const unsent = Object.entries(await readOnce(countUnsent))

@@ -1,4 +1,4 @@
-import {t} from 'i18next';
+import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
 
 export const describeProblem = code =>

@@ -1,9 +1,9 @@
 import {useMutation} from '@tanstack/react-query';
 import keyBy from 'lodash/keyBy';
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {settings} from '../../device/settings';
 import {requestIdentity} from '../../device/sign_in';
+import {t} from '../../locales/i18n';
 import {credentials, findProblems} from '../../rules/fields';
 import Account from '../../stores/Account';
 import AppText from '../common/app_text';
@@ -15,7 +15,6 @@ import {describeProblem, showProblem} from './request_problem';
 
 // `kind` is that of its main button.
 export default function SignInForm({kind, onSignedIn}) {
-  const {t} = useTranslation();
   const passwordInput = useRef(null);
   const [email, setEmail] = useState(Account.expired_user?.email ?? '');
   const [password, setPassword] = useState('');

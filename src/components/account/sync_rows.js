@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
 import Sync from '../../stores/Sync';
 import {useSyncStatus} from '../../stores/SyncStatus';
@@ -11,7 +11,7 @@ import Row from '../cells/row';
 import {askAboutData} from './questions';
 import {describeProblem, showProblem} from './request_problem';
 
-function describeState(t, {syncedAt}) {
+function describeState({syncedAt}) {
   if (Sync.is_running) {
     return syncedAt
       ? t('sync.running')
@@ -26,7 +26,6 @@ function describeState(t, {syncedAt}) {
 }
 
 function Failures({status: {failures, failed}}) {
-  const {t} = useTranslation();
   return (
     <>
       {failures.map(({key, table, name, code}) => (
@@ -49,7 +48,6 @@ function Failures({status: {failures, failed}}) {
 }
 
 const Status = observer(function () {
-  const {t} = useTranslation();
   const status = useSyncStatus();
   return (
     status && (
@@ -69,7 +67,7 @@ const Status = observer(function () {
           icon="sync"
           tone="accentText"
           title={t('sync.now')}
-          detail={describeState(t, status)}
+          detail={describeState(status)}
           onPress={() => Sync.syncNow().catch(showProblem)}
         />
       </>
@@ -78,7 +76,6 @@ const Status = observer(function () {
 });
 
 export default observer(function SyncRows() {
-  const {t} = useTranslation();
   return (
     <View>
       <GroupHeading title={t('sync.title')} />

@@ -1,5 +1,5 @@
-import {t} from 'i18next';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import {entryName} from '../../utils/entry_name';

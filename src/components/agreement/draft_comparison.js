@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {readComparison} from '../../db/comparison';
+import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {useRead} from '../../stores/use_read';
 import LinkRow from '../cells/link_row';
@@ -12,7 +12,7 @@ import EmptyState from '../common/empty_state';
 import Icon from '../common/icon';
 import List from '../common/list';
 import Pill from '../common/pill';
-import {choose} from '../sheets/open_sheet';
+import {choose} from '../sheets/prompts';
 import {optionFor} from '../sheets/pickers';
 import ComparisonRow from './comparison_row';
 import {useOpenNotes} from './use_open_notes';
@@ -20,7 +20,6 @@ import {useOpenNotes} from './use_open_notes';
 const keyOf = row => row.tag.id;
 
 export default observer(function DraftComparison({view}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'comparison');

@@ -2,7 +2,6 @@ import clamp from 'lodash/clamp';
 import max from 'lodash/max';
 import round from 'lodash/round';
 import {memo, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   Animated,
   Platform,
@@ -10,6 +9,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {GUTTER, TYPE} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -35,7 +35,6 @@ function measure(width, fontScale, tagCount) {
 // tags follow them the other, so both stay in view. Only cells near the screen
 // are drawn.
 export default memo(function SectionMap({agreement: {cards, rows}, onOpen}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const screen = useWindowDimensions();
   const [textScale, setTextScale] = useState(screen.fontScale);

@@ -1,6 +1,6 @@
-import {t} from 'i18next';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {themedStyles} from '../../theme/theme';
 import {entryName} from '../../utils/entry_name';

@@ -1,6 +1,6 @@
 import {useContext} from 'react';
 import {GestureContext} from '../common/touchable';
-import {showActions} from '../sheets/open_sheet';
+import {showActions} from '../sheets/prompts';
 
 // Lifting the finger would click whatever the sheet has put under it.
 function ignoreRelease() {

@@ -1,12 +1,9 @@
-import {t} from 'i18next';
-import memoize from 'lodash/memoize';
+import {t} from '../../locales/i18n';
 
-// Each row of a list names its whole menu, and i18next keeps nothing between
-// lookups.
-const titleOf = memoize(key => t(key));
-
+// One item of a More sheet, a long-press menu or a selection bar.
 export const menuAction = (titleKey, icon, onPress) => ({
-  title: titleOf(titleKey),
+  title: t(titleKey),
   icon,
+  isDestructive: icon === 'delete',
   onPress,
 });

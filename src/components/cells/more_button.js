@@ -1,6 +1,6 @@
-import {t} from 'i18next';
+import {t} from '../../locales/i18n';
 import IconButton from '../common/icon_button';
-import {showActions} from '../sheets/open_sheet';
+import {showActions} from '../sheets/prompts';
 
 // The visible way to what a long press or a swipe offers.
 export default function MoreButton({name, actions}) {

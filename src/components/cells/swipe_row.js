@@ -1,6 +1,6 @@
-import {t} from 'i18next';
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {Platform, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {themedStyles} from '../../theme/theme';
 import Button from '../common/button';
 import {GestureContext} from '../common/touchable';

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -9,7 +9,6 @@ import IconButton from './icon_button';
 import Touchable from './touchable';
 
 export default observer(function NoticeBar({failuresOnly}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {undo} = Notices;
   const message = failuresOnly && undo ? null : Notices.message;

@@ -1,12 +1,11 @@
 import range from 'lodash/range';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import Pill from './pill';
 
 // "1–100", "101–200", … for a list too long to mount whole. `start` is an index.
 export default function Pages({count, size, start, onChange}) {
-  const {t} = useTranslation();
   return (
     count > size && (
       <View style={COLUMN}>

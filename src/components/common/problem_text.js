@@ -1,4 +1,4 @@
-import {t} from 'i18next';
+import {t} from '../../locales/i18n';
 import AppText from './app_text';
 import {useAnnouncement} from './use_announcement';
 

@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
-import {confirm} from '../sheets/open_sheet';
+import {t} from '../../locales/i18n';
+import {confirm} from '../sheets/prompts';
 import Banner from './banner';
 import Button from './button';
 
 // Goes at the foot of a form, where it moves nothing when it appears.
 export default observer(function UnsavedBanner({form}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
 
   async function discard() {

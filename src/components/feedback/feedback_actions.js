@@ -1,7 +1,7 @@
-import {t} from 'i18next';
 import {countNotesIn, deleteFeedback} from '../../db/feedback';
+import {t} from '../../locales/i18n';
 import {change, readOnce} from '../../stores/changes';
-import {confirm} from '../sheets/open_sheet';
+import {confirm} from '../sheets/prompts';
 
 async function remove(sessionId) {
   const count = await readOnce(countNotesIn, {sessionId});

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import LinkRow from '../cells/link_row';
 import SwitchRow from '../cells/switch_row';
 import AppText from '../common/app_text';
@@ -10,8 +10,6 @@ import DayRow from './day_row';
 
 // Whose feedback it is, and what it is on: the part of the form above its lines.
 export default observer(function FeedbackDetails({form, catalog}) {
-  const {t} = useTranslation();
-
   function pickerFor(facet, save) {
     const chosenId = form[`${facet}Id`];
     const choose = t(`picker.choose.${facet}`);

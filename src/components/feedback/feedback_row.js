@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {formatDay} from '../../utils/dates';
 import {entryName} from '../../utils/entry_name';
 import MoreButton from '../cells/more_button';

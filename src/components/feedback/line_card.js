@@ -1,7 +1,7 @@
-import {t} from 'i18next';
 import {observer} from 'mobx-react';
 import {useLayoutEffect, useRef, useState} from 'react';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {cardStyle} from '../../theme/card';
 import {themedStyles} from '../../theme/theme';
 import Button from '../common/button';

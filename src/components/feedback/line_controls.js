@@ -1,6 +1,6 @@
-import {t} from 'i18next';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import Input from '../common/input';
 import Pill from '../common/pill';
 import ProblemText from '../common/problem_text';

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
+import {t} from '../../locales/i18n';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import Button from '../common/button';
 import Pages from '../common/pages';
@@ -18,7 +18,6 @@ const keyOf = line => line.key;
 
 // Not a FlashList: that would hand a field that is being typed in to another line.
 export default observer(function LineList({form, catalog, tags}) {
-  const {t} = useTranslation();
   const list = useRef();
   const count = form.lines.length;
   const shownCount = useRef(count);

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
@@ -9,7 +9,6 @@ import Button from '../common/button';
 
 // What the reader wrote, held in view while the lines scroll below it.
 export default observer(function SourcePanel({form}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -1,8 +1,8 @@
-import {t} from 'i18next';
 import {deleteFile, renameFile, updateFile} from '../../db/files';
+import {t} from '../../locales/i18n';
 import {FILE_KINDS, NAME_FIELDS} from '../../rules/tables';
 import {change} from '../../stores/changes';
-import {askForText} from '../sheets/open_sheet';
+import {askForText} from '../sheets/prompts';
 
 export const saveFile = (file, fields) =>
   change(tx => updateFile(tx, file.id, fields));

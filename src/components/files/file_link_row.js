@@ -1,19 +1,18 @@
-import {useTranslation} from 'react-i18next';
 import {readFiles} from '../../db/files';
+import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import FileImports from '../../stores/FileImports';
 import {useRead} from '../../stores/use_read';
 import LinkRow from '../cells/link_row';
 import Row from '../cells/row';
 import IconButton from '../common/icon_button';
-import {choose} from '../sheets/open_sheet';
+import {choose} from '../sheets/prompts';
 import {describeFile, shortName} from './file_text';
 import ImportProgress from './import_progress';
 
 // Links a feedback or a note to one of the project's files, or to a new one.
 // Import is not in the sheet, since a browser's picker needs the tap itself.
 export default function FileLinkRow({fileId, onChange, ...origin}) {
-  const {t} = useTranslation();
   const {projectId} = origin;
   const files = useRead(readFiles, {projectId}) ?? [];
   const linked = files.find(file => file.id === fileId);

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {FILE_KINDS} from '../../rules/tables';
 import {GUTTER} from '../../theme/metrics';
 import LinkRow from '../cells/link_row';
@@ -12,8 +12,6 @@ import OpenFileButton from './open_file_button';
 
 // The top of a file's screen. Each choice is saved by its tap.
 export default function FileProperties({file}) {
-  const {t} = useTranslation();
-
   async function pick(facet) {
     const id = await pickEntry(facet, file.projectId, file[facet]?.id ?? null);
     if (id !== undefined) {

@@ -1,5 +1,5 @@
-import {t} from 'i18next';
 import prettyBytes from 'pretty-bytes';
+import {t} from '../../locales/i18n';
 
 const HEAD = 45;
 const TAIL = 14;

@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import FileImports from '../../stores/FileImports';
 import {useColors} from '../../theme/theme';
 import AppText from '../common/app_text';
@@ -8,7 +8,6 @@ import Meter from '../common/meter';
 
 // A phone's copy reports nothing until it ends, so there is a spinner too.
 export default observer(function ImportProgress({projectId, style}) {
-  const {t} = useTranslation();
   const colors = useColors();
   return FileImports.runningIn(projectId).map(([id, {name, percent}]) => (
     <View

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {readFile} from '../../db/files';
 import {openFile} from '../../device/files';
+import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
 import Sync from '../../stores/Sync';
 import {useRead} from '../../stores/use_read';
@@ -9,7 +9,6 @@ import Button from '../common/button';
 
 // The file is read ahead of the tap: a browser opens a tab only during one.
 export default function OpenFileButton({fileId, title}) {
-  const {t} = useTranslation();
   const file = useRead(readFile, {fileId});
   const [isDownloading, setIsDownloading] = useState(false);
 

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {useCallback, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {readFilterCounts} from '../../db/note_list';
+import {t} from '../../locales/i18n';
 import {useRead} from '../../stores/use_read';
 import Field from '../common/field';
 import OptionList, {LONG_LIST, matchingOptions} from '../sheets/option_list';
@@ -9,7 +9,6 @@ import Sheet from '../sheets/sheet';
 
 // Each tap applies at once, so the screen behind is ready when the sheet closes.
 export default observer(function FilterSheet({view, facet}) {
-  const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [args] = useState(() => ({...view.filtered, facet}));
   const values = useRead(readFilterCounts, args);
@@ -35,7 +34,7 @@ export default observer(function FilterSheet({view, facet}) {
           detail: isCurrent ? t('picker.current') : undefined,
           group: owner,
         })),
-    [args, facet, isStatus, t, values],
+    [args, facet, isStatus, values],
   );
 
   const toggle = useCallback(

@@ -1,9 +1,9 @@
-import {t} from 'i18next';
 import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react';
 import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 import {readCatalog} from '../../db/catalog';
+import {t} from '../../locales/i18n';
 import {
   countFilters,
   FACETS,
@@ -16,7 +16,7 @@ import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Pill from '../common/pill';
-import {openSheet} from '../sheets/open_sheet';
+import {presentSheet} from '../sheets/prompts';
 import {nameIn} from '../sheets/pickers';
 
 const FacetPill = memo(function Facet({view, facet, names}) {
@@ -31,7 +31,7 @@ const FacetPill = memo(function Facet({view, facet, names}) {
       text={text ?? t(`facet.${facet}`)}
       label={[t(`filters.by.${facet}`), ...names].join(', ')}
       isActive={names.length > 0}
-      onPress={() => openSheet('filter', {view, facet})}
+      onPress={() => presentSheet('filter', {view, facet})}
     />
   );
 }, isEqual);

@@ -1,9 +1,8 @@
-import {useTranslation} from 'react-i18next';
+import {t} from '../../locales/i18n';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
 
 export default function NoMatch({view}) {
-  const {t} = useTranslation();
   return (
     <EmptyState
       icon="search"

@@ -1,11 +1,10 @@
 import {useLayoutEffect, useMemo, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../../locales/i18n';
 import Button from '../common/button';
 import HeaderOptions from './header_options';
 
 // The header is drawn apart from the form, and should not be on each keystroke.
 export default function FormHeader({title, onSave}) {
-  const {t} = useTranslation();
   const save = useRef(onSave);
   useLayoutEffect(() => {
     save.current = onSave;
@@ -18,7 +17,7 @@ export default function FormHeader({title, onSave}) {
         onPress={() => save.current()}
       />
     ),
-    [t],
+    [],
   );
   return <HeaderOptions title={title}>{button}</HeaderOptions>;
 }

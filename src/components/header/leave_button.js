@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../../locales/i18n';
 import IconButton from '../common/icon_button';
 
 export default memo(function LeaveButton({isModal}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const icon = isModal ? 'close' : 'back';
   return (

@@ -1,5 +1,5 @@
-import {t} from 'i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {percentOf} from '../../rules/percent';
 import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';

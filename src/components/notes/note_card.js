@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {t} from 'i18next';
 import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react';
 import {memo} from 'react';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {cardStyle} from '../../theme/card';
 import {GUTTER, TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';

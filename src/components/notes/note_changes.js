@@ -1,4 +1,3 @@
-import {t} from 'i18next';
 import {
   addTagToNotes,
   deleteNotes,
@@ -7,10 +6,11 @@ import {
   updateNotes,
 } from '../../db/notes';
 import {readTags} from '../../db/tags';
+import {t} from '../../locales/i18n';
 import {NAME_FIELDS} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
 import Notices from '../../stores/Notices';
-import {choose} from '../sheets/open_sheet';
+import {choose} from '../sheets/prompts';
 import {pickEntry, pickPriority} from '../sheets/pickers';
 import {tagOption} from '../tags/tag_actions';
 

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {reassignNote, setNotesStatus, updateNotes} from '../../db/notes';
+import {t} from '../../locales/i18n';
 import {change} from '../../stores/changes';
 import {formatMoment} from '../../utils/dates';
 import LinkRow from '../cells/link_row';
@@ -22,7 +22,6 @@ const PLACES = [
 
 // All of a note that is set by a tap, and so is saved by that tap.
 export default function NoteProperties({note, catalog}) {
-  const {t} = useTranslation();
   const update = fields => change(tx => updateNotes(tx, [note.id], fields));
 
   async function move({facet, field, save}) {

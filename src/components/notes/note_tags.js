@@ -1,8 +1,8 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {addTagToNotes} from '../../db/notes';
 import {readTags, untagNotes} from '../../db/tags';
+import {t} from '../../locales/i18n';
 import {nameKey} from '../../rules/text';
 import {change} from '../../stores/changes';
 import {useRead} from '../../stores/use_read';
@@ -12,7 +12,6 @@ import TagToggles, {commonNames} from '../tags/tag_toggles';
 
 // The tag being typed is text like any other, so `form` keeps it.
 export default observer(function NoteTags({note, form}) {
-  const {t} = useTranslation();
   const tags = useRead(readTags, {projectId: note.projectId}) ?? [];
   const typed = form.textOf('tag');
   const setTag = (name, isOn) =>

@@ -1,18 +1,17 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import Icon from '../common/icon';
 import IconButton from '../common/icon_button';
 import Input from '../common/input';
 import Pill from '../common/pill';
-import {choose} from '../sheets/open_sheet';
+import {choose} from '../sheets/prompts';
 
 const GROUPINGS = ['section', 'draft', 'reader'];
 
 export default observer(function NotesToolbar({view, selection}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const grouping = t(`notes.grouped.${view.group_by}`);
 

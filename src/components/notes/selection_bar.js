@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {readNoteIds} from '../../db/note_list';
+import {t} from '../../locales/i18n';
 import {readOnce} from '../../stores/changes';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -9,14 +9,13 @@ import AppText from '../common/app_text';
 import Button from '../common/button';
 import Icon from '../common/icon';
 import Touchable from '../common/touchable';
-import {showActions} from '../sheets/open_sheet';
+import {showActions} from '../sheets/prompts';
 import {actionsForNotes} from './note_actions';
 
 const IN_BAR = 5;
 
 // What can be done to the ticked notes. Doing it ends the selection.
 export default observer(function SelectionBar({selection, query}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   if (!selection.is_active) {
     return null;

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {addSections} from '../../db/sections';
+import {t} from '../../locales/i18n';
 import {change} from '../../stores/changes';
-import {SECTION_NAMES} from '../../utils/section_names';
+import {SECTION_NAMES} from '../../intake/section_names';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Field from '../common/field';
@@ -16,7 +16,6 @@ const USUAL_RUN = 30;
 
 // `index` is where they go, and `count` is how many sections there are now.
 export default function AddSectionsSheet({projectId, index, count}) {
-  const {t} = useTranslation();
   const [way, setWay] = useState('one');
   const [typed, setTyped] = useState({
     name: '',

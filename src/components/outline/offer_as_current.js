@@ -1,8 +1,8 @@
-import {t} from 'i18next';
 import {readCatalog} from '../../db/catalog';
 import {makeDraftCurrent} from '../../db/drafts';
+import {t} from '../../locales/i18n';
 import {change, readOnce} from '../../stores/changes';
-import {confirm} from '../sheets/open_sheet';
+import {confirm} from '../sheets/prompts';
 
 // A project's first draft is current by itself, so that one is not asked about.
 export async function offerAsCurrent(projectId, draftId) {

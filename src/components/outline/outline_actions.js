@@ -1,4 +1,3 @@
-import {t} from 'i18next';
 import {readCatalog} from '../../db/catalog';
 import {
   addDraft,
@@ -8,11 +7,12 @@ import {
   renameDraft,
 } from '../../db/drafts';
 import {deleteSection, moveSection, renameSection} from '../../db/sections';
+import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
 import {menuAction} from '../cells/menu_action';
-import {askForText, choose, openSheet} from '../sheets/open_sheet';
+import {askForText, choose, presentSheet} from '../sheets/prompts';
 import {optionFor} from '../sheets/pickers';
 import {offerAsCurrent} from './offer_as_current';
 
@@ -46,7 +46,7 @@ const askForName = (facet, props) =>
 export async function addEntries(facet, projectId, index) {
   const {length: count} = await othersOf(facet, {projectId});
   if (facet === 'section') {
-    return openSheet('addSections', {projectId, index, count});
+    return presentSheet('addSections', {projectId, index, count});
   }
   const id = await askForName(facet, {
     title: t('outline.draft.add'),

@@ -1,7 +1,7 @@
-import {t} from 'i18next';
 import {deleteProject, updateProject} from '../../db/projects';
+import {t} from '../../locales/i18n';
 import {change} from '../../stores/changes';
-import {confirm} from '../sheets/open_sheet';
+import {confirm} from '../sheets/prompts';
 
 async function remove({id, title, notes, files, subprojects}) {
   const isSure = await confirm({

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {countHiddenNotes} from '../../db/note_list';
 import {readUnsavedRoutes} from '../../db/unsaved';
+import {t} from '../../locales/i18n';
 import {useRead} from '../../stores/use_read';
 import Banner from '../common/banner';
 import Button from '../common/button';
@@ -11,7 +11,6 @@ import Button from '../common/button';
 const ON_EVERY_VISIT = {staleTime: 0};
 
 export function UnsavedForms({projectId}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [route] = useRead(readUnsavedRoutes, {projectId}, ON_EVERY_VISIT) ?? [];
   return (
@@ -30,7 +29,6 @@ export function UnsavedForms({projectId}) {
 }
 
 export const HiddenNotes = observer(function Hidden({view}) {
-  const {t} = useTranslation();
   const sessionId = view.saved_session_id;
   const count = useRead(
     countHiddenNotes,

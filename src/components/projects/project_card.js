@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {percentOf} from '../../rules/percent';
 import {cardStyle} from '../../theme/card';
 import {GUTTER} from '../../theme/metrics';
@@ -14,7 +14,6 @@ import Touchable from '../common/touchable';
 import {projectActions} from './project_actions';
 
 export default function ProjectCard({project}) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const {id, title, description, notes, open, complete} = project;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../../locales/i18n';
 import MoreButton from '../cells/more_button';
 import IconButton from '../common/icon_button';
 import HeaderOptions from '../header/header_options';
@@ -8,7 +8,6 @@ import {editProjectAction} from './project_actions';
 
 // Setting a header draws the whole stack again, so it waits for a new title.
 export default memo(function ProjectHeader({projectId, title}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const actions = [
     editProjectAction(navigation, projectId),

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
-import {useTranslation} from 'react-i18next';
 import {readProjects} from '../../db/projects';
+import {t} from '../../locales/i18n';
 import {useRead} from '../../stores/use_read';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
@@ -10,7 +10,6 @@ import ProjectCard from './project_card';
 
 // The top-level projects, or one project's subprojects.
 export default function ProjectList({parentId = null, empty, create}) {
-  const {t} = useTranslation();
   const projects = useRead(readProjects, {parentId});
   if (!projects) {
     return null;

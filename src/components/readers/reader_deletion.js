@@ -1,7 +1,7 @@
-import {t} from 'i18next';
 import {countNotesOfReader, deleteReader} from '../../db/readers';
+import {t} from '../../locales/i18n';
 import {change, readOnce} from '../../stores/changes';
-import {ask} from '../sheets/open_sheet';
+import {ask} from '../sheets/prompts';
 
 function askAboutNotes(name, {notes: count, projects}) {
   const where = t('readers.inProjects', {count: projects});

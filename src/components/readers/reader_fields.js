@@ -1,6 +1,6 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {GUTTER} from '../../theme/metrics';
 import Field from '../common/field';
 
@@ -10,7 +10,6 @@ const PHONE_KEYS =
 
 // Autofill is off, since it would offer the writer's own details.
 export default observer(function ReaderFields({form, onSave}) {
-  const {t} = useTranslation();
   const line = field => ({
     label: t(`readers.fields.${field}`),
     autoComplete: 'off',

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {TickedNotes} from '../../stores/models/TickedNotes';
 import {GUTTER} from '../../theme/metrics';
 import GroupHeading from '../cells/group_heading';
@@ -11,7 +11,6 @@ import SelectionBar from '../notes/selection_bar';
 
 // One reader's notes in a project and its subprojects, under its children.
 export default function ReaderNotes({projectId, readerId, children}) {
-  const {t} = useTranslation();
   const [selection] = useState(() => TickedNotes.create());
   const query = {
     projectId,

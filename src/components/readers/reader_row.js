@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {t} from 'i18next';
+import {t} from '../../locales/i18n';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import Row from '../cells/row';

@@ -1,19 +1,18 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {readExportable, writeProjectCsv} from '../../db/export';
 import {shareTextFile} from '../../device/share';
+import {t} from '../../locales/i18n';
 import {readOnce} from '../../stores/changes';
 import Notices from '../../stores/Notices';
 import {useRead} from '../../stores/use_read';
 import GroupHeading from '../cells/group_heading';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
-import {choose} from '../sheets/open_sheet';
+import {choose} from '../sheets/prompts';
 import {optionFor} from '../sheets/pickers';
 
 export default function ExportRows() {
-  const {t} = useTranslation();
   const projects = useRead(readExportable);
   const [isExporting, setIsExporting] = useState(false);
 

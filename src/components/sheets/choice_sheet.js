@@ -1,6 +1,6 @@
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
+import {t} from '../../locales/i18n';
 import {cleanText, nameKey} from '../../rules/text';
 import {fieldProblem} from '../../utils/field_problem';
 import Row from '../cells/row';
@@ -13,7 +13,6 @@ import {useSheetSubmit} from './use_sheet_submit';
 // Picks one of `options`. With `adding: {label, table, field, onAdd(name)}`, a
 // name that is not among them can be added, and `onAdd`'s result is the answer.
 export default function ChoiceSheet({title, message, options, chosen, adding}) {
-  const {t} = useTranslation();
   const close = useCloseSheet();
   const [query, setQuery] = useState('');
   const chosenIds = useCallback(() => [chosen], [chosen]);

@@ -1,7 +1,7 @@
 import {computed} from 'mobx';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {t} from '../../locales/i18n';
 import {foldForSearch, searchWords} from '../../utils/search_text';
 import GroupHeading from '../cells/group_heading';
 import Row from '../cells/row';
@@ -70,7 +70,6 @@ export default function OptionList({
   onPress,
   header,
 }) {
-  const {t} = useTranslation();
   const {height} = useWindowDimensions();
 
   const renderOption = ({item: {group, ...option}, index}) => (

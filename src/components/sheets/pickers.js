@@ -1,14 +1,14 @@
-import {t} from 'i18next';
 import {readCatalog} from '../../db/catalog';
 import {addDraft} from '../../db/drafts';
 import {createReader} from '../../db/readers';
 import {addSections} from '../../db/sections';
+import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS, PRIORITIES} from '../../rules/tables';
 import {change, readOnce} from '../../stores/changes';
 import {entryName} from '../../utils/entry_name';
 import {offerAsCurrent} from '../outline/offer_as_current';
-import {choose} from './open_sheet';
+import {choose} from './prompts';
 
 const ADD = {
   section: async (tx, projectId, name) =>

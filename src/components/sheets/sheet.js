@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Platform, ScrollView, View} from 'react-native';
 import ActionSheet, {useSheetRef} from 'react-native-actions-sheet';
+import {t} from '../../locales/i18n';
 import {COLUMN_WIDTH, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
@@ -31,7 +31,6 @@ export default function Sheet({
   holdsText,
   children,
 }) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const close = useCloseSheet();
   const Body = hasList ? View : ScrollView;

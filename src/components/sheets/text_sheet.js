@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../../locales/i18n';
 import {cleanText} from '../../rules/text';
 import {fieldProblem} from '../../utils/field_problem';
 import Button from '../common/button';
@@ -16,7 +16,6 @@ export default function TextSheet({
   action,
   onSave,
 }) {
-  const {t} = useTranslation();
   const [text, setText] = useState(initial);
   const problem = fieldProblem(table, field, text);
   const {submit, shownProblem} = useSheetSubmit(problem, () =>

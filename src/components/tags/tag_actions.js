@@ -1,10 +1,10 @@
-import {t} from 'i18next';
 import {deleteTag, recolorTag, renameTag} from '../../db/tags';
+import {t} from '../../locales/i18n';
 import {NAME_FIELDS} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
 import {change} from '../../stores/changes';
 import {TAG_COLORS} from '../../theme/tag_colors';
-import {askForText, choose, confirm} from '../sheets/open_sheet';
+import {askForText, choose, confirm} from '../sheets/prompts';
 
 export const tagOption = tag => ({
   id: tag.name,

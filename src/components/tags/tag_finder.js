@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {cleanText, nameKey} from '../../rules/text';
 import {typedTagProblem} from '../../utils/field_problem';
 import {foldForSearch} from '../../utils/search_text';
@@ -19,7 +19,6 @@ export default function TagFinder({
   onDone,
   autoFocus,
 }) {
-  const {t} = useTranslation();
   const name = cleanText(text);
   const problem = typedTagProblem(text);
   const skipped = name === '' ? listed.map(nameKey) : [];

@@ -1,9 +1,20 @@
 import {codedError} from '../../utils/errors';
 import firstSchema from '../migrations/first_schema';
 import hebrewPoints from '../migrations/hebrew_points';
+import noteSearch from '../migrations/note_search';
+import praiseAndMerges from '../migrations/praise_and_merges';
+import syncQueue from '../migrations/sync_queue';
+import tagKeys from '../migrations/tag_keys';
 
 // Append only. The database's `user_version` counts those that have run.
-const MIGRATIONS = [firstSchema, hebrewPoints];
+const MIGRATIONS = [
+  firstSchema,
+  hebrewPoints,
+  praiseAndMerges,
+  noteSearch,
+  tagKeys,
+  syncQueue,
+];
 
 export async function pendingMigrations(execute) {
   const [{user_version: version}] = await execute('PRAGMA user_version');
@@ -13,9 +24,10 @@ export async function pendingMigrations(execute) {
   return MIGRATIONS.slice(version);
 }
 
+// A step is a statement, or a function of `tx` for what SQL cannot compute.
 export async function migrate(tx, migrations) {
-  for (const statement of migrations.flat()) {
-    await tx.all(statement);
+  for (const step of migrations.flat()) {
+    await (typeof step === 'function' ? step(tx) : tx.all(step));
   }
   await tx.all(`PRAGMA user_version = ${MIGRATIONS.length}`);
 }

@@ -1,7 +1,7 @@
 import {createQueue} from '../../utils/queue';
 import {createMemo} from './memo';
 import {migrate, pendingMigrations} from './migrate';
-import {prepareSettling, settleNotes} from './settle';
+import {prepareDeriving, deriveNotes} from './derived';
 import {reverseChange} from './write';
 
 const PRAGMAS = [
@@ -33,7 +33,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
       await all('BEGIN IMMEDIATE');
       try {
         result = await job(tx);
-        await settleNotes(tx);
+        await deriveNotes(tx);
         await all('COMMIT');
       } catch (error) {
         // After a full disk SQLite has already rolled back, and refuses this.
@@ -46,8 +46,11 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
     });
 
   const db = {
-    // For reads, and for single statements that no list depends on.
     read: job => inTurn(() => job({all, now, memo})),
+
+    // For a write that no list depends on, or that SQLite refuses to make in a
+    // transaction. Nobody is told of it.
+    writeQuietly: job => inTurn(() => job({all, now})),
 
     // For sync and housekeeping.
     transaction: async job => (await commit(job, false)).result,
@@ -77,7 +80,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
     if (migrations.length > 0) {
       await migrate(tx, migrations);
     }
-    await prepareSettling(tx);
+    await prepareDeriving(tx);
   });
   return db;
 }

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
-import {TABLES} from '../../rules/tables';
+import {OPTIONAL_FIELDS, STUB, TABLES} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
 import {foldForSearch} from '../../utils/search_text';
 
@@ -9,8 +9,13 @@ export const ROWS_PER_STATEMENT = 1000;
 
 export const FIELDS = mapValues(TABLES, schema => Object.keys(schema.shape));
 
+// The fields that a purge erases.
+export const CONTENT_FIELDS = mapValues(FIELDS, fields =>
+  fields.filter(field => !(field in STUB.shape)),
+);
+
 const BOOLEANS = mapValues(TABLES, ({shape}) =>
-  Object.keys(shape).filter(field => shape[field].type === 'boolean'),
+  Object.keys(shape).filter(field => shape[field].safeParse(true).success),
 );
 
 // Columns that SQLite cannot compute, since it folds only ASCII.
@@ -29,7 +34,7 @@ export const LIST = '(SELECT value FROM json_each(?))';
 
 export const isStub = (table, row) =>
   row.deletedAt !== null &&
-  FIELDS[table].slice(3).every(f => (row[f] ?? null) === null);
+  CONTENT_FIELDS[table].every(field => (row[field] ?? null) === null);
 
 const stubOf = ({id, updatedAt, deletedAt}) => ({
   id,
@@ -41,7 +46,14 @@ function decode(table, row) {
   if (isStub(table, row)) {
     return stubOf(row);
   }
-  BOOLEANS[table].forEach(field => (row[field] = row[field] === 1));
+  for (const field of BOOLEANS[table]) {
+    row[field] = row[field] === null ? null : row[field] === 1;
+  }
+  for (const field in OPTIONAL_FIELDS[table]) {
+    if (row[field] === null) {
+      delete row[field];
+    }
+  }
   return row;
 }
 

@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 import {findProblems} from '../../rules/fields';
-import {TABLES} from '../../rules/tables';
+import {OPTIONAL_FIELDS, TABLES} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
 import {isStub, rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
 
@@ -38,8 +38,9 @@ export const enqueue = (tx, table, edits) =>
   );
 
 function applyPatch(tx, table, previous, patch) {
+  const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
   const changed = Object.keys(patch).filter(
-    field => patch[field] !== previous?.[field],
+    field => patch[field] !== before?.[field],
   );
   // A row that is gone can be written again whole, but not patched.
   const isGone = !previous || isStub(table, previous);
@@ -58,7 +59,7 @@ function applyPatch(tx, table, previous, patch) {
   }
   const reversal = isGone
     ? {id: row.id, deletedAt: row.updatedAt}
-    : pick(previous, ['id', ...changed]);
+    : pick(before, ['id', ...changed]);
   return [{row, previous, reversal}];
 }
 

@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 import {LIMITS} from '../../rules/limits';
-import {FIELDS, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
+import {CONTENT_FIELDS, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
 import {deletedWithContents} from './deleted_rows';
 import {clearCursor} from './position';
 
@@ -21,7 +21,7 @@ export async function purgeDeletedRows(tx) {
     tx.now() - LIMITS.daysBeforePurge * DAY_MS,
   ).toISOString();
   for (const {table, where} of deletedWithContents(`deletedAt < '${limit}'`)) {
-    const content = FIELDS[table].slice(3).map(field => `"${field}"`);
+    const content = CONTENT_FIELDS[table].map(field => `"${field}"`);
     const stubs = await tx.all(
       `SELECT id, updatedAt, coalesce(deletedAt, ?) AS deletedAt FROM ${table}
       WHERE ${where} AND coalesce(${content.join(', ')}) IS NOT NULL`,

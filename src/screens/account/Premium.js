@@ -1,6 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import PointCard from '../../components/account/point_card';
 import {describeProblem} from '../../components/account/request_problem';
 import AppText from '../../components/common/app_text';
@@ -10,12 +9,12 @@ import ProblemText from '../../components/common/problem_text';
 import HeaderOptions from '../../components/header/header_options';
 import {billing} from '../../device/billing';
 import {hasServer} from '../../device/settings';
+import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import Account from '../../stores/Account';
 import PremiumStore from '../../stores/Premium';
 
 const Offer = observer(function ({navigation}) {
-  const {t} = useTranslation();
   const {mutate, isPending, error, data} = useMutation({
     mutationFn: action => action(),
   });
@@ -45,7 +44,6 @@ const Offer = observer(function ({navigation}) {
 });
 
 export default observer(function Premium({navigation}) {
-  const {t} = useTranslation();
   const isPremium = PremiumStore.is_unlocked;
   const limit = LIMITS.freeProjects;
   return (

@@ -1,12 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import SignInForm from '../../components/account/sign_in_form';
 import AppText from '../../components/common/app_text';
 import Page from '../../components/common/page';
 import HeaderOptions from '../../components/header/header_options';
 import {hasServer} from '../../device/settings';
+import {t} from '../../locales/i18n';
 
 export default function SignIn({navigation}) {
-  const {t} = useTranslation();
   // The user may have gone back while the backend was answering.
   const leave = () => navigation.isFocused() && navigation.goBack();
   return (

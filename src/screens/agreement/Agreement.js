@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import DraftComparison from '../../components/agreement/draft_comparison';
 import SectionMap from '../../components/agreement/section_map';
@@ -13,6 +12,7 @@ import AddFeedbackButton from '../../components/feedback/add_feedback_button';
 import FilterStrip from '../../components/filters/filter_strip';
 import NoMatch from '../../components/filters/no_match';
 import {readAgreement} from '../../db/agreement';
+import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {useRead} from '../../stores/use_read';
 import {COLUMN, GUTTER} from '../../theme/metrics';
@@ -20,7 +20,6 @@ import {COLUMN, GUTTER} from '../../theme/metrics';
 const VIEWS = ['tag', 'section', 'draft'];
 
 const CardsOrMap = observer(function Counts({view}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'agreement');
@@ -63,7 +62,6 @@ const CardsOrMap = observer(function Counts({view}) {
 });
 
 export default observer(function Agreement({view}) {
-  const {t} = useTranslation();
   const by = view.agreement_by;
   return (
     <>

@@ -1,7 +1,6 @@
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import differenceBy from 'lodash/differenceBy';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/common/empty_state';
 import FormStatus from '../../components/feedback/form_status';
 import LineList from '../../components/feedback/line_list';
@@ -13,6 +12,7 @@ import {readFeedback, saveFeedback} from '../../db/feedback';
 import {readNoteList} from '../../db/note_list';
 import {readTags} from '../../db/tags';
 import {showToast} from '../../device/toast';
+import {t} from '../../locales/i18n';
 import {FeedbackEditor} from '../../stores/models/FeedbackEditor';
 import {viewOf} from '../../stores/ProjectViews';
 import {useForm} from '../../stores/use_form';
@@ -40,7 +40,6 @@ function returnToNotes(navigation) {
 }
 
 export default function FeedbackForm({navigation, route}) {
-  const {t} = useTranslation();
   const {projectId, sessionId} = route.params;
   const form = useForm(
     FeedbackEditor,

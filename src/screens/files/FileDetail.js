@@ -1,6 +1,5 @@
 import range from 'lodash/range';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import GroupHeading from '../../components/cells/group_heading';
 import MoreButton from '../../components/cells/more_button';
 import AppText from '../../components/common/app_text';
@@ -11,10 +10,10 @@ import FileProperties from '../../components/files/file_properties';
 import LinkedNote from '../../components/files/linked_note';
 import HeaderOptions from '../../components/header/header_options';
 import {readFile} from '../../db/files';
+import {t} from '../../locales/i18n';
 import {useRead} from '../../stores/use_read';
 
 export default function FileDetail({navigation, route}) {
-  const {t} = useTranslation();
   const file = useRead(readFile, {fileId: route.params.fileId});
   const count = file?.notes ?? 0;
   const places = useMemo(() => range(count), [count]);

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
@@ -8,13 +7,13 @@ import FileRow from '../../components/files/file_row';
 import GroupedList from '../../components/common/grouped_list';
 import ImportProgress from '../../components/files/import_progress';
 import {readFiles} from '../../db/files';
+import {t} from '../../locales/i18n';
 import {FILE_KINDS} from '../../rules/tables';
 import FileImports from '../../stores/FileImports';
 import {useRead} from '../../stores/use_read';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 
 export default function Files({view}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const projectId = view.project_id;
   const files = useRead(readFiles, {projectId});

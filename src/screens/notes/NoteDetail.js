@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
@@ -13,6 +12,7 @@ import NoteProperties from '../../components/notes/note_properties';
 import NoteTags from '../../components/notes/note_tags';
 import {readCatalog} from '../../db/catalog';
 import {addTagToNotes, deleteNotes, readNote} from '../../db/notes';
+import {t} from '../../locales/i18n';
 import {cleanText} from '../../rules/text';
 import {textForm} from '../../stores/models/TextForm';
 import {useForm} from '../../stores/use_form';
@@ -23,7 +23,6 @@ const Form = textForm('notes', ['summary', 'comment', 'location']);
 
 // What is typed waits for Save; what is tapped is saved at once.
 export default observer(function NoteDetail({navigation, route}) {
-  const {t} = useTranslation();
   const {projectId, noteId} = route.params;
   const note = useRead(readNote, {noteId});
   const catalog = useRead(readCatalog, {projectId});

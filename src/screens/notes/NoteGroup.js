@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Banner from '../../components/common/banner';
 import Button from '../../components/common/button';
@@ -12,6 +11,7 @@ import {nameIn} from '../../components/sheets/pickers';
 import {readCatalog} from '../../db/catalog';
 import {readNoteIds} from '../../db/note_list';
 import {readTags} from '../../db/tags';
+import {t} from '../../locales/i18n';
 import {hasFilters, liveFilters, NONE} from '../../rules/filters';
 import {readOnce} from '../../stores/changes';
 import {TickedNotes} from '../../stores/models/TickedNotes';
@@ -33,7 +33,6 @@ const listOf = (...ids) => ids.filter(Boolean);
 
 // The notes behind one card, cell or row.
 export default observer(function NoteGroup({route}) {
-  const {t} = useTranslation();
   const [selection] = useState(() => TickedNotes.create());
   const {projectId, from, tag, section, draft, laterDraft} = route.params;
   const view = viewOf(projectId);

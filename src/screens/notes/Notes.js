@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import EmptyState from '../../components/common/empty_state';
 import AddFeedbackButton from '../../components/feedback/add_feedback_button';
@@ -9,10 +8,10 @@ import NoMatch from '../../components/filters/no_match';
 import NoteList from '../../components/notes/note_list';
 import NotesToolbar from '../../components/notes/notes_toolbar';
 import SelectionBar from '../../components/notes/selection_bar';
+import {t} from '../../locales/i18n';
 import {TickedNotes} from '../../stores/models/TickedNotes';
 
 export default observer(function Notes({view}) {
-  const {t} = useTranslation();
   const [selection] = useState(() => TickedNotes.create());
   const query = {
     ...view.filtered,

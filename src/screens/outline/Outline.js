@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
@@ -9,13 +8,13 @@ import HeaderOptions from '../../components/header/header_options';
 import {addEntries} from '../../components/outline/outline_actions';
 import OutlineList from '../../components/outline/outline_list';
 import {readOutline} from '../../db/outline';
+import {t} from '../../locales/i18n';
 import {useRead} from '../../stores/use_read';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 
 const FACETS = ['section', 'draft'];
 
 function Entries({projectId, facet}) {
-  const {t} = useTranslation();
   const entries = useRead(readOutline, {projectId, facet});
   if (!entries) {
     return null;
@@ -40,7 +39,6 @@ function Entries({projectId, facet}) {
 }
 
 export default function Outline({route}) {
-  const {t} = useTranslation();
   const [facet, setFacet] = useState(
     route.params.facet === 'draft' ? 'draft' : 'section',
   );

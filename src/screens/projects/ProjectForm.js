@@ -1,11 +1,11 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import Field from '../../components/common/field';
 import Page from '../../components/common/page';
 import UnsavedBanner from '../../components/common/unsaved_banner';
 import FormHeader from '../../components/header/form_header';
 import {liveRow} from '../../db/core/rows';
 import {createProject, isAtFreeLimit} from '../../db/projects';
+import {t} from '../../locales/i18n';
 import {readOnce} from '../../stores/changes';
 import {textForm} from '../../stores/models/TextForm';
 import Premium from '../../stores/Premium';
@@ -14,7 +14,6 @@ import {useForm} from '../../stores/use_form';
 const Form = textForm('projects', ['title', 'description']);
 
 export default observer(function ProjectForm({navigation, route}) {
-  const {t} = useTranslation();
   const {editedId, parentId = null} = route.params ?? {};
   const form = useForm(
     Form,

@@ -1,14 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import IconButton from '../../components/common/icon_button';
 import HeaderOptions from '../../components/header/header_options';
 import ProjectList from '../../components/projects/project_list';
 import {isAtFreeLimit} from '../../db/projects';
+import {t} from '../../locales/i18n';
 import {readOnce} from '../../stores/changes';
 import Premium from '../../stores/Premium';
 
 export default function Projects({navigation}) {
-  const {t} = useTranslation();
-
   async function create() {
     const needsPremium =
       !Premium.is_unlocked && (await readOnce(isAtFreeLimit));

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/common/empty_state';
 import ProjectList from '../../components/projects/project_list';
 import {readCatalog} from '../../db/catalog';
+import {t} from '../../locales/i18n';
 import {useRead} from '../../stores/use_read';
 
 export default function Subprojects({view}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const parentId = view.project_id;
   if (useRead(readCatalog, view.scope)?.project?.parentId) {

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
 import Page from '../../components/common/page';
@@ -10,13 +9,13 @@ import ReaderFields from '../../components/readers/reader_fields';
 import ReaderNotes from '../../components/readers/reader_notes';
 import {liveRow} from '../../db/core/rows';
 import {createReader} from '../../db/readers';
+import {t} from '../../locales/i18n';
 import {textForm} from '../../stores/models/TextForm';
 import {useForm} from '../../stores/use_form';
 
 const Form = textForm('readers', ['name', 'email', 'phone', 'info']);
 
 export default observer(function ReaderProfile({navigation, route}) {
-  const {t} = useTranslation();
   const {projectId, readerId} = route.params;
   const form = useForm(Form, `reader:${readerId ?? 'new'}`, async tx => ({
     original: readerId ? await liveRow(tx, 'readers', readerId) : null,

@@ -1,16 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import partition from 'lodash/partition';
-import {useTranslation} from 'react-i18next';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
 import FloatingButton from '../../components/common/floating_button';
 import GroupedList from '../../components/common/grouped_list';
 import ReaderRow from '../../components/readers/reader_row';
 import {readReaders} from '../../db/readers';
+import {t} from '../../locales/i18n';
 import {useRead} from '../../stores/use_read';
 
 export default function Readers({view}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const projectId = view.project_id;
   const readers = useRead(readReaders, {projectId});

@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import AccountRows from '../../components/account/account_rows';
 import OverwrittenText from '../../components/account/overwritten_text';
@@ -11,10 +10,10 @@ import Page from '../../components/common/page';
 import HeaderOptions from '../../components/header/header_options';
 import ExportRows from '../../components/settings/export_rows';
 import {settings} from '../../device/settings';
+import {t} from '../../locales/i18n';
 import Preferences from '../../stores/Preferences';
 
 export default observer(function Settings() {
-  const {t} = useTranslation();
   return (
     <Page>
       <HeaderOptions title={t('settings.title')} />

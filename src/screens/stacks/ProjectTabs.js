@@ -1,6 +1,5 @@
 import {observer} from 'mobx-react';
 import {memo, useEffect, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/common/empty_state';
 import {
   HiddenNotes,
@@ -10,6 +9,7 @@ import ProjectDescription from '../../components/projects/project_description';
 import ProjectHeader from '../../components/projects/project_header';
 import TabBar from '../../components/tabs/tab_bar';
 import {readCatalog} from '../../db/catalog';
+import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
 import {useRead} from '../../stores/use_read';
 import Agreement from '../agreement/Agreement';
@@ -35,7 +35,6 @@ const cover = ({children}) => <Covered>{children}</Covered>;
 const DRAW_AHEAD_MS = 400;
 
 const TabScreens = memo(function Screens({view}) {
-  const {t} = useTranslation();
   const [lazy, setLazy] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setLazy(false), DRAW_AHEAD_MS);
@@ -55,7 +54,7 @@ const TabScreens = memo(function Screens({view}) {
           </Tabs.Screen>
         );
       }),
-    [t, view],
+    [view],
   );
 
   return (
@@ -70,7 +69,6 @@ const TabScreens = memo(function Screens({view}) {
 });
 
 export default observer(function ProjectTabs({route}) {
-  const {t} = useTranslation();
   const {projectId} = route.params;
   const view = viewOf(projectId);
   const project = useRead(readCatalog, view.scope)?.project;

@@ -6,11 +6,11 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {observer} from 'mobx-react';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {useAnnouncement} from '../../components/common/use_announcement';
 import LeaveButton from '../../components/header/leave_button';
-import {navigationRef} from '../../stores/navigation_ref';
+import {t} from '../../locales/i18n';
+import {rootNavigator} from '../../stores/root_navigator';
 import Notices from '../../stores/Notices';
 import Preferences from '../../stores/Preferences';
 import {useColors} from '../../theme/theme';
@@ -73,12 +73,11 @@ const SpokenNotices = observer(function Spoken() {
 });
 
 export default observer(function RootStack() {
-  const {t} = useTranslation();
   const colors = useColors();
   const theme = useMemo(() => navigationTheme(colors), [colors]);
   return (
     <NavigationContainer
-      ref={navigationRef}
+      ref={rootNavigator}
       theme={theme}
       linking={linking}
       documentTitle={{

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
+import {t} from '../../locales/i18n';
 import {queryClient} from '../../stores/query_client';
 
 // Takes the place of a screen that threw.
 export default function Crashed({resetErrorBoundary}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
 
   function retry() {

@@ -1,8 +1,8 @@
 import {useCallback, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
+import {t} from '../../locales/i18n';
 import Database from '../../stores/Database';
 import {loadProjectViews} from '../../stores/ProjectViews';
 import {startServices} from '../../stores/services';
@@ -12,7 +12,6 @@ const EXPLAINED = ['insecure_context', 'newer_database', 'storage_full'];
 
 // Shows its children once the database is open, and otherwise says why it is not.
 export default function Startup({children}) {
-  const {t} = useTranslation();
   const colors = useColors();
   const [state, setState] = useState('opening');
 

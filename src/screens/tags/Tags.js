@@ -1,19 +1,18 @@
-import {useTranslation} from 'react-i18next';
 import ActionRow from '../../components/cells/action_row';
 import MoreButton from '../../components/cells/more_button';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
 import List from '../../components/common/list';
 import HeaderOptions from '../../components/header/header_options';
-import {showActions} from '../../components/sheets/open_sheet';
+import {showActions} from '../../components/sheets/prompts';
 import ColorDot from '../../components/tags/color_dot';
 import {tagActions} from '../../components/tags/tag_actions';
 import {readTags} from '../../db/tags';
+import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
 import {useRead} from '../../stores/use_read';
 
 export default function Tags({route}) {
-  const {t} = useTranslation();
   const view = viewOf(route.params.projectId);
   const tags = useRead(readTags, view.scope);
 

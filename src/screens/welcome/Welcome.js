@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import PointCard from '../../components/account/point_card';
 import SignInForm from '../../components/account/sign_in_form';
@@ -6,10 +5,10 @@ import AppText from '../../components/common/app_text';
 import Button from '../../components/common/button';
 import Page from '../../components/common/page';
 import {hasServer} from '../../device/settings';
+import {t} from '../../locales/i18n';
 import Preferences from '../../stores/Preferences';
 
 export default function Welcome() {
-  const {t} = useTranslation();
   return (
     <Page>
       <View style={styles.top}>

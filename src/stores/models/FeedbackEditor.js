@@ -1,14 +1,14 @@
-import {t} from 'i18next';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
 import {getSnapshot, types} from 'mobx-state-tree';
 import {FEEDBACK_FIELDS} from '../../db/feedback';
+import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {cleanText, nameKey, textLength} from '../../rules/text';
 import {typedTagProblem} from '../../utils/field_problem';
-import {findInsertion} from '../../utils/paste/edit';
-import {splitIntoPoints} from '../../utils/paste/points';
+import {findInsertion} from '../../intake/paste/edit';
+import {splitIntoPoints} from '../../intake/paste/points';
 import {resumeFeedback} from '../../utils/resume_feedback';
 import Notices from '../Notices';
 import {FeedbackLine} from './FeedbackLine';

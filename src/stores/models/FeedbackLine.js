@@ -2,7 +2,7 @@ import {getParent, types} from 'mobx-state-tree';
 import {v4 as randomKey} from 'uuid';
 import {cleanText, nameKey} from '../../rules/text';
 import {fieldProblem, typedTagProblem} from '../../utils/field_problem';
-import {splitOverflow} from '../../utils/paste/overflow';
+import {splitOverflow} from '../../intake/paste/overflow';
 
 const id = types.maybeNull(types.string);
 

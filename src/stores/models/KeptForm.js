@@ -23,7 +23,7 @@ export const KeptForm = types
       }
       isQueued = true;
       Database.db
-        .read(tx => {
+        .writeQuietly(tx => {
           isQueued = false;
           return writeUnsaved(
             tx,

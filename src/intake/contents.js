@@ -1,7 +1,7 @@
 import trimEnd from 'lodash/trimEnd';
-import {splitLines, squeezeSpaces} from './lines';
-import {stripBullets} from './markers';
-import {isKind} from './section_keys';
+import {splitLines, squeezeSpaces} from './paste/lines';
+import {stripBullets} from './paste/markers';
+import {isKind} from './paste/section_keys';
 
 const TITLE = /^[*_]{0,2}(?:table of )?contents[:*_]{0,3}$/i;
 const UNDERLINE = /^[-=_]+$/;

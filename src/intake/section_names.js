@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import {LIMITS} from '../rules/limits';
-import {fieldProblem} from './field_problem';
-import {splitIntoNames} from './paste/contents';
+import {fieldProblem} from '../utils/field_problem';
+import {splitIntoNames} from './contents';
 
 const QUOTED_START = 20;
 

@@ -1,3 +1,3 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
 
-export const navigationRef = createNavigationContainerRef();
+export const rootNavigator = createNavigationContainerRef();

@@ -1,7 +1,7 @@
 import uniqueId from 'lodash/uniqueId';
 import {Keyboard, Platform} from 'react-native';
 import {SheetManager} from 'react-native-actions-sheet';
-import {navigationRef} from '../../stores/navigation_ref';
+import {rootNavigator} from '../../stores/root_navigator';
 
 // iOS refuses to present anything until the sheet's modal has gone.
 const IOS_DISMISSAL_MS = 80;
@@ -12,16 +12,16 @@ let openedAt = 0;
 
 // A browser's Back button changes the screen under an open sheet.
 function closeOnLeaving(id) {
-  const routeKey = () => navigationRef.getCurrentRoute().key;
+  const routeKey = () => rootNavigator.getCurrentRoute().key;
   const openedOn = routeKey();
-  return navigationRef.addListener(
+  return rootNavigator.addListener(
     'state',
     () => routeKey() !== openedOn && SheetManager.hide(id),
   );
 }
 
 // Resolves, once the sheet has closed, to what it was closed with, or undefined.
-export async function openSheet(id, props) {
+export async function presentSheet(id, props) {
   if (Date.now() - openedAt < DOUBLE_TAP_MS) {
     return undefined;
   }
@@ -40,7 +40,7 @@ export async function openSheet(id, props) {
 }
 
 // Each choice is `{id, title, kind}`; the answer is an id.
-export const ask = question => openSheet('question', question);
+export const ask = question => presentSheet('question', question);
 
 export async function confirm({action, kind = 'danger', ...question}) {
   return (
@@ -51,12 +51,12 @@ export async function confirm({action, kind = 'danger', ...question}) {
 
 // Each action is `{title, icon, isDestructive, onPress}`.
 export async function showActions(title, actions) {
-  (await openSheet('actions', {title, actions}))?.onPress();
+  (await presentSheet('actions', {title, actions}))?.onPress();
 }
 
 // See choice_sheet.js. The answer is an option's id.
-export const choose = props => openSheet('choice', props);
+export const choose = props => presentSheet('choice', props);
 
 // Asks for one field of a row. `onSave(text)` resolves as `change` does, and the
 // sheet stays open with its text unless that worked.
-export const askForText = props => openSheet('text', props);
+export const askForText = props => presentSheet('text', props);

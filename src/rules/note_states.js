@@ -1,0 +1,11 @@
+// Where a note stands, in the order of the plan. Praise is no task, so it is
+// neither open nor complete; `declined` is "Won't change".
+export const STATES = ['open', 'complete', 'declined', 'praise'];
+
+// How the derived tables store each.
+export const STATE = Object.fromEntries(
+  STATES.map((name, code) => [name, code]),
+);
+
+// A priority's place here is its `rank` in those tables.
+export const RANKS = ['high', 'medium', 'low', 'none'];
