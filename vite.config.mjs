@@ -21,15 +21,6 @@ export default defineConfig({
     rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
     afterRnw,
   ],
-  resolve: {
-    // The same icons as plain SVG, without a trip through react-native-svg.
-    alias: [
-      {
-        find: /^lucide-react-native\/icons\/(.+)/,
-        replacement: 'lucide-react/dist/esm/icons/$1.mjs',
-      },
-    ],
-  },
   worker: {format: 'es', rolldownOptions: {checks}},
   build: {
     outDir: '../dist/web',

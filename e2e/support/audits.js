@@ -58,7 +58,7 @@ async function doubleText(page) {
           .filter(name => style?.getPropertyValue(name).endsWith('px'))
           .map(
             name =>
-              `${selectorText}:not([data-testid='tab bar'] *) {${name}: calc(2 * ${style.getPropertyValue(name)})}`,
+              `${selectorText}:not([data-testid='project tab'] *) {${name}: calc(2 * ${style.getPropertyValue(name)})}`,
           ),
       )
       .join('\n'),

@@ -6,10 +6,10 @@ import {queryClient} from './query_client';
 const FILE_NAME = 'feedback.sqlite';
 
 function afterCommit({byUser, touched}) {
-  if (byUser) {
-    Notices.clear();
-  }
   if (touched.size > 0) {
+    if (byUser) {
+      Notices.clear();
+    }
     queryClient.invalidateQueries({queryKey: ['db']});
   }
 }

@@ -2,41 +2,54 @@ import noop from 'lodash/noop';
 import {t} from '../locales/i18n';
 import Database from './Database';
 import Notices from './Notices';
+import {reportUnexpected} from './unexpected_errors';
 
-let changesBegun = 0;
+// The last change that altered a row. Only that one can be undone.
+let latest = null;
 
 async function reportingFailure(attempt) {
   try {
     return await attempt();
   } catch (error) {
+    reportUnexpected(error);
     Notices.showFailure(t([`failure.${error.code}`, 'failure.unknown']));
     return null;
   }
 }
 
-async function offerUndo(turn, message, undo) {
-  // Behind the reads that the change set off, so both show in one frame.
-  await Database.db.read(noop);
-  // The offer stays on screen until the next change commits.
-  const isLatest = () => turn === changesBegun;
-  if (isLatest()) {
-    Notices.offerUndo(message, () => {
-      if (isLatest()) {
-        Notices.clear();
-        reportingFailure(undo);
-      }
-    });
+// Resolves once the database has done all that it was asked so far.
+const afterQueuedWork = () => Database.db.read(noop);
+
+async function takeBack(done) {
+  await afterQueuedWork();
+  if (latest === done) {
+    latest = null;
+    Notices.withdrawUndo();
+    await reportingFailure(done.undo);
+  }
+}
+
+async function offerUndo(message, done) {
+  // A screen that closes with the change leaves its Undo to the one below.
+  await new Promise(resolve => setTimeout(resolve));
+  // The changed rows and the offer then show in one frame.
+  await afterQueuedWork();
+  if (latest === done) {
+    Notices.offerUndo(message, () => takeBack(done));
   }
 }
 
 // Runs `job(tx)` as one change. Resolves to `{result}`, or to null after telling
-// the user why it failed. With an `undo` message, it offers to take it back.
+// the user why it failed. With an `undo` message, it offers to take it back. A
+// change that alters nothing, such as a double tap's second, leaves Undo alone.
 export const change = (job, {undo} = {}) =>
   reportingFailure(async () => {
-    const turn = ++changesBegun;
     const done = await Database.db.change(job);
-    if (undo) {
-      offerUndo(turn, undo, done.undo);
+    if (!done.isEmpty) {
+      latest = done;
+      if (undo) {
+        offerUndo(undo, done);
+      }
     }
     return done;
   });

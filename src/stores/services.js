@@ -12,6 +12,7 @@ import Preferences from './Preferences';
 import Premium from './Premium';
 import Sync from './Sync';
 import {refreshSyncStatus} from './SyncStatus';
+import {watchUnexpected} from './unexpected_errors';
 
 export {reportCrash};
 
@@ -64,6 +65,7 @@ export async function startServices(db) {
     focusManager.subscribe(watchForPremium),
     onlineManager.subscribe(watchForPremium),
     watchCrashes(reportCrash),
+    watchUnexpected(reportCrash),
     db.subscribe(afterCommit),
     reaction(() => (Sync.is_on ? Account.api : null), Sync.connect, {
       fireImmediately: true,

@@ -1,10 +1,10 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {Platform, View} from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {t} from '../../locales/i18n';
 import {themedStyles} from '../../theme/theme';
 import Button from '../common/button';
 import {GestureContext} from '../common/touchable';
-import Swipeable from './swipeable';
 
 const BUTTON_WIDTH = 96;
 

@@ -1,4 +1,4 @@
 // A phone already keeps a covered screen out of reach.
-export default function Inert({children}) {
+export default function InertWhileCovered({children}) {
   return children;
 }

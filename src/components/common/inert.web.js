@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useLayoutEffect, useRef} from 'react';
 
 const SHOWN = {
@@ -14,7 +15,8 @@ const REACHED_BY_KEYS = ':focus-visible:not(input, textarea)';
 
 // Keeps the keyboard out of a tab or screen that another one covers, and spares
 // the browser its style, layout and paint. Its rows keep their sizes.
-export default function Inert({isInert, children}) {
+export default function InertWhileCovered({children}) {
+  const isInert = !useIsFocused();
   const box = useRef();
   const left = useRef(null);
 

@@ -8,39 +8,50 @@ import AppText from './app_text';
 import IconButton from './icon_button';
 import Touchable from './touchable';
 
-export default observer(function NoticeBar({failuresOnly}) {
+function Bar({message, undo, onDismiss}) {
   const styles = useStyles();
-  const {undo} = Notices;
-  const message = failuresOnly && undo ? null : Notices.message;
   const tone = undo ? 'onChip' : 'onDanger';
-
   return (
-    message && (
-      <View style={undo ? styles.undo : styles.failure}>
-        <View style={styles.row}>
-          <AppText
-            role={undo ? 'status' : 'alert'}
-            tone={tone}
-            style={styles.message}>
-            {message}
-          </AppText>
-          {undo && (
-            <Touchable label={t('action.undo')} onPress={undo}>
-              <AppText type="strong" tone={tone} style={styles.link}>
-                {t('action.undo')}
-              </AppText>
-            </Touchable>
-          )}
-          <IconButton
-            icon="close"
-            size={18}
-            tone={tone}
-            label={t('action.dismiss')}
-            onPress={Notices.clear}
-          />
-        </View>
+    <View style={undo ? styles.undo : styles.failure}>
+      <View style={styles.row}>
+        <AppText
+          role={undo ? 'status' : 'alert'}
+          tone={tone}
+          style={styles.message}>
+          {message}
+        </AppText>
+        {undo && (
+          <Touchable label={t('action.undo')} onPress={undo}>
+            <AppText type="strong" tone={tone} style={styles.link}>
+              {t('action.undo')}
+            </AppText>
+          </Touchable>
+        )}
+        <IconButton
+          icon="close"
+          size={18}
+          tone={tone}
+          label={t('action.dismiss')}
+          onPress={onDismiss}
+        />
       </View>
-    )
+    </View>
+  );
+}
+
+export default observer(function NoticeBar({failuresOnly}) {
+  const {failure, shown_offer: offer} = Notices;
+  return (
+    <>
+      {failure && <Bar message={failure} onDismiss={Notices.clearFailure} />}
+      {offer && !failuresOnly && (
+        <Bar
+          message={offer.message}
+          undo={offer.undo}
+          onDismiss={Notices.withdrawUndo}
+        />
+      )}
+    </>
   );
 });
 

@@ -32,9 +32,7 @@ export default function OpenFileButton({fileId, title}) {
 
   async function open() {
     // An earlier failure goes; an offer to undo stays.
-    if (!Notices.undo) {
-      Notices.clear();
-    }
+    Notices.clearFailure();
     try {
       await (file.localPath ? openKept() : downloadAndOpen());
     } catch ({code}) {

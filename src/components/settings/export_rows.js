@@ -28,7 +28,7 @@ export default function ExportRows() {
   }
 
   async function share({id: projectId, name}) {
-    Notices.clear();
+    Notices.clearFailure();
     setIsExporting(true);
     try {
       await shareTextFile({

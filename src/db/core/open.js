@@ -42,7 +42,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
       }
       memo.forget(tx.touched);
       listeners.forEach(listener => listener({byUser, touched: tx.touched}));
-      return {result, reversals: tx.reversals};
+      return {result, reversals: tx.reversals, isEmpty: tx.touched.size === 0};
     });
 
   const db = {
@@ -57,9 +57,9 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
 
     // For what the user does. Resolves to the job's result and a way back.
     async change(job) {
-      const {result, reversals} = await commit(job, true);
+      const {reversals, ...done} = await commit(job, true);
       return {
-        result,
+        ...done,
         undo: () => db.change(tx => reverseChange(tx, reversals)),
       };
     },

@@ -1,4 +1,3 @@
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import differenceBy from 'lodash/differenceBy';
 import {useEffect} from 'react';
 import EmptyState from '../../components/common/empty_state';
@@ -9,14 +8,13 @@ import FormHeader from '../../components/header/form_header';
 import {draftsOf, readCatalog} from '../../db/catalog';
 import {limitUndoTo} from '../../db/core/write';
 import {readFeedback, saveFeedback} from '../../db/feedback';
-import {readNoteList} from '../../db/note_list';
 import {readTags} from '../../db/tags';
 import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
 import {FeedbackEditor} from '../../stores/models/FeedbackEditor';
 import {viewOf} from '../../stores/ProjectViews';
 import {useForm} from '../../stores/use_form';
-import {readAhead, useRead} from '../../stores/use_read';
+import {useRead} from '../../stores/use_read';
 import {dayOf} from '../../utils/dates';
 
 async function load(tx, {projectId, sessionId}) {
@@ -27,16 +25,6 @@ async function load(tx, {projectId, sessionId}) {
     original: sessionId && (await readFeedback(tx, {sessionId})),
     blank: {projectId, draftId: current?.id, receivedOn: dayOf(new Date())},
   };
-}
-
-// Naming the tab draws the navigators twice, so it is named only to change it.
-function returnToNotes(navigation) {
-  const {routes} = navigation.getState();
-  const project = routes.findLast(({name}) => name === 'Project');
-  const tab = getFocusedRouteNameFromRoute(project) ?? 'Notes';
-  navigation.popTo('Project', tab === 'Notes' ? undefined : {screen: 'Notes'}, {
-    merge: true,
-  });
 }
 
 export default function FeedbackForm({navigation, route}) {
@@ -73,12 +61,11 @@ export default function FeedbackForm({navigation, route}) {
       {undo},
     );
     if (done) {
-      await readAhead(readNoteList);
       viewOf(projectId).noteSaved(done.result, values);
       showToast(
         t(values.lines.length > 0 ? 'feedback.saved' : 'feedback.savedEmpty'),
       );
-      returnToNotes(navigation);
+      navigation.popTo('Project', {screen: 'Notes'}, {merge: true});
     }
   }
 

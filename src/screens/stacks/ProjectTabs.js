@@ -1,24 +1,25 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {observer} from 'mobx-react';
-import {memo, useEffect, useMemo, useState} from 'react';
+import {memo} from 'react';
 import EmptyState from '../../components/common/empty_state';
+import InertWhileCovered from '../../components/common/inert';
 import {
   HiddenNotes,
   UnsavedForms,
 } from '../../components/projects/project_banners';
 import ProjectDescription from '../../components/projects/project_description';
 import ProjectHeader from '../../components/projects/project_header';
-import TabBar from '../../components/tabs/tab_bar';
+import {tabBarWithNotices, tabOptions} from '../../components/tabs/tab_bar';
 import {readCatalog} from '../../db/catalog';
 import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
 import {useRead} from '../../stores/use_read';
+import {useColors} from '../../theme/theme';
 import Agreement from '../agreement/Agreement';
 import Files from '../files/Files';
 import Notes from '../notes/Notes';
 import Subprojects from '../projects/Subprojects';
 import Readers from '../readers/Readers';
-import Covered from './Covered';
-import Tabs from './TabNavigator';
 
 const TABS = [
   {name: 'Notes', icon: 'notes', Screen: Notes},
@@ -28,42 +29,29 @@ const TABS = [
   {name: 'Subprojects', icon: 'subprojects', Screen: Subprojects},
 ];
 
-const tabBar = props => <TabBar {...props} />;
-const cover = ({children}) => <Covered>{children}</Covered>;
+const Tabs = createBottomTabNavigator();
 
-// The other tabs are drawn behind the first while the user is still reading it.
-const DRAW_AHEAD_MS = 400;
+const cover = ({children}) => <InertWhileCovered>{children}</InertWhileCovered>;
 
 const TabScreens = memo(function Screens({view}) {
-  const [lazy, setLazy] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setLazy(false), DRAW_AHEAD_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
-  const screens = useMemo(
-    () =>
-      TABS.map(({name, icon, Screen}) => {
+  const colors = useColors();
+  return (
+    <Tabs.Navigator
+      backBehavior="none"
+      tabBar={tabBarWithNotices}
+      screenLayout={cover}
+      screenOptions={{headerShown: false}}>
+      {TABS.map(({name, icon, Screen}) => {
         const screen = <Screen view={view} />;
         return (
           <Tabs.Screen
             key={name}
             name={name}
-            options={{title: t(`tabs.${name}`), icon}}>
+            options={tabOptions({title: t(`tabs.${name}`), icon}, colors)}>
             {() => screen}
           </Tabs.Screen>
         );
-      }),
-    [view],
-  );
-
-  return (
-    <Tabs.Navigator
-      backBehavior="none"
-      tabBar={tabBar}
-      screenLayout={cover}
-      screenOptions={{headerShown: false, lazy}}>
-      {screens}
+      })}
     </Tabs.Navigator>
   );
 });

@@ -80,6 +80,8 @@ export default observer(function RootStack() {
       ref={rootNavigator}
       theme={theme}
       linking={linking}
+      onReady={Notices.followNavigation}
+      onStateChange={Notices.followNavigation}
       documentTitle={{
         formatter: options =>
           [options?.title, t('app.name')].filter(Boolean).join(' · '),

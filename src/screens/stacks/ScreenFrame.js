@@ -1,14 +1,14 @@
 import {useHeaderHeight} from '@react-navigation/elements';
 import {useIsFocused} from '@react-navigation/native';
 import {ErrorBoundary} from 'react-error-boundary';
-import {KeyboardAvoidingView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import OfflineBanner from '../../components/account/offline_banner';
+import InertWhileCovered from '../../components/common/inert';
 import NoticeBar from '../../components/common/notice_bar';
 import {reportCrash} from '../../stores/services';
 import Crashed from '../startup/Crashed';
-import Covered from './Covered';
 
 const SIDES = ['left', 'right'];
 
@@ -24,7 +24,7 @@ export default function ScreenFrame({route, options, children}) {
     ...(hasTabs ? [] : ['bottom']),
   ];
   return (
-    <Covered>
+    <InertWhileCovered>
       {/* Outermost, or it would pad for the home bar above the keyboard too. */}
       <SafeAreaView role="main" edges={edges} style={styles.fill}>
         <KeyboardAvoidingView
@@ -32,16 +32,19 @@ export default function ScreenFrame({route, options, children}) {
           keyboardVerticalOffset={useHeaderHeight()}
           style={styles.fill}>
           <OfflineBanner />
-          <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
-            {children}
-          </ErrorBoundary>
+          {/* A floating button keeps within this, clear of the notices. */}
+          <View style={styles.fill}>
+            <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
+              {children}
+            </ErrorBoundary>
+          </View>
           {!hasTabs && <NoticesWhileFocused />}
         </KeyboardAvoidingView>
       </SafeAreaView>
       {/* iOS shows a sheet over a modal only from inside it. The library picks
           the newest provider whose name starts like this. */}
       {presentation && <SheetProvider context={`$$-auto-${route.key}`} />}
-    </Covered>
+    </InertWhileCovered>
   );
 }
 

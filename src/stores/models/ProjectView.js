@@ -10,10 +10,10 @@ export const ProjectView = types
     with_subprojects: false,
     group_by: 'section',
     agreement_by: 'tag',
+    compared_drafts: types.frozen([]),
   })
   .volatile(() => ({
     search: '',
-    compared_drafts: [],
     saved_session_id: null,
     group_to_show: null,
   }))

@@ -1,3 +1,0 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-
-export default createBottomTabNavigator();
