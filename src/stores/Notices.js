@@ -11,6 +11,7 @@ const Notices = types
   .volatile(() => ({
     failure: null,
     offer: null,
+    progress: null,
     screen: undefined,
   }))
   .views(self => ({
@@ -41,6 +42,10 @@ const Notices = types
     showFailure(message) {
       self.followNavigation();
       self.failure = message;
+    },
+    // How far a large change has got, from 0 to 1, or null.
+    showProgress(fraction) {
+      self.progress = fraction;
     },
     withdrawUndo() {
       self.offer = null;

@@ -14,6 +14,8 @@ async function reportingFailure(attempt) {
     reportUnexpected(error);
     Notices.showFailure(t([`failure.${error.code}`, 'failure.unknown']));
     return null;
+  } finally {
+    Notices.showProgress(null);
   }
 }
 
@@ -40,15 +42,16 @@ async function offerUndo(message, done) {
 }
 
 // Runs `job(tx)` as one change. Resolves to `{result}`, or to null after telling
-// the user why it failed. With an `undo` message, it offers to take it back. A
-// change that alters nothing, such as a double tap's second, leaves Undo alone.
+// the user why it failed. With an `undo` message, or a function from the result
+// to one, it offers to take it back. A change that alters nothing, such as a
+// double tap's second, leaves Undo alone.
 export const change = (job, {undo} = {}) =>
   reportingFailure(async () => {
-    const done = await Database.db.change(job);
+    const done = await Database.db.change(job, Notices.showProgress);
     if (!done.isEmpty) {
       latest = done;
       if (undo) {
-        offerUndo(undo, done);
+        offerUndo(typeof undo === 'function' ? undo(done.result) : undo, done);
       }
     }
     return done;

@@ -10,6 +10,7 @@ const TONES = [
   'accentText',
   'danger',
   'success',
+  'praise',
   'onAccent',
   'onChip',
   'onDanger',

@@ -39,8 +39,24 @@ function Bar({message, undo, onDismiss}) {
   );
 }
 
+function Progress({fraction}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.undo}>
+      <View style={styles.row}>
+        <AppText role="status" tone="onChip" style={styles.message}>
+          {t('action.saving', {percent: Math.floor(100 * fraction)})}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
 export default observer(function NoticeBar({failuresOnly}) {
-  const {failure, shown_offer: offer} = Notices;
+  const {failure, progress, shown_offer: offer} = Notices;
+  if (progress !== null) {
+    return <Progress fraction={progress} />;
+  }
   return (
     <>
       {failure && <Bar message={failure} onDismiss={Notices.clearFailure} />}

@@ -26,9 +26,9 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
   // open would become part of it.
   const inTurn = createQueue();
 
-  const commit = (job, byUser) =>
+  const commit = (job, {byUser = false, onProgress} = {}) =>
     inTurn(async () => {
-      const tx = {all, now, touched: new Set(), reversals: []};
+      const tx = {all, now, onProgress, touched: new Set(), reversals: []};
       let result;
       await all('BEGIN IMMEDIATE');
       try {
@@ -53,14 +53,18 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
     writeQuietly: job => inTurn(() => job({all, now})),
 
     // For sync and housekeeping.
-    transaction: async job => (await commit(job, false)).result,
+    transaction: async job => (await commit(job)).result,
 
-    // For what the user does. Resolves to the job's result and a way back.
-    async change(job) {
-      const {reversals, ...done} = await commit(job, true);
+    // For what the user does. Resolves to the job's result and a way back. A
+    // large change calls `onProgress(fraction)` as it goes.
+    async change(job, onProgress) {
+      const {reversals, ...done} = await commit(job, {
+        byUser: true,
+        onProgress,
+      });
       return {
         ...done,
-        undo: () => db.change(tx => reverseChange(tx, reversals)),
+        undo: () => db.change(tx => reverseChange(tx, reversals), onProgress),
       };
     },
 

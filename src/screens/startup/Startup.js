@@ -6,6 +6,7 @@ import {t} from '../../locales/i18n';
 import Database from '../../stores/Database';
 import {loadProjectViews} from '../../stores/ProjectViews';
 import {startServices} from '../../stores/services';
+import {reportUnexpected} from '../../stores/unexpected_errors';
 import {useColors} from '../../theme/theme';
 
 const EXPLAINED = ['insecure_context', 'newer_database', 'storage_full'];
@@ -23,6 +24,7 @@ export default function Startup({children}) {
       await startServices(Database.db);
       setState('open');
     } catch (error) {
+      reportUnexpected(error);
       setState(EXPLAINED.includes(error.code) ? error.code : 'unknown');
     }
   }, []);
