@@ -1,4 +1,6 @@
+import isMatch from 'lodash/isMatch';
 import {v7 as newId} from 'uuid';
+import {stateOf} from '../rules/note_states';
 import {dayOf} from '../utils/dates';
 import {readCatalog} from './catalog';
 import {LIST, liveRow} from './core/rows';
@@ -35,7 +37,8 @@ export async function readNote(tx, {noteId}) {
 
 const liveNotes = (tx, ids) =>
   tx.all(
-    `SELECT id, projectId, status FROM notes WHERE id IN ${LIST} AND deletedAt IS NULL`,
+    `SELECT id, projectId, status, praise, declined FROM notes
+    WHERE id IN ${LIST} AND deletedAt IS NULL`,
     [JSON.stringify(ids)],
   );
 
@@ -45,19 +48,31 @@ export const readProjectsOfNotes = async (tx, {ids}) => [
   ...new Set((await liveNotes(tx, ids)).map(note => note.projectId)),
 ];
 
-// For `flagged`, `priority`, `sectionId` and `fileId`.
-export const updateNotes = async (tx, ids, fields) =>
-  patchRows(tx, 'notes', idsOf(await liveNotes(tx, ids)), fields);
+// The writes below resolve to how many notes they applied to.
 
-// A note that is already complete keeps the time at which it was completed.
+// For `flagged`, `priority`, `praise`, `sectionId` and `fileId`.
+export async function updateNotes(tx, ids, fields) {
+  const notes = await liveNotes(tx, ids);
+  await patchRows(tx, 'notes', idsOf(notes), fields);
+  return notes.length;
+}
+
+// `status` is open, complete or declined. Praise is no task, so it is passed
+// over. Closing a mix of open and closed notes leaves the closed ones as they
+// were, so that "Complete all" overrules no earlier decision.
 export async function setNotesStatus(tx, ids, status) {
-  const notes = (await liveNotes(tx, ids)).filter(
-    note => note.status !== status,
+  const others = (await liveNotes(tx, ids)).filter(
+    note => ![status, 'praise'].includes(stateOf(note)),
   );
+  const open = others.filter(note => note.status === 'open');
+  const notes = open.length > 0 ? open : others;
+  const isOpen = status === 'open';
   await patchRows(tx, 'notes', idsOf(notes), {
-    status,
-    completedAt: status === 'complete' ? timestamp(tx) : null,
+    status: isOpen ? 'open' : 'complete',
+    completedAt: isOpen ? null : timestamp(tx),
+    declined: status === 'declined',
   });
+  return notes.length;
 }
 
 export async function addTagToNotes(tx, ids, name) {
@@ -66,6 +81,7 @@ export async function addTagToNotes(tx, ids, name) {
     tx,
     notes.map(({id, projectId}) => ({noteId: id, projectId, name})),
   );
+  return notes.length;
 }
 
 export const deleteNotes = (tx, ids) => deleteRows(tx, 'notes', ids);
@@ -96,25 +112,28 @@ async function matchingFeedback(
   return id;
 }
 
-// Left behind, it would claim that a reader read a draft and had no comments.
-async function dropIfBare(tx, sessionId) {
-  const session = await liveRow(tx, 'sessions', sessionId);
-  const saysMore = session?.sourceText || session?.fileId || session?.readAll;
-  if (!saysMore && (await countNotesIn(tx, {sessionId})) === 0) {
-    await deleteRows(tx, 'sessions', [sessionId]);
-  }
-}
-
-// `changes` holds `readerId`, `draftId` or both.
+// `changes` holds `readerId`, `draftId` or both. A feedback that loses its only
+// note is not left behind, where it would say "Read, no comments": it goes with
+// the note if it holds anything of its own, and is deleted otherwise.
 export async function reassignNote(tx, noteId, changes) {
   const note = await readNote(tx, {noteId});
-  const wanted = {...note, ...changes};
+  if (!note || isMatch(note, changes)) {
+    return;
+  }
+  const {sessionId} = note;
+  const feedback = await liveRow(tx, 'sessions', sessionId);
+  const isOnlyNote = feedback && (await countNotesIn(tx, {sessionId})) === 1;
   if (
-    note &&
-    (wanted.readerId !== note.readerId || wanted.draftId !== note.draftId)
+    isOnlyNote &&
+    (feedback.sourceText || feedback.fileId || feedback.readAll)
   ) {
-    const sessionId = await matchingFeedback(tx, note, wanted);
-    await patchRows(tx, 'notes', [noteId], {sessionId});
-    await dropIfBare(tx, note.sessionId);
+    await patchRows(tx, 'sessions', [sessionId], changes);
+    return;
+  }
+  await patchRows(tx, 'notes', [noteId], {
+    sessionId: await matchingFeedback(tx, note, {...note, ...changes}),
+  });
+  if (isOnlyNote) {
+    await deleteRows(tx, 'sessions', [sessionId]);
   }
 }

@@ -9,3 +9,11 @@ export const STATE = Object.fromEntries(
 
 // A priority's place here is its `rank` in those tables.
 export const RANKS = ['high', 'medium', 'low', 'none'];
+
+// The state of a stored note. db/core/derived.js has the same rule in SQL.
+export function stateOf({praise, status, declined}) {
+  if (praise) {
+    return 'praise';
+  }
+  return status === 'complete' && declined ? 'declined' : status;
+}

@@ -1,5 +1,6 @@
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import {normalize} from '../rules/text';
 
 // Accents, Hebrew and Arabic vowel points, and emoji presentation selectors.
@@ -17,6 +18,11 @@ export const foldForSearch = text =>
 
 export const searchWords = query =>
   foldForSearch(query).split(/\s+/).filter(Boolean);
+
+// What a search looks through. No search word holds a space, so a word that
+// repeats is needed only once.
+export const searchTextOf = (...texts) =>
+  uniq(searchWords(texts.join(' '))).join(' ');
 
 export const byName = entries =>
   sortBy(entries, entry => foldForSearch(entry.name), 'id');

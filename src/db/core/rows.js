@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
+import union from 'lodash/union';
 import {OPTIONAL_FIELDS, STUB, TABLES} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
-import {foldForSearch} from '../../utils/search_text';
+import {searchTextOf} from '../../utils/search_text';
 
 // Lists go to SQLite as one JSON parameter; this bounds its size.
 export const ROWS_PER_STATEMENT = 1000;
@@ -20,11 +21,14 @@ const BOOLEANS = mapValues(TABLES, ({shape}) =>
 
 // Columns that SQLite cannot compute, since it folds only ASCII.
 const COMPUTED = {
-  tags: {key: tag => nameKey(tag.name)},
-  notes: {
-    searchText: note =>
-      foldForSearch([note.summary, note.comment, note.location].join('\n')),
-  },
+  tags: [{column: 'key', from: ['name'], compute: nameKey}],
+  notes: [
+    {
+      column: 'searchText',
+      from: ['summary', 'comment', 'location'],
+      compute: searchTextOf,
+    },
+  ],
 };
 
 const quoted = columns => columns.map(column => `"${column}"`).join(', ');
@@ -87,13 +91,18 @@ export async function idsWhere(tx, table, column, value) {
 
 // Stores whole rows or stubs as they are, and leaves local columns alone. The
 // user's changes go through `saveRows`, which checks, stamps and queues them.
-export async function storeRows(tx, table, rows) {
-  const computed = COMPUTED[table] ?? {};
-  const columns = [...FIELDS[table], ...Object.keys(computed)];
+// If every row is stored already, `changed` can name the only fields that
+// differ, so that ticking a note does not write and fold its text again.
+export async function storeRows(tx, table, rows, changed = FIELDS[table]) {
+  const fields = union(['id', 'updatedAt'], changed);
+  const computed = (COMPUTED[table] ?? []).filter(({from}) =>
+    [...from, 'deletedAt'].some(field => fields.includes(field)),
+  );
+  const columns = [...fields, ...computed.map(({column}) => column)];
   const encode = row => [
-    ...FIELDS[table].map(field => row[field] ?? null),
-    ...Object.values(computed).map(compute =>
-      row.deletedAt ? null : compute(row),
+    ...fields.map(field => row[field] ?? null),
+    ...computed.map(({from, compute}) =>
+      row.deletedAt ? null : compute(...from.map(field => row[field])),
     ),
   ];
   const updates = columns
