@@ -31,7 +31,7 @@ describe('the Android project', () => {
     expect(gradle).toContain(`versionName "${version}"`);
   });
 
-  test('asks for the network alone, whatever the libraries add', () => {
+  test('asks only for the network and what the keystore needs, whatever the libraries add', () => {
     const permissions = text =>
       findAll(text, /"android\.permission\.(\w+)"\s*\/>/g);
     const removed = findAll(
@@ -46,11 +46,12 @@ describe('the Android project', () => {
 
     expect(merged).toContain('WRITE_EXTERNAL_STORAGE');
     expect(new Set(merged.filter(name => !removed.includes(name)))).toEqual(
-      new Set(['INTERNET', 'ACCESS_NETWORK_STATE']),
-    );
-    // These two come from androidx.biometric, which Gradle fetches.
-    expect(removed).toEqual(
-      expect.arrayContaining(['USE_BIOMETRIC', 'USE_FINGERPRINT']),
+      new Set([
+        'INTERNET',
+        'ACCESS_NETWORK_STATE',
+        'USE_BIOMETRIC',
+        'USE_FINGERPRINT',
+      ]),
     );
   });
 
@@ -114,7 +115,36 @@ describe('the iOS project', () => {
 
   test('hands its links to Linking', () => {
     expect(info).toContain('URLSchemes</key><array><string>writerfeedback<');
-    expect(delegate).toContain('RCTLinkingManager.application(app, open: url');
+    expect(delegate).toMatch(
+      /openURLContexts URLContexts[^}]*RCTLinkingManager/,
+    );
+  });
+
+  test('starts in a scene, whose window the app delegate also holds', () => {
+    const [name] = findAll(
+      info,
+      /ClassName<\/key><string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g,
+    );
+    const scene = delegate.split(
+      `class ${name}: UIResponder, UIWindowSceneDelegate`,
+    )[1];
+    expect(scene).toMatch(
+      /UIWindow\(windowScene:.*app\.window = window.*startReactNative/s,
+    );
+  });
+
+  test('raises the deployment target of every pod target, resource bundles too', () => {
+    expect(read('ios/Podfile')).toMatch(
+      /react_native_post_install.*pods_project\.targets.*IPHONEOS_DEPLOYMENT_TARGET'\] = floor/s,
+    );
+  });
+
+  test('makes no exception in a way that only iOS 18 and later can load', () => {
+    expect(
+      read(
+        'node_modules/react-native-nitro-modules/ios/utils/RuntimeError.hpp',
+      ),
+    ).not.toContain('std::make_exception_ptr(');
   });
 
   test('ships a privacy manifest with a reason for each API, and no tracking', () => {

@@ -1,8 +1,22 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {Platform} from 'react-native';
 import {nativeError, phone} from './phone';
+
+const mayAskAboutBiometrics = /USE_BIOMETRIC"\s*\/>/.test(
+  fs.readFileSync(
+    path.join(__dirname, '../../android/app/src/main/AndroidManifest.xml'),
+    'utf8',
+  ),
+);
 
 export async function setItem(key, value, {accessControl} = {}) {
   if (typeof value !== 'string') {
     throw nativeError('E_INVALID_ARGUMENT', 'The value must be a string');
+  }
+  // Android asks whether biometrics are available, whatever the access control.
+  if (Platform.OS === 'android' && !mayAskAboutBiometrics) {
+    throw new Error('SecurityException: Must have USE_BIOMETRIC permission');
   }
   // The default asks for a face or a fingerprint.
   if (accessControl !== 'none') {
