@@ -1,38 +1,39 @@
 import {createHash} from 'node:crypto';
-import {AppState, Linking} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {requestIdentity} from '../../src/device/sign_in';
 import {ANSWER_GRACE_MS} from '../../src/device/sign_in_attempt';
+import {phone, resetPhone} from '../doubles/phone';
 
 jest.mock('../../src/device/settings', () => ({
   settings: {serverUrl: 'https://feedback.example.com'},
 }));
 
-const listeners = {url: new Set(), change: new Set()};
-const emit = (type, event) =>
-  listeners[type].forEach(listener => listener(event));
-const startUrl = () => new URL(Linking.openURL.mock.lastCall[0]);
+const listeners = new Set();
+const emit = event => listeners.forEach(listener => listener(event));
+const startUrl = () => new URL(phone.browser.url);
 const nonceHash = () => startUrl().searchParams.get('nonceHash');
 const comeBackWith = (query, hash = nonceHash()) =>
-  emit('url', {url: `writerfeedback://identity?nonceHash=${hash}&${query}`});
+  emit({url: `writerfeedback://identity?nonceHash=${hash}&${query}`});
 
 beforeEach(() => {
   jest.useFakeTimers();
-  Linking.openURL.mockResolvedValue(true);
-  for (const source of [Linking, AppState]) {
-    source.addEventListener.mockImplementation((type, listener) => {
-      listeners[type].add(listener);
-      return {remove: () => listeners[type].delete(listener)};
-    });
-  }
+  Linking.addEventListener.mockImplementation((type, listener) => {
+    listeners.add(listener);
+    return {remove: () => listeners.delete(listener)};
+  });
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  resetPhone();
+});
 
 test('opens the backend with a hash, and returns the token with its nonce', async () => {
   const pending = requestIdentity('apple');
   expect(startUrl().href).toBe(
     `https://feedback.example.com/auth/platform/start?provider=apple&client=phone&nonceHash=${nonceHash()}`,
   );
+  const sentHash = nonceHash();
   comeBackWith('identityToken=a.b-_.c');
   const identity = await pending;
   expect(identity).toEqual({
@@ -41,16 +42,17 @@ test('opens the backend with a hash, and returns the token with its nonce', asyn
     nonce: expect.stringMatching(/^[\w-]{43}$/),
   });
   expect(createHash('sha256').update(identity.nonce).digest('hex')).toBe(
-    nonceHash(),
+    sentHash,
   );
-  expect(listeners.url.size + listeners.change.size).toBe(0);
+  expect(phone.browser === null).toBe(Platform.OS === 'ios');
+  expect(listeners.size).toBe(0);
 });
 
 test('ignores the answer to another attempt, and other links', async () => {
   const pending = requestIdentity('google');
   comeBackWith('identityToken=other', '0'.repeat(64));
-  emit('url', {url: 'writerfeedback://identity?%zz'});
-  emit('url', {
+  emit({url: 'writerfeedback://identity?%zz'});
+  emit({
     url: `https://example.com/?nonceHash=${nonceHash()}&identityToken=other`,
   });
   comeBackWith('identityToken=own');
@@ -63,22 +65,20 @@ test('gives null when the user cancels at the provider', async () => {
   expect(await pending).toBeNull();
 });
 
-test('gives null when the user comes back without finishing', async () => {
+test('gives null when the user closes the browser', async () => {
   const pending = requestIdentity('google');
-  emit('change', 'background');
-  emit('change', 'active');
-  jest.advanceTimersByTime(ANSWER_GRACE_MS);
+  phone.browser.close();
+  await jest.advanceTimersByTimeAsync(ANSWER_GRACE_MS);
   expect(await pending).toBeNull();
 });
 
-test('keeps waiting when the user only passes through the app', async () => {
+test('takes an answer that comes a moment after the browser has closed', async () => {
   const pending = requestIdentity('google');
-  emit('change', 'active');
-  emit('change', 'background');
-  jest.advanceTimersByTime(10 * ANSWER_GRACE_MS);
-  emit('change', 'active');
-  jest.advanceTimersByTime(ANSWER_GRACE_MS - 1);
-  comeBackWith('identityToken=late');
+  const hash = nonceHash();
+  await jest.advanceTimersByTimeAsync(10 * ANSWER_GRACE_MS);
+  phone.browser.close();
+  await jest.advanceTimersByTimeAsync(ANSWER_GRACE_MS - 1);
+  comeBackWith('identityToken=late', hash);
   expect((await pending).identityToken).toBe('late');
 });
 
@@ -87,9 +87,9 @@ test('fails when the provider does, or no browser opens', async () => {
   comeBackWith('error=failed');
   await expect(pending).rejects.toMatchObject({code: 'sign_in_failed'});
 
-  Linking.openURL.mockRejectedValue(new Error('No Activity found'));
+  phone.hasBrowser = false;
   await expect(requestIdentity('apple')).rejects.toMatchObject({
     code: 'sign_in_failed',
   });
-  expect(listeners.url.size + listeners.change.size).toBe(0);
+  expect(listeners.size).toBe(0);
 });

@@ -28,3 +28,19 @@ test('passes a crash on to the earlier handler, even if the listener throws', ()
   stop();
   expect(ErrorUtils.getGlobalHandler()).toBe(earlier);
 });
+
+test('a release build hears of rejected promises, until stopped', () => {
+  let tracker;
+  jest.replaceProperty(globalThis, '__DEV__', false);
+  globalThis.HermesInternal = {
+    enablePromiseRejectionTracker: options => (tracker = options),
+  };
+  const listener = jest.fn();
+  const stop = watchCrashes(listener);
+  const rejection = new Error('rejected');
+  tracker.onUnhandled(1, rejection);
+  stop();
+  tracker.onUnhandled(2, new Error('later'));
+  jest.restoreAllMocks();
+  expect(listener.mock.calls).toEqual([[rejection]]);
+});

@@ -6,6 +6,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () => require('./net_info'));
 jest.mock('@react-native-documents/picker', () => require('./picker'));
 jest.mock('@react-native-menu/menu', () => require('./menu'));
+jest.mock('@swan-io/react-native-browser', () => require('./browser'));
 jest.mock('react-native-file-viewer', () => require('./viewer'));
 jest.mock('react-native-fs', () => require('./fs'));
 // Node has `crypto.getRandomValues` already.

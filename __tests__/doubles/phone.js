@@ -16,6 +16,9 @@ const freshState = () => ({
   // A download never settles.
   hangsDownload: false,
   hasViewer: true,
+  hasBrowser: true,
+  // The open browser sheet: `{url, close()}`.
+  browser: null,
   cancelsShare: false,
   isConnected: true,
   // `{path, displayName}` for each file opened.

@@ -1,4 +1,16 @@
-// Calls `listener(error)` for each uncaught error; returns what stops that.
+// Hermes tracks rejected promises only when asked. A debug build has asked
+// already, to show them, and a second tracker would replace that one.
+function trackRejections(onUnhandled) {
+  if (!__DEV__) {
+    globalThis.HermesInternal.enablePromiseRejectionTracker({
+      allRejections: true,
+      onUnhandled,
+    });
+  }
+}
+
+// Calls `listener(error)` for each uncaught error or rejected promise; returns
+// what stops that.
 export function watchCrashes(listener) {
   const previous = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
@@ -8,5 +20,9 @@ export function watchCrashes(listener) {
       previous(error, isFatal);
     }
   });
-  return () => ErrorUtils.setGlobalHandler(previous);
+  trackRejections((id, error) => listener(error));
+  return () => {
+    ErrorUtils.setGlobalHandler(previous);
+    trackRejections(() => {});
+  };
 }

@@ -18,9 +18,9 @@ const base64Url = bytes =>
 export function beginAttempt(provider, client) {
   const nonce = base64Url(randomBytes(32));
   const nonceHash = bytesToHex(sha256(utf8ToBytes(nonce)));
-  let settle;
+  let finish;
   const answered = new Promise(resolve => {
-    settle = resolve;
+    finish = resolve;
   });
 
   return {
@@ -29,10 +29,10 @@ export function beginAttempt(provider, client) {
     receive(query) {
       const answer = new URLSearchParams(query);
       if (answer.get('nonceHash') === nonceHash) {
-        settle(answer);
+        finish(answer);
       }
     },
-    giveUp: () => settle(null),
+    giveUp: () => finish(null),
     async identity() {
       const answer = await answered;
       if (!answer || answer.get('error') === 'cancelled') {
