@@ -31,7 +31,11 @@ export const queryControl = (name, role = 'button') =>
 export async function press(name, role) {
   const target = await control(name, role);
   await act(async () => {
-    fireEvent.press(target);
+    if (role === 'switch') {
+      fireEvent(target, 'valueChange', !target.props.value);
+    } else {
+      fireEvent.press(target);
+    }
   });
 }
 

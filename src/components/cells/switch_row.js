@@ -1,32 +1,33 @@
-import {View} from 'react-native';
-import {themedStyles} from '../../theme/theme';
+import {Pressable, StyleSheet, Switch} from 'react-native';
+import {useColors} from '../../theme/theme';
 import Row from './row';
 
-// The whole row is the switch, so the knob is only a picture of its state.
-export default function SwitchRow({isOn, onChange, ...props}) {
-  const styles = useStyles();
+const KNOB = '#FFFFFF';
+
+// The system's switch is the control. A tap on its words turns it too.
+export default function SwitchRow({isOn, onChange, ...texts}) {
+  const colors = useColors();
   return (
-    <Row
-      role="switch"
-      checked={isOn}
-      onPress={() => onChange(!isOn)}
-      trail={
-        <View style={[styles.track, isOn && styles.on]}>
-          <View style={styles.knob} />
-        </View>
-      }
-      {...props}
-    />
+    <Row {...texts}>
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        onPress={() => onChange(!isOn)}
+      />
+      <Switch
+        aria-label={[texts.title, texts.detail].filter(Boolean).join(', ')}
+        value={isOn}
+        onValueChange={onChange}
+        trackColor={{false: colors.outline, true: colors.accent}}
+        thumbColor={KNOB}
+        // The browser's switch has a second color for its knob.
+        activeThumbColor={KNOB}
+        style={styles.control}
+      />
+    </Row>
   );
 }
 
-const useStyles = themedStyles(colors => ({
-  track: {
-    width: 46,
-    padding: 3,
-    borderRadius: 14,
-    backgroundColor: colors.outline,
-  },
-  on: {alignItems: 'flex-end', backgroundColor: colors.accent},
-  knob: {width: 22, height: 22, borderRadius: 11, backgroundColor: '#FFFFFF'},
-}));
+const styles = StyleSheet.create({control: {marginLeft: 12}});

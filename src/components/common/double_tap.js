@@ -6,11 +6,16 @@ const WITHIN_POINTS = 24;
 let last = null;
 
 // A tap often puts something else under the finger: the next row, a sheet, the
-// screen below. True for the second tap of a double tap that lands on that.
-export function isStrayTap(control, {pageX, pageY, detail} = {}) {
+// screen below. True for the second tap of a double tap that lands on that,
+// or on the same control if it `toggles` and would only take the first back.
+export function isStrayTap(
+  control,
+  {pageX, pageY, detail} = {},
+  toggles = false,
+) {
   const previous = last;
   last = {control, pageX, pageY, time: Date.now()};
-  if (!previous || previous.control === control) {
+  if (!previous || (previous.control === control && !toggles)) {
     return false;
   }
   // A browser counts the clicks itself.

@@ -40,7 +40,9 @@ export default function Touchable({
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_MS}
       onPress={event =>
-        isSwiped?.() || isStrayTap(id, event?.nativeEvent) || onPress()
+        isSwiped?.() ||
+        isStrayTap(id, event?.nativeEvent, role === 'checkbox') ||
+        onPress()
       }
       style={({pressed}) => [
         styles.target,

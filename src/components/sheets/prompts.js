@@ -10,15 +10,11 @@ const IOS_DISMISSAL_MS = 80;
 const DOUBLE_TAP_MS = 500;
 let openedAt = 0;
 
-// A browser's Back button changes the screen under an open sheet.
-function closeOnLeaving(id) {
-  const routeKey = () => rootNavigator.getCurrentRoute().key;
-  const openedOn = routeKey();
-  return rootNavigator.addListener(
-    'state',
-    () => routeKey() !== openedOn && SheetManager.hide(id),
-  );
-}
+// iOS shows a sheet over a modal only from the provider inside that modal.
+const sheetContext = () =>
+  Platform.OS === 'ios' && rootNavigator.getCurrentOptions()?.presentation
+    ? rootNavigator.getCurrentRoute().key
+    : 'global';
 
 // Resolves, once the sheet has closed, to what it was closed with, or undefined.
 export async function presentSheet(id, props) {
@@ -27,11 +23,10 @@ export async function presentSheet(id, props) {
   }
   openedAt = Date.now();
   Keyboard.dismiss();
-  const stopWatching = closeOnLeaving(id);
   const closed = await SheetManager.show(id, {
+    context: sheetContext(),
     payload: {key: uniqueId(), props},
   });
-  stopWatching();
   openedAt = 0;
   if (Platform.OS === 'ios') {
     await new Promise(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));

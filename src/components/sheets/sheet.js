@@ -1,6 +1,8 @@
+import {useEffect} from 'react';
 import {Platform, ScrollView, View} from 'react-native';
 import ActionSheet, {useSheetRef} from 'react-native-actions-sheet';
 import {t} from '../../locales/i18n';
+import {rootNavigator} from '../../stores/root_navigator';
 import {COLUMN_WIDTH, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
@@ -15,6 +17,20 @@ export function useCloseSheet() {
   return answer => sheet.current.hide({answer});
 }
 
+// A browser's Back button changes the screen under an open sheet.
+function useCloseOnLeaving(isClosable) {
+  const sheet = useSheetRef();
+  useEffect(() => {
+    const screen = () => rootNavigator.getCurrentRoute().key;
+    const openedOn = screen();
+    return rootNavigator.addListener('state', () => {
+      if (isClosable && screen() !== openedOn) {
+        sheet.current.hide();
+      }
+    });
+  }, [isClosable, sheet]);
+}
+
 // The library gives no way to name the dialog that it makes in a browser.
 const nameDialog = title => node => {
   if (IS_WEB) {
@@ -23,7 +39,7 @@ const nameDialog = title => node => {
 };
 
 // The frame of every sheet. With `hasList`, the children do their own scrolling.
-// While it `holdsText`, neither a stray tap outside nor Android's Back closes it.
+// While it `holdsText`, neither a stray tap outside nor Back closes it.
 export default function Sheet({
   title,
   closeTitle,
@@ -33,6 +49,7 @@ export default function Sheet({
 }) {
   const styles = useStyles();
   const close = useCloseSheet();
+  useCloseOnLeaving(!holdsText);
   const Body = hasList ? View : ScrollView;
   return (
     <ActionSheet

@@ -41,9 +41,8 @@ export default function ScreenFrame({route, options, children}) {
           {!hasTabs && <NoticesWhileFocused />}
         </KeyboardAvoidingView>
       </SafeAreaView>
-      {/* iOS shows a sheet over a modal only from inside it. The library picks
-          the newest provider whose name starts like this. */}
-      {presentation && <SheetProvider context={`$$-auto-${route.key}`} />}
+      {/* iOS shows a sheet over a modal only from inside it. */}
+      {presentation && <SheetProvider context={route.key} />}
     </InertWhileCovered>
   );
 }
