@@ -82,16 +82,19 @@ async function tagLine(page, number, tags) {
   }
 }
 
-// Each note is a summary, or `{summary, tags, section}`.
+// Each note is a summary, or `{summary, tags, section, praise}`.
 async function typeNotes(page, notes) {
   for (const [index, note] of notes.entries()) {
-    const {summary = note, tags = [], section} = note;
+    const {summary = note, tags = [], section, praise} = note;
     if (index > 0) {
       await field(page, `Note ${index}`).press('Enter');
     }
     await field(page, `Note ${index + 1}`).fill(summary);
     if (section) {
       await pick(page, `Section for note ${index + 1}`, section);
+    }
+    if (praise) {
+      await checkbox(page, `Note ${index + 1} is praise`).click();
     }
     if (tags.length > 0) {
       await tagLine(page, index + 1, tags);

@@ -19,7 +19,14 @@ export const FEEDBACK_FIELDS = [
   'receivedOn',
   'readAll',
 ];
-const LINE_FIELDS = ['summary', 'comment', 'location', 'sectionId', 'priority'];
+const LINE_FIELDS = [
+  'summary',
+  'comment',
+  'location',
+  'sectionId',
+  'priority',
+  'praise',
+];
 
 export const BLANK_FEEDBACK = {
   readerId: null,
@@ -76,6 +83,7 @@ export async function readFeedback(tx, {sessionId}) {
       comment: note.comment,
       location: note.location,
       priority: note.priority,
+      praise: note.state === 'praise',
       sectionId: note.section?.id ?? null,
       tags: note.tags.map(tag => tag.name),
     })),

@@ -22,6 +22,16 @@ export async function readUnsavedRoutes(tx, {projectId}) {
   return rows.map(row => JSON.parse(row.route));
 }
 
+// The projects that have an unsaved feedback, in themselves or in a subproject.
+export async function readProjectsWithUnsavedFeedback(tx) {
+  const rows = await tx.all(
+    `SELECT id, parentId FROM projects WHERE deletedAt IS NULL AND id IN (
+      SELECT json ->> '$.route.params.projectId' FROM deviceValues
+      WHERE key GLOB '${PREFIX}feedback:*')`,
+  );
+  return rows.flatMap(row => [row.id, row.parentId]).filter(Boolean);
+}
+
 // A purged project keeps only its id, so its unsaved text goes with the rest.
 export const dropPurgedForms = tx =>
   tx.all(

@@ -1,19 +1,19 @@
-import {countNotesIn, deleteFeedback} from '../../db/feedback';
 import {t} from '../../locales/i18n';
-import {change, readOnce} from '../../stores/changes';
+import {
+  countFeedbackNotes,
+  removeFeedback,
+} from '../../stores/use_cases/feedback';
+import {menuAction} from '../cells/menu_action';
 import {confirm} from '../sheets/prompts';
 
 async function remove(sessionId) {
-  const count = await readOnce(countNotesIn, {sessionId});
+  const count = await countFeedbackNotes(sessionId);
   const isSure = await confirm({
     title: t('feedback.deleteTitle'),
     message: t('feedback.deleteMessage', {notes: t('count.notes', {count})}),
     action: t('action.delete'),
   });
-  return (
-    isSure &&
-    change(tx => deleteFeedback(tx, sessionId), {undo: t('feedback.deleted')})
-  );
+  return isSure && removeFeedback(sessionId);
 }
 
 export const feedbackActions = (
@@ -21,15 +21,12 @@ export const feedbackActions = (
   {projectId, sessionId},
   onDeleted,
 ) => [
-  {
-    title: t('feedback.edit'),
-    icon: 'edit',
-    onPress: () => navigation.navigate('FeedbackForm', {projectId, sessionId}),
-  },
-  {
-    title: t('feedback.delete'),
-    icon: 'delete',
-    isDestructive: true,
-    onPress: async () => (await remove(sessionId)) && onDeleted?.(),
-  },
+  menuAction('feedback.edit', 'edit', () =>
+    navigation.navigate('FeedbackForm', {projectId, sessionId}),
+  ),
+  menuAction(
+    'feedback.delete',
+    'delete',
+    async () => (await remove(sessionId)) && onDeleted?.(),
+  ),
 ];

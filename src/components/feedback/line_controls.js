@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
+import IconButton from '../common/icon_button';
 import Input from '../common/input';
 import Pill from '../common/pill';
 import ProblemText from '../common/problem_text';
@@ -50,6 +51,16 @@ export default observer(function LineControls({line, number, sections, tags}) {
         onChange={line.setTag}
       />
       <View style={styles.row}>
+        <IconButton
+          role="checkbox"
+          icon="praise"
+          size={20}
+          label={t('feedback.line.praise', {number})}
+          checked={line.praise}
+          isFilled={line.praise}
+          tone={line.praise ? 'praise' : 'muted'}
+          onPress={() => line.update({praise: !line.praise})}
+        />
         <Pill
           icon="tag"
           text={t('tags.title')}

@@ -1,18 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {countHiddenNotes} from '../../db/note_list';
-import {readUnsavedRoutes} from '../../db/unsaved';
 import {t} from '../../locales/i18n';
+import {useUnsavedRoutes} from '../../stores/use_cases/unsaved';
 import {useRead} from '../../stores/use_read';
 import Banner from '../common/banner';
 import Button from '../common/button';
 
-// Keeping a form's text changes no row, so this asks again whenever it shows.
-const ON_EVERY_VISIT = {staleTime: 0};
-
 export function UnsavedForms({projectId}) {
   const navigation = useNavigation();
-  const [route] = useRead(readUnsavedRoutes, {projectId}, ON_EVERY_VISIT) ?? [];
+  const [route] = useUnsavedRoutes(projectId);
   return (
     route && (
       <Banner
