@@ -85,7 +85,7 @@ module.exports = [
   {files: ['**/*.mjs'], languageOptions: {ecmaVersion: 'latest'}},
   {
     files: ['src/**'],
-    languageOptions: {globals: {btoa: 'readonly'}},
+    languageOptions: {globals: {atob: 'readonly', btoa: 'readonly'}},
     rules: {'no-console': 'error'},
   },
   {

@@ -11,6 +11,8 @@ export const LIMITS = {
   fileName: 255,
   mimeType: 255,
   fileBytes: 52_428_800,
+  wordUnpackedBytes: 104_857_600,
+  wordComments: 20_000,
   sourceText: 200_000,
   feedbackLines: 2000,
   summary: 280,
