@@ -36,7 +36,10 @@ test('a project with no notes is a byte-order mark and the headings', async () =
   const novel = await openNovel({sections: ['One']});
   const csv = await novel.read(readProjectCsv);
   expect([...Buffer.from(csv).subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
-  expect(csv.slice(1)).toMatch(/^Project,Section,[\w ,]+\r\n$/);
+  expect(csv.slice(1)).toBe(
+    'Project,Section,Draft,Reader,Summary,Comment,Tags,Priority,Flagged,Status,File,Location,' +
+      "Received,Completed,Updated,Note ID,Feedback ID,Praise,Won't change,My fix\r\n",
+  );
 });
 
 test('a row holds every field, and a dead reference is empty', async () => {
@@ -88,6 +91,9 @@ test('a row holds every field, and a dead reference is empty', async () => {
       Updated: A_TIME,
       'Note ID': ids[0],
       'Feedback ID': sessionId,
+      Praise: 'no',
+      "Won't change": 'no',
+      'My fix': '',
     },
   ]);
   await run(tx => deleteFile(tx, fileId));

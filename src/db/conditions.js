@@ -14,14 +14,12 @@ const numsOf = (catalog, facet, ids) => [
   ...(ids.includes(NONE) ? [0] : []),
 ];
 
-// A WHERE clause for the notes that pass every set of filters given. It is over
-// `table`, and without a search it fits `taggings` too. Only integers from the
-// database are written into it.
+// A WHERE clause for the notes that pass every set of filters given. It fits
+// `placements` and `taggings`. Only integers from the database are written into it.
 export function noteConditions(catalog, ...filterSets) {
   const inProjects = `project IN (${catalog.projects.map(({num}) => num)})`;
   const clauses = [inProjects];
   const params = [];
-  let table = 'placements';
   for (const filters of filterSets) {
     for (const facet of FACETS.filter(name => filters[name]?.length > 0)) {
       if (facet === 'tag') {
@@ -43,11 +41,11 @@ export function noteConditions(catalog, ...filterSets) {
       clauses.push('flagged');
     }
     const words = searchWords(filters.search ?? '').slice(0, MOST_SEARCH_WORDS);
-    for (const word of words) {
-      table = 'searchablePlacements';
-      clauses.push('instr(text, ?)');
-      params.push(word);
+    if (words.length > 0) {
+      const matches = words.map(() => 'instr(searchText, ?)').join(' AND ');
+      clauses.push(`(SELECT ${matches} FROM notes WHERE num = note)`);
+      params.push(...words);
     }
   }
-  return {table, where: clauses.join(' AND '), params};
+  return {where: clauses.join(' AND '), params};
 }

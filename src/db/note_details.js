@@ -18,24 +18,9 @@ function indexOf(catalog) {
   return indexes.get(catalog);
 }
 
-const pairsOf = columns =>
-  Object.entries(columns).map(([name, sql]) => `'${name}', ${sql}`);
-
-const CARD_COLUMNS = pairsOf({
-  id: 'n.id',
-  projectId: 'n.projectId',
-  summary: 'n.summary',
-  comment: 'n.comment',
-  location: 'n.location',
-  flagged: 'n.flagged',
-  priority: 'n.priority',
-  status: 'n.status',
-  state: 'p.state',
-  section: 'p.section',
-  draft: 'p.draft',
-  reader: 'p.reader',
-  tags: `(SELECT json_group_array(tag) FROM taggings WHERE note = p.note AND tag <> '${NONE}')`,
-}).join();
+const CARD_COLUMNS = `n.id, n.projectId, n.summary, n.comment, n.location, n.flagged,
+  n.priority, n.status, p.state, p.section, p.draft, p.reader,
+  (SELECT json_group_array(tag) FROM taggings WHERE note = p.note AND tag <> '${NONE}') AS tags`;
 
 // A column of the note's file, unless that is deleted.
 export const ofFile = column =>
@@ -50,25 +35,28 @@ export async function describeNotes(
   params,
   {orderBy = 'p.id', extras = {}} = {},
 ) {
-  // One cell of JSON crosses from SQLite faster than a dozen plain ones.
-  const packed = await tx.all(
-    `SELECT json_object(${[CARD_COLUMNS, ...pairsOf(extras)]}) AS json
+  const more = Object.entries(extras).map(([name, sql]) => `${sql} AS ${name}`);
+  const rows = await tx.all(
+    `SELECT ${[CARD_COLUMNS, ...more]}
     FROM (${placementsSql}) p CROSS JOIN notes n ON n.num = p.note ORDER BY ${orderBy}`,
     params,
   );
-  const rows = packed.map(({json}) => JSON.parse(json));
   const {section, draft, reader, tag} = indexOf(catalog);
-  for (const row of rows) {
-    row.flagged = row.flagged === 1;
-    row.state = STATES[row.state];
-    row.section = catalog.section[section.get(row.section)] ?? null;
-    row.draft = catalog.draft[draft.get(row.draft)] ?? null;
-    row.reader = catalog.reader[reader.get(row.reader)] ?? null;
-    row.tags = row.tags
+  const subprojects = new Map(
+    catalog.projects.slice(1).map(({id, title}) => [id, title]),
+  );
+  return rows.map(row => ({
+    ...row,
+    flagged: row.flagged === 1,
+    state: STATES[row.state],
+    subproject: subprojects.get(row.projectId) ?? null,
+    section: catalog.section[section.get(row.section)] ?? null,
+    draft: catalog.draft[draft.get(row.draft)] ?? null,
+    reader: catalog.reader[reader.get(row.reader)] ?? null,
+    tags: JSON.parse(row.tags)
       .map(key => tag.get(key))
       .sort((a, b) => a - b)
       .map(place => catalog.tag[place])
-      .filter(Boolean);
-  }
-  return rows;
+      .filter(Boolean),
+  }));
 }

@@ -1,8 +1,12 @@
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import {allows, hasFilters, liveFilters, NONE} from '../rules/filters';
+import {RANKS, STATES} from '../rules/note_states';
 import {readCatalog} from './catalog';
 import {noteConditions} from './conditions';
+import {readCoverage} from './coverage';
 import {feedbackOf} from './feedback';
 import {describeNotes} from './note_details';
 
@@ -20,100 +24,100 @@ async function resolveView(tx, view) {
   return {catalog, filters, conditions};
 }
 
-// A section's open or complete notes are a range of the table's key, and counting
-// a range reads no column.
-function countBySection(tx, nums, {where}) {
-  const count = done =>
-    `(SELECT count(*) FROM placements WHERE section = s.value AND state = ${done} AND ${where})`;
-  return tx.all(
-    `SELECT value, ${count(0)} AS open, ${count(1)} AS done FROM json_each(?) s`,
-    [JSON.stringify(nums)],
-  );
-}
+const NO_NOTES = Object.fromEntries(STATES.map(state => [state, 0]));
 
-const countByScan = (tx, facet, {table, where, params}) =>
-  tx.all(
-    `SELECT ${facet} AS value, sum(state = 0) AS open, sum(state = 1) AS done
-    FROM ${facet === 'tag' ? 'taggings' : table} WHERE ${where} GROUP BY ${facet}`,
+// Resolves to a function from a value of `column` to its notes in each state.
+async function countBy(tx, column, {where, params}) {
+  const keys = [...new Set(['project', column, 'state'])];
+  const rows = await tx.all(
+    `SELECT ${column} AS value, state, count(*) AS notes
+    FROM ${column === 'tag' ? 'taggings' : 'placements'}
+    WHERE ${where} GROUP BY ${keys}`,
     params,
   );
-
-// Resolves to a function that gives `{total, done}` for each of `entries`.
-async function countBy(tx, facet, entries, conditions) {
-  const keyOf = entry =>
-    entry?.num ?? entry?.id ?? (facet === 'tag' ? NONE : 0);
-  const rows = await (facet === 'section' && conditions.params.length === 0
-    ? countBySection(tx, entries.map(keyOf), conditions)
-    : countByScan(tx, facet, conditions));
-  const counts = new Map(
-    rows.map(({value, open, done}) => [value, {total: open + done, done}]),
-  );
-  return entry => counts.get(keyOf(entry)) ?? {total: 0, done: 0};
-}
-
-const shownOf = ({total, done}, status) =>
-  ({open: total - done, complete: done})[status] ?? total;
-
-// Whether this feedback is on a section, or on a draft, or from a reader.
-function isFeedbackOn(item, facet, entry) {
-  if (facet !== 'section') {
-    return item[facet] === entry;
+  const counts = new Map();
+  for (const {value, state, notes} of rows) {
+    const own = counts.get(value) ?? {...NO_NOTES};
+    own[STATES[state]] += notes;
+    counts.set(value, own);
   }
-  const isWhole = item.readAll && item.projectId === entry?.projectId;
-  return isWhole || item.sectionId === entry?.id;
+  return value => counts.get(value) ?? NO_NOTES;
 }
 
-// Progress leaves the status filter out, or "Open" would always read "0 done".
-async function readGroups(tx, view, {catalog, filters, conditions}) {
-  const {groupBy} = view;
-  const entries = [...catalog[groupBy], null].filter(entry =>
-    allows(filters[groupBy], entry?.id),
-  );
-  // `entries` already heeds the filter on what is grouped.
-  const countOf = await countBy(
-    tx,
-    groupBy,
-    entries,
-    conditions({status: null, [groupBy]: []}),
-  );
-  const isNarrowed = Boolean(view.within || view.search);
-  // An empty group means "no notes" only while nothing else hides them.
-  const listsEmpty =
-    !isNarrowed &&
-    !hasFilters({...filters, [groupBy]: [], draft: [], status: null});
-  const listsFeedback = groupBy === 'reader' && !isNarrowed;
-  const needsFeedback =
-    listsFeedback ||
-    (listsEmpty && entries.some(entry => entry && countOf(entry).total === 0));
-  const feedback = needsFeedback
-    ? (await feedbackOf(tx, catalog)).filter(item =>
-        allows(filters.draft, item.draft?.id),
-      )
-    : [];
+const allOf = counts => sum(Object.values(counts));
 
-  return entries.flatMap(entry => {
-    const {total, done} = countOf(entry);
-    const own =
-      total === 0 || listsFeedback
-        ? feedback.filter(item => isFeedbackOn(item, groupBy, entry))
-        : [];
-    const isRead = total > 0 || own.length > 0;
-    const isListed =
-      total > 0 || (listsEmpty && (groupBy === 'reader' ? isRead : entry));
-    const shown = shownOf({total, done}, filters.status);
-    return isListed
-      ? [
-          {
-            entry,
-            total,
-            done,
-            shown,
-            isRead,
-            feedback: listsFeedback ? own : [],
-          },
-        ]
-      : [];
+// Each section, draft or reader that the filters let through, with its counts.
+// They leave the status filter out, or "Open" would always read "0 done".
+async function countGroups(tx, facet, {catalog, filters, conditions}) {
+  const countsOf = await countBy(tx, facet, conditions({status: null}));
+  return [...catalog[facet], null]
+    .filter(entry => allows(filters[facet], entry?.id))
+    .map(entry => {
+      const counts = countsOf(entry?.num ?? 0);
+      return {
+        entry,
+        total: counts.open + counts.complete,
+        done: counts.complete,
+        declined: counts.declined,
+        praise: counts.praise,
+        shown: filters.status ? counts[filters.status] : allOf(counts),
+        isRead: allOf(counts) > 0,
+        feedback: [],
+      };
+    });
+}
+
+// Marks the groups that have feedback but no notes, and lists a reader's feedback.
+async function withFeedback(tx, facet, {catalog, filters}, groups) {
+  if (facet === 'section') {
+    const {isRead} = await readCoverage(tx, catalog, filters);
+    return groups.map(group =>
+      group.entry && isRead(group.entry) ? {...group, isRead: true} : group,
+    );
+  }
+  const feedback = groupBy(
+    (await feedbackOf(tx, catalog)).filter(item =>
+      allows(filters.draft, item.draft?.id),
+    ),
+    item => item[facet]?.id ?? NONE,
+  );
+  return groups.map(group => {
+    const own = feedback[group.entry?.id ?? NONE];
+    return own
+      ? {...group, isRead: true, feedback: facet === 'reader' ? own : []}
+      : group;
   });
+}
+
+// In a group, `total` is the notes to act on and `done` those completed; neither
+// takes in `declined` or `praise`. `shown` is all that pass the status filter.
+async function readGroups(tx, view, resolved) {
+  const {groupBy: facet} = view;
+  const {filters} = resolved;
+  const counted = await countGroups(tx, facet, resolved);
+  const showing = counted.filter(group => group.shown > 0);
+  if (view.within || view.search) {
+    return showing;
+  }
+  // A group that shows nothing says "All done" or "no comments", which is so
+  // only while no other filter hides its notes.
+  const listsEmpty =
+    [null, 'open'].includes(filters.status) &&
+    !hasFilters({...filters, [facet]: [], draft: [], status: null});
+  if (!listsEmpty) {
+    return facet === 'reader'
+      ? withFeedback(tx, facet, resolved, showing)
+      : showing;
+  }
+  const hasNotes = group => group.isRead;
+  if (facet === 'reader') {
+    const groups = await withFeedback(tx, facet, resolved, counted);
+    return groups.filter(group => group.isRead);
+  }
+  const groups = counted.filter(group => group.entry || hasNotes(group));
+  return groups.every(hasNotes)
+    ? groups
+    : withFeedback(tx, facet, resolved, groups);
 }
 
 // Only the groups that the range touches are read, and sorted.
@@ -129,7 +133,7 @@ function readRange(tx, view, {catalog, conditions}, groups, start, count) {
     }
     seen += shown;
   }
-  const {table, where, params} = conditions();
+  const {where, params} = conditions();
   const places = nums
     .map((num, place) => `WHEN ${num} THEN ${place}`)
     .join(' ');
@@ -137,8 +141,7 @@ function readRange(tx, view, {catalog, conditions}, groups, start, count) {
   return describeNotes(
     tx,
     catalog,
-    `SELECT project, section, state, rank, id, note, draft, reader
-    FROM ${table} p WHERE ${where} AND ${view.groupBy} IN (${nums})
+    `SELECT * FROM placements p WHERE ${view.groupBy} IN (${nums}) AND ${where}
     ORDER BY ${order} LIMIT ${count} OFFSET ${offset}`,
     params,
     {orderBy: order},
@@ -151,50 +154,78 @@ export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
   const groups = await readGroups(tx, view, resolved);
   const shown = sumBy(groups, 'shown');
   const from = Math.max(0, Math.min(start, shown - count));
-  const notes = await readRange(tx, view, resolved, groups, from, count);
-  const isFiltered = hasFilters(resolved.filters) || Boolean(view.search);
-  return {groupBy: view.groupBy, isFiltered, groups, shown, start: from, notes};
+  const {filters} = resolved;
+  return {
+    groupBy: view.groupBy,
+    status: filters.status,
+    isFiltered: hasFilters(filters) || Boolean(view.search),
+    groups,
+    shown,
+    start: from,
+    notes: await readRange(tx, view, resolved, groups, from, count),
+  };
 }
 
 export async function readNoteIds(tx, view) {
-  const {table, where, params} = (await resolveView(tx, view)).conditions();
-  const rows = await tx.all(`SELECT id FROM ${table} WHERE ${where}`, params);
+  const {where, params} = (await resolveView(tx, view)).conditions();
+  const rows = await tx.all(`SELECT id FROM placements WHERE ${where}`, params);
   return rows.map(row => row.id);
 }
 
-// What each value of one filter would show, given the other filters.
+// The filters that take one value, with the column that stores its place.
+const CHOICES = {
+  status: {column: 'state', values: STATES},
+  priority: {column: 'rank', values: RANKS},
+};
+
+// What each value of one filter would show, given the other filters and the
+// search. A reader's `readAll` says that they read a whole draft that passes.
 export async function readFilterCounts(tx, {facet, ...view}) {
-  const {catalog, conditions} = await resolveView(tx, view);
-  if (facet === 'status') {
-    const {table, where, params} = conditions({status: null});
-    const [{total, done}] = await tx.all(
-      `SELECT count(*) AS total, coalesce(sum(state = 1), 0) AS done FROM ${table} WHERE ${where}`,
-      params,
-    );
-    return ['open', 'complete'].map(id => ({
-      id,
-      notes: shownOf({total, done}, id),
-    }));
+  const {catalog, filters, conditions} = await resolveView(tx, view);
+  const {column = facet, values} = CHOICES[facet] ?? {};
+  const countsOf = await countBy(tx, column, conditions({[facet]: null}));
+  if (values) {
+    return values.map((id, place) => ({id, notes: allOf(countsOf(place))}));
   }
+  const coverage =
+    facet === 'reader' &&
+    (await readCoverage(tx, catalog, {...filters, reader: []}));
+  const wholeReaders = new Set(
+    coverage ? coverage.wholeReaders(filters.section) : [],
+  );
   // "None" goes before the subprojects' lists, so that it is under no title.
   const [owned, own] = partition(catalog[facet], 'owner');
-  const entries = [...own, null, ...owned];
-  const countOf = await countBy(tx, facet, entries, conditions({[facet]: []}));
-  return entries.map(entry => ({
-    id: NONE,
+  return [...own, {id: NONE, num: 0}, ...owned].map(entry => ({
     ...entry,
-    notes: countOf(entry).total,
+    notes: allOf(countsOf(facet === 'tag' ? entry.id : entry.num)),
+    readAll: wholeReaders.has(entry.num),
   }));
+}
+
+async function countNotes(tx, where, params) {
+  const [{notes}] = await tx.all(
+    `SELECT count(*) AS notes FROM placements WHERE ${where}`,
+    params,
+  );
+  return notes;
 }
 
 // How many of one feedback's notes the view leaves out.
 export async function countHiddenNotes(tx, {sessionId, ...view}) {
-  const {table, where, params} = (await resolveView(tx, view)).conditions();
-  const [{hidden}] = await tx.all(
-    `SELECT count(*) AS hidden FROM ${table}
-    WHERE note IN (SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)
+  const {where, params} = (await resolveView(tx, view)).conditions();
+  return countNotes(
+    tx,
+    `note IN (SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)
       AND NOT (${where})`,
     [sessionId, ...params],
   );
-  return hidden;
+}
+
+// How many notes a project's subprojects hold, or 0 if it has any of its own.
+export async function countNotesOnlyInSubprojects(tx, {projectId}) {
+  const countIn = async withSubprojects => {
+    const catalog = await readCatalog(tx, {projectId, withSubprojects});
+    return countNotes(tx, noteConditions(catalog).where);
+  };
+  return (await countIn(false)) > 0 ? 0 : countIn(true);
 }

@@ -19,6 +19,15 @@ const BEFORE_INNER_FORMULA = new RegExp(
 
 const listOf = names => Papa.unparse([names], {delimiter: '; '});
 
+const yesOrNo = isSo => (isSo ? 'yes' : 'no');
+
+const fixesOf = tags =>
+  tags
+    .filter(tag => tag.fix)
+    .map(({name, fix}) => `${name}: ${fix}`)
+    .join('\n');
+
+// New columns go at the end, since people's sheets refer to them by place.
 const COLUMNS = {
   Project: note => note.projectTitle,
   Section: note => note.section?.name,
@@ -28,7 +37,7 @@ const COLUMNS = {
   Comment: note => note.comment,
   Tags: note => listOf(note.tags.map(tag => tag.name)),
   Priority: note => note.priority,
-  Flagged: note => (note.flagged ? 'yes' : 'no'),
+  Flagged: note => yesOrNo(note.flagged),
   Status: note => note.status,
   File: note => note.fileName,
   Location: note => note.location,
@@ -37,6 +46,9 @@ const COLUMNS = {
   Updated: note => note.updatedAt,
   'Note ID': note => note.id,
   'Feedback ID': note => note.sessionId,
+  Praise: note => yesOrNo(note.state === 'praise'),
+  "Won't change": note => yesOrNo(note.state === 'declined'),
+  'My fix': note => fixesOf(note.tags),
 };
 
 const CELLS = Object.values(COLUMNS);

@@ -8,9 +8,18 @@ import {normalize} from '../rules/text';
 const DECORATIONS =
   /[\u0300-\u036f]|[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]|[\u064b-\u065f]|\u0640|\u0670|\ufe0e|\ufe0f/g;
 
+// The soft hyphen, and the marks of zero width that join, break or turn text.
+const INVISIBLE =
+  /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
 // SQLite folds only ASCII, so text and search words are both folded here.
 export const foldForSearch = text =>
-  normalize(deburr(normalize(text, 'NFKD').replace(DECORATIONS, '')), 'NFC')
+  normalize(
+    deburr(
+      normalize(text.replace(INVISIBLE, ''), 'NFKD').replace(DECORATIONS, ''),
+    ),
+    'NFC',
+  )
     .toLowerCase()
     .replace(/ς/g, 'σ')
     .replace(/[‘’‚‛ʼ]/g, "'")
@@ -24,5 +33,12 @@ export const searchWords = query =>
 export const searchTextOf = (...texts) =>
   uniq(searchWords(texts.join(' '))).join(' ');
 
-export const byName = entries =>
-  sortBy(entries, entry => foldForSearch(entry.name), 'id');
+const NUMBER_WIDTH = 20;
+
+// Numbers are padded, so that Reader 2 comes before Reader 10.
+const sortKeyOf = ({name}) =>
+  foldForSearch(name).replace(/\d+/g, digits =>
+    digits.padStart(NUMBER_WIDTH, '0'),
+  );
+
+export const byName = entries => sortBy(entries, sortKeyOf, 'id');

@@ -3,19 +3,16 @@ import {STATE} from '../../rules/note_states';
 
 // `placements` has a row for each live note, and `taggings` one for each of its
 // visible tags. A reference to what is dead or missing is 0.
-// `searchablePlacements` adds the text, which would slow every other scan.
-// Lists and counts read only these three, so this is the one place that decides
+// Lists and counts read only these two, so this is the one place that decides
 // what a note's reader, section, draft and tags are.
 const OUTDATED = '(SELECT note FROM unsettledNotes)';
 
 const STATEMENTS = [
-  `DELETE FROM searchablePlacements WHERE (project, section, note) IN (
-    SELECT project, section, note FROM placements WHERE note IN ${OUTDATED})`,
   `DELETE FROM placements WHERE note IN ${OUTDATED}`,
   `DELETE FROM taggings WHERE note IN ${OUTDATED}`,
   `INSERT INTO placements
     (project, section, state, rank, id, note, draft, reader, flagged)
-  SELECT p.num, coalesce(c.num, 0), 
+  SELECT p.num, coalesce(c.num, 0),
     CASE WHEN n.praise THEN ${STATE.praise} WHEN n.status = 'open' THEN ${STATE.open}
       WHEN n.declined THEN ${STATE.declined} ELSE ${STATE.complete} END,
     CASE n.priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 WHEN 'low' THEN 2 ELSE 3 END,
@@ -37,11 +34,6 @@ const STATEMENTS = [
   LEFT JOIN noteTags l ON l.noteId = p.id AND l.deletedAt IS NULL
     AND EXISTS (SELECT 1 FROM tags WHERE id = l.tagId AND deletedAt IS NULL)
   LEFT JOIN tags t ON t.id = l.tagId
-  WHERE p.note IN ${OUTDATED}`,
-  `INSERT INTO searchablePlacements
-    (project, section, state, rank, id, note, draft, reader, flagged, text)
-  SELECT p.project, p.section, p.state, p.rank, p.id, p.note, p.draft, p.reader,
-    p.flagged, n.searchText FROM placements p CROSS JOIN notes n ON n.num = p.note
   WHERE p.note IN ${OUTDATED}`,
   'DELETE FROM unsettledNotes',
 ];

@@ -9,7 +9,7 @@ export default [
     addColumn(table, 'mergedInto TEXT'),
   ),
 
-  ...['placements', 'searchablePlacements', 'taggings'].map(
+  ...['placements', 'taggings'].map(
     table => `ALTER TABLE ${table} RENAME done TO state`,
   ),
   addColumn('taggings', 'rank INTEGER'),

@@ -1,5 +1,6 @@
 import {
   countHiddenNotes,
+  countNotesOnlyInSubprojects,
   readFilterCounts,
   readNoteIds,
   readNoteList,
@@ -24,6 +25,11 @@ export const useFilterCounts = query => useRead(readFilterCounts, query);
 
 export const useHiddenCount = (query, options) =>
   useRead(countHiddenNotes, query, options);
+
+export const useCountOnlyInSubprojects = projectId =>
+  useRead(countNotesOnlyInSubprojects, {projectId});
+
+export const useNoteIds = query => useRead(readNoteIds, query);
 
 export const useNote = noteId => useRead(readNote, {noteId});
 
