@@ -1,15 +1,19 @@
 import {View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from './app_text';
+import Button from './button';
 import Input from './input';
 import ProblemText from './problem_text';
 
-// With `hideLabel`, the label is the placeholder.
+// With `hideLabel`, the label is the placeholder. `earlier` is `{text, onUse}`:
+// unsaved text that a later edit of this field has replaced.
 export default function Field({
   label,
   hideLabel,
   problem = null,
+  earlier,
   isTall,
   style,
   ...props
@@ -31,6 +35,20 @@ export default function Field({
         {...props}
       />
       <ProblemText problem={problem} />
+      {earlier && (
+        <View style={styles.earlier}>
+          <AppText type="detail" tone="muted">
+            {t('unsaved.earlier')}
+          </AppText>
+          <AppText selectable>{earlier.text}</AppText>
+          <Button
+            kind="link"
+            title={t('unsaved.useEarlier')}
+            style={styles.use}
+            onPress={earlier.onUse}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -45,5 +63,12 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.field,
   },
   tall: {minHeight: 88, maxHeight: 240},
+  earlier: {
+    gap: 2,
+    paddingLeft: 10,
+    borderLeftWidth: 2,
+    borderColor: colors.accent,
+  },
+  use: {alignSelf: 'flex-start', paddingHorizontal: 0},
   invalid: {borderColor: colors.danger},
 }));

@@ -1,6 +1,8 @@
+import {useImperativeHandle, useRef} from 'react';
 import {Platform, TextInput} from 'react-native';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles, useColors} from '../../theme/theme';
+import {useReveal} from './use_reveal';
 
 // A browser's multiline field can't submit without also losing the focus.
 const submitOnEnter = onReturn => event => {
@@ -10,21 +12,39 @@ const submitOnEnter = onReturn => event => {
     !event.nativeEvent.isComposing
   ) {
     event.preventDefault();
-    onReturn();
+    onReturn(event.target.selectionEnd);
   }
 };
 
-// Return calls `onReturn` and leaves the keyboard up. There is never a
-// `maxLength`, since that cuts a paste without a word.
-export default function Input({label, onReturn, style, ...props}) {
+// Return calls `onReturn` with the cursor's place, if that is known, and leaves
+// the keyboard up. There is never a `maxLength`, since that cuts a paste without
+// a word.
+export default function Input({
+  ref,
+  label,
+  onReturn,
+  onRevealed,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const colors = useColors();
+  const input = useRef();
+  const cursor = useRef();
+  useImperativeHandle(ref, () => input.current, []);
+  useReveal(input, onRevealed);
   const onEnter =
     Platform.OS === 'web'
       ? {onKeyPress: submitOnEnter(onReturn)}
-      : {submitBehavior: 'submit', onSubmitEditing: () => onReturn()};
+      : {
+          submitBehavior: 'submit',
+          onSelectionChange: ({nativeEvent}) =>
+            (cursor.current = nativeEvent.selection.end),
+          onSubmitEditing: () => onReturn(cursor.current),
+        };
   return (
     <TextInput
+      ref={input}
       aria-label={label}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}

@@ -5,8 +5,21 @@ import {confirm} from '../sheets/prompts';
 import Banner from './banner';
 import Button from './button';
 
+function statusOf(form, message = t('unsaved.kept')) {
+  if (form.keeping_failed) {
+    return {
+      icon: 'alert',
+      tone: 'danger',
+      message: t('unsaved.keeping_failed'),
+    };
+  }
+  return form.was_deleted
+    ? {icon: 'alert', tone: 'danger', message: t('unsaved.deleted')}
+    : {icon: 'edit', message};
+}
+
 // Goes at the foot of a form, where it moves nothing when it appears.
-export default observer(function UnsavedBanner({form}) {
+export default observer(function UnsavedBanner({form, message}) {
   const navigation = useNavigation();
 
   async function discard() {
@@ -22,12 +35,7 @@ export default observer(function UnsavedBanner({form}) {
 
   return (
     form.is_dirty && (
-      <Banner
-        icon={form.keeping_failed ? 'alert' : 'edit'}
-        tone={form.keeping_failed ? 'danger' : undefined}
-        message={t(
-          form.keeping_failed ? 'unsaved.keeping_failed' : 'unsaved.kept',
-        )}>
+      <Banner {...statusOf(form, message)}>
         <Button
           kind="dangerLink"
           title={t('action.discard')}

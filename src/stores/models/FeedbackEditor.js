@@ -65,8 +65,8 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     get faulty_lines() {
       return self.lines.filter(line => !line.is_valid);
     },
-    get is_valid() {
-      return self.faulty_lines.length === 0;
+    get first_fault() {
+      return self.faulty_lines[0]?.key ?? null;
     },
     hasRoomFor: count => self.lines.length + count <= LIMITS.feedbackLines,
   }))

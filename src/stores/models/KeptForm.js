@@ -4,13 +4,22 @@ import {change} from '../changes';
 import Database from '../Database';
 
 // What every form builds on: its text is on disk from the first keystroke until
-// Save or Discard. A form adds the views `is_dirty` and `is_valid`.
+// Save or Discard. A form adds the views `is_dirty` and `first_fault`, which names
+// the first field that can't be saved. With `was_deleted`, what it edits has been
+// deleted since the text was left.
 export const KeptForm = types
-  .model('KeptForm', {original: types.frozen(null)})
+  .model('KeptForm', {original: types.frozen(null), was_deleted: false})
   .volatile(() => ({
     is_closed: false,
     has_tried_saving: false,
+    is_left: false,
     keeping_failed: false,
+    fault_to_show: null,
+  }))
+  .views(self => ({
+    // An `Input`'s `onRevealed`.
+    revealOf: field =>
+      self.fault_to_show === field ? self.clearFault : undefined,
   }))
   .actions(self => {
     const {key, route} = getEnv(self);
@@ -56,15 +65,28 @@ export const KeptForm = types
 
     return {
       afterCreate() {
-        onSnapshot(self, () => self.is_closed || keep());
+        onSnapshot(self, () => self.is_closed || self.is_left || keep());
+      },
+      // Work that ends after its screen has gone must not overwrite the text
+      // of a form that has opened since.
+      setLeft(isLeft) {
+        self.is_left = isLeft;
+      },
+      showFault(field) {
+        self.has_tried_saving = true;
+        self.fault_to_show = field;
+      },
+      clearFault() {
+        self.fault_to_show = null;
       },
       setKeepingFailed(failed) {
         self.keeping_failed = failed;
       },
       // Resolves as `change` does, and to null if a field blocks it.
       async submit(job, options) {
-        self.has_tried_saving = true;
-        return self.is_valid ? close(job, options) : null;
+        const fault = self.first_fault;
+        self.showFault(fault);
+        return fault ? null : close(job, options);
       },
       // Closes the form without saving it, after `job` if there is one.
       discard: (job = () => {}, options = {}) => close(job, options),
