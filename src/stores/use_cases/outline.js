@@ -1,0 +1,77 @@
+import {
+  addDraft,
+  deleteDraft,
+  makeDraftCurrent,
+  moveDraft,
+  renameDraft,
+} from '../../db/drafts';
+import {readOutline} from '../../db/outline';
+import {createReader} from '../../db/readers';
+import {
+  addSections,
+  deleteSection,
+  moveSection,
+  renameSection,
+} from '../../db/sections';
+import {t} from '../../locales/i18n';
+import {entryName} from '../../utils/entry_name';
+import {change} from '../changes';
+import {useRead} from '../use_read';
+
+// A `facet` is 'section' or 'draft', and an `entry` is a row of `useOutline`.
+const WRITES = {
+  section: {move: moveSection, rename: renameSection, remove: deleteSection},
+  draft: {move: moveDraft, rename: renameDraft, remove: deleteDraft},
+};
+
+const ADD = {
+  section: async (tx, projectId, name) =>
+    (await addSections(tx, projectId, [name]))[0],
+  draft: addDraft,
+  reader: (tx, projectId, name) => createReader(tx, {name}),
+};
+
+export const useOutline = (projectId, facet) =>
+  useRead(readOutline, {projectId, facet});
+
+// Adds a section, draft or reader for a form to refer to, so it offers no Undo.
+// The result is its id.
+export const addEntry = (facet, projectId, name) =>
+  change(tx => ADD[facet](tx, projectId, name));
+
+// Likewise for several sections, at `index` or last. The result is their ids.
+export const addMissingSections = (projectId, names, index) =>
+  change(tx => addSections(tx, projectId, names, index));
+
+export const appendDraft = (projectId, name) =>
+  change(tx => addDraft(tx, projectId, name), {
+    undo: t('outline.added', {count: 1, name}),
+  });
+
+export const setCurrentDraft = (draft, {canUndo = true} = {}) =>
+  change(tx => makeDraftCurrent(tx, draft.projectId, draft.id), {
+    undo:
+      canUndo && t('outline.madeCurrent', {name: entryName('draft', draft)}),
+  });
+
+export const moveEntry = (facet, entry, index) =>
+  change(tx => WRITES[facet].move(tx, entry.projectId, entry.id, index), {
+    undo: t(index < entry.index ? 'outline.movedUp' : 'outline.movedDown', {
+      name: entryName(facet, entry),
+      count: Math.abs(index - entry.index),
+    }),
+  });
+
+export const renameEntry = (facet, entry, name) =>
+  change(tx => WRITES[facet].rename(tx, entry, name), {
+    undo: t('outline.renamed', {name: entryName(facet, entry)}),
+  });
+
+// Its notes go to `home`, if there is one. `verb` is 'merge' or 'delete'.
+export const removeEntry = (facet, entry, home, verb) =>
+  change(tx => WRITES[facet].remove(tx, entry.projectId, entry.id, home?.id), {
+    undo: t(`outline.${verb}d`, {
+      name: entryName(facet, entry),
+      home: entryName(facet, home),
+    }),
+  });
