@@ -43,7 +43,14 @@ test('a merge keeps the other tag’s spelling and color, and counts a note once
   await novel.run(tx => recolorTag(tx, novel, 'pacing', '#123456'));
   await novel.run(tx => renameTag(tx, novel, 'slow', 'PACING'));
   expect(await novel.read(readTags)).toEqual([
-    {id: 'pacing', name: 'Pacing', color: '#123456', notes: 2},
+    {
+      id: 'pacing',
+      name: 'Pacing',
+      color: '#123456',
+      fix: '',
+      rowIds: [expect.any(String), expect.any(String)],
+      notes: 2,
+    },
   ]);
 
   const [both] = await novel.noteIds();

@@ -1,6 +1,8 @@
 import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
-import uniqBy from 'lodash/uniqBy';
+import sortBy from 'lodash/sortBy';
+import {nameKey, tidyName} from '../rules/text';
+import {joinFix} from '../utils/fix_pieces';
 import {byName} from '../utils/search_text';
 import {LIST} from './core/rows';
 
@@ -34,15 +36,43 @@ export async function draftsOf(tx, projectId) {
   }));
 }
 
-// Every live tag row of these projects. The first of a key is the one shown.
+// Every live tag row of these projects. Those that were merged come last.
 export const tagRowsOf = (tx, projectIds) =>
   tx.all(
-    `SELECT id, projectId, key, name, color FROM tags
-    WHERE projectId IN ${LIST} AND deletedAt IS NULL ORDER BY id`,
+    `SELECT id, projectId, key, name, color, coalesce(fix, '') AS fix FROM tags
+    WHERE projectId IN ${LIST} AND deletedAt IS NULL
+    ORDER BY coalesce(mergedInto, '') <> '', id`,
     [JSON.stringify(projectIds)],
   );
 
-async function loadCatalog(tx, projectId, withSubprojects) {
+// The rows that have one key are one tag, which shows a tidy spelling of it.
+function tagOf(rows) {
+  const [{key}] = rows;
+  const isTidy = ({name}) => name === tidyName(name) && nameKey(name) === key;
+  const {name, color} = (rows.length > 1 && rows.find(isTidy)) || rows[0];
+  return {
+    id: key,
+    name,
+    color,
+    fix: joinFix(sortBy(rows, 'projectId').map(row => row.fix)),
+    rowIds: rows.map(row => row.id),
+  };
+}
+
+function tagsOf(rows) {
+  const byKey = new Map(rows.map(row => [row.key, []]));
+  rows.forEach(row => byKey.get(row.key).push(row));
+  return byName(Array.from(byKey.values(), tagOf));
+}
+
+const MERGED_ROWS = ['sections', 'drafts', 'readers']
+  .map(table => `SELECT id, mergedInto FROM ${table} WHERE mergedInto <> ''`)
+  .join(' UNION ALL ');
+
+// The names that a project's notes can refer to, each list in the order shown.
+// A tag's `id` here is its key. `project` is null once the project is deleted.
+// A subproject's sections and drafts have its title as their `owner`.
+export async function readCatalog(tx, {projectId, withSubprojects = false}) {
   const family = await tx.all(
     `SELECT id, num, parentId, title, description FROM projects p
     WHERE ? IN (id, parentId) AND ${PROJECT_SHOWS} ORDER BY id <> ?, id`,
@@ -58,7 +88,7 @@ async function loadCatalog(tx, projectId, withSubprojects) {
       ),
     );
   // Sent together, so that they wait for the database's thread only once.
-  const [section, draft, readers, tagRows] = await Promise.all([
+  const [section, draft, readers, tagRows, merged] = await Promise.all([
     ofEach(sectionsOf),
     ofEach(draftsOf),
     tx.all('SELECT id, num, name FROM readers WHERE deletedAt IS NULL'),
@@ -66,6 +96,7 @@ async function loadCatalog(tx, projectId, withSubprojects) {
       tx,
       projects.map(project => project.id),
     ),
+    tx.all(MERGED_ROWS),
   ]);
   return {
     project: family[0] ?? null,
@@ -74,26 +105,13 @@ async function loadCatalog(tx, projectId, withSubprojects) {
     section: section.flat(),
     draft: draft.flat(),
     reader: byName(readers),
-    tag: byName(
-      uniqBy(tagRows, 'key').map(({key, name, color}) => ({
-        id: key,
-        name,
-        color,
-      })),
-    ),
+    tag: tagsOf(tagRows),
+    // For `homeOf`: where a merged row went, and the key of each tag row.
+    homes: Object.fromEntries([
+      ...merged.map(row => [row.id, row.mergedInto]),
+      ...tagRows.map(row => [row.id, row.key]),
+    ]),
   };
-}
-
-const CATALOG_TABLES = ['projects', 'sections', 'drafts', 'readers', 'tags'];
-
-// The names that a project's notes can refer to, each list in the order shown.
-// A tag's `id` here is its key. `project` is null once the project is deleted.
-// A subproject's sections and drafts have its title as their `owner`.
-export function readCatalog(tx, {projectId, withSubprojects = false}) {
-  const load = () => loadCatalog(tx, projectId, withSubprojects);
-  return tx.memo
-    ? tx.memo.recall(`${projectId} ${withSubprojects}`, CATALOG_TABLES, load)
-    : load();
 }
 
 // Swaps each row's `readerId` and `draftId` for entries. A dead one is null.

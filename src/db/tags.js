@@ -1,17 +1,17 @@
 import countBy from 'lodash/countBy';
 import minBy from 'lodash/minBy';
 import orderBy from 'lodash/orderBy';
+import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import {v7 as newId} from 'uuid';
 import {noteTagId} from '../rules/tables';
-import {cleanText, nameKey} from '../rules/text';
+import {nameKey, tidyName} from '../rules/text';
 import {TAG_COLORS} from '../theme/tag_colors';
 import {readCatalog, tagRowsOf} from './catalog';
 import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
-import {renameUnsavedTag} from './unsaved';
 
 // The project's tags with their note counts, the most used first.
 export async function readTags(tx, scope) {
@@ -40,7 +40,7 @@ async function ensureTags(tx, projectId, names) {
       uses[color] = (uses[color] ?? 0) + 1;
       const id = newId();
       ids.set(nameKey(name), id);
-      return {id, projectId, name: cleanText(name), color};
+      return {id, projectId, name: tidyName(name), color};
     });
   await saveRows(tx, 'tags', created);
   return ids;
@@ -114,19 +114,21 @@ async function rowsWithKeys(tx, scope, keys) {
 const idsOf = rows => rows.map(row => row.id);
 
 // Renaming onto another tag merges the two, under that one's spelling and color.
+// A merged row stays, with its links and its fix, and records where it went.
 export async function renameTag(tx, scope, key, name) {
-  const rows = await rowsWithKeys(tx, scope, [key, nameKey(name)]);
-  const other = rows.find(row => row.key !== key);
-  const fields = other
-    ? {name: other.name, color: other.color}
-    : {name: cleanText(name)};
-  await patchRows(tx, 'tags', idsOf(rows), fields);
-  await renameUnsavedTag(
-    tx,
-    rows.map(row => row.projectId),
-    key,
-    fields.name,
-  );
+  const newKey = nameKey(name);
+  const {tag: tags} = await readCatalog(tx, scope);
+  const other = newKey !== key && tags.find(tag => tag.id === newKey);
+  const rows = await rowsWithKeys(tx, scope, [key, newKey]);
+  const homes = rows.filter(row => row.key !== key);
+  const fields = other ? pick(other, 'name', 'color') : {name: tidyName(name)};
+  const patches = rows
+    .filter(row => row.key === key)
+    .map(({id, projectId}) => {
+      const home = homes.find(row => row.projectId === projectId);
+      return {id, ...fields, ...(home && {mergedInto: home.id})};
+    });
+  await saveRows(tx, 'tags', patches);
 }
 
 export const recolorTag = async (tx, scope, key, color) =>
@@ -134,3 +136,24 @@ export const recolorTag = async (tx, scope, key, color) =>
 
 export const deleteTag = async (tx, scope, key) =>
   deleteRows(tx, 'tags', idsOf(await rowsWithKeys(tx, scope, [key])));
+
+// A form holds tags by name. It keeps these `[key, row id]` pairs from when it
+// opened, so that `followTags` can tell what became of each.
+export async function readTagIds(tx, projectId) {
+  const rows = uniqBy(await tagRowsOf(tx, [projectId]), 'key');
+  return rows.map(row => [row.key, row.id]);
+}
+
+// Resolves to a function from a tag's name then to its name now.
+export async function followTags(tx, tagIds = []) {
+  const ids = new Map(tagIds);
+  const [row] = await tx.all(
+    `SELECT projectId FROM tags WHERE id IN ${LIST} AND deletedAt IS NULL LIMIT 1`,
+    [JSON.stringify([...ids.values()])],
+  );
+  const tags = row ? (await readCatalog(tx, row)).tag : [];
+  const names = new Map(
+    tags.flatMap(tag => tag.rowIds.map(id => [id, tag.name])),
+  );
+  return name => names.get(ids.get(nameKey(name))) ?? name;
+}

@@ -2,7 +2,8 @@
 // tag keys are in lower case, so none of them can be this.
 export const NONE = 'NONE';
 
-// The filters that take several values: ids, or keys for tags.
+// The filters that take several values. Each is the id of a row, which for a
+// tag `liveFilters` turns into its key.
 export const FACETS = ['section', 'draft', 'reader', 'tag'];
 
 export const NO_FILTERS = {
@@ -37,13 +38,26 @@ export const hasFilters = filters => countFilters(filters) > 0;
 export const allows = (chosen, id) =>
   chosen.length === 0 || chosen.includes(id ?? NONE);
 
-// Drops the values that have been deleted since they were chosen.
+// The id in the catalog that now stands for a chosen value, after any merges.
+// Undefined if it has been deleted.
+export function homeOf(catalog, facet, value) {
+  // Two devices can each merge one row into the other.
+  const passed = new Set();
+  for (let id = value; id && !passed.has(id); id = catalog.homes[id]) {
+    if (id === NONE || catalog[facet].some(entry => entry.id === id)) {
+      return id;
+    }
+    passed.add(id);
+  }
+}
+
+// Filters are stored as they were chosen and read through this, so they follow
+// a rename, a merge or a delete, and its Undo too.
 export function liveFilters(catalog, filters) {
   const live = {...NO_FILTERS, ...filters};
   for (const facet of FACETS) {
-    live[facet] = live[facet].filter(
-      id => id === NONE || catalog[facet].some(entry => entry.id === id),
-    );
+    const homes = live[facet].map(value => homeOf(catalog, facet, value));
+    live[facet] = [...new Set(homes)].filter(Boolean);
   }
   return live;
 }

@@ -20,5 +20,25 @@ export const cleanText = text => normalize(stripUnstorable(text).trim(), 'NFC');
 // The one measure behind every limit and every counter on screen.
 export const textLength = text => Array.from(cleanText(text)).length;
 
-// Tag names with one key are one tag.
-export const nameKey = name => cleanText(name).toLowerCase();
+// Soft hyphens, zero-width spaces and marks of direction.
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+
+// These change how letters and emoji are drawn, so a name keeps them.
+const SHAPING = /\u200c|\u200d|\ufe0e|\ufe0f/g;
+
+// The sign of a hashtag, but not that of "#1".
+const LEADING_HASH = /^[#＃][#＃ ]*(?=[^#＃ \d])/;
+
+// A typed name without the differences that nobody means.
+export const tidyName = name =>
+  cleanText(name.replace(INVISIBLE, '').replace(/\s+/g, ' ')).replace(
+    LEADING_HASH,
+    '',
+  );
+
+// Tag names with one key are one tag. A stored name can be wholly invisible.
+export const nameKey = name =>
+  (tidyName(name.replace(SHAPING, '')) || cleanText(name))
+    .replace(/[‘’‛ʼ`´′]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .toLowerCase();

@@ -1,29 +1,21 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import {addTagToNotes} from '../../db/notes';
-import {readTags, untagNotes} from '../../db/tags';
 import {t} from '../../locales/i18n';
-import {nameKey} from '../../rules/text';
-import {change} from '../../stores/changes';
-import {useRead} from '../../stores/use_read';
+import {useSuggester} from '../../stores/use_cases/suggestions';
+import {addNoteTag, removeNoteTag} from '../../stores/use_cases/tags';
+import {withoutLastName} from '../../utils/tag_names';
 import AppText from '../common/app_text';
+import SuggestedTags from '../tags/suggested_tags';
 import TagFinder from '../tags/tag_finder';
-import TagToggles, {commonNames} from '../tags/tag_toggles';
 
 // The tag being typed is text like any other, so `form` keeps it.
 export default observer(function NoteTags({note, form}) {
-  const tags = useRead(readTags, {projectId: note.projectId}) ?? [];
+  const suggester = useSuggester({projectId: note.projectId});
   const typed = form.textOf('tag');
-  const setTag = (name, isOn) =>
-    change(tx =>
-      isOn
-        ? addTagToNotes(tx, [note.id], name)
-        : untagNotes(tx, [note.id], nameKey(name)),
-    );
 
-  async function addTyped(name) {
-    form.type('tag', '');
-    if (!(await setTag(name, true))) {
+  async function add(name, stillTyped = '') {
+    form.type('tag', stillTyped);
+    if (!(await addNoteTag(note.id, name))) {
       form.type('tag', typed);
     }
   }
@@ -33,17 +25,22 @@ export default observer(function NoteTags({note, form}) {
       <AppText type="label" tone="muted">
         {t('note.tags')}
       </AppText>
-      <TagToggles
-        tags={tags}
-        offered={commonNames(tags)}
+      <SuggestedTags
+        suggester={suggester}
+        label={t('tags.suggested')}
+        text={form.textOf('summary')}
         chosen={note.tags}
-        onChange={setTag}
+        onChange={(name, isOn) =>
+          isOn
+            ? add(name, withoutLastName(typed))
+            : removeNoteTag(note.id, name)
+        }
       />
       <TagFinder
-        tags={typed === '' ? [] : tags}
+        tags={(typed !== '' && suggester?.tags) || []}
         text={typed}
         onChangeText={text => form.type('tag', text)}
-        onPick={addTyped}
+        onPick={add}
       />
     </View>
   );

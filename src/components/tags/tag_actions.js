@@ -1,9 +1,14 @@
-import {deleteTag, recolorTag, renameTag} from '../../db/tags';
 import {t} from '../../locales/i18n';
 import {NAME_FIELDS} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
-import {change} from '../../stores/changes';
+import {
+  deleteTag,
+  mergeTag,
+  recolorTag,
+  renameTag,
+} from '../../stores/use_cases/tags';
 import {TAG_COLORS} from '../../theme/tag_colors';
+import {menuAction} from '../cells/menu_action';
 import {askForText, choose, confirm} from '../sheets/prompts';
 
 export const tagOption = tag => ({
@@ -12,17 +17,7 @@ export const tagOption = tag => ({
   color: tag.color,
 });
 
-async function applyName(view, tag, name, undo) {
-  const done = await change(tx => renameTag(tx, view.scope, tag.id, name), {
-    undo,
-  });
-  if (done) {
-    view.followTag(tag.id, nameKey(name));
-  }
-  return done;
-}
-
-async function merge(view, tag, into) {
+async function merge(scope, tag, into) {
   const names = {from: tag.name, into};
   const isSure = await confirm({
     title: t('tags.mergeTitle', names),
@@ -31,37 +26,38 @@ async function merge(view, tag, into) {
     kind: 'primary',
   });
   if (isSure) {
-    await applyName(view, tag, into, t('tags.merged', names));
+    await mergeTag(scope, tag, into);
   }
 }
 
-async function rename(view, tag, others) {
+async function rename(scope, tag, tags) {
   const takenName = await askForText({
     title: t('tags.renameTitle'),
     label: t('tags.name'),
     ...NAME_FIELDS.tag,
     initial: tag.name,
     onSave(name) {
-      const taken = others.find(other => other.id === nameKey(name));
-      return taken ? {result: taken.name} : applyName(view, tag, name);
+      const key = nameKey(name);
+      const taken = key !== tag.id && tags.find(other => other.id === key);
+      return taken ? {result: taken.name} : renameTag(scope, tag, name);
     },
   });
   if (takenName) {
-    await merge(view, tag, takenName);
+    await merge(scope, tag, takenName);
   }
 }
 
-async function pickAndMerge(view, tag, others) {
+async function pickAndMerge(scope, tag, tags) {
   const into = await choose({
     title: t('tags.merge'),
-    options: others.map(tagOption),
+    options: tags.filter(other => other.id !== tag.id).map(tagOption),
   });
   if (into) {
-    await merge(view, tag, into);
+    await merge(scope, tag, into);
   }
 }
 
-async function recolor(view, tag) {
+async function recolor(scope, tag) {
   const color = await choose({
     title: t('tags.recolor'),
     chosen: tag.color,
@@ -72,38 +68,15 @@ async function recolor(view, tag) {
     })),
   });
   if (color) {
-    await change(tx => recolorTag(tx, view.scope, tag.id, color));
+    await recolorTag(scope, tag, color);
   }
 }
 
-const removeTag = (view, tag) =>
-  change(tx => deleteTag(tx, view.scope, tag.id), {
-    undo: t('tags.deleted', {name: tag.name}),
-  });
-
-export function tagActions(view, tag, tags) {
-  const others = tags.filter(other => other !== tag);
-  return [
-    {
-      title: t('action.rename'),
-      icon: 'edit',
-      onPress: () => rename(view, tag, others),
-    },
-    {
-      title: t('tags.recolor'),
-      icon: 'palette',
-      onPress: () => recolor(view, tag),
-    },
-    others.length > 0 && {
-      title: t('tags.merge'),
-      icon: 'merge',
-      onPress: () => pickAndMerge(view, tag, others),
-    },
-    {
-      title: t('action.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: () => removeTag(view, tag),
-    },
+export const tagActions = ({scope}, tag, tags) =>
+  [
+    menuAction('action.rename', 'edit', () => rename(scope, tag, tags)),
+    menuAction('tags.recolor', 'palette', () => recolor(scope, tag)),
+    tags.length > 1 &&
+      menuAction('tags.merge', 'merge', () => pickAndMerge(scope, tag, tags)),
+    menuAction('action.delete', 'delete', () => deleteTag(scope, tag)),
   ].filter(Boolean);
-}

@@ -15,11 +15,15 @@ export default function TagChip({name, color, isOffered, isLarge}) {
         isOffered && styles.offered,
         isLarge && styles.large,
       ]}>
-      {isOffered ? (
-        <Icon name="add" tone="muted" size={13} />
-      ) : (
-        color && <ColorDot color={color} size={8} />
-      )}
+      <View style={styles.mark}>
+        {isOffered ? (
+          <Icon name="add" tone="muted" size={13} />
+        ) : color ? (
+          <ColorDot color={color} size={8} />
+        ) : (
+          <Icon name="check" tone="onChip" size={12} />
+        )}
+      </View>
       <AppText
         type={isLarge ? 'label' : 'small'}
         tone={isOffered ? 'muted' : 'onChip'}
@@ -44,11 +48,12 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.chip,
   },
   offered: {
-    gap: 2,
     borderColor: colors.outline,
     borderStyle: 'dashed',
     backgroundColor: 'transparent',
   },
   large: {paddingHorizontal: 9, paddingVertical: 5},
+  // One width, so that a tap moves no chip.
+  mark: {width: 8, alignItems: 'center'},
   name: {flexShrink: 1},
 }));

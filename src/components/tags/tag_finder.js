@@ -1,15 +1,21 @@
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {cleanText, nameKey} from '../../rules/text';
-import {typedTagProblem} from '../../utils/field_problem';
+import {nameKey} from '../../rules/text';
 import {foldForSearch} from '../../utils/search_text';
+import {
+  lastNameIn,
+  tagNamesIn,
+  typedTagsProblem,
+  withoutLastName,
+} from '../../utils/tag_names';
 import Field from '../common/field';
 import TagToggles from './tag_toggles';
 
 const MOST_OFFERS = 12;
 
-// A field that completes from the project's tags. Return takes the typed name,
-// or calls `onDone` if there is none. `listed` names are in view already.
+// A field that completes from the project's tags. Return takes the typed names,
+// or calls `onDone` if there are none. `listed` names are in view already.
+// `onPick` is called for each name taken, and has to clear the text.
 export default function TagFinder({
   tags,
   listed = [],
@@ -19,23 +25,36 @@ export default function TagFinder({
   onDone,
   autoFocus,
 }) {
-  const name = cleanText(text);
-  const problem = typedTagProblem(text);
-  const skipped = name === '' ? listed.map(nameKey) : [];
+  const names = tagNamesIn(text, tags);
+  const problem = typedTagsProblem(text, tags);
+  const sought = foldForSearch(lastNameIn(text).replace(/^#$/, ''));
+  const skipped = sought === '' ? listed.map(nameKey) : [];
   const matches = tags
     .filter(
       tag =>
-        !skipped.includes(tag.id) &&
-        foldForSearch(tag.name).includes(foldForSearch(name)),
+        !skipped.includes(tag.id) && foldForSearch(tag.id).includes(sought),
     )
     .slice(0, MOST_OFFERS)
     .map(tag => tag.name);
+  const typed = sought === '' || problem ? [] : names.slice(-1);
+
+  const take = taken => taken.forEach(name => onPick(name));
 
   function takeTyped() {
-    if (name === '') {
+    if (names.length === 0) {
       onDone?.();
     } else if (!problem) {
-      onPick(name);
+      take(names);
+    }
+  }
+
+  // The chip stands in for the name that was being typed.
+  function complete(name) {
+    const finished = withoutLastName(text);
+    if (typed.some(other => nameKey(other) === nameKey(name))) {
+      take(names);
+    } else if (!typedTagsProblem(finished, tags)) {
+      take([...tagNamesIn(finished, tags), name]);
     }
   }
 
@@ -53,8 +72,8 @@ export default function TagFinder({
       />
       <TagToggles
         tags={tags}
-        offered={name === '' || problem ? matches : [...matches, name]}
-        onChange={onPick}
+        names={[...matches, ...typed]}
+        onChange={complete}
       />
     </View>
   );

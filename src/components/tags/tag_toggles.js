@@ -5,24 +5,29 @@ import {byName} from '../../utils/search_text';
 import Touchable from '../common/touchable';
 import TagChip from './tag_chip';
 
-// The `offered` names and the `chosen` ones, each a tap from being on or off.
-// A chip keeps its place when it is tapped. `tags` gives spelling and color.
+// A chip for each of `names`, a tap from being on or off. `tags` gives spelling
+// and color. With a `label`, they are a group of that name.
 export default function TagToggles({
   tags,
   offered,
   chosen = [],
+  names = [...offered, ...chosen],
+  label,
   onChange,
   style,
   children,
 }) {
-  const names = uniqBy([...offered, ...chosen], nameKey);
+  const chosenKeys = chosen.map(nameKey);
   return (
     (names.length > 0 || children) && (
-      <View style={[styles.row, style]}>
-        {names.map(typed => {
+      <View
+        role={label && 'group'}
+        aria-label={label}
+        style={[styles.row, style]}>
+        {uniqBy(names, nameKey).map(typed => {
           const key = nameKey(typed);
           const {name = typed, color} = tags.find(tag => tag.id === key) ?? {};
-          const isOn = chosen.some(other => nameKey(other) === key);
+          const isOn = chosenKeys.includes(key);
           return (
             <Touchable
               key={key}
@@ -48,6 +53,6 @@ export const commonNames = tags =>
   byName(tags.slice(0, COMMON_TAGS)).map(tag => tag.name);
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, flexShrink: 1},
   target: {maxWidth: '100%'},
 });

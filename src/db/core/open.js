@@ -1,7 +1,7 @@
 import {createQueue} from '../../utils/queue';
-import {createMemo} from './memo';
 import {migrate, pendingMigrations} from './migrate';
 import {prepareDeriving, deriveNotes} from './derived';
+import {followMergedTags} from './tag_keys';
 import {reverseChange} from './write';
 
 const PRAGMAS = [
@@ -20,7 +20,6 @@ const PRAGMAS = [
 export async function openDatabase(driver, {now = Date.now} = {}) {
   const all = (sql, params = []) => driver.execute(sql, params);
   const listeners = new Set();
-  const memo = createMemo();
 
   // One connection serves everyone, so a statement sent while a transaction is
   // open would become part of it.
@@ -33,6 +32,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
       await all('BEGIN IMMEDIATE');
       try {
         result = await job(tx);
+        await followMergedTags(tx);
         await deriveNotes(tx);
         await all('COMMIT');
       } catch (error) {
@@ -40,13 +40,12 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
         await all('ROLLBACK').catch(() => {});
         throw error;
       }
-      memo.forget(tx.touched);
       listeners.forEach(listener => listener({byUser, touched: tx.touched}));
       return {result, reversals: tx.reversals, isEmpty: tx.touched.size === 0};
     });
 
   const db = {
-    read: job => inTurn(() => job({all, now, memo})),
+    read: job => inTurn(() => job({all, now})),
 
     // For a write that no list depends on, or that SQLite refuses to make in a
     // transaction. Nobody is told of it.

@@ -7,14 +7,13 @@ import HeaderOptions from '../../components/header/header_options';
 import {showActions} from '../../components/sheets/prompts';
 import ColorDot from '../../components/tags/color_dot';
 import {tagActions} from '../../components/tags/tag_actions';
-import {readTags} from '../../db/tags';
 import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
-import {useRead} from '../../stores/use_read';
+import {useTags} from '../../stores/use_cases/tags';
 
 export default function Tags({route}) {
   const view = viewOf(route.params.projectId);
-  const tags = useRead(readTags, view.scope);
+  const tags = useTags(view.scope);
 
   function renderTag({item: tag}) {
     const actions = tagActions(view, tag, tags);

@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import {types} from 'mobx-state-tree';
-import {NO_FILTERS, NONE} from '../../rules/filters';
+import {homeOf, NO_FILTERS, NONE} from '../../rules/filters';
 
 // How one project is being looked at. Notes and Agreement share it.
 export const ProjectView = types
@@ -48,14 +48,21 @@ export const ProjectView = types
       self.saved_session_id = sessionId;
       self.group_to_show = added ? (groups[self.group_by] ?? NONE) : null;
     },
-    toggleValue(facet, id) {
-      self.setFilter(facet, xor(self.filters[facet], [id]));
-    },
-    // A tag is filtered by its name, so the filter has to follow a rename.
-    followTag(from, to) {
-      if (self.filters.tag.includes(from) && !self.filters.tag.includes(to)) {
-        self.toggleValue('tag', to);
+    // A tag is remembered by its rows, since its name may come to mean another.
+    toggleValue(facet, id, catalog) {
+      const chosen = self.filters[facet];
+      if (!catalog) {
+        return self.setFilter(facet, xor(chosen, [id]));
       }
+      const others = chosen.filter(
+        value => homeOf(catalog, facet, value) !== id,
+      );
+      const {rowIds = [id]} =
+        catalog[facet].find(entry => entry.id === id) ?? {};
+      self.setFilter(
+        facet,
+        others.length < chosen.length ? others : [...chosen, ...rowIds],
+      );
     },
     clearFilters() {
       self.update({filters: NO_FILTERS, search: '', saved_session_id: null});

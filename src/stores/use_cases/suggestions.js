@@ -1,0 +1,12 @@
+import {useMemo} from 'react';
+import {readTagExamples} from '../../db/tag_examples';
+import {createSuggester} from '../../intake/suggestions/suggester';
+import {useRead} from '../use_read';
+
+// `{tags, suggest(text, except)}` for a project, or undefined while it loads.
+// It also learns from `unsaved`, a list of `{text, tags}`, whenever that changes.
+export function useSuggester(scope, unsaved, options) {
+  const stored = useRead(readTagExamples, scope, options);
+  const including = useMemo(() => stored && createSuggester(stored), [stored]);
+  return useMemo(() => including?.(unsaved), [including, unsaved]);
+}
