@@ -3,6 +3,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import {nameKey, tidyName} from '../rules/text';
 import {joinFix} from '../utils/fix_pieces';
+import {tellApart, tellSectionsApart} from '../utils/namesakes';
 import {byName} from '../utils/search_text';
 import {LIST} from './core/rows';
 
@@ -79,18 +80,18 @@ export async function readCatalog(tx, {projectId, withSubprojects = false}) {
     [projectId, projectId],
   );
   const projects = withSubprojects ? family : family.slice(0, 1);
-  const ofEach = read =>
+  const ofEach = (read, distinguish) =>
     Promise.all(
       projects.map(async project =>
-        (await read(tx, project.id)).map(entry =>
+        distinguish(await read(tx, project.id)).map(entry =>
           project === family[0] ? entry : {...entry, owner: project.title},
         ),
       ),
     );
   // Sent together, so that they wait for the database's thread only once.
   const [section, draft, readers, tagRows, merged] = await Promise.all([
-    ofEach(sectionsOf),
-    ofEach(draftsOf),
+    ofEach(sectionsOf, tellSectionsApart),
+    ofEach(draftsOf, tellApart),
     tx.all('SELECT id, num, name FROM readers WHERE deletedAt IS NULL'),
     tagRowsOf(
       tx,
@@ -104,7 +105,7 @@ export async function readCatalog(tx, {projectId, withSubprojects = false}) {
     projects,
     section: section.flat(),
     draft: draft.flat(),
-    reader: byName(readers),
+    reader: tellApart(byName(readers)),
     tag: tagsOf(tagRows),
     // For `homeOf`: where a merged row went, and the key of each tag row.
     homes: Object.fromEntries([

@@ -15,7 +15,7 @@ import ProblemText from '../common/problem_text';
 // `fix` is the stored text as it is now. A form is used once, so after a save, or
 // a change from elsewhere, this asks for a new one with `onDone`.
 const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
-  const form = useFixForm(rowId);
+  const form = useFixForm(rowId, useRoute().params);
   const isDirty = Boolean(form?.is_dirty);
   const isOutdated = form && !isDirty && (fix ?? form.stored) !== form.stored;
 

@@ -15,7 +15,7 @@ const MOST_OFFERS = 12;
 
 // A field that completes from the project's tags. Return takes the typed names,
 // or calls `onDone` if there are none. `listed` names are in view already.
-// `onPick` is called for each name taken, and has to clear the text.
+// `onPick(name, {isChip})` is called for each name taken, and has to clear the text.
 export default function TagFinder({
   tags,
   listed = [],
@@ -23,7 +23,7 @@ export default function TagFinder({
   onChangeText,
   onPick,
   onDone,
-  autoFocus,
+  ...field
 }) {
   const names = tagNamesIn(text, tags);
   const problem = typedTagsProblem(text, tags);
@@ -38,13 +38,13 @@ export default function TagFinder({
     .map(tag => tag.name);
   const typed = sought === '' || problem ? [] : names.slice(-1);
 
-  const take = taken => taken.forEach(name => onPick(name));
+  const take = (taken, isChip) => taken.forEach(name => onPick(name, {isChip}));
 
   function takeTyped() {
     if (names.length === 0) {
       onDone?.();
     } else if (!problem) {
-      take(names);
+      take(names, false);
     }
   }
 
@@ -52,9 +52,9 @@ export default function TagFinder({
   function complete(name) {
     const finished = withoutLastName(text);
     if (typed.some(other => nameKey(other) === nameKey(name))) {
-      take(names);
+      take(names, true);
     } else if (!typedTagsProblem(finished, tags)) {
-      take([...tagNamesIn(finished, tags), name]);
+      take([...tagNamesIn(finished, tags), name], true);
     }
   }
 
@@ -63,12 +63,12 @@ export default function TagFinder({
       <Field
         hideLabel
         label={t('picker.find.tag')}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         value={text}
         problem={problem}
         onChangeText={onChangeText}
         onReturn={takeTyped}
+        {...field}
       />
       <TagToggles
         tags={tags}

@@ -8,12 +8,12 @@ import {useRead} from '../use_read';
 export const useFixes = (scope, tag) => useRead(readFixes, {...scope, tag});
 
 // The route keeps the row, so unsaved text is found again after a rename.
-export const useFixForm = rowId =>
+export const useFixForm = (rowId, params) =>
   useForm(
     FixForm,
     `fix:${rowId}`,
     async tx => ({original: await readFix(tx, {rowId})}),
-    {fixRowId: rowId},
+    {...params, fixRowId: rowId},
   );
 
 export const submitFix = form =>
