@@ -1,4 +1,7 @@
+import {keepingExtension} from '../device/file_names';
+import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
+import {tellApart} from '../utils/namesakes';
 import {byName} from '../utils/search_text';
 import {readCatalog, withReaderAndDraft} from './catalog';
 import {saveName} from './core/form_edits';
@@ -17,19 +20,19 @@ const selectFiles = (tx, column, value) =>
   );
 
 // A deleted project shows no files, and a dead reader or draft reads as none.
-async function settleFiles(tx, projectId, rows) {
+async function withEntries(tx, projectId, rows) {
   const catalog = await readCatalog(tx, {projectId});
   return catalog.project ? withReaderAndDraft(catalog, rows) : [];
 }
 
 export async function readFiles(tx, {projectId}) {
   const rows = await selectFiles(tx, 'projectId', projectId);
-  return byName(await settleFiles(tx, projectId, rows));
+  return tellApart(byName(await withEntries(tx, projectId, rows)));
 }
 
 export async function readFile(tx, {fileId}) {
   const [row] = await selectFiles(tx, 'id', fileId);
-  const [file] = row ? await settleFiles(tx, row.projectId, [row]) : [];
+  const [file] = row ? await withEntries(tx, row.projectId, [row]) : [];
   return file ?? null;
 }
 
@@ -53,7 +56,8 @@ export async function addFile(tx, {localPath, ...file}) {
   await setLocalPath(tx, file.id, localPath);
 }
 
-export const renameFile = (tx, file, name) => saveName(tx, 'file', file, name);
+export const renameFile = (tx, file, name) =>
+  saveName(tx, 'file', file, keepingExtension(file, cleanText(name)));
 
 // For `kind`, `readerId` and `draftId`.
 export const updateFile = (tx, id, fields) =>

@@ -39,6 +39,18 @@ function extensionFor({name, mimeType = UNKNOWN_TYPE}) {
 // The `localPath` of a file. It is relative, as iOS moves the app's folder.
 export const keptName = (id, file) => `${id}${extensionFor(file)}`;
 
+// `name` for this file, ending in the file's extension if it would otherwise
+// open as another kind. Its copy here has the extension that it came with.
+export function keepingExtension(file, name) {
+  const extension = file.localPath
+    ? splitName(file.localPath).extension
+    : extensionFor(file);
+  const opensAs = extensionFor({name, mimeType: file.mimeType});
+  return [opensAs, splitName(name).extension.toLowerCase()].includes(extension)
+    ? name
+    : firstCharacters(name, LIMITS.fileName - extension.length) + extension;
+}
+
 // A name for a file that leaves the app. Android reads a path as a URI, so
 // `#` and `%` go too, besides what file systems refuse.
 export function safeFileName(name, mimeType) {

@@ -7,6 +7,7 @@ import {t} from '../locales/i18n';
 import {LIMITS} from '../rules/limits';
 import {change} from './changes';
 import Notices from './Notices';
+import {reportUnexpected} from './unexpected_errors';
 
 // Rounded up, so that a file just over the limit is not said to be at it.
 const megabytes = bytes => ceil(bytes / 2 ** 20, 1);
@@ -31,24 +32,33 @@ const FileImports = types
       [...self.running].filter(([, {project_id}]) => project_id === projectId),
   }))
   .actions(self => {
-    async function keep(picked, details) {
-      const id = newId();
-      const {name, mimeType} = picked;
-      self.begin(id, {project_id: details.projectId, name});
+    async function copy(picked, id, projectId) {
+      self.begin(id, {project_id: projectId, name: picked.name});
       try {
-        const kept = await keepFile(picked, id, {
+        return await keepFile(picked, id, {
           onProgress: fraction => self.advance(id, fraction),
         });
-        const file = {id, name, mimeType, ...kept, ...details};
-        if (await change(tx => addFile(tx, file))) {
-          return id;
-        }
-        // Bytes that no row owns also go at the next launch.
-        await removeFile(kept.localPath).catch(() => {});
-        return null;
       } finally {
         self.end(id);
       }
+    }
+
+    async function keep(picked, details, {onStart, accept = () => ({})}) {
+      const id = newId();
+      const {name, mimeType} = picked;
+      onStart?.(id);
+      const kept = await copy(picked, id, details.projectId);
+      const file = {id, name, mimeType, ...kept, ...details};
+      const accepted = await accept(file);
+      if (
+        accepted &&
+        (await change(tx => addFile(tx, {...file, ...accepted})))
+      ) {
+        return id;
+      }
+      // Bytes that no row owns also go at the next launch.
+      await removeFile(kept.localPath).catch(() => {});
+      return null;
     }
 
     return {
@@ -65,11 +75,14 @@ const FileImports = types
       // Call it straight from a tap, or a browser shows no picker. `details` is
       // `{projectId, kind, readerId, draftId}`. Resolves to the new file's id,
       // or to null if the user backed out or has been told why it failed.
-      async pickAndKeep(details) {
+      // `onStart(id)` is called as the copy begins. `accept(file)` sees the
+      // copied file, and gives more details, or null to drop it.
+      async pickAndKeep(details, hooks = {}) {
         try {
           const picked = await pickFile();
-          return picked && (await keep(picked, details));
+          return picked && (await keep(picked, details, hooks));
         } catch (error) {
+          reportUnexpected(error);
           Notices.showFailure(describeFailure(error));
           return null;
         }

@@ -23,7 +23,9 @@ function withMarks(entries, groups, marksOf) {
     ),
   );
   return entries.map(entry =>
-    marks.get(entry) ? {...entry, apart: marks.get(entry)} : entry,
+    marks.has(entry)
+      ? {...entry, hasNamesake: true, apart: marks.get(entry)}
+      : entry,
   );
 }
 

@@ -1,11 +1,12 @@
-import {deleteFile, renameFile, updateFile} from '../../db/files';
 import {t} from '../../locales/i18n';
 import {FILE_KINDS, NAME_FIELDS} from '../../rules/tables';
-import {change} from '../../stores/changes';
+import {
+  removeFile,
+  setFileFields,
+  setFileName,
+} from '../../stores/use_cases/files';
+import {menuAction} from '../cells/menu_action';
 import {askForText} from '../sheets/prompts';
-
-export const saveFile = (file, fields) =>
-  change(tx => updateFile(tx, file.id, fields));
 
 const rename = file =>
   askForText({
@@ -13,26 +14,20 @@ const rename = file =>
     label: t('files.name'),
     ...NAME_FIELDS.file,
     initial: file.name,
-    onSave: name => change(tx => renameFile(tx, file, name)),
+    onSave: name => setFileName(file, name),
   });
-
-const remove = ({id, notes}) =>
-  change(tx => deleteFile(tx, id), {undo: t('files.deleted', {count: notes})});
 
 export function fileActions(file, onDeleted) {
   const kind = FILE_KINDS.find(other => other !== file.kind);
   return [
-    {title: t('action.rename'), icon: 'edit', onPress: () => rename(file)},
-    {
-      title: t('files.moveTo', {kind: t(`files.kinds.${kind}`)}),
-      icon: 'moveTo',
-      onPress: () => saveFile(file, {kind}),
-    },
-    {
-      title: t('action.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: async () => (await remove(file)) && onDeleted?.(),
-    },
+    menuAction('action.rename', 'edit', () => rename(file)),
+    menuAction(`files.moveTo.${kind}`, 'moveTo', () =>
+      setFileFields(file.id, {kind}),
+    ),
+    menuAction(
+      'action.delete',
+      'delete',
+      async () => (await removeFile(file)) && onDeleted?.(),
+    ),
   ];
 }

@@ -1,13 +1,14 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {FILE_KINDS} from '../../rules/tables';
+import {setFileFields} from '../../stores/use_cases/files';
 import {GUTTER} from '../../theme/metrics';
+import {entryName} from '../../utils/entry_name';
 import LinkRow from '../cells/link_row';
 import AppText from '../common/app_text';
 import Segments from '../common/segments';
 import {pickEntry} from '../sheets/pickers';
-import {saveFile} from './file_actions';
-import {formatSize} from './file_text';
+import {formatSize, whenAdded} from './file_text';
 import OpenFileButton from './open_file_button';
 
 // The top of a file's screen. Each choice is saved by its tap.
@@ -15,7 +16,7 @@ export default function FileProperties({file}) {
   async function pick(facet) {
     const id = await pickEntry(facet, file.projectId, file[facet]?.id ?? null);
     if (id !== undefined) {
-      await saveFile(file, {[`${facet}Id`]: id});
+      await setFileFields(file.id, {[`${facet}Id`]: id});
     }
   }
 
@@ -26,7 +27,7 @@ export default function FileProperties({file}) {
           {file.name}
         </AppText>
         <AppText type="detail" tone="muted">
-          {formatSize(file.sizeBytes)}
+          {formatSize(file.sizeBytes)} · {whenAdded(file)}
         </AppText>
       </View>
       <OpenFileButton fileId={file.id} title={t('files.open')} />
@@ -37,14 +38,16 @@ export default function FileProperties({file}) {
           options={FILE_KINDS.map(id => ({id, title: t(`files.kinds.${id}`)}))}
           value={file.kind}
           style={styles.kinds}
-          onChange={kind => saveFile(file, {kind})}
+          onChange={kind => setFileFields(file.id, {kind})}
         />
         {['reader', 'draft'].map(facet => (
           <LinkRow
             key={facet}
             icon={facet}
             title={t(`facet.${facet}`)}
-            value={file[facet]?.name ?? t('files.notSet')}
+            value={
+              file[facet] ? entryName(facet, file[facet]) : t('files.notSet')
+            }
             onPress={() => pick(facet)}
           />
         ))}

@@ -1,11 +1,14 @@
 import prettyBytes from 'pretty-bytes';
 import {t} from '../../locales/i18n';
+import {formatMoment} from '../../utils/dates';
+import {entryName} from '../../utils/entry_name';
 
 const HEAD = 45;
 const TAIL = 14;
 
 // For rows. The end stays, since versions of a file often differ only there.
-export function shortName({name}) {
+export function shortName(file) {
+  const name = entryName('file', file);
   const characters = Array.from(name);
   return characters.length > HEAD + TAIL + 1
     ? [...characters.slice(0, HEAD), '…', ...characters.slice(-TAIL)].join('')
@@ -16,11 +19,18 @@ export function shortName({name}) {
 export const formatSize = bytes =>
   prettyBytes(bytes, {binary: true}).replace('iB', 'B');
 
+// An id begins with the time at which it was made.
+export const whenAdded = ({id}) =>
+  t('files.added', {
+    when: formatMoment(parseInt(id.slice(0, 8) + id.slice(9, 13), 16)),
+  });
+
 export const describeFile = file =>
   [
-    file.reader?.name,
-    file.draft?.name,
+    file.reader && entryName('reader', file.reader),
+    file.draft && entryName('draft', file.draft),
     formatSize(file.sizeBytes),
+    file.hasNamesake && whenAdded(file),
     file.notes > 0 && t('count.notes', {count: file.notes}),
   ]
     .filter(Boolean)

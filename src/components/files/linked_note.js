@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {NOTES_PER_PAGE, readNotesOfFile} from '../../db/files';
-import {useRead} from '../../stores/use_read';
+import {useLinkedNote} from '../../stores/use_cases/files';
 import {cardStyle} from '../../theme/card';
 import {GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -8,21 +7,12 @@ import Touchable from '../common/touchable';
 import {NotePlaceholder} from '../notes/note_card';
 import NoteSummary, {spokenNote} from '../notes/note_summary';
 
-// A row that the list reuses must not show a note of its old page.
-const NO_OLD_PAGE = {placeholderData: undefined};
-
-// The note at `place` among a file's. The rows of a page share one read, so only
-// the pages in view are held.
-export default function LinkedNote({file: {id: fileId, projectId}, place}) {
+// The note at `place` among a file's.
+export default function LinkedNote({file, place}) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const page = Math.floor(place / NOTES_PER_PAGE);
-  const notes = useRead(
-    readNotesOfFile,
-    {projectId, fileId, page},
-    NO_OLD_PAGE,
-  );
-  const note = notes?.[place % NOTES_PER_PAGE];
+  const {projectId} = file;
+  const note = useLinkedNote(file, place);
   return note ? (
     <Touchable
       label={spokenNote(note)}

@@ -1,15 +1,16 @@
 import {useState} from 'react';
-import {readFile} from '../../db/files';
+import {keepingExtension} from '../../device/file_names';
 import {openFile} from '../../device/files';
 import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
 import Sync from '../../stores/Sync';
-import {useRead} from '../../stores/use_read';
+import {reportUnexpected} from '../../stores/unexpected_errors';
+import {useFile} from '../../stores/use_cases/files';
 import Button from '../common/button';
 
 // The file is read ahead of the tap: a browser opens a tab only during one.
 export default function OpenFileButton({fileId, title}) {
-  const file = useRead(readFile, {fileId});
+  const file = useFile(fileId);
   const [isDownloading, setIsDownloading] = useState(false);
 
   async function download() {
@@ -26,7 +27,7 @@ export default function OpenFileButton({fileId, title}) {
 
   // The system can clear the bytes of a file that has a `localPath`.
   const openKept = () =>
-    openFile(file).catch(error =>
+    openFile({...file, name: keepingExtension(file, file.name)}).catch(error =>
       error.code === 'missing_file' ? downloadAndOpen() : Promise.reject(error),
     );
 
@@ -35,9 +36,10 @@ export default function OpenFileButton({fileId, title}) {
     Notices.clearFailure();
     try {
       await (file.localPath ? openKept() : downloadAndOpen());
-    } catch ({code}) {
+    } catch (error) {
+      reportUnexpected(error);
       Notices.showFailure(
-        t([`files.openFailure.${code}`, 'files.openFailure.unknown']),
+        t([`files.openFailure.${error.code}`, 'files.openFailure.unknown']),
       );
     }
   }

@@ -9,12 +9,11 @@ import {fileActions} from '../../components/files/file_actions';
 import FileProperties from '../../components/files/file_properties';
 import LinkedNote from '../../components/files/linked_note';
 import HeaderOptions from '../../components/header/header_options';
-import {readFile} from '../../db/files';
 import {t} from '../../locales/i18n';
-import {useRead} from '../../stores/use_read';
+import {useFile} from '../../stores/use_cases/files';
 
 export default function FileDetail({navigation, route}) {
-  const file = useRead(readFile, {fileId: route.params.fileId});
+  const file = useFile(route.params.fileId);
   const count = file?.notes ?? 0;
   const places = useMemo(() => range(count), [count]);
   return (

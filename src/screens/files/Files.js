@@ -6,17 +6,16 @@ import FloatingButton from '../../components/common/floating_button';
 import FileRow from '../../components/files/file_row';
 import GroupedList from '../../components/common/grouped_list';
 import ImportProgress from '../../components/files/import_progress';
-import {readFiles} from '../../db/files';
 import {t} from '../../locales/i18n';
 import {FILE_KINDS} from '../../rules/tables';
 import FileImports from '../../stores/FileImports';
-import {useRead} from '../../stores/use_read';
+import {useFiles} from '../../stores/use_cases/files';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 
 export default function Files({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
-  const files = useRead(readFiles, {projectId});
+  const files = useFiles(projectId);
   if (!files) {
     return null;
   }
