@@ -7,15 +7,15 @@ let last = null;
 
 // A tap often puts something else under the finger: the next row, a sheet, the
 // screen below. True for the second tap of a double tap that lands on that,
-// or on the same control if it `toggles` and would only take the first back.
+// or on the same control if that `actsOnce`.
 export function isStrayTap(
   control,
   {pageX, pageY, detail} = {},
-  toggles = false,
+  actsOnce = false,
 ) {
   const previous = last;
   last = {control, pageX, pageY, time: Date.now()};
-  if (!previous || (previous.control === control && !toggles)) {
+  if (!previous || (previous.control === control && !actsOnce)) {
     return false;
   }
   // A browser counts the clicks itself.

@@ -10,11 +10,12 @@ export const GestureContext = createContext({});
 const LONG_PRESS_MS = Platform.OS === 'android' ? 350 : undefined;
 
 // Everything that can be tapped: it has a role and a name, fits a thumb and
-// shows that it was pressed.
+// shows that it was pressed. With `actsOnce`, a double tap is one tap.
 export default function Touchable({
   role = 'button',
   label,
   checked,
+  actsOnce = role === 'checkbox',
   style,
   onPress,
   ...props
@@ -41,7 +42,7 @@ export default function Touchable({
       delayLongPress={LONG_PRESS_MS}
       onPress={event =>
         isSwiped?.() ||
-        isStrayTap(id, event?.nativeEvent, role === 'checkbox') ||
+        isStrayTap(id, event?.nativeEvent, actsOnce) ||
         onPress()
       }
       style={({pressed}) => [
