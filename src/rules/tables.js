@@ -74,6 +74,7 @@ export const TABLES = {
     receivedOn: day,
     readAll: z.boolean(),
     sourceText: text(0, LIMITS.sourceText),
+    importedComments: text(0, LIMITS.sourceText).nullish(),
   }),
   notes: row({
     projectId: rowId,
@@ -120,6 +121,7 @@ export const OPTIONAL_FIELDS = {
   sections: {mergedInto: ''},
   drafts: {mergedInto: ''},
   readers: {mergedInto: ''},
+  sessions: {importedComments: ''},
   notes: {praise: false, declined: false},
   tags: {fix: '', mergedInto: ''},
 };

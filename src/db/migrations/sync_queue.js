@@ -1,1 +1,1 @@
-export default [];
+export default ['ALTER TABLE sessions ADD importedComments TEXT'];
