@@ -1,53 +1,71 @@
 import {observer} from 'mobx-react';
 import {useCallback, useMemo, useState} from 'react';
-import {readFilterCounts} from '../../db/note_list';
 import {t} from '../../locales/i18n';
-import {useRead} from '../../stores/use_read';
+import {FACETS, liveFilters} from '../../rules/filters';
+import {useCatalog} from '../../stores/use_cases/catalog';
+import {useFilterCounts} from '../../stores/use_cases/notes';
+import {entryName} from '../../utils/entry_name';
 import Field from '../common/field';
 import OptionList, {LONG_LIST, matchingOptions} from '../sheets/option_list';
 import Sheet from '../sheets/sheet';
 
+function optionOf(facet, {owner, ...entry}) {
+  const {id, name, color, notes, isCurrent, readAll} = entry;
+  const detail =
+    (isCurrent && 'picker.current') || (readAll && 'filters.readAll');
+  return {
+    id,
+    color,
+    title: name
+      ? entryName(facet, entry)
+      : t(FACETS.includes(facet) ? `none.${facet}` : `${facet}.${id}`),
+    value: t('count.notes', {count: notes}),
+    detail: detail ? t(detail) : undefined,
+    group: owner,
+  };
+}
+
+// Readers belong to all projects; those with no part in this one are noise.
+function offeredReaders(readers, catalog, filters) {
+  const chosen = liveFilters(catalog, filters).reader;
+  return readers.filter(
+    ({id, notes, readAll}) => notes > 0 || readAll || chosen.includes(id),
+  );
+}
+
 // Each tap applies at once, so the screen behind is ready when the sheet closes.
-export default observer(function FilterSheet({view, facet}) {
+export default observer(function FilterSheet({view, facet, search}) {
   const [query, setQuery] = useState('');
-  const [args] = useState(() => ({...view.filtered, facet}));
-  const values = useRead(readFilterCounts, args);
-  const isStatus = facet === 'status';
+  const [args] = useState(() => ({...view.filtered, search, facet}));
+  const catalog = useCatalog(view.scope);
+  const values = useFilterCounts(args);
   const chosenIds = useCallback(
-    () => [view.filters[facet]].flat(),
-    [facet, view],
+    () => [liveFilters(catalog, view.filters)[facet]].flat(),
+    [catalog, facet, view],
   );
 
   const options = useMemo(
     () =>
-      (values ?? [])
-        // Readers belong to all projects; those with nothing in this one are noise.
-        .filter(
-          ({id, notes}) =>
-            facet !== 'reader' || notes > 0 || args.filters.reader.includes(id),
-        )
-        .map(({id, name, color, notes, owner, isCurrent}) => ({
-          id,
-          color,
-          title: name ?? t(isStatus ? `status.${id}` : `none.${facet}`),
-          value: t('count.notes', {count: notes}),
-          detail: isCurrent ? t('picker.current') : undefined,
-          group: owner,
-        })),
-    [args, facet, isStatus, values],
+      catalog &&
+      values &&
+      (facet === 'reader'
+        ? offeredReaders(values, catalog, args.filters)
+        : values
+      ).map(value => optionOf(facet, value)),
+    [args, catalog, facet, values],
   );
 
   const toggle = useCallback(
     id =>
-      isStatus
-        ? view.setFilter('status', view.filters.status === id ? null : id)
-        : view.toggleValue(facet, id),
-    [facet, isStatus, view],
+      FACETS.includes(facet)
+        ? view.toggleValue(facet, id, catalog)
+        : view.setFilter(facet, view.filters[facet] === id ? null : id),
+    [catalog, facet, view],
   );
 
   return (
     <Sheet hasList title={t(`facet.${facet}`)} closeTitle={t('action.done')}>
-      {options.length > LONG_LIST && (
+      {options?.length > LONG_LIST && (
         <Field
           hideLabel
           label={t('picker.search')}
@@ -55,7 +73,7 @@ export default observer(function FilterSheet({view, facet}) {
           onChangeText={setQuery}
         />
       )}
-      {values && (
+      {options && (
         <OptionList
           isMultiple
           options={matchingOptions(options, query)}

@@ -1,8 +1,5 @@
-import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react';
-import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
-import {readCatalog} from '../../db/catalog';
 import {t} from '../../locales/i18n';
 import {
   countFilters,
@@ -10,7 +7,7 @@ import {
   hasFilters,
   liveFilters,
 } from '../../rules/filters';
-import {useRead} from '../../stores/use_read';
+import {useCatalog} from '../../stores/use_cases/catalog';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
@@ -19,7 +16,7 @@ import Pill from '../common/pill';
 import {presentSheet} from '../sheets/prompts';
 import {nameIn} from '../sheets/pickers';
 
-const FacetPill = memo(function Facet({view, facet, names}) {
+function FacetPill({facet, names, onPress}) {
   const [name, ...others] = names;
   const text =
     others.length > 0
@@ -31,21 +28,27 @@ const FacetPill = memo(function Facet({view, facet, names}) {
       text={text ?? t(`facet.${facet}`)}
       label={[t(`filters.by.${facet}`), ...names].join(', ')}
       isActive={names.length > 0}
-      onPress={() => presentSheet('filter', {view, facet})}
+      onPress={onPress}
     />
   );
-}, isEqual);
+}
 
-export default observer(function FilterStrip({view}) {
+// `search` is for a screen that has one, so that the sheets count with it.
+export default observer(function FilterStrip({view, search}) {
   const styles = useStyles();
-  const catalog = useRead(readCatalog, view.scope);
+  const catalog = useCatalog(view.scope);
   if (!catalog) {
     return <View style={styles.strip} />;
   }
   const filters = liveFilters(catalog, view.filters);
 
   const pillFor = (facet, names) => (
-    <FacetPill key={facet} view={view} facet={facet} names={names} />
+    <FacetPill
+      key={facet}
+      facet={facet}
+      names={names}
+      onPress={() => presentSheet('filter', {view, facet, search})}
+    />
   );
 
   return (
@@ -74,9 +77,11 @@ export default observer(function FilterStrip({view}) {
               filters[facet].map(id => nameIn(catalog, facet, id)),
             ),
           )}
-          {pillFor(
-            'status',
-            filters.status ? [t(`status.${filters.status}`)] : [],
+          {['status', 'priority'].map(facet =>
+            pillFor(
+              facet,
+              filters[facet] ? [t(`${facet}.${filters[facet]}`)] : [],
+            ),
           )}
           <Pill
             role="switch"

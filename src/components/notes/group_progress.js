@@ -6,29 +6,37 @@ import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Meter from '../common/meter';
 
+function progressText({total, done, declined, praise}) {
+  if (total + declined === 0) {
+    return t('notes.toKeep', {count: praise});
+  }
+  if (done === total && declined === 0) {
+    return t('notes.allDone');
+  }
+  return [
+    total > 0 && t('notes.progress', {done, total}),
+    declined > 0 && t('notes.declinedCount', {count: declined}),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
 // The heading of a section, draft or reader in the list, with how far along it is.
 export default function GroupProgress({group, groupBy}) {
-  const {entry, total, done, isRead} = group;
+  const {entry, total, done} = group;
   const isAllDone = total > 0 && done === total;
-  const emptyText = t(isRead ? 'notes.noComments' : 'notes.noFeedback');
   return (
-    <View style={[styles.heading, total === 0 && styles.empty]}>
-      <AppText
-        role="heading"
-        aria-level={2}
-        type={total > 0 ? 'title' : 'body'}
-        tone={total > 0 ? 'text' : 'muted'}
-        style={styles.name}>
+    <View style={styles.heading}>
+      <AppText role="heading" aria-level={2} type="title" style={styles.text}>
         {entryName(groupBy, entry)}
       </AppText>
       <View style={styles.progress}>
         {isAllDone && <Icon name="check" tone="success" size={16} />}
         <AppText
           type={isAllDone ? 'label' : 'detail'}
-          tone={isAllDone ? 'success' : 'muted'}>
-          {total === 0
-            ? emptyText
-            : t(isAllDone ? 'notes.allDone' : 'notes.progress', {done, total})}
+          tone={isAllDone ? 'success' : 'muted'}
+          style={styles.text}>
+          {progressText(group)}
         </AppText>
         {done < total && (
           <Meter percent={percentOf(done, total)} style={styles.meter} />
@@ -48,8 +56,12 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 8,
   },
-  empty: {paddingTop: 6, paddingBottom: 6},
-  name: {flexShrink: 1, maxWidth: '100%'},
-  progress: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  text: {flexShrink: 1, maxWidth: '100%'},
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+  },
   meter: {width: 44, height: 6},
 });

@@ -1,24 +1,44 @@
-import {menuAction} from '../cells/menu_action';
 import {
-  askPriority,
-  askSection,
-  askTag,
-  remove,
+  removeNotes,
   setFlag,
+  setPraise,
   setStatus,
-} from './note_changes';
+} from '../../stores/use_cases/notes';
+import {menuAction} from '../cells/menu_action';
+import {askPriority, askSection, askTag} from './note_prompts';
 
-const deleteAction = ids => ({
-  ...menuAction('action.delete', 'delete', () => remove(ids)),
-  isDestructive: true,
-});
+const flag = ids => menuAction('notes.flag', 'flag', () => setFlag(ids, true));
+
+const unflag = ids =>
+  menuAction('notes.unflag', 'flag', () => setFlag(ids, false));
+
+const praise = ids =>
+  menuAction('status.praise', 'praise', () => setPraise(ids, true));
+
+const unpraise = ids =>
+  menuAction('notes.unpraise', 'praise', () => setPraise(ids, false));
+
+const decline = ids =>
+  menuAction('status.declined', 'declined', () => setStatus(ids, 'declined'));
+
+const reopen = ids =>
+  menuAction('notes.reopen', 'open', () => setStatus(ids, 'open'));
+
+const remove = ids =>
+  menuAction('action.delete', 'delete', () => removeNotes(ids));
+
+const ACTIONS_IN_STATE = {
+  open: [praise, decline],
+  complete: [praise, decline],
+  declined: [praise, reopen],
+  praise: [unpraise],
+};
 
 export function actionsForNote(note, selection) {
   const ids = [note.id];
   return [
-    menuAction(note.flagged ? 'notes.unflag' : 'notes.flag', 'flag', () =>
-      setFlag(ids, !note.flagged),
-    ),
+    ...ACTIONS_IN_STATE[note.state].map(action => action(ids)),
+    note.flagged ? unflag(ids) : flag(ids),
     menuAction('notes.setPriority', 'priority', () =>
       askPriority(ids, note.priority),
     ),
@@ -27,7 +47,7 @@ export function actionsForNote(note, selection) {
       askSection(ids, note.section?.id ?? null),
     ),
     menuAction('notes.select', 'select', () => selection.start(ids)),
-    deleteAction(ids),
+    remove(ids),
   ];
 }
 
@@ -36,9 +56,9 @@ export const actionsForNotes = (ids, scope) => [
   menuAction('notes.tag', 'tag', () => askTag(ids, scope)),
   menuAction('notes.move', 'section', () => askSection(ids)),
   menuAction('priority.title', 'priority', () => askPriority(ids)),
+  praise(ids),
   menuAction('notes.complete', 'complete', () => setStatus(ids, 'complete')),
-  deleteAction(ids),
-  menuAction('notes.flag', 'flag', () => setFlag(ids, true)),
-  menuAction('notes.unflag', 'flag', () => setFlag(ids, false)),
-  menuAction('notes.reopen', 'open', () => setStatus(ids, 'open')),
+  ...[remove, decline, reopen, flag, unflag, unpraise].map(action =>
+    action(ids),
+  ),
 ];

@@ -3,44 +3,23 @@ import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react';
 import {memo} from 'react';
 import {View} from 'react-native';
-import {t} from '../../locales/i18n';
 import {cardStyle} from '../../theme/card';
 import {GUTTER, TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
-import Icon from '../common/icon';
-import IconButton from '../common/icon_button';
-import Pill from '../common/pill';
 import Touchable from '../common/touchable';
-import TagToggles, {commonNames} from '../tags/tag_toggles';
 import {actionsForNote} from './note_actions';
-import {addTag, askTag, setStatus} from './note_changes';
+import NoteMark, {PlainMark} from './note_mark';
 import NoteSummary, {spokenNote} from './note_summary';
+import QuickTags from './quick_tags';
 
-function QuickTags({note, tags}) {
-  const styles = useStyles();
-  return (
-    <TagToggles
-      tags={tags}
-      offered={commonNames(tags)}
-      onChange={name => addTag([note.id], name)}
-      style={styles.quickTags}>
-      <Pill
-        icon="tag"
-        text={t('notes.addTag')}
-        onPress={() => askTag([note.id], note)}
-      />
-    </TagToggles>
-  );
-}
-
-// With `tagsToOffer`, the card is for tagging its note in one tap.
+// With `offersTags`, the card is for tagging its note in one tap.
 const NoteCard = observer(function Card({
   note,
   groupBy,
   selection,
-  tagsToOffer,
+  offersTags,
 }) {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -58,33 +37,23 @@ const NoteCard = observer(function Card({
           checked={isSelected}
           style={[styles.card, styles.row, isSelected && styles.selected]}
           onPress={() => selection.toggle(id)}>
-          <View style={styles.tick}>
-            <Icon
-              name={isSelected ? 'checked' : 'unchecked'}
-              tone={isSelected ? 'accentText' : 'muted'}
-            />
-          </View>
+          <PlainMark
+            name={isSelected ? 'checked' : 'unchecked'}
+            tone={isSelected ? 'accentText' : 'muted'}
+          />
           <View style={[styles.body, styles.withoutMore]}>{face}</View>
         </Touchable>
       </View>
     );
   }
 
-  const isDone = note.status === 'complete';
   const actions = actionsForNote(note, selection);
   return (
     <View style={styles.spacing}>
       <ActionRow id={id} name={summary} actions={actions}>
         <View style={styles.card}>
           <View style={styles.row}>
-            <IconButton
-              role="checkbox"
-              label={t('notes.completeNamed', {summary})}
-              checked={isDone}
-              icon={note.status}
-              tone={isDone ? 'success' : 'muted'}
-              onPress={() => setStatus([id], isDone ? 'open' : 'complete')}
-            />
+            <NoteMark note={note} />
             <Touchable
               label={label}
               style={styles.body}
@@ -95,7 +64,7 @@ const NoteCard = observer(function Card({
             </Touchable>
             <MoreButton name={summary} actions={actions} />
           </View>
-          {tagsToOffer && <QuickTags note={note} tags={tagsToOffer} />}
+          {offersTags && <QuickTags note={note} />}
         </View>
       </ActionRow>
     </View>
@@ -121,18 +90,6 @@ const useStyles = themedStyles(colors => ({
   selected: {borderColor: colors.accent, backgroundColor: colors.accentWash},
   placeholder: {height: 84},
   row: {flexDirection: 'row', alignItems: 'flex-start'},
-  tick: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   body: {flex: 1, paddingVertical: 12},
   withoutMore: {marginRight: TOUCH_TARGET},
-  quickTags: {
-    marginTop: -8,
-    paddingLeft: TOUCH_TARGET,
-    paddingRight: 12,
-    paddingBottom: 4,
-  },
 }));

@@ -1,10 +1,13 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {readNoteList} from '../../db/note_list';
-import {NONE} from '../../rules/filters';
-import {useRead} from '../../stores/use_read';
+import {StyleSheet} from 'react-native';
+import {t} from '../../locales/i18n';
+import {useNoteList} from '../../stores/use_cases/notes';
+import AppText from '../common/app_text';
 import List from '../common/list';
 import FeedbackRow from '../feedback/feedback_row';
+import EmptyGroups from './empty_groups';
 import GroupProgress from './group_progress';
+import {rowsOf} from './list_rows';
 import NoteCard, {NotePlaceholder} from './note_card';
 
 // Only a window of notes is ever loaded. It moves in steps as the list scrolls.
@@ -16,22 +19,29 @@ const isPlaceholder = row => typeof row === 'number';
 const typeOf = row => row.type ?? 'note';
 const keyOf = row => row.id ?? String(row);
 
-// A note outside the window is just its number in the whole list, from 1.
-function rowsOf({groups, start, notes}) {
-  const rows = [];
-  let number = 0;
-  for (const group of groups) {
-    rows.push({type: 'group', id: group.entry?.id ?? NONE, group});
-    group.feedback.forEach(feedback =>
-      rows.push({type: 'feedback', id: feedback.id, feedback}),
-    );
-    for (let left = group.shown; left > 0; left--) {
-      const at = number++ - start;
-      rows.push(at >= 0 && at < notes.length ? notes[at] : number);
-    }
-  }
-  return rows;
-}
+const RENDER = {
+  group: ({group}, groupBy) => (
+    <GroupProgress group={group} groupBy={groupBy} />
+  ),
+  empty: ({groups}, groupBy) => (
+    <EmptyGroups groups={groups} groupBy={groupBy} />
+  ),
+  feedback: ({feedback}) => <FeedbackRow feedback={feedback} />,
+  keep: () => (
+    <AppText
+      role="heading"
+      aria-level={3}
+      type="label"
+      tone="praise"
+      style={styles.keep}>
+      {t('notes.keep')}
+    </AppText>
+  ),
+};
+
+// With no notes, headings are worth showing if they tell who read what.
+const isBlank = ({shown, status, groups}) =>
+  shown === 0 && (status || !groups.some(group => group.isRead));
 
 // `query` is a view as db/note_list.js takes it. `renderEmpty(list)` is for a
 // list with nothing in it. Once the group `groupToShow` has notes, the list
@@ -39,7 +49,7 @@ function rowsOf({groups, start, notes}) {
 export default function NoteList({
   query,
   selection,
-  tagsToOffer,
+  offersTags,
   renderEmpty,
   header,
   groupToShow,
@@ -53,7 +63,7 @@ export default function NoteList({
     setShownKey(queryKey);
     setStart(0);
   }
-  const list = useRead(readNoteList, {...query, start, count: WINDOW});
+  const list = useNoteList({...query, start, count: WINDOW});
   const rows = useMemo(() => list && rowsOf(list), [list]);
   const groupBy = list?.groupBy;
 
@@ -85,11 +95,7 @@ export default function NoteList({
   const renderRow = useCallback(
     ({item: row}) => {
       if (row.type) {
-        return row.group ? (
-          <GroupProgress group={row.group} groupBy={groupBy} />
-        ) : (
-          <FeedbackRow feedback={row.feedback} />
-        );
+        return RENDER[row.type](row, groupBy);
       }
       return isPlaceholder(row) ? (
         <NotePlaceholder />
@@ -98,11 +104,11 @@ export default function NoteList({
           note={row}
           groupBy={groupBy}
           selection={selection}
-          tagsToOffer={tagsToOffer}
+          offersTags={offersTags}
         />
       );
     },
-    [groupBy, selection, tagsToOffer],
+    [groupBy, selection, offersTags],
   );
 
   const follow = useCallback(
@@ -123,7 +129,7 @@ export default function NoteList({
   if (!list) {
     return null;
   }
-  if (!list.groups.some(group => group.isRead)) {
+  if (isBlank(list)) {
     return renderEmpty(list);
   }
 
@@ -140,3 +146,5 @@ export default function NoteList({
     />
   );
 }
+
+const styles = StyleSheet.create({keep: {paddingBottom: 6}});

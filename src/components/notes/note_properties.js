@@ -1,7 +1,14 @@
 import {StyleSheet, View} from 'react-native';
-import {reassignNote, setNotesStatus, updateNotes} from '../../db/notes';
 import {t} from '../../locales/i18n';
-import {change} from '../../stores/changes';
+import {
+  linkFile,
+  moveToSection,
+  reassign,
+  setFlag,
+  setPraise,
+  setPriority,
+  setStatus,
+} from '../../stores/use_cases/notes';
 import {formatMoment} from '../../utils/dates';
 import LinkRow from '../cells/link_row';
 import SwitchRow from '../cells/switch_row';
@@ -10,24 +17,23 @@ import Segments from '../common/segments';
 import FileLinkRow from '../files/file_link_row';
 import {nameIn, pickEntry, priorityOptions} from '../sheets/pickers';
 
-const PLACES = [
-  {
-    facet: 'section',
-    field: 'sectionId',
-    save: (tx, id, changes) => updateNotes(tx, [id], changes),
-  },
-  {facet: 'draft', field: 'draftId', save: reassignNote},
-  {facet: 'reader', field: 'readerId', save: reassignNote},
-];
+const PLACES = ['section', 'draft', 'reader'];
+
+// The two ways to close a note. Turning one on turns the other off.
+const CLOSED = {complete: 'note.completedOn', declined: 'note.declinedOn'};
 
 // All of a note that is set by a tap, and so is saved by that tap.
 export default function NoteProperties({note, catalog}) {
-  const update = fields => change(tx => updateNotes(tx, [note.id], fields));
+  const ids = [note.id];
+  const isPraise = note.state === 'praise';
 
-  async function move({facet, field, save}) {
+  async function move(facet) {
+    const field = `${facet}Id`;
     const id = await pickEntry(facet, note.projectId, note[field]);
     if (id !== undefined) {
-      await change(tx => save(tx, note.id, {[field]: id}));
+      await (facet === 'section'
+        ? moveToSection(ids, id)
+        : reassign(note.id, field, id));
     }
   }
 
@@ -42,35 +48,42 @@ export default function NoteProperties({note, catalog}) {
         options={priorityOptions()}
         value={note.priority}
         style={styles.priority}
-        onChange={priority => update({priority})}
+        onChange={priority => setPriority(ids, priority)}
+      />
+      <SwitchRow
+        icon="praise"
+        title={t('status.praise')}
+        isOn={isPraise}
+        onChange={isOn => setPraise(ids, isOn)}
       />
       <SwitchRow
         icon="flag"
         title={t('note.flag')}
         isOn={note.flagged}
-        onChange={flagged => update({flagged})}
+        onChange={flagged => setFlag(ids, flagged)}
       />
-      <SwitchRow
-        icon="complete"
-        title={t('note.complete')}
-        detail={
-          note.completedAt &&
-          t('note.completedOn', {when: formatMoment(note.completedAt)})
-        }
-        isOn={note.status === 'complete'}
-        onChange={isOn =>
-          change(tx =>
-            setNotesStatus(tx, [note.id], isOn ? 'complete' : 'open'),
-          )
-        }
-      />
-      {PLACES.map(place => (
+      {!isPraise &&
+        Object.entries(CLOSED).map(([state, detailKey]) => (
+          <SwitchRow
+            key={state}
+            icon={state}
+            title={t(`status.${state}`)}
+            detail={
+              note.state === state
+                ? t(detailKey, {when: formatMoment(note.completedAt)})
+                : undefined
+            }
+            isOn={note.state === state}
+            onChange={isOn => setStatus(ids, isOn ? state : 'open')}
+          />
+        ))}
+      {PLACES.map(facet => (
         <LinkRow
-          key={place.facet}
-          icon={place.facet}
-          title={t(`facet.${place.facet}`)}
-          value={nameIn(catalog, place.facet, note[place.field])}
-          onPress={() => move(place)}
+          key={facet}
+          icon={facet}
+          title={t(`facet.${facet}`)}
+          value={nameIn(catalog, facet, note[`${facet}Id`])}
+          onPress={() => move(facet)}
         />
       ))}
       <FileLinkRow
@@ -78,7 +91,7 @@ export default function NoteProperties({note, catalog}) {
         fileId={note.fileId}
         readerId={note.readerId}
         draftId={note.draftId}
-        onChange={fileId => update({fileId})}
+        onChange={fileId => linkFile(ids, fileId)}
       />
     </View>
   );

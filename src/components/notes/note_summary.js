@@ -5,17 +5,26 @@ import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import TagChip from '../tags/tag_chip';
 
+// The subproject is named once, so its sections and drafts go without it.
+const ownName = (facet, entry) =>
+  entry && entryName(facet, {...entry, owner: null});
+
 // What the note's heading does not say already.
 const originOf = (note, groupBy) =>
   [
+    note.subproject,
     groupBy !== 'reader' && entryName('reader', note.reader),
-    groupBy !== 'section' && note.section?.name,
-    groupBy !== 'draft' && note.draft?.name,
+    groupBy !== 'section' && ownName('section', note.section),
+    groupBy !== 'draft' && ownName('draft', note.draft),
     note.location,
   ].filter(Boolean);
 
 const priorityOf = note =>
   note.priority !== 'none' && t(`priority.${note.priority}`);
+
+// A tick already tells open from complete.
+const decisionOf = ({state}) =>
+  ['declined', 'praise'].includes(state) && t(`status.${state}`);
 
 // In the order shown, so that voice control can go by what is on the card.
 export const spokenNote = (note, groupBy) =>
@@ -23,6 +32,7 @@ export const spokenNote = (note, groupBy) =>
     note.summary,
     ...originOf(note, groupBy),
     ...note.tags.map(tag => tag.name),
+    decisionOf(note),
     priorityOf(note) && t('priority.named', {name: priorityOf(note)}),
     note.flagged && t('filters.flagged'),
     note.comment && t('notes.hasComment'),
@@ -32,12 +42,14 @@ export const spokenNote = (note, groupBy) =>
 
 // The face of a note's card.
 export default function NoteSummary({note, groupBy}) {
-  const isDone = note.status === 'complete';
+  const isDone = note.state === 'complete';
+  const isClosed = isDone || note.state === 'declined';
+  const decision = decisionOf(note);
   const origin = originOf(note, groupBy).join(' · ');
   const priority = priorityOf(note);
   return (
     <>
-      <AppText tone={isDone ? 'muted' : 'text'} style={isDone && styles.done}>
+      <AppText tone={isClosed ? 'muted' : 'text'} style={isDone && styles.done}>
         {note.summary}
       </AppText>
       <View style={styles.details}>
@@ -50,6 +62,13 @@ export default function NoteSummary({note, groupBy}) {
         {note.tags.map((tag, place) => (
           <TagChip key={place} name={tag.name} color={tag.color} />
         ))}
+        {decision && (
+          <AppText
+            type="label"
+            tone={note.state === 'praise' ? 'praise' : 'text'}>
+            {decision}
+          </AppText>
+        )}
         {priority && (
           <AppText
             type="label"

@@ -1,8 +1,7 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import {readNoteIds} from '../../db/note_list';
 import {t} from '../../locales/i18n';
-import {readOnce} from '../../stores/changes';
+import {loadNoteIds, useNoteIds} from '../../stores/use_cases/notes';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
@@ -12,17 +11,16 @@ import Touchable from '../common/touchable';
 import {showActions} from '../sheets/prompts';
 import {actionsForNotes} from './note_actions';
 
-const IN_BAR = 5;
+const IN_BAR = 6;
 
-// What can be done to the ticked notes. Doing it ends the selection.
-export default observer(function SelectionBar({selection, query}) {
+const Bar = observer(function ActiveBar({selection, query}) {
   const styles = useStyles();
-  if (!selection.is_active) {
-    return null;
-  }
-  const count = selection.ids.size;
+  // A ticked note may since have been deleted, or have left the list.
+  const listed = useNoteIds(query);
+  const ids = listed?.filter(id => selection.ids.has(id)) ?? [...selection.ids];
+  const count = ids.length;
   const title = t('notes.selected', {count});
-  const actions = actionsForNotes([...selection.ids], query).map(action => ({
+  const actions = actionsForNotes(ids, query).map(action => ({
     ...action,
     onPress: async () => (await action.onPress()) && selection.stop(),
   }));
@@ -41,9 +39,7 @@ export default observer(function SelectionBar({selection, query}) {
         <Button
           kind="link"
           title={t('notes.selectAll')}
-          onPress={async () =>
-            selection.start(await readOnce(readNoteIds, query))
-          }
+          onPress={async () => selection.start(await loadNoteIds(query))}
         />
         <Button
           kind="link"
@@ -76,6 +72,11 @@ export default observer(function SelectionBar({selection, query}) {
   );
 });
 
+// What can be done to the ticked notes. Doing it ends the selection.
+export default observer(function SelectionBar(props) {
+  return props.selection.is_active && <Bar {...props} />;
+});
+
 const useStyles = themedStyles(colors => ({
   bar: {
     borderTopWidth: 1,
@@ -94,7 +95,6 @@ const useStyles = themedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
     paddingBottom: 8,
   },
 }));

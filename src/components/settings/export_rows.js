@@ -1,11 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {readExportable, writeProjectCsv} from '../../db/export';
-import {shareTextFile} from '../../device/share';
 import {t} from '../../locales/i18n';
-import {readOnce} from '../../stores/changes';
-import Notices from '../../stores/Notices';
-import {useRead} from '../../stores/use_read';
+import {exportCsv, useExportable} from '../../stores/use_cases/export';
 import GroupHeading from '../cells/group_heading';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
@@ -13,7 +9,7 @@ import {choose} from '../sheets/prompts';
 import {optionFor} from '../sheets/pickers';
 
 export default function ExportRows() {
-  const projects = useRead(readExportable);
+  const projects = useExportable();
   const [isExporting, setIsExporting] = useState(false);
 
   async function pickProject() {
@@ -27,28 +23,12 @@ export default function ExportRows() {
     return projects.find(project => project.id === id);
   }
 
-  async function share({id: projectId, name}) {
-    Notices.clearFailure();
-    setIsExporting(true);
-    try {
-      await shareTextFile({
-        name: `${name}.csv`,
-        mimeType: 'text/csv',
-        produce: write => readOnce(writeProjectCsv, {projectId, write}),
-      });
-    } catch ({code}) {
-      Notices.showFailure(
-        t([`export.failure.${code}`, 'export.failure.unknown']),
-      );
-    } finally {
-      setIsExporting(false);
-    }
-  }
-
   async function exportOne() {
     const project = await pickProject();
     if (project) {
-      await share(project);
+      setIsExporting(true);
+      await exportCsv(project);
+      setIsExporting(false);
     }
   }
 
@@ -57,6 +37,7 @@ export default function ExportRows() {
     <View>
       <GroupHeading title={t('export.title')} />
       <Row
+        actsOnce
         icon="export"
         title={t('export.action')}
         disabled={isExporting || !projects?.length}

@@ -1,5 +1,6 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
+import {menuAction} from '../../components/cells/menu_action';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
 import Field from '../../components/common/field';
@@ -10,48 +11,30 @@ import OpenFileButton from '../../components/files/open_file_button';
 import FormHeader from '../../components/header/form_header';
 import NoteProperties from '../../components/notes/note_properties';
 import NoteTags from '../../components/notes/note_tags';
-import {readCatalog} from '../../db/catalog';
-import {addTagToNotes, deleteNotes, readNote} from '../../db/notes';
 import {t} from '../../locales/i18n';
-import {cleanText} from '../../rules/text';
-import {textForm} from '../../stores/models/TextForm';
-import {useForm} from '../../stores/use_form';
-import {useRead} from '../../stores/use_read';
-import {typedTagProblem} from '../../utils/field_problem';
-
-const Form = textForm('notes', ['summary', 'comment', 'location']);
+import {useCatalog} from '../../stores/use_cases/catalog';
+import {
+  removeOpenNote,
+  saveNote,
+  useNote,
+  useNoteForm,
+} from '../../stores/use_cases/notes';
 
 // What is typed waits for Save; what is tapped is saved at once.
 export default observer(function NoteDetail({navigation, route}) {
   const {projectId, noteId} = route.params;
-  const note = useRead(readNote, {noteId});
-  const catalog = useRead(readCatalog, {projectId});
-  const form = useForm(Form, `note:${noteId}`, async tx => ({
-    original: await readNote(tx, {noteId}),
-  }));
+  const note = useNote(noteId);
+  const catalog = useCatalog({projectId});
+  const form = useNoteForm(noteId);
 
   async function save() {
-    const tag = cleanText(form?.textOf('tag') ?? '');
-    if (!form?.original || typedTagProblem(tag)) {
-      return;
-    }
-    const done = await form.submit(async tx => {
-      await form.saveEdits(tx);
-      if (tag !== '') {
-        await addTagToNotes(tx, [noteId], tag);
-      }
-    });
-    if (done) {
+    if (form?.original && catalog && (await saveNote(form, catalog.tag))) {
       navigation.goBack();
     }
   }
 
   async function remove() {
-    if (
-      await form.discard(tx => deleteNotes(tx, [noteId]), {
-        undo: t('notes.did.delete', {count: 1}),
-      })
-    ) {
+    if (await removeOpenNote(form, noteId)) {
       navigation.goBack();
     }
   }
@@ -73,12 +56,7 @@ export default observer(function NoteDetail({navigation, route}) {
     ...(note?.hasFeedback
       ? feedbackActions(navigation, note, navigation.goBack)
       : []),
-    {
-      title: t('note.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: remove,
-    },
+    menuAction('note.delete', 'delete', remove),
   ];
   return (
     <>

@@ -6,17 +6,18 @@ import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
 import HeaderOptions from '../../components/header/header_options';
 import NoteList from '../../components/notes/note_list';
+import {SuggesterContext} from '../../components/notes/quick_tags';
 import SelectionBar from '../../components/notes/selection_bar';
+import TagDecisions from '../../components/notes/tag_decisions';
 import {nameIn} from '../../components/sheets/pickers';
-import {readCatalog} from '../../db/catalog';
-import {readNoteIds} from '../../db/note_list';
-import {readTags} from '../../db/tags';
 import {t} from '../../locales/i18n';
 import {hasFilters, liveFilters, NONE} from '../../rules/filters';
-import {readOnce} from '../../stores/changes';
 import {TickedNotes} from '../../stores/models/TickedNotes';
 import {viewOf} from '../../stores/ProjectViews';
-import {useRead} from '../../stores/use_read';
+import {useCatalog} from '../../stores/use_cases/catalog';
+import {loadNoteIds} from '../../stores/use_cases/notes';
+import {useSuggester} from '../../stores/use_cases/suggestions';
+import {COLUMN, GUTTER} from '../../theme/metrics';
 
 // The list must hold exactly the notes that were counted where it was opened.
 const QUERY_FROM = {
@@ -43,8 +44,8 @@ export default observer(function NoteGroup({route}) {
   };
   const query = {...QUERY_FROM[from](view), within};
   const isUntagged = tag === NONE;
-  const catalog = useRead(readCatalog, view.scope);
-  const tags = useRead(readTags, view.scope, {enabled: isUntagged});
+  const catalog = useCatalog(view.scope);
+  const suggester = useSuggester(view.scope, undefined, {enabled: isUntagged});
   if (!catalog) {
     return null;
   }
@@ -53,6 +54,10 @@ export default observer(function NoteGroup({route}) {
     .flatMap(([facet, ids]) => ids.map(id => nameIn(catalog, facet, id)))
     .join(' · ');
   const empty = isUntagged ? 'notes.allTagged' : 'notes.groupEmpty';
+  const decisions =
+    tag && !isUntagged ? (
+      <TagDecisions scope={view.scope} tag={tag} query={query} />
+    ) : null;
   return (
     <>
       <HeaderOptions title={title} />
@@ -66,28 +71,37 @@ export default observer(function NoteGroup({route}) {
         <Button
           kind="link"
           title={t('notes.allAtOnce')}
-          onPress={async () =>
-            selection.start(await readOnce(readNoteIds, query))
-          }
+          onPress={async () => selection.start(await loadNoteIds(query))}
         />
       </Banner>
       <View style={styles.list}>
-        <NoteList
-          query={query}
-          selection={selection}
-          tagsToOffer={isUntagged ? tags : undefined}
-          renderEmpty={() => (
-            <EmptyState
-              icon={isUntagged ? 'check' : 'notes'}
-              title={t(`${empty}Title`)}
-              message={t(`${empty}Message`)}
-            />
-          )}
-        />
+        <SuggesterContext value={suggester}>
+          <NoteList
+            query={query}
+            selection={selection}
+            offersTags={isUntagged}
+            header={decisions}
+            renderEmpty={() => (
+              <>
+                {decisions && (
+                  <View style={styles.aboveEmpty}>{decisions}</View>
+                )}
+                <EmptyState
+                  icon={isUntagged ? 'check' : 'notes'}
+                  title={t(`${empty}Title`)}
+                  message={t(`${empty}Message`)}
+                />
+              </>
+            )}
+          />
+        </SuggesterContext>
       </View>
       <SelectionBar selection={selection} query={query} />
     </>
   );
 });
 
-const styles = StyleSheet.create({list: {flex: 1}});
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  aboveEmpty: {...COLUMN, paddingHorizontal: GUTTER},
+});

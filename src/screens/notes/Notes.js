@@ -5,6 +5,7 @@ import EmptyState from '../../components/common/empty_state';
 import AddFeedbackButton from '../../components/feedback/add_feedback_button';
 import FilterStrip from '../../components/filters/filter_strip';
 import NoMatch from '../../components/filters/no_match';
+import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import NoteList from '../../components/notes/note_list';
 import NotesToolbar from '../../components/notes/notes_toolbar';
 import SelectionBar from '../../components/notes/selection_bar';
@@ -19,20 +20,23 @@ export default observer(function Notes({view}) {
     groupBy: view.group_by,
   };
 
-  const renderEmpty = ({isFiltered}) =>
-    isFiltered ? (
-      <NoMatch view={view} />
-    ) : (
-      <EmptyState
-        icon="notes"
-        title={t('notes.emptyTitle')}
-        message={t('notes.emptyMessage')}
-      />
-    );
+  const renderEmpty = ({isFiltered}) => (
+    <NotesInSubprojects view={view}>
+      {isFiltered ? (
+        <NoMatch view={view} />
+      ) : (
+        <EmptyState
+          icon="notes"
+          title={t('notes.emptyTitle')}
+          message={t('notes.emptyMessage')}
+        />
+      )}
+    </NotesInSubprojects>
+  );
 
   return (
     <>
-      <FilterStrip view={view} />
+      <FilterStrip view={view} search={query.search} />
       <NotesToolbar view={view} selection={selection} />
       <View style={styles.list}>
         {/* Before the list, so that a keyboard reaches it without passing every note. */}

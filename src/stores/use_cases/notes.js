@@ -15,7 +15,10 @@ import {
   updateNotes,
 } from '../../db/notes';
 import {t} from '../../locales/i18n';
+import {tagNamesIn, typedTagsProblem} from '../../utils/tag_names';
 import {change, readOnce} from '../changes';
+import {textForm} from '../models/TextForm';
+import {useForm} from '../use_form';
 import {useRead} from '../use_read';
 
 // A `query` is a view as db/note_list.js describes it.
@@ -62,8 +65,16 @@ export const moveToSection = (ids, sectionId) =>
 
 export const linkFile = (ids, fileId) => update('file', ids, {fileId});
 
-export const addTag = (ids, name) =>
-  withUndo('tag', tx => addTagToNotes(tx, ids, name), {name});
+async function addTagsTo(tx, ids, names) {
+  let count = 0;
+  for (const name of names) {
+    count = await addTagToNotes(tx, ids, name);
+  }
+  return count;
+}
+
+export const addTags = (ids, names) =>
+  withUndo('tag', tx => addTagsTo(tx, ids, names), {name: names.join(', ')});
 
 export const removeNotes = ids =>
   withUndo('delete', tx => deleteNotes(tx, ids), {count: ids.length});
@@ -71,3 +82,30 @@ export const removeNotes = ids =>
 // `field` is `readerId` or `draftId`.
 export const reassign = (noteId, field, id) =>
   withUndo(field, tx => reassignNote(tx, noteId, {[field]: id}));
+
+const Form = textForm('notes', ['summary', 'comment', 'location']);
+
+export const useNoteForm = noteId =>
+  useForm(Form, `note:${noteId}`, async tx => ({
+    original: await readNote(tx, {noteId}),
+  }));
+
+// Saves the form's text, and any tags left typed in its tag field. `tags` are
+// the project's.
+export async function saveNote(form, tags) {
+  const typed = form.textOf('tag');
+  if (!form.first_fault && typedTagsProblem(typed, tags)) {
+    form.showFault('tag');
+    return null;
+  }
+  return form.submit(async tx => {
+    await form.saveEdits(tx);
+    await addTagsTo(tx, [form.original.id], tagNamesIn(typed, tags));
+  });
+}
+
+// The note's open form is closed by the same change.
+export const removeOpenNote = (form, noteId) =>
+  form.discard(tx => deleteNotes(tx, [noteId]), {
+    undo: t('notes.did.delete', {count: 1}),
+  });

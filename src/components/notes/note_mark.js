@@ -1,0 +1,54 @@
+import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
+import {setStatus} from '../../stores/use_cases/notes';
+import {TOUCH_TARGET} from '../../theme/metrics';
+import Icon from '../common/icon';
+import IconButton from '../common/icon_button';
+
+// An icon that takes the room of the tick, and is no control.
+export function PlainMark(icon) {
+  return (
+    <View style={styles.mark}>
+      <Icon {...icon} />
+    </View>
+  );
+}
+
+// What starts a note's card: its tick, or the sign that it has none.
+export default function NoteMark({note: {id, summary, state}}) {
+  if (state === 'praise') {
+    return <PlainMark name="praise" tone="praise" size={20} isFilled />;
+  }
+  if (state === 'declined') {
+    return (
+      <IconButton
+        // A control of its own, so that a double tap does not go on to complete it.
+        key="declined"
+        label={t('notes.reopenNamed', {summary})}
+        icon="declined"
+        tone="muted"
+        onPress={() => setStatus([id], 'open')}
+      />
+    );
+  }
+  const isDone = state === 'complete';
+  return (
+    <IconButton
+      role="checkbox"
+      label={t('notes.completeNamed', {summary})}
+      checked={isDone}
+      icon={state}
+      tone={isDone ? 'success' : 'muted'}
+      onPress={() => setStatus([id], isDone ? 'open' : 'complete')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,48 @@
+import {createContext, useContext} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
+import {addTags} from '../../stores/use_cases/notes';
+import {TOUCH_TARGET} from '../../theme/metrics';
+import Pill from '../common/pill';
+import SuggestedTags from '../tags/suggested_tags';
+import {askTag} from './note_prompts';
+
+const NO_TAGS = [];
+
+// One suggester serves all of a list's cards.
+export const SuggesterContext = createContext();
+
+// Under an untagged note, to tag it in one tap.
+export default function QuickTags({note}) {
+  const suggester = useContext(SuggesterContext);
+  return (
+    <View style={styles.row}>
+      <SuggestedTags
+        key={note.id}
+        suggester={suggester}
+        label={t('tags.suggestedFor', {name: note.summary})}
+        text={note.summary}
+        chosen={NO_TAGS}
+        onChange={name => addTags([note.id], [name])}
+      />
+      <Pill
+        icon="tag"
+        text={t('notes.addTag')}
+        onPress={() => askTag([note.id], note)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    marginTop: -8,
+    paddingLeft: TOUCH_TARGET,
+    paddingRight: 12,
+    paddingBottom: 4,
+  },
+});
