@@ -40,10 +40,11 @@ export const isStub = (table, row) =>
   row.deletedAt !== null &&
   CONTENT_FIELDS[table].every(field => (row[field] ?? null) === null);
 
-const stubOf = ({id, updatedAt, deletedAt}) => ({
+export const stubOf = ({id, updatedAt, deletedAt, mergedInto}) => ({
   id,
   updatedAt,
   deletedAt,
+  ...(mergedInto && {mergedInto}),
 });
 
 function decode(table, row) {
@@ -57,6 +58,11 @@ function decode(table, row) {
     if (row[field] === null) {
       delete row[field];
     }
+  }
+  if (row.history) {
+    row.history = JSON.parse(row.history);
+  } else {
+    delete row.history;
   }
   return row;
 }
