@@ -40,6 +40,7 @@ export default observer(function NoteTags({note, form}) {
         tags={(typed !== '' && suggester?.tags) || []}
         text={typed}
         onChangeText={text => form.type('tag', text)}
+        onRevealed={form.revealOf('tag')}
         onPick={name => add(name)}
       />
     </View>

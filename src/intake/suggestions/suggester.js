@@ -1,156 +1,85 @@
+import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
 import {nameKey} from '../../rules/text';
-import {createTermReader} from './terms';
+import {learnRanking} from './ranking';
+import {createTermReader, CUE_WEIGHTS} from './terms';
 
-export const SUGGESTIONS = 3;
+const SUGGESTIONS = 3;
+const MOST_TOPICS = 2;
 
-export const W = {
-  topic: 1.5,
-  name: 0.3,
-  nameTopic: 0.4,
-  use: 0.15,
-  shrink: 1,
-  fit: 0.06,
-  newUntil: 60,
-};
+// A project is new until its notes have been tagged this often.
+const NEW_PROJECT_USES = 50;
 
-const add = (map, key, amount) => map.set(key, (map.get(key) ?? 0) + amount);
+// In a new project, a tag that fits less than this shares a word by chance.
+const LEAST_FIT = 0.05;
 
-function toUnitLength(vector) {
-  let squares = 0;
-  vector.forEach(weight => (squares += weight * weight));
-  vector.forEach((weight, term) =>
-    vector.set(term, weight / Math.sqrt(squares)),
-  );
-  return vector;
+// A tag that leans this much on a topic stands for it, whatever it is called.
+const STANDS_FOR_TOPIC = 0.45;
+
+// The tags as they would be once `unsaved` is saved, the most used first.
+function countIn(tags, unsaved) {
+  const counted = new Map(tags.map(tag => [tag.id, tag]));
+  for (const name of unsaved.flatMap(example => example.tags)) {
+    const id = nameKey(name);
+    const tag = counted.get(id) ?? {id, name, notes: 0};
+    counted.set(id, {...tag, notes: tag.notes + 1});
+  }
+  return orderBy([...counted.values()], 'notes', 'desc');
 }
 
-// A topic counts as one more word, which all its cues share.
-const topicTerm = topic => `#${topic}`;
-
-// Makes a function from a text's terms to its tf-idf vector.
-function weighByRarity(examples) {
-  const holders = new Map();
-  for (const {words, topics} of examples) {
-    words.forEach(word => add(holders, word, 1));
-    topics.forEach((_, topic) => add(holders, topicTerm(topic), 1));
-  }
-  const rarity = term =>
-    Math.log((examples.length + 2) / ((holders.get(term) ?? 0) + 1));
-  return ({words, topics}) => {
-    const vector = new Map();
-    words.forEach(word => vector.set(word, rarity(word)));
-    topics.forEach((weight, topic) => {
-      const term = topicTerm(topic);
-      vector.set(term, W.topic * Math.sqrt(weight) * rarity(term));
-    });
-    return toUnitLength(vector);
-  };
-}
-
-// What speaks for a tag: the centroid of its notes, its name's words, and the
-// topics that its name means.
-function profileOf({name, vectors}, vectorOf) {
-  const profile = new Map();
-  for (const vector of vectors) {
-    vector.forEach((weight, term) => add(profile, term, weight));
-  }
-  const trust = vectors.length / (vectors.length + W.shrink);
-  toUnitLength(profile).forEach((weight, term) =>
-    profile.set(term, weight * trust),
-  );
-  toUnitLength(vectorOf({...name, topics: new Map()})).forEach((weight, word) =>
-    add(profile, word, W.name * weight),
-  );
-  toUnitLength(new Map(name.topics)).forEach((weight, topic) =>
-    add(
-      profile,
-      topicTerm(topic),
-      (W.nameTopic * weight) / Math.sqrt(1 + name.plainWords),
+// The project's own tags that fit come first, then common topics that it has no
+// tag for, then its other tags.
+function suggestFrom(tags, examples, termsOf) {
+  const {rank, weightOf} = learnRanking(tags, examples);
+  const leastFit = sumBy(tags, 'notes') < NEW_PROJECT_USES ? LEAST_FIT : 0;
+  const named = new Set(
+    tags.flatMap(({terms}) =>
+      [...terms.topics].flatMap(([topic, weight]) =>
+        weight >= CUE_WEIGHTS.name ? topic : [],
+      ),
     ),
   );
-  return profile;
-}
-
-function learn(tags, examples, termsOf) {
-  const vectorOf = weighByRarity(examples);
-  const learned = new Map(
-    tags.map(tag => [tag.id, {name: termsOf(tag.name), vectors: []}]),
-  );
-  for (const example of examples) {
-    const vector = vectorOf(example);
-    example.keys.forEach(key => learned.get(key)?.vectors.push(vector));
-  }
-  const index = new Map();
-  const covered = new Set();
-  tags.forEach((tag, place) => {
-    const {name} = learned.get(tag.id);
-    profileOf(learned.get(tag.id), vectorOf).forEach((weight, term) =>
-      (index.get(term) ?? index.set(term, []).get(term)).push(place, weight),
-    );
-    name.topics.forEach((weight, topic) => weight >= 1 && covered.add(topic));
-  });
-  const uses = tags.reduce((sum, tag) => sum + tag.notes, 0);
-  const byUse = tags
-    .map((_, place) => place)
-    .sort((a, b) => tags[b].notes - tags[a].notes);
+  const isCalledFor = ([topic, weight]) =>
+    weight >= CUE_WEIGHTS.call &&
+    !named.has(topic) &&
+    weightOf(topic) < STANDS_FOR_TOPIC;
 
   return function suggest(text, except = []) {
     const terms = termsOf(text);
-    const fits = new Map();
-    vectorOf(terms).forEach((weight, term) => {
-      const entries = index.get(term) ?? [];
-      for (let at = 0; at < entries.length; at += 2) {
-        add(fits, entries[at], weight * entries[at + 1]);
-      }
-    });
-    const score = place =>
-      (fits.get(place) ?? 0) +
-      W.use * Math.sqrt(tags[place].notes / (uses || 1));
-    const ranked = [
-      ...new Set([
-        ...fits.keys(),
-        ...byUse.slice(0, SUGGESTIONS + except.length),
-      ]),
-    ].sort((a, b) => score(b) - score(a));
-    const isNew = uses < W.newUntil;
-    const fitting = isNew
-      ? ranked.filter(place => fits.get(place) >= W.fit)
-      : ranked;
-    const topics = [...terms.topics]
-      .filter(([topic]) => !covered.has(topic))
-      .sort((a, b) => b[1] - a[1])
-      .map(([topic]) => topic);
     const skipped = except.map(nameKey);
-    const nameAt = place => tags[place].name;
-    return [
-      ...new Set([...fitting.map(nameAt), ...topics, ...ranked.map(nameAt)]),
-    ]
-      .filter(name => !skipped.includes(nameKey(name)))
-      .slice(0, SUGGESTIONS);
+    const enough = SUGGESTIONS + skipped.length;
+    const ranked = rank(terms).slice(0, enough);
+    const topics = orderBy([...terms.topics].filter(isCalledFor), '1', 'desc');
+    const candidates = new Set([
+      ...ranked.filter(({fit}) => fit >= leastFit).map(({tag}) => tag),
+      ...topics.slice(0, MOST_TOPICS).map(([name]) => ({id: name, name})),
+      ...ranked.map(({tag}) => tag),
+      ...tags.slice(0, enough),
+    ]);
+    return [...candidates]
+      .filter(tag => !skipped.includes(tag.id))
+      .slice(0, SUGGESTIONS)
+      .map(tag => tag.name);
   };
 }
 
+// `tags` are a project's, with their counts of `notes`, and each example is a
+// tagged note as `{text, tags}`. The result takes the examples of a form that is
+// not yet saved, and gives `{tags, suggest(text, except)}`.
 export function createSuggester({tags, examples}) {
   const termsOf = createTermReader();
+  const withTerms = tag => ({...tag, terms: termsOf(tag.name)});
   const read = example => ({
-    ...termsOf(example.text),
+    terms: termsOf(example.text),
     keys: example.tags.map(nameKey),
   });
   const stored = examples.map(read);
-  return function including(unsaved = []) {
-    const all = new Map(tags.map(tag => [tag.id, tag]));
-    for (const name of unsaved.flatMap(example => example.tags)) {
-      const id = nameKey(name);
-      const tag = all.get(id) ?? {id, name, notes: 0};
-      all.set(id, {...tag, notes: tag.notes + 1});
-    }
-    return {
-      tags,
-      suggest: learn(
-        [...all.values()],
-        [...stored, ...unsaved.map(read)],
-        termsOf,
-      ),
-    };
-  };
+  return (unsaved = []) => ({
+    tags,
+    suggest: suggestFrom(
+      countIn(tags, unsaved).map(withTerms),
+      [...stored, ...unsaved.map(read)],
+      termsOf,
+    ),
+  });
 }

@@ -1,10 +1,16 @@
+import memoize from 'lodash/memoize';
 import {stemmer} from 'stemmer';
 import {LIMITS} from '../../rules/limits';
 import {foldForSearch} from '../../utils/search_text';
-import {CUE_WORDS} from './cue_words';
+import {CUE_WORDS, UNSTEMMED_WORDS} from './cue_words';
 
 // Chinese and Japanese have no spaces, so there each character is a word.
 const WORD = /[\u3040-\u9fff]|(?:(?![\u3040-\u9fff])[\p{L}\p{M}\p{N}])+/gu;
+
+const stemOf = word => (UNSTEMMED_WORDS.includes(word) ? word : stemmer(word));
+
+// What a cue counts for, by its place among the slashes.
+export const CUE_WEIGHTS = {name: 1, call: 0.5, hint: 0.3};
 
 const FILLERS = new Set(
   `a about all also am an and any are as at be been being bit but by can could d
@@ -13,22 +19,22 @@ const FILLERS = new Set(
   she so some such t than that the their them then there these they this those to
   us ve very was wasn we were what when which while who will with would you your`
     .split(/\s+/)
-    .map(word => stemmer(word)),
+    .map(stemOf),
 );
 
-const WEAK_CUE = 0.5;
 const LONGEST_CUE = 3;
 
 // From a cue's stems to the `[topic, weight]` pairs that it calls for.
 const CUES = new Map();
 const PHRASE_STARTS = new Set();
 for (const [topic, list] of Object.entries(CUE_WORDS)) {
-  `${topic} ${list}`.split('/').forEach((words, isWeak) => {
+  `${topic} ${list}`.split('/').forEach((words, place) => {
+    const weight = Object.values(CUE_WEIGHTS)[place];
     for (const cue of words.match(/\S+/g)) {
-      const stems = cue.split('_').map(word => stemmer(word));
+      const stems = cue.split('_').map(stemOf);
       const calls = CUES.get(stems.join(' ')) ?? [];
       if (!calls.some(([other]) => other === topic)) {
-        CUES.set(stems.join(' '), [...calls, [topic, isWeak ? WEAK_CUE : 1]]);
+        CUES.set(stems.join(' '), [...calls, [topic, weight]]);
       }
       if (stems.length > 1) {
         PHRASE_STARTS.add(stems[0]);
@@ -52,13 +58,11 @@ function cueAt(stems, start) {
 // Makes a function from a text to its `words` (a set of stems), its `topics`
 // (a map to their weights) and its count of `plainWords`, which are no cues.
 export function createTermReader() {
-  const stemsOfWords = new Map();
-  const stemOf = word =>
-    stemsOfWords.get(word) ?? stemsOfWords.set(word, stemmer(word)).get(word);
+  const stemOnce = memoize(stemOf);
 
   return function termsOf(text) {
     const folded = foldForSearch(text.slice(0, 2 * LIMITS.summary));
-    const stems = (folded.match(WORD) ?? []).map(stemOf);
+    const stems = (folded.match(WORD) ?? []).map(word => stemOnce(word));
     const topics = new Map();
     let plainWords = 0;
     for (let start = 0; start < stems.length;) {

@@ -1,4 +1,3 @@
-import xor from 'lodash/xor';
 import {types} from 'mobx-state-tree';
 import {homeOf, NO_FILTERS, NONE} from '../../rules/filters';
 
@@ -51,9 +50,6 @@ export const ProjectView = types
     // A tag is remembered by its rows, since its name may come to mean another.
     toggleValue(facet, id, catalog) {
       const chosen = self.filters[facet];
-      if (!catalog) {
-        return self.setFilter(facet, xor(chosen, [id]));
-      }
       const others = chosen.filter(
         value => homeOf(catalog, facet, value) !== id,
       );
