@@ -2,11 +2,15 @@ import range from 'lodash/range';
 import {readAgreement} from '../../src/db/agreement';
 import {readComparison} from '../../src/db/comparison';
 import {deleteRows} from '../../src/db/core/write';
+import {addDraft} from '../../src/db/drafts';
 import {setNotesStatus} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
+import {addSections} from '../../src/db/sections';
+import {placesOf, whereText} from '../../src/utils/agreement_text';
 import {openNovel} from '../support/novel';
 
 const tagged = (tag, section) => ({tags: [tag], section});
+const liked = (tag, section) => ({...tagged(tag, section), praise: true});
 
 test('readers rank a tag, not notes', async () => {
   const novel = await openNovel();
@@ -55,17 +59,80 @@ test('no reader, a deleted reader and lost feedback are one unknown reader', asy
   expect(await novel.cards()).toEqual(['pacing 2/2 100% 4 notes 4 open']);
 });
 
-test('a card names the sections where most readers raised it', async () => {
+test.each([
+  ['A', 'In “A”'],
+  ['A B', 'In “A” and “B”'],
+  ['A B C', 'Across 3 sections'],
+  ['AAAB B', 'Most in “B”'],
+  ['ABCD C', 'Most in “C”'],
+  ['ABCD CD', 'Most in “C” and “D”'],
+])('a tag that readers raise in %s is "%s"', async (raised, expected) => {
   const novel = await openNovel({sections: ['A', 'B', 'C', 'D']});
-  await novel.add(
-    'Reader A',
-    [...'AAABCD'].map(section => tagged('pacing', section)),
-  );
-  await novel.add('Reader B', [tagged('pacing', 'C'), tagged('pacing')]);
-  const [{topSections}] = (await novel.read(readAgreement)).cards;
+  for (const [index, sections] of raised.split(' ').entries()) {
+    await novel.add(
+      `Reader ${index}`,
+      [...sections, null].map(section => tagged('pacing', section)),
+    );
+  }
+  const {cards, rows} = await novel.read(readAgreement);
+  expect(whereText(placesOf(cards[0], rows))).toBe(expected);
+});
+
+test('the status filter neither moves a tag to What works nor finishes it', async () => {
+  const novel = await openNovel();
+  await novel.add('Reader A', [tagged('pacing'), liked('prose')]);
+  await novel.add('Reader B', [liked('pacing')]);
   expect(
-    topSections.map(place => `${place.section.name} ${place.readers}`),
-  ).toEqual(['C 2', 'A 1', 'B 1']);
+    await novel.read(readAgreement, {filters: {status: 'praise'}}),
+  ).toMatchObject({
+    readers: 2,
+    cards: [{tag: {name: 'pacing'}, readers: 0, liked: 1, isFinished: false}],
+    works: [{tag: {name: 'prose'}, liked: 1}],
+  });
+});
+
+test('a reader who both likes and faults fills one part of the bar, and disagrees with no one', async () => {
+  const novel = await openNovel({sections: ['A', 'B']});
+  await novel.add('Reader A', [tagged('pacing', 'A'), liked('pacing', 'A')]);
+  await novel.add('Reader B', [liked('pacing', 'B')]);
+  expect((await novel.read(readAgreement)).cards).toMatchObject([
+    {percent: 50, likedPercent: 50, liked: 2, isDisputed: false},
+  ]);
+});
+
+test('a whole reading leaves out only sections made after both it and a later draft', async () => {
+  const novel = await openNovel({drafts: ['One']});
+  const add = name => novel.run(tx => addSections(tx, novel.projectId, [name]));
+  const read = reader => novel.add(reader, [], {draft: 'One', readAll: true});
+  await read('Reader A');
+  await add('Before the later draft');
+  await novel.run(tx => addDraft(tx, novel.projectId, 'Two'));
+  await add('Before Reader B');
+  await read('Reader B');
+  await add('After all');
+  const {rows} = await novel.read(readAgreement);
+  expect(rows.map(row => [row.readers, row.isRead])).toEqual([
+    [2, true],
+    [1, true],
+    [0, false],
+  ]);
+});
+
+test('a whole reading of a project covers none of its subproject’s sections', async () => {
+  const novel = await openNovel({sections: ['A']});
+  await openNovel({db: novel.db, parentId: novel.projectId, sections: ['B']});
+  await novel.add('Reader A', [], {readAll: true});
+  const {rows} = await novel.read(readAgreement, {withSubprojects: true});
+  expect(rows.map(row => row.readers)).toEqual([1, 0]);
+});
+
+test('a comparison that filters have emptied says so', async () => {
+  const novel = await openNovel({sections: ['A', 'B'], drafts: ['One', 'Two']});
+  await novel.add('Reader A', [tagged('pacing', 'A')], {draft: 'One'});
+  await novel.add('Reader A', [tagged('pacing', 'A')], {draft: 'Two'});
+  expect(
+    await novel.read(readComparison, {filters: {section: [novel.ids.B]}}),
+  ).toMatchObject({rows: [], isFiltered: true});
 });
 
 test('with subprojects, tags of one name are one card', async () => {
@@ -90,7 +157,7 @@ test('with subprojects, tags of one name are one card', async () => {
 describe('a tag raised only in the earlier draft, in A and B', () => {
   async function verdictAfter(lines, fields) {
     const novel = await openNovel({
-      sections: ['A', 'B'],
+      sections: ['A', 'B', 'C'],
       drafts: ['One', 'Two'],
     });
     await novel.add(
@@ -111,6 +178,19 @@ describe('a tag raised only in the earlier draft, in A and B', () => {
       'a note in A and feedback set to B',
       [{section: 'A'}],
       {section: 'B'},
+      ['not_raised_again'],
+    ],
+    ['praise in A alone', [liked('pacing', 'A')], {}, ['not_reread', 'B']],
+    [
+      'praise in A of the whole',
+      [liked('pacing', 'A')],
+      {readAll: true},
+      ['now_praised'],
+    ],
+    [
+      'praise in C of the whole',
+      [liked('pacing', 'C')],
+      {readAll: true},
       ['not_raised_again'],
     ],
     ['the whole draft read', [], {readAll: true}, ['not_raised_again']],

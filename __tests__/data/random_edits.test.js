@@ -5,15 +5,17 @@ import {readComparison} from '../../src/db/comparison';
 import {FIELDS, selectRows, storeRows} from '../../src/db/core/rows';
 import {readNoteList} from '../../src/db/note_list';
 import {NONE} from '../../src/rules/filters';
-import {cardsOf, comparisonOf, mapOf} from '../support/answers';
+import {STATES} from '../../src/rules/note_states';
+import {cardsOf, comparisonOf, mapOf, scopeOf} from '../support/answers';
 import {openTestDatabase} from '../support/database';
-import {EDITS, SUMMARIES} from '../support/edits';
+import {EDITS, PRIORITIES, SUMMARIES} from '../support/edits';
 import {openNovel} from '../support/novel';
 import {
   recountCards,
   recountComparison,
   recountList,
   recountMap,
+  recountScope,
 } from '../support/recount';
 
 const OPENING = [
@@ -30,7 +32,8 @@ const OPENING = [
 const steps = fc.array(
   fc.oneof(
     {arbitrary: fc.constantFrom(...Object.keys(EDITS)), weight: 6},
-    {arbitrary: fc.constant('addFeedback'), weight: 3},
+    {arbitrary: fc.constant('addFeedback'), weight: 4},
+    {arbitrary: fc.constantFrom('decideNotes', 'insertSections'), weight: 1},
     {arbitrary: fc.constant('undo'), weight: 1},
   ),
   {minLength: 10, maxLength: 40, size: 'max'},
@@ -56,7 +59,8 @@ function randomFilters(book, catalog, dice) {
     draft: values(book.drafts),
     reader: values(book.readers),
     tag: values(catalog.tag.map(tag => tag.id)),
-    status: dice.one([null, null, 'open', 'complete']),
+    status: dice.below(2) ? null : dice.one(STATES),
+    priority: dice.below(4) ? null : dice.one(PRIORITIES),
     flagged: dice.below(6) === 0,
   };
 }
@@ -102,6 +106,7 @@ async function expectSameAsBook(db, book, dice) {
 
     const agreement = await read(readAgreement, {filters});
     expect(cardsOf(agreement)).toEqual(recountCards(book, filters));
+    expect(scopeOf(agreement)).toEqual(recountScope(book, filters));
     expect(mapOf(agreement)).toEqual(recountMap(book, filters));
     expect(comparisonOf(await read(readComparison, {filters}))).toEqual(
       recountComparison(book, filters),
@@ -119,6 +124,7 @@ async function play(names, dice, afterEach = () => {}) {
     drafts: [],
     feedback: [],
     notes: [],
+    fixes: {},
   };
   let last = null;
   for (const name of [...OPENING, ...names]) {

@@ -22,12 +22,15 @@ withWorks(
             return {...note, summary, comment: overflow};
           }),
         );
-        for (const {section, tags} of labelled) {
+        for (const {summary, section, tags} of labelled) {
           notes.push({
-            reader,
+            summary: splitOverflow(summary).summary.trim(),
+            reader: novel.ids[reader],
+            draft: null,
+            priority: 'none',
             section: novel.ids[section] ?? null,
             tags: [...new Set(tags)],
-            done: notes.length % 3 === 0,
+            status: notes.length % 3 === 0 ? 'complete' : 'open',
           });
         }
       }
@@ -35,13 +38,16 @@ withWorks(
       await novel.run(tx =>
         setNotesStatus(
           tx,
-          entered.filter((_, index) => notes[index].done),
+          entered.filter((_, index) => notes[index].status === 'complete'),
           'complete',
         ),
       );
 
       const book = {
         sections: work.sections.map(name => novel.ids[name]),
+        drafts: [],
+        feedback: [],
+        fixes: {},
         notes,
       };
       const agreement = await novel.read(readAgreement);

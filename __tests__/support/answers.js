@@ -1,43 +1,53 @@
 // The app's answers, in the shapes that recount.js gives.
-export const cardsOf = ({cards, untagged, readers: of}) =>
-  [...cards, untagged]
-    .filter(Boolean)
-    .map(({tag, readers, percent, notes, open}) => ({
-      tag: tag.id,
-      readers,
-      of,
-      percent,
-      notes,
-      open,
-    }));
+import pick from 'lodash/pick';
 
-export const mapOf = ({cards, rows}) =>
-  Object.fromEntries(
-    cards.flatMap(({tag, cells}) =>
-      rows.flatMap(({section, readers}, index) =>
-        cells[index] > 0
-          ? [
-              [
-                `${tag.id} ${section?.id ?? null}`,
-                `${cells[index]} of ${readers}`,
-              ],
-            ]
-          : [],
-      ),
-    ),
+const idOf = entry => entry?.id ?? null;
+
+export function cardsOf({cards, untagged, works, readers: of}) {
+  const kinds = {problem: cards, untagged: untagged ? [untagged] : [], works};
+  return Object.entries(kinds).flatMap(([kind, own]) =>
+    own.map(card => ({
+      ...pick(card, 'percent', 'likedPercent', 'notes', 'open', 'complete'),
+      ...pick(card, 'declined', 'isDisputed', 'isHigh', 'isFinished', 'quote'),
+      tag: card.tag.id,
+      kind,
+      of,
+      raisers: card.raisers.map(idOf).sort(),
+      likers: card.likers.map(idOf).sort(),
+      fixes: card.tag.fix ? card.tag.fix.split('\n\n').sort() : [],
+    })),
   );
+}
+
+export const scopeOf = ({silent, pool}) => ({
+  silent,
+  pool: pool && [pool.drafts, ...pool.latest.map(idOf)],
+});
+
+export const mapOf = ({cards, works, rows}) =>
+  Object.fromEntries([
+    ...[...cards, ...works].flatMap(({tag, cells}) =>
+      cells.map(({row, readers, liked}) => [
+        `${tag.id} ${idOf(rows[row].section)}`,
+        `${readers} of ${rows[row].readers}, ${liked} liked`,
+      ]),
+    ),
+    ...rows
+      .filter(row => row.section && !row.hasNotes)
+      .map(row => [row.section.id, row.isRead ? 'read' : 'unread']),
+  ]);
 
 export const comparisonOf = comparison =>
   comparison && {
     pair: [comparison.earlier.id, comparison.later.id],
     untagged: comparison.untagged,
     rows: Object.fromEntries(
-      comparison.rows.map(({tag, earlier, later, verdict, unread}) => [
+      comparison.rows.map(({tag, earlier, later, unread, ...row}) => [
         tag.id,
         {
+          ...row,
           shares: [earlier.readers, earlier.of, later.readers, later.of],
-          verdict,
-          unread: unread.map(section => section?.id ?? null),
+          unread: unread.map(idOf),
         },
       ]),
     ),

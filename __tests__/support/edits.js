@@ -18,14 +18,17 @@ import {
 } from '../../src/db/notes';
 import {createReader} from '../../src/db/readers';
 import {addSections, deleteSection, moveSection} from '../../src/db/sections';
+import {readFix, readFixes, saveFix} from '../../src/db/tag_fixes';
 import {deleteTag, renameTag, untagNotes} from '../../src/db/tags';
+import {stateOf} from './recount';
 
 export const TAG_NAMES = ['pacing', 'Pacing', 'voice', 'ending', 'POV', 'pov '];
 export const keyOf = name => name.trim().toLowerCase();
 
 export const SUMMARIES = ['Too slow', 'Too fast', 'Unclear'];
-const PRIORITIES = ['none', 'low', 'medium', 'high'];
+export const PRIORITIES = ['none', 'low', 'medium', 'high'];
 
+const idsOf = notes => notes.map(note => note.id);
 const without = (list, item) => list.filter(other => other !== item);
 
 function relink(items, facet, from, to) {
@@ -133,11 +136,14 @@ export const EDITS = {
         book.drafts,
         book.sections,
       ].map(dice.maybe);
-      const readAll = dice.below(5) === 0;
-      const lines = Array.from({length: dice.below(6)}, () => ({
+      const readAll = dice.below(3) === 0;
+      // With no reader and no lines there would be nothing to save.
+      const count = dice.below(6) + (reader ? 0 : 1);
+      const lines = Array.from({length: count}, () => ({
         summary: dice.one(SUMMARIES),
         sectionId: dice.maybe(book.sections),
         priority: dice.one(PRIORITIES),
+        praise: dice.below(3) === 0,
         tags: dice.some(TAG_NAMES),
       }));
       const form = {
@@ -156,16 +162,15 @@ export const EDITS = {
       );
       book.feedback.push({id, reader, draft, section, readAll});
       book.notes.push(
-        ...lines.map(({summary, sectionId, priority, tags}, index) => ({
-          summary,
+        ...lines.map(({sectionId, tags, ...line}, index) => ({
+          ...line,
           id: stored[index].id,
           feedback: id,
           reader,
           draft,
           section: sectionId,
-          priority,
           tags: [...new Set(tags.map(keyOf))],
-          done: false,
+          status: 'open',
           flagged: false,
         })),
       );
@@ -204,38 +209,61 @@ export const EDITS = {
   changeNotes: {
     async apply(tx, book, dice) {
       const notes = dice.some(book.notes);
-      const ids = notes.map(note => note.id);
-      const [done, flagged] = [dice.below(2) === 0, dice.below(2) === 0];
+      const flagged = dice.below(2) === 0;
       const [section, priority] = [
         dice.maybe(book.sections),
         dice.one(PRIORITIES),
       ];
-      await setNotesStatus(tx, ids, done ? 'complete' : 'open');
-      await updateNotes(tx, ids, {flagged, priority, sectionId: section});
-      notes.forEach(note =>
-        Object.assign(note, {done, flagged, section, priority}),
+      await updateNotes(tx, idsOf(notes), {
+        flagged,
+        priority,
+        sectionId: section,
+      });
+      notes.forEach(note => Object.assign(note, {flagged, section, priority}));
+    },
+  },
+  decideNotes: {
+    async apply(tx, book, dice) {
+      const notes = dice.some(book.notes);
+      const status = dice.one(['open', 'complete', 'complete', 'declined']);
+      await setNotesStatus(tx, idsOf(notes), status);
+      // Of a mix of open and closed notes, only the open ones are closed.
+      const others = notes.filter(
+        note => ![status, 'praise'].includes(stateOf(note)),
       );
+      const open = others.filter(note => note.status === 'open');
+      (open.length > 0 ? open : others).forEach(note => (note.status = status));
+    },
+  },
+  praiseNotes: {
+    async apply(tx, book, dice) {
+      const [notes, praise] = [dice.some(book.notes), dice.below(2) === 0];
+      await updateNotes(tx, idsOf(notes), {praise});
+      notes.forEach(note => (note.praise = praise));
+    },
+  },
+  writeFix: {
+    async apply(tx, book, dice) {
+      const tag = keyOf(dice.one(TAG_NAMES));
+      const [own] = await readFixes(tx, {projectId: book.projectId, tag});
+      if (own) {
+        const text = `Fix ${book.made++}`;
+        await saveFix(tx, (await readFix(tx, own)).rows, text);
+        book.fixes[tag] = [text];
+      }
     },
   },
   rewordNotes: {
     async apply(tx, book, dice) {
       const [notes, summary] = [dice.some(book.notes), dice.one(SUMMARIES)];
-      await updateNotes(
-        tx,
-        notes.map(note => note.id),
-        {summary},
-      );
+      await updateNotes(tx, idsOf(notes), {summary});
       notes.forEach(note => (note.summary = summary));
     },
   },
   tagNotes: {
     async apply(tx, book, dice) {
       const [notes, name] = [dice.some(book.notes), dice.one(TAG_NAMES)];
-      await addTagToNotes(
-        tx,
-        notes.map(note => note.id),
-        name,
-      );
+      await addTagToNotes(tx, idsOf(notes), name);
       notes.forEach(
         note => (note.tags = [...new Set([...note.tags, keyOf(name)])]),
       );
@@ -244,11 +272,7 @@ export const EDITS = {
   untagNotes: {
     async apply(tx, book, dice) {
       const [notes, key] = [dice.some(book.notes), keyOf(dice.one(TAG_NAMES))];
-      await untagNotes(
-        tx,
-        notes.map(note => note.id),
-        key,
-      );
+      await untagNotes(tx, idsOf(notes), key);
       retag(notes, key, []);
     },
   },
@@ -257,12 +281,16 @@ export const EDITS = {
       const [key, name] = [keyOf(dice.one(TAG_NAMES)), dice.one(TAG_NAMES)];
       await renameTag(tx, book, key, name);
       retag(book.notes, key, [keyOf(name)]);
+      const moved = book.fixes[key] ?? [];
+      delete book.fixes[key];
+      (book.fixes[keyOf(name)] ??= []).push(...moved);
     },
   },
   deleteTag: {
     async apply(tx, book, dice) {
       const key = keyOf(dice.one(TAG_NAMES));
       await deleteTag(tx, book, key);
+      delete book.fixes[key];
       retag(book.notes, key, []);
     },
   },

@@ -1,56 +1,89 @@
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
 import orderBy from 'lodash/orderBy';
-import {hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
-import {percentOf} from '../rules/percent';
+import partition from 'lodash/partition';
+import {allows, hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
+import {STATE} from '../rules/note_states';
+import {cardMaker, withQuotes} from './agreement_cards';
 import {readCatalog} from './catalog';
-import {tallyInScope} from './tally';
+import {readCoverage} from './coverage';
+import {countInScope, isPraise, readTaggedNotes, survey} from './tally';
 
-const TOP_SECTIONS = 3;
+// The map's rows. "No section" is one only while it has notes, or is asked for.
+function rowsOf(catalog, filters, noted, coverage) {
+  return [...catalog.section, null]
+    .filter(section => allows(filters.section, section?.id))
+    .map(section => {
+      const wrote = [...(noted.bySection.get(section?.num ?? 0) ?? [])];
+      const inPart = wrote.filter(reader => !coverage.covers(reader, section));
+      return {
+        section,
+        readers: coverage.countWholeReaders(section) + inPart.length,
+        hasNotes: wrote.length > 0,
+        isRead: wrote.length > 0 || coverage.isRead(section),
+      };
+    })
+    .filter(row => row.section || row.hasNotes || filters.section.length > 0);
+}
+
+// Set when several drafts of one project are counted together. `latest` has the
+// last of each project.
+function poolOf(catalog, noted, coverage) {
+  const drafts = catalog.draft.filter(
+    draft => noted.drafts.has(draft.num) || coverage.isReadWhole(draft),
+  );
+  const latest = Object.values(groupBy(drafts, 'projectId')).map(own =>
+    own.at(-1),
+  );
+  return drafts.length > latest.length ? {drafts: drafts.length, latest} : null;
+}
 
 // The cards and the section map, which are two layouts of the same counts.
-// A card's `cells` holds its readers in each of `rows`, in the same order.
+// `cards` are the tags with a problem, and `works` those with only praise.
+// Which of the two a tag is, and whether it is finished, depends only on the
+// section, draft and reader filters; its figures heed every filter.
 export async function readAgreement(tx, view) {
   const catalog = await readCatalog(tx, view);
   const filters = liveFilters(catalog, view.filters);
-  const {inScope, counted} = await tallyInScope(
-    tx,
-    catalog,
-    scopeOf(filters),
-    filters,
+  const scope = scopeOf(filters);
+  const coverage = await readCoverage(tx, catalog, filters);
+  const inScope = await readTaggedNotes(tx, catalog, scope);
+  const shown = isEqual(scope, filters)
+    ? inScope
+    : await readTaggedNotes(tx, catalog, filters);
+
+  const noted = survey(inScope);
+  const readers = countInScope(noted, coverage, filters.section);
+  const rows = rowsOf(catalog, filters, noted, coverage);
+  const cardFor = cardMaker(catalog, rows, readers);
+  const unquoted = [...catalog.tag, {id: NONE}]
+    .filter(tag => shown.has(tag.id))
+    .map(tag => {
+      const all = inScope.get(tag.id);
+      const onlyPraise = all.every(isPraise);
+      return {
+        ...cardFor(tag, shown.get(tag.id)),
+        onlyPraise,
+        isFinished: !onlyPraise && all.every(note => note.state !== STATE.open),
+      };
+    });
+  const [[untagged = null], tagged] = partition(
+    await withQuotes(tx, catalog, filters, unquoted),
+    card => card.tag.id === NONE,
   );
+  const [works, cards] = partition(tagged, 'onlyPraise');
 
-  const rows = [...catalog.section, null]
-    .map(section => ({
-      section,
-      readers: inScope.bySection.get(section?.num ?? 0)?.total ?? 0,
-    }))
-    .filter(({section, readers}) =>
-      filters.section.length > 0
-        ? filters.section.includes(section?.id ?? NONE)
-        : section || readers > 0,
-    );
-
-  function cardFor(tag) {
-    const {readers, notes, open, sections} = counted.tags.get(tag.id);
-    const cells = rows.map(row => sections.get(row.section?.num ?? 0) ?? 0);
-    const topSections = rows
-      .map(({section}, index) => ({section, readers: cells[index]}))
-      .filter(place => place.section && place.readers > 0)
-      .sort((a, b) => b.readers - a.readers)
-      .slice(0, TOP_SECTIONS);
-    const percent = percentOf(readers, inScope.readers);
-    return {tag, readers, percent, notes, open, cells, topSections};
-  }
-
-  // The catalog is in order of name, and this sort keeps that for ties.
-  const cards = catalog.tag
-    .filter(tag => counted.tags.has(tag.id))
-    .map(cardFor);
   return {
     isFiltered: hasFilters(filters),
     hasSections: catalog.section.length > 0,
-    readers: inScope.readers,
+    sectionsChosen: filters.section.length,
+    readers,
+    silent: readers - noted.readers.size,
+    pool: poolOf(catalog, noted, coverage),
+    // The catalog is in order of name, and these sorts keep that for ties.
     cards: orderBy(cards, ['readers', 'open'], ['desc', 'desc']),
-    untagged: counted.untagged ? cardFor({id: NONE}) : null,
+    works: orderBy(works, 'liked', 'desc'),
+    untagged,
     rows,
   };
 }

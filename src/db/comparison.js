@@ -1,23 +1,28 @@
 import orderBy from 'lodash/orderBy';
-import {allows, liveFilters, NO_FILTERS} from '../rules/filters';
+import {allows, hasFilters, homeOf, liveFilters, NONE} from '../rules/filters';
 import {percentOf} from '../rules/percent';
-import {readCatalog, withReaderAndDraft} from './catalog';
-import {tallyNotes} from './tally';
+import {readCatalog} from './catalog';
+import {readCoverage} from './coverage';
+import {countInScope, isPraise, readTaggedNotes, survey, tally} from './tally';
 
 // In the order shown: what still needs work comes first.
-const VERDICTS = ['still_raised', 'new', 'not_reread', 'not_raised_again'];
-
-// The plus keeps SQLite on the index by draft.
-const FEEDBACK_ON_DRAFT =
-  'FROM sessions WHERE draftId = ? AND +projectId = ? AND deletedAt IS NULL';
+const VERDICTS = [
+  'still_raised',
+  'new',
+  'not_reread',
+  'not_raised_again',
+  'now_praised',
+];
 
 async function draftsWithFeedback(tx, drafts) {
   const read = [];
   for (const draft of drafts) {
-    const rows = await tx.all(`SELECT 1 ${FEEDBACK_ON_DRAFT} LIMIT 1`, [
-      draft.id,
-      draft.projectId,
-    ]);
+    // The plus keeps SQLite on the index by draft.
+    const rows = await tx.all(
+      `SELECT 1 FROM sessions
+      WHERE draftId = ? AND +projectId = ? AND deletedAt IS NULL LIMIT 1`,
+      [draft.id, draft.projectId],
+    );
     if (rows.length > 0) {
       read.push(draft);
     }
@@ -25,103 +30,138 @@ async function draftsWithFeedback(tx, drafts) {
   return read;
 }
 
-// What the chosen readers, or with none chosen all, say they read of a draft.
-async function readCoverage(tx, catalog, draft, readerIds) {
-  const rows = await tx.all(
-    `SELECT DISTINCT readerId, sectionId, readAll ${FEEDBACK_ON_DRAFT}`,
-    [draft.id, draft.projectId],
-  );
-  return withReaderAndDraft(catalog, rows).filter(row =>
-    allows(readerIds, row.reader?.id),
-  );
-}
-
-// The sections that the later draft has no feedback on; null is "no section".
-function findUnread(catalog, tally, feedback) {
-  const chosen = new Set(feedback.map(item => item.sectionId));
-  const unread = feedback.some(item => item.readAll)
-    ? []
-    : catalog.section.filter(
-        ({id, num}) => !chosen.has(id) && !tally.bySection.has(num),
-      );
-  return feedback.length > 0 ? unread : [...unread, null];
-}
-
-function verdictFor(before, after, unread) {
-  if (after) {
-    return before ? 'still_raised' : 'new';
-  }
-  return unread.length > 0 ? 'not_reread' : 'not_raised_again';
-}
-
 // By default the latest two drafts that have feedback; always in their order.
-function choosePair(drafts, read, draftIds = []) {
-  const chosen = drafts.filter(draft => draftIds.includes(draft.id));
+async function choosePair(tx, catalog, draftIds) {
+  const read = await draftsWithFeedback(tx, catalog.draft);
+  const ids = draftIds.map(id => homeOf(catalog, 'draft', id));
+  const chosen = catalog.draft.filter(draft => ids.includes(draft.id));
   return chosen.length === 2 && read.length >= 2 ? chosen : read.slice(-2);
 }
 
-function shareOf(tally, key) {
-  const readers = tally.tags.get(key)?.readers ?? 0;
+// What one draft's feedback says, and what it covers.
+async function readRound(tx, catalog, draft, byTag, filters) {
+  const own = new Map(
+    [...byTag].map(([key, notes]) => [
+      key,
+      notes.filter(note => note.draft === draft.num),
+    ]),
+  );
+  const coverage = await readCoverage(tx, catalog, {
+    ...filters,
+    draft: [draft.id],
+  });
+  const noted = survey(own);
   return {
-    readers,
-    of: tally.readers,
-    percent: percentOf(readers, tally.readers),
+    notesOf: key => own.get(key) ?? [],
+    inScope: countInScope(noted, coverage, filters.section),
+    readers: new Set([...noted.readers, ...coverage.readers(filters.section)]),
+    // A remark on the whole work is re-read only by a reading of the whole.
+    hasRead: section =>
+      (section && noted.bySection.has(section.num)) || coverage.isRead(section),
+  };
+}
+
+const shareOf = ({raisers}, {inScope}) => ({
+  readers: raisers.size,
+  of: inScope,
+  percent: percentOf(raisers.size, inScope),
+});
+
+// Why a problem is absent from the later draft. `places` maps a section's `num`
+// to its entry and its place in the manuscript.
+function explainSilence(earlierNotes, laterNotes, after, places) {
+  const raisedIn = new Set(
+    earlierNotes.filter(note => !isPraise(note)).map(note => note.section),
+  );
+  const unread = orderBy(
+    [...raisedIn].map(num => places.get(num)),
+    'place',
+  )
+    .map(({section}) => section)
+    .filter(section => !after.hasRead(section));
+  const isPraised = laterNotes.some(
+    note => note.section === 0 || raisedIn.has(note.section),
+  );
+  const ifRead = isPraised ? 'now_praised' : 'not_raised_again';
+  return {verdict: unread.length > 0 ? 'not_reread' : ifRead, unread};
+}
+
+// The evidence is about the draft that first raised it: how many of its raisers
+// read the other draft, and what became of their notes.
+function evidenceOf({raisers, problems, complete, declined}, other) {
+  const readBoth = [...raisers].filter(reader => other.readers.has(reader));
+  return {
+    raisers: raisers.size,
+    readBoth: readBoth.length,
+    notes: problems,
+    complete,
+    declined,
+  };
+}
+
+// Null for a tag that has no problem in either draft.
+function rowFor(tag, before, after, places) {
+  const notes = [before.notesOf(tag.id), after.notesOf(tag.id)];
+  const [was, is] = notes.map(tally);
+  if (was.problems + is.problems === 0) {
+    return null;
+  }
+  const isNew = was.problems === 0;
+  const {verdict, unread} =
+    is.problems > 0
+      ? {verdict: isNew ? 'new' : 'still_raised', unread: []}
+      : explainSilence(...notes, after, places);
+  return {
+    tag,
+    earlier: shareOf(was, before),
+    later: shareOf(is, after),
+    liked: is.likers.size,
+    verdict,
+    unread,
+    evidence: isNew ? evidenceOf(is, before) : evidenceOf(was, after),
+    // Silence alone is no progress.
+    isProgress:
+      verdict === 'now_praised' ||
+      (verdict === 'not_raised_again' && was.complete > 0),
   };
 }
 
 // Compares two drafts of the project itself, never of its subprojects. Resolves
 // to null while fewer than two drafts have feedback.
-export async function readComparison(tx, {draftIds, ...view}) {
-  const {section, reader, tag} = liveFilters(
-    await readCatalog(tx, view),
-    view.filters,
-  );
-  const catalog = await readCatalog(tx, {projectId: view.projectId});
-  const read = await draftsWithFeedback(tx, catalog.draft);
-  const [earlier, later] = choosePair(catalog.draft, read, draftIds);
+export async function readComparison(tx, {draftIds = [], ...view}) {
+  const shown = await readCatalog(tx, view);
+  const {section, reader, tag} = liveFilters(shown, view.filters);
+  const catalog = view.withSubprojects
+    ? await readCatalog(tx, {projectId: view.projectId})
+    : shown;
+  const [earlier, later] = await choosePair(tx, catalog, draftIds);
   if (!later) {
     return null;
   }
-  const tallyOf = draft =>
-    tallyNotes(tx, catalog, {
-      ...NO_FILTERS,
-      section,
-      reader,
-      draft: [draft.id],
-    });
-  const before = await tallyOf(earlier);
-  const after = await tallyOf(later);
-  const unreadInLater = findUnread(
-    catalog,
-    after,
-    await readCoverage(tx, catalog, later, reader),
+  const filters = {section, reader, draft: [earlier.id, later.id]};
+  const byTag = await readTaggedNotes(tx, catalog, filters);
+  const before = await readRound(tx, catalog, earlier, byTag, filters);
+  const after = await readRound(tx, catalog, later, byTag, filters);
+  const places = new Map(
+    [...catalog.section, null].map((entry, place) => [
+      entry?.num ?? 0,
+      {section: entry, place},
+    ]),
   );
 
   // The tag filter picks rows. Counting other tags only on the chosen tags'
   // notes would call them "not raised again" where they were.
   const rows = catalog.tag
-    .filter(({id}) => before.tags.has(id) || after.tags.has(id))
     .filter(({id}) => allows(tag, id))
-    .map(entry => {
-      const was = before.tags.get(entry.id);
-      const is = after.tags.get(entry.id);
-      const unread = is
-        ? []
-        : unreadInLater.filter(place => was.sections.has(place?.num ?? 0));
-      return {
-        tag: entry,
-        earlier: shareOf(before, entry.id),
-        later: shareOf(after, entry.id),
-        verdict: verdictFor(was, is, unread),
-        unread,
-      };
-    });
+    .map(entry => rowFor(entry, before, after, places))
+    .filter(Boolean);
 
   return {
     drafts: catalog.draft,
     earlier,
     later,
-    untagged: after.untagged?.notes ?? 0,
+    isFiltered: hasFilters({section, reader, tag, draft: []}),
+    untagged: after.notesOf(NONE).length,
     rows: orderBy(
       rows,
       [

@@ -52,6 +52,7 @@ export async function readCoverage(tx, catalog, filters) {
     .map(item => ({...item, reader: item.reader?.num ?? 0}));
   const readings = feedback.filter(item => item.readAll);
   const everyone = new Set(readings.map(item => item.reader));
+  const wholeDrafts = new Set(readings.map(item => item.draft));
   const reaches = reachesOf(catalog, readings);
   const ends = mapValues(reaches, own => [...own.values()].sort());
   const chosen = new Set(feedback.map(item => item.sectionId));
@@ -77,6 +78,7 @@ export async function readCoverage(tx, catalog, filters) {
     // Whether this reader's reading of a whole draft covers a section.
     covers,
     countWholeReaders,
+    isReadWhole: draft => wholeDrafts.has(draft),
     // Those whose reading of a whole draft passes a section filter.
     wholeReaders,
     // They, and those with any other feedback that passes it.
@@ -87,7 +89,10 @@ export async function readCoverage(tx, catalog, filters) {
         .map(item => item.reader),
     ],
     // Whether a feedback is set to this section, or a whole reading covers it.
+    // In a work with no sections, any feedback reads the whole.
     isRead: section =>
-      countWholeReaders(section) > 0 || chosen.has(section?.id),
+      countWholeReaders(section) > 0 ||
+      chosen.has(section?.id) ||
+      (catalog.section.length === 0 && feedback.length > 0),
   };
 }

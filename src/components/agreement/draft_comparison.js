@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
-import {readComparison} from '../../db/comparison';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
-import {useRead} from '../../stores/use_read';
+import {useComparison} from '../../stores/use_cases/agreement';
+import {entryName} from '../../utils/entry_name';
 import LinkRow from '../cells/link_row';
 import AppText from '../common/app_text';
 import Button from '../common/button';
@@ -23,10 +23,7 @@ export default observer(function DraftComparison({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'comparison');
-  const comparison = useRead(readComparison, {
-    ...view.filtered,
-    draftIds: view.compared_drafts,
-  });
+  const comparison = useComparison(view);
   if (!comparison) {
     return (
       comparison === null && (
@@ -45,22 +42,20 @@ export default observer(function DraftComparison({view}) {
       )
     );
   }
-  const {drafts, earlier, later, untagged, rows} = comparison;
+  const {drafts, earlier, later, untagged, rows, isFiltered} = comparison;
 
   function pickerFor(side, draft, other) {
     const title = t(`comparison.${side}`);
+    const name = entryName('draft', draft);
     async function pick() {
       const options = drafts.filter(({id}) => id !== other.id).map(optionFor);
       const id = await choose({title, options, chosen: draft.id});
-      view.update({compared_drafts: [id ?? draft.id, other.id]});
+      if (id) {
+        view.update({compared_drafts: [id, other.id]});
+      }
     }
     return (
-      <Pill
-        opensSheet
-        text={draft.name}
-        label={`${title}, ${draft.name}`}
-        onPress={pick}
-      />
+      <Pill opensSheet text={name} label={`${title}, ${name}`} onPress={pick} />
     );
   }
 
@@ -79,8 +74,26 @@ export default observer(function DraftComparison({view}) {
         <LinkRow
           icon="tag"
           tone="accentText"
-          title={t('comparison.untagged', {draft: later.name, count: untagged})}
+          title={t('comparison.untagged', {
+            draft: entryName('draft', later),
+            count: untagged,
+          })}
           onPress={() => openNotes({tag: NONE, draft: later.id})}
+        />
+      )}
+    </View>
+  );
+
+  const empty = (
+    <View style={styles.empty}>
+      <AppText tone="muted" style={styles.scope}>
+        {t(isFiltered ? 'comparison.noMatch' : 'comparison.noRows')}
+      </AppText>
+      {isFiltered && (
+        <Button
+          kind="secondary"
+          title={t('filters.noMatchAction')}
+          onPress={view.clearFilters}
         />
       )}
     </View>
@@ -91,13 +104,12 @@ export default observer(function DraftComparison({view}) {
       data={rows}
       keyExtractor={keyOf}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <AppText tone="muted">{t('comparison.noRows')}</AppText>
-      }
+      ListEmptyComponent={empty}
       renderItem={({item}) => (
         <ComparisonRow
           row={item}
-          drafts={[earlier, later]}
+          earlier={earlier}
+          later={later}
           onPress={() =>
             openNotes({
               tag: item.tag.id,
@@ -120,5 +132,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 8,
   },
+  empty: {alignItems: 'center', gap: 12, paddingTop: 24},
   scope: {textAlign: 'center'},
 });

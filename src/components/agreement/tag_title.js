@@ -11,13 +11,14 @@ export const TITLE_LINE = {
   columnGap: 12,
 };
 
-export default function TagTitle({name, color}) {
+export default function TagTitle({name, color, children}) {
   return (
     <View style={styles.tag}>
       {color && <ColorDot color={color} />}
       <AppText type="title" style={styles.name}>
         {name}
       </AppText>
+      {children}
     </View>
   );
 }

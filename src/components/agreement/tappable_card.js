@@ -1,6 +1,5 @@
 import {Pressable} from 'react-native';
 import {cardStyle} from '../../theme/card';
-import {GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 
 // Takes a tap anywhere, but is no control itself: one `Touchable` inside carries
@@ -19,6 +18,12 @@ export default function TappableCard({onPress, style, children}) {
 }
 
 const useStyles = themedStyles(colors => ({
-  card: {...cardStyle(colors), gap: 3, marginBottom: GUTTER, padding: 12},
+  card: {
+    ...cardStyle(colors),
+    gap: 2,
+    marginBottom: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
   pressed: {opacity: 0.5},
 }));

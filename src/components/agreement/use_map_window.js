@@ -1,22 +1,22 @@
-import range from 'lodash/range';
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import {useDeferredValue, useState} from 'react';
 
-// The window moves this many cells at a time, and reaches as far past the edges.
-const STEP = 2;
+// The window moves this many points at a time, and reaches as far past the edges.
+const STEP = 100;
 
-// The indexes worth drawing along one axis of the map, and how to follow a scroll.
-export function useMapWindow(count, cellSize, viewSize) {
-  const [step, setStep] = useState(0);
-  const inView = Math.ceil(viewSize / cellSize);
+// The items worth drawing along one axis of the map, and how to follow a scroll.
+export function useMapWindow({items, length}, viewSize) {
+  const [scrolled, setScrolled] = useState(0);
   // What is past the edge can wait until the rest has shown.
   const margin = useDeferredValue(2 * STEP, 0);
-  const end = Math.min(count, step * STEP + inView + margin);
-  const start = Math.max(
-    0,
-    Math.min((step - 1) * STEP, end - inView - 2 * STEP),
-  );
+  // The map may have shrunk since it was scrolled.
+  const from = Math.min(scrolled, length - viewSize) - STEP;
+  const indexAt = start => sortedIndexBy(items, {start}, 'start');
   return [
-    range(start, end),
-    offset => setStep(Math.floor(Math.max(0, offset) / cellSize / STEP)),
+    items.slice(
+      Math.max(0, indexAt(from) - 1),
+      indexAt(scrolled + viewSize + margin),
+    ),
+    offset => setScrolled(Math.floor(Math.max(0, offset) / STEP) * STEP),
   ];
 }

@@ -1,81 +1,110 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import DraftComparison from '../../components/agreement/draft_comparison';
+import PooledDrafts from '../../components/agreement/pooled_drafts';
 import SectionMap from '../../components/agreement/section_map';
 import TagCards from '../../components/agreement/tag_cards';
 import {useOpenNotes} from '../../components/agreement/use_open_notes';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
+import IconButton from '../../components/common/icon_button';
 import Segments from '../../components/common/segments';
-import AddFeedbackButton from '../../components/feedback/add_feedback_button';
 import FilterStrip from '../../components/filters/filter_strip';
 import NoMatch from '../../components/filters/no_match';
-import {readAgreement} from '../../db/agreement';
+import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
-import {useRead} from '../../stores/use_read';
-import {COLUMN, GUTTER} from '../../theme/metrics';
+import {useAgreement} from '../../stores/use_cases/agreement';
+import {COLUMN, GUTTER, TOUCH_TARGET} from '../../theme/metrics';
+import {themedStyles} from '../../theme/theme';
 
 const VIEWS = ['tag', 'section', 'draft'];
+
+const nextStep = (icon, key, button) => (
+  <EmptyState
+    icon={icon}
+    title={t(`agreement.${key}Title`)}
+    message={t(`agreement.${key}Message`)}>
+    {button && <Button kind="secondary" {...button} />}
+  </EmptyState>
+);
 
 const CardsOrMap = observer(function Counts({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'agreement');
-  const agreement = useRead(readAgreement, view.filtered);
+  const agreement = useAgreement(view);
   if (!agreement) {
     return null;
   }
-  const {cards, untagged, hasSections, isFiltered} = agreement;
+  const {cards, works, untagged, pool, hasSections, isFiltered} = agreement;
   const isMap = view.agreement_by === 'section';
-  const nextStep = (icon, key, button) => (
-    <EmptyState
-      icon={icon}
-      title={t(`agreement.${key}Title`)}
-      message={t(`agreement.${key}Message`)}>
-      {button && <Button kind="secondary" {...button} />}
-    </EmptyState>
-  );
-
-  if (isMap && !hasSections) {
-    return nextStep('section', 'noSections', {
+  const hasTags = cards.length + works.length > 0;
+  const noSections =
+    isMap &&
+    !hasSections &&
+    nextStep('section', 'noSections', {
       title: t('agreement.addSections'),
       onPress: () => navigation.navigate('Outline', {projectId}),
     });
-  }
-  if (cards.length === 0 && !untagged) {
-    return isFiltered ? (
-      <NoMatch view={view} />
-    ) : (
-      nextStep('agreement', 'empty')
+
+  if (!hasTags && !untagged) {
+    return (
+      <NotesInSubprojects view={view}>
+        {noSections ||
+          (isFiltered ? (
+            <NoMatch view={view} />
+          ) : (
+            nextStep('agreement', 'empty')
+          ))}
+      </NotesInSubprojects>
     );
   }
-  if (isMap && cards.length === 0) {
+  if (noSections) {
+    return noSections;
+  }
+  if (isMap && !hasTags) {
     return nextStep('tag', 'noTags', {
       title: t('agreement.tagPrompt'),
       onPress: () => openNotes({tag: NONE}),
     });
   }
   const Layout = isMap ? SectionMap : TagCards;
-  return <Layout agreement={agreement} onOpen={openNotes} />;
+  return (
+    <>
+      {pool && <PooledDrafts pool={pool} view={view} />}
+      <Layout agreement={agreement} onOpen={openNotes} />
+    </>
+  );
 });
 
 export default observer(function Agreement({view}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
   const by = view.agreement_by;
   return (
     <>
       <FilterStrip view={view} />
-      <View style={styles.views}>
+      <View style={styles.toolbar}>
         <Segments
           label={t('agreement.views')}
           options={VIEWS.map(id => ({id, title: t(`agreement.by.${id}`)}))}
           value={by}
+          style={styles.views}
           onChange={id => view.update({agreement_by: id})}
         />
+        {/* A floating button would hide figures. */}
+        <IconButton
+          icon="add"
+          tone="onAccent"
+          label={t('feedback.add')}
+          style={styles.add}
+          onPress={() =>
+            navigation.navigate('FeedbackForm', {projectId: view.project_id})
+          }
+        />
       </View>
-      {/* On the map it would cover cells. */}
-      {by !== 'section' && <AddFeedbackButton projectId={view.project_id} />}
       {by === 'draft' ? (
         <DraftComparison view={view} />
       ) : (
@@ -85,6 +114,19 @@ export default observer(function Agreement({view}) {
   );
 });
 
-const styles = StyleSheet.create({
-  views: {...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 10},
-});
+const useStyles = themedStyles(colors => ({
+  toolbar: {
+    ...COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+  views: {flex: 1},
+  add: {
+    alignItems: 'center',
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+import {t} from '../../locales/i18n';
+import {COLUMN, GUTTER} from '../../theme/metrics';
+import {entryName} from '../../utils/entry_name';
+import AppText from '../common/app_text';
+import Touchable from '../common/touchable';
+
+// Says that the figures mix several drafts, and leads to the latest.
+export default function PooledDrafts({pool: {drafts, latest}, view}) {
+  const title =
+    latest.length === 1
+      ? t('agreement.onlyDraft', {name: entryName('draft', latest[0])})
+      : t('agreement.onlyLatest');
+  const ids = latest.map(draft => draft.id);
+  return (
+    <View style={styles.line}>
+      <AppText type="detail" tone="muted" style={styles.text}>
+        {t('agreement.pooled', {count: drafts})}
+      </AppText>
+      <Touchable
+        label={title}
+        style={styles.button}
+        onPress={() => view.setFilter('draft', ids)}>
+        <AppText type="label" tone="accentText" numberOfLines={2}>
+          {title}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    ...COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    marginTop: -10,
+    paddingHorizontal: GUTTER,
+  },
+  text: {flex: 1},
+  button: {maxWidth: '45%'},
+});

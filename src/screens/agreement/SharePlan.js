@@ -1,0 +1,98 @@
+import {useMutation} from '@tanstack/react-query';
+import {observer} from 'mobx-react';
+import {useState} from 'react';
+import {View} from 'react-native';
+import SwitchRow from '../../components/cells/switch_row';
+import AppText from '../../components/common/app_text';
+import Button from '../../components/common/button';
+import EmptyState from '../../components/common/empty_state';
+import Page from '../../components/common/page';
+import NoMatch from '../../components/filters/no_match';
+import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
+import HeaderOptions from '../../components/header/header_options';
+import {hasShareSheet} from '../../device/share_text';
+import {t} from '../../locales/i18n';
+import {viewOf} from '../../stores/ProjectViews';
+import {sharePlan, usePlanPreview} from '../../stores/use_cases/plan';
+import {cardStyle} from '../../theme/card';
+import {themedStyles} from '../../theme/theme';
+import {planParagraphs} from '../../utils/plan_text';
+
+function NoPlan({view, isFiltered}) {
+  return (
+    <NotesInSubprojects view={view}>
+      {isFiltered ? (
+        <NoMatch view={view} />
+      ) : (
+        <EmptyState
+          icon="export"
+          title={t('sharedPlan.emptyTitle')}
+          message={t('sharedPlan.emptyMessage')}
+        />
+      )}
+    </NotesInSubprojects>
+  );
+}
+
+export default observer(function SharePlan({route}) {
+  const styles = useStyles();
+  const view = viewOf(route.params.projectId);
+  // Never remembered: names go out only when the writer asks, each time.
+  const [withNames, setWithNames] = useState(false);
+  const sharing = useMutation({mutationFn: () => sharePlan(view, {withNames})});
+  const plan = usePlanPreview(view);
+  const title = t('sharedPlan.title');
+  const paragraphs = plan ? planParagraphs(plan, {withNames}) : [];
+  if (paragraphs.length <= 1) {
+    return (
+      <>
+        <HeaderOptions title={title} />
+        {plan && <NoPlan view={view} isFiltered={plan.agreement.isFiltered} />}
+      </>
+    );
+  }
+
+  const isShortened = [plan.open, plan.declined, plan.praise].some(
+    list => list.shown > list.notes.length,
+  );
+  return (
+    <>
+      <HeaderOptions title={title}>
+        <Button
+          kind="link"
+          title={t(hasShareSheet ? 'sharedPlan.share' : 'sharedPlan.copy')}
+          disabled={sharing.isPending}
+          onPress={sharing.mutate}
+        />
+      </HeaderOptions>
+      <Page>
+        <SwitchRow
+          icon="readers"
+          title={t('sharedPlan.names')}
+          detail={t('sharedPlan.namesDetail')}
+          isOn={withNames}
+          onChange={setWithNames}
+        />
+        {isShortened && (
+          <AppText type="detail" tone="muted">
+            {t('sharedPlan.shortened')}
+          </AppText>
+        )}
+        <View
+          role="region"
+          aria-label={t('sharedPlan.preview')}
+          style={styles.preview}>
+          {paragraphs.map((paragraph, index) => (
+            <AppText key={index} selectable>
+              {paragraph}
+            </AppText>
+          ))}
+        </View>
+      </Page>
+    </>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  preview: {...cardStyle(colors), gap: 14, padding: 12},
+}));

@@ -1,0 +1,45 @@
+import {readPlan} from '../../db/plan';
+import {shareTextFile} from '../../device/share';
+import {hasShareSheet, shareText} from '../../device/share_text';
+import {showToast} from '../../device/toast';
+import {t} from '../../locales/i18n';
+import {planParagraphs} from '../../utils/plan_text';
+import {readOnce} from '../changes';
+import Notices from '../Notices';
+import {useRead} from '../use_read';
+
+const PREVIEWED_NOTES = 150;
+
+// Android passes only so much text between apps. A longer plan goes as a file.
+const LONGEST_MESSAGE = 100_000;
+
+export const usePlanPreview = view =>
+  useRead(readPlan, {...view.filtered, limit: PREVIEWED_NOTES});
+
+async function send(title, text) {
+  if (hasShareSheet && text.length > LONGEST_MESSAGE) {
+    await shareTextFile({
+      name: `${title}.txt`,
+      mimeType: 'text/plain',
+      produce: write => write(text),
+    });
+  } else {
+    await shareText({title, text});
+  }
+}
+
+export async function sharePlan(view, {withNames}) {
+  Notices.clearFailure();
+  const plan = await readOnce(readPlan, view.filtered);
+  try {
+    await send(
+      t('sharedPlan.heading', {title: plan.title}),
+      planParagraphs(plan, {withNames}).join('\n\n'),
+    );
+    if (!hasShareSheet) {
+      showToast(t('sharedPlan.copied'));
+    }
+  } catch {
+    Notices.showFailure(t('sharedPlan.failed'));
+  }
+}

@@ -1,0 +1,144 @@
+import sortBy from 'lodash/sortBy';
+import {t} from '../locales/i18n';
+import {FACETS} from '../rules/filters';
+import {likedShare, placesOf, praiseTexts, raisedShare} from './agreement_text';
+import {entryName} from './entry_name';
+import {foldRuns} from './fold_runs';
+
+const MOST_SECTIONS = 10;
+
+const linesOf = lines => lines.filter(Boolean).join('\n');
+
+// Keeps typed text under its bullet, whatever line breaks it has.
+const indented = (text, indent) => text.replace(/\s*\n\s*/g, `\n${indent}`);
+
+// Returns a function like `entryName`, which numbers the readers unless asked not to.
+function namer(readers, withNames) {
+  const numbers = new Map(readers.map(({id}, index) => [id, index + 1]));
+  return (facet, entry) =>
+    facet === 'reader' && entry && !withNames
+      ? t('sharedPlan.reader', {number: numbers.get(entry.id)})
+      : entryName(facet, entry);
+}
+
+const priorityName = priority =>
+  t('priority.named', {name: t(`priority.${priority}`)});
+
+function filtersLine(filters, nameOf) {
+  const named = (name, values) => t('sharedPlan.filter', {name, values});
+  const {status, priority, flagged} = filters;
+  const parts = [
+    ...FACETS.filter(facet => filters[facet].length > 0).map(facet =>
+      named(
+        t(`facet.${facet}`),
+        filters[facet].map(entry => nameOf(facet, entry)).join(', '),
+      ),
+    ),
+    status && named(t('facet.status'), t(`status.${status}`)),
+    priority && named(t('priority.title'), t(`priority.${priority}`)),
+    flagged && t('filters.flagged'),
+  ].filter(Boolean);
+  return parts.length > 0
+    ? t('sharedPlan.filters', {filters: parts.join('; ')})
+    : t('sharedPlan.noFilters');
+}
+
+function opening({title, withSubprojects, filters, agreement}, nameOf) {
+  const {readers, pool} = agreement;
+  return linesOf([
+    t('sharedPlan.heading', {title}),
+    t(pool ? 'sharedPlan.pooled' : 'sharedPlan.from', {
+      readers: t('count.readers', {count: readers}),
+      count: pool?.drafts,
+    }),
+    withSubprojects && t('sharedPlan.withSubprojects'),
+    filtersLine(filters, nameOf),
+  ]);
+}
+
+const fixLine = ({fix}) =>
+  fix && `   ${t('agreement.fix', {text: indented(fix, '   ')})}`;
+
+// The sections where it is raised most, in the manuscript's order.
+function sectionsLine(card, rows) {
+  const places = placesOf(card, rows);
+  const names = sortBy(places.slice(0, MOST_SECTIONS), 'row')
+    .map(place => entryName('section', place.section))
+    .join('; ');
+  const count = places.length - MOST_SECTIONS;
+  return (
+    names &&
+    `   ${t('sharedPlan.sections', {
+      names: count > 0 ? t('agreement.andMore', {names, count}) : names,
+    })}`
+  );
+}
+
+function tagBlock(card, index, {readers, rows}) {
+  const {tag, percent, open, complete, declined} = card;
+  const share = t('sharedPlan.tag', {
+    number: index + 1,
+    name: entryName('tag', tag),
+    share: raisedShare(card, readers),
+    percent,
+  });
+  const counts = [
+    t('count.open', {count: open}),
+    complete > 0 && t('count.complete', {count: complete}),
+    declined > 0 && t('agreement.declined', {count: declined}),
+  ];
+  return linesOf([
+    [share, ...praiseTexts(card)].join(', '),
+    `   ${t('sharedPlan.notes', {counts: counts.filter(Boolean).join(', ')})}`,
+    sectionsLine(card, rows),
+    fixLine(tag),
+  ]);
+}
+
+function noteLine(note, nameOf) {
+  const {summary, reader, location, priority, state, tags} = note;
+  const details = [
+    nameOf('reader', reader),
+    location,
+    tags.map(tag => tag.name).join(', '),
+    state === 'open' && priority !== 'none' && priorityName(priority),
+  ];
+  return `- ${indented(summary, '  ')} (${details.filter(Boolean).join('; ')})`;
+}
+
+const noteBlocks = (notes, hasSections, nameOf) =>
+  foldRuns(notes, note => note.section?.id ?? '').map(({items}) =>
+    linesOf([
+      hasSections && entryName('section', items[0].section),
+      ...items.map(note => noteLine(note, nameOf)),
+    ]),
+  );
+
+// What `readPlan` gives, as the paragraphs of an e-mail.
+export function planParagraphs(plan, {withNames}) {
+  const {agreement} = plan;
+  const nameOf = namer(plan.readers, withNames);
+  const notesOf = list => noteBlocks(list.notes, agreement.hasSections, nameOf);
+  const part = (heading, blocks) =>
+    blocks.length > 0 ? [t(`sharedPlan.${heading}`), ...blocks] : [];
+  const likedTags = agreement.works.flatMap(card => [
+    t('sharedPlan.likedTag', {
+      name: entryName('tag', card.tag),
+      share: likedShare(card, agreement.readers),
+    }),
+    fixLine(card.tag),
+  ]);
+  return [
+    opening(plan, nameOf),
+    ...part(
+      'agreement',
+      agreement.cards.map((card, index) => tagBlock(card, index, agreement)),
+    ),
+    ...part('open', notesOf(plan.open)),
+    ...part('declined', notesOf(plan.declined)),
+    ...part(
+      'works',
+      [linesOf(likedTags), ...notesOf(plan.praise)].filter(Boolean),
+    ),
+  ];
+}
