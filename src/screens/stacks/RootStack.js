@@ -16,6 +16,7 @@ import Preferences from '../../stores/Preferences';
 import {useColors} from '../../theme/theme';
 import Premium from '../account/Premium';
 import SignIn from '../account/SignIn';
+import SharePlan from '../agreement/SharePlan';
 import FeedbackForm from '../feedback/FeedbackForm';
 import FileDetail from '../files/FileDetail';
 import NoteDetail from '../notes/NoteDetail';
@@ -117,6 +118,7 @@ export default observer(function RootStack() {
                 component={ReaderProfile}
                 options={modalUnless('readerId')}
               />
+              <Stack.Screen name="SharePlan" component={SharePlan} />
               <Stack.Screen name="Settings" component={Settings} />
               <Stack.Screen name="SignIn" component={SignIn} />
               <Stack.Screen name="Premium" component={Premium} />

@@ -27,6 +27,7 @@ export const linking = {
       Tags: `${PROJECT}/tags`,
       FileDetail: `${PROJECT}/files/:fileId`,
       ReaderProfile: `${PROJECT}/reader`,
+      SharePlan: `${PROJECT}/plan`,
       Settings: 'settings',
       SignIn: 'sign-in',
       Premium: 'premium',
