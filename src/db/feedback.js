@@ -18,6 +18,7 @@ export const FEEDBACK_FIELDS = [
   'fileId',
   'receivedOn',
   'readAll',
+  'importedComments',
 ];
 const LINE_FIELDS = [
   'summary',
@@ -47,7 +48,7 @@ const BLANK_NOTE = {
   completedAt: null,
 };
 
-// All the feedback in a catalog's projects, oldest first, references settled.
+// All the feedback in a catalog's projects, oldest first, with their readers and drafts.
 export async function feedbackOf(tx, catalog) {
   const rows = await tx.all(
     `SELECT id, projectId, readerId, draftId, sectionId, receivedOn, readAll
@@ -76,6 +77,7 @@ export async function readFeedback(tx, {sessionId}) {
     [sessionId],
   );
   return {
+    importedComments: '',
     ...session,
     lines: notes.map(note => ({
       noteId: note.id,
@@ -93,6 +95,9 @@ export async function readFeedback(tx, {sessionId}) {
 // A feedback that was deleted meanwhile comes back, since new notes need its reader.
 function saveSession(tx, id, form, original) {
   const changes = changedFields(original, form, FEEDBACK_FIELDS);
+  if (changes.importedComments === '') {
+    delete changes.importedComments;
+  }
   if ((form.sourceText ?? '') !== (original?.sourceText ?? '')) {
     changes.sourceText = stripUnstorable(form.sourceText).trim();
   }
@@ -105,10 +110,14 @@ function saveSession(tx, id, form, original) {
       ]);
 }
 
-// The notes that pointed at the feedback's file follow it to the new one.
+// The notes that pointed at the feedback's file follow it to the new one, as do
+// those whose file has been deleted.
 async function followFile(tx, sessionId, from, to) {
   const notes = await tx.all(
-    'SELECT id FROM notes WHERE sessionId = ? AND fileId IS ? AND deletedAt IS NULL',
+    `SELECT n.id FROM notes n
+    LEFT JOIN files f ON f.id = n.fileId AND f.deletedAt IS NULL
+    WHERE n.sessionId = ? AND n.deletedAt IS NULL
+      AND (n.fileId IS ? OR (n.fileId IS NOT NULL AND f.id IS NULL))`,
     [sessionId, from],
   );
   await patchRows(
@@ -117,6 +126,26 @@ async function followFile(tx, sessionId, from, to) {
     notes.map(note => note.id),
     {fileId: to},
   );
+}
+
+// A feedback file takes the reader and draft of the one feedback that uses it.
+export async function followReader(tx, sessionId, fileId, {readerId, draftId}) {
+  const file = await liveRow(tx, 'files', fileId);
+  const users = await idsWhere(tx, 'sessions', 'fileId', fileId);
+  if (file?.kind === 'feedback' && users.every(id => id === sessionId)) {
+    await patchRows(tx, 'files', [fileId], {readerId, draftId});
+  }
+}
+
+// A file that was labelled as its feedback is stays so when that is corrected.
+async function correctFile(tx, form, original) {
+  const file = await liveRow(tx, 'files', form.fileId);
+  if (file?.readerId === original.readerId) {
+    await followReader(tx, original.id, file.id, {
+      readerId: form.readerId,
+      draftId: file.draftId === original.draftId ? form.draftId : file.draftId,
+    });
+  }
 }
 
 // `original` is what `readFeedback` gave when the form opened, if it edits.
@@ -132,6 +161,8 @@ export async function saveFeedback(tx, form, original = null) {
   await saveSession(tx, sessionId, form, original);
   if (original && original.fileId !== fileId) {
     await followFile(tx, sessionId, original.fileId, fileId);
+  } else if (original && fileId) {
+    await correctFile(tx, form, original);
   }
   await deleteRows(
     tx,

@@ -1,6 +1,4 @@
-import {nameKey} from '../rules/text';
 import {readDeviceValue, writeDeviceValue} from './core/device_values';
-import {LIST} from './core/rows';
 
 // Forms that were left, or killed, before Save. Each is `{route, snapshot}`.
 const PREFIX = 'unsaved:';
@@ -39,26 +37,3 @@ export const dropPurgedForms = tx =>
       json ->> '$.route.params.projectId', json ->> '$.route.params.editedId'
     ) IN (SELECT id FROM projects WHERE title IS NULL)`,
   );
-
-// When a section's or a draft's notes move to another, unsaved lines go too.
-export const redirectUnsaved = (tx, fromId, toId) =>
-  tx.all(
-    `UPDATE deviceValues SET json = replace(json, ?, ?) WHERE key GLOB '${PREFIX}*'`,
-    [fromId, toId],
-  );
-
-// Unsaved lines hold tags by name, and would make a renamed one again.
-export async function renameUnsavedTag(tx, projectIds, key, name) {
-  const rows = await tx.all(
-    `SELECT key, json FROM deviceValues WHERE key GLOB '${PREFIX}*'
-    AND json ->> '$.route.params.projectId' IN ${LIST}`,
-    [JSON.stringify(projectIds)],
-  );
-  const rename = (field, value) =>
-    field === 'tags'
-      ? value.map(tag => (nameKey(tag) === key ? name : tag))
-      : value;
-  for (const row of rows) {
-    await writeDeviceValue(tx, row.key, JSON.parse(row.json, rename));
-  }
-}

@@ -17,26 +17,47 @@ function overlay(values, before, now, fields) {
   };
 }
 
+// Text that was saved after the line was left is the later word. The line's own
+// is then set aside, where it can be brought back.
+function resumeLine(line, before, now) {
+  const outdated = changedIn(
+    now,
+    before,
+    changedIn(line, before, LINE_TEXT),
+  ).filter(field => line[field] !== now[field]);
+  const {values, original} = overlay(
+    {...line, ...pick(before, outdated)},
+    before,
+    now,
+    Object.keys(now),
+  );
+  const earlier = {
+    ...pick(line, [...LINE_TEXT, 'sectionId']),
+    aside: 'earlier',
+  };
+  return {lines: outdated.length > 0 ? [values, earlier] : [values], original};
+}
+
 // Lays a form that was left unsaved over its feedback as that now stands. If the
 // feedback is gone, the whole form becomes a new one.
 export function resumeFeedback(kept, now, fields) {
   const asNew = line => ({...line, noteId: null});
   if (!now) {
-    return {...kept, original: null, lines: kept.lines.map(asNew)};
+    return {
+      ...kept,
+      original: null,
+      was_deleted: true,
+      lines: kept.lines.map(asNew),
+    };
   }
   const before = keyBy(kept.original.lines, 'noteId');
   const current = keyBy(now.lines, 'noteId');
   const lines = kept.lines.flatMap(line => {
     const {noteId} = line;
     if (current[noteId]) {
-      const {values, original} = overlay(
-        line,
-        before[noteId],
-        current[noteId],
-        Object.keys(before[noteId]),
-      );
-      current[noteId] = original;
-      return values;
+      const resumed = resumeLine(line, before[noteId], current[noteId]);
+      current[noteId] = resumed.original;
+      return resumed.lines;
     }
     // Its note was deleted or moved, so only words typed here are left to keep.
     return !noteId || changedIn(line, before[noteId], LINE_TEXT).length > 0

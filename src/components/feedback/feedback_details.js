@@ -1,61 +1,62 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import LinkRow from '../cells/link_row';
 import SwitchRow from '../cells/switch_row';
-import AppText from '../common/app_text';
-import FileLinkRow from '../files/file_link_row';
+import Pill from '../common/pill';
+import ImportProgress from '../files/import_progress';
 import {nameIn, pickEntry} from '../sheets/pickers';
-import DayRow from './day_row';
+import DayPill from './day_pill';
+import SourceFilePill from './source_file_pill';
 
 // Whose feedback it is, and what it is on: the part of the form above its lines.
 export default observer(function FeedbackDetails({form, catalog}) {
-  function pickerFor(facet, save) {
-    const chosenId = form[`${facet}Id`];
+  function pickerFor(facet) {
+    const field = `${facet}Id`;
     const choose = t(`picker.choose.${facet}`);
-    const value = nameIn(catalog, facet, chosenId);
+    const value = nameIn(catalog, facet, form[field]);
     async function pick() {
-      const id = await pickEntry(facet, form.projectId, chosenId);
+      const id = await pickEntry(facet, form.projectId, form[field]);
       if (id !== undefined) {
-        save(id);
+        form.setDetails({[field]: id});
       }
     }
-    // New feedback is from someone, so that row asks instead of saying "Unknown".
+    // New feedback is from someone, so that pill asks instead of saying "Unknown".
     const texts =
-      facet === 'reader' && !chosenId && !form.original
-        ? {title: choose, tone: 'accentText'}
-        : {title: t(`facet.${facet}`), value, label: `${choose}, ${value}`};
-    return <LinkRow icon={facet} onPress={pick} {...texts} />;
+      facet === 'reader' && !form.readerId && !form.original
+        ? {text: choose, isActive: true}
+        : {text: value, label: `${choose}, ${value}`};
+    return <Pill icon={facet} onPress={pick} {...texts} />;
   }
 
   return (
-    <View>
-      {pickerFor('reader', readerId => form.update({readerId}))}
-      {pickerFor('draft', draftId => form.update({draftId}))}
-      {pickerFor('section', form.setSection)}
+    <View style={styles.details}>
+      <View style={styles.pills}>
+        {pickerFor('reader')}
+        {pickerFor('draft')}
+        {pickerFor('section')}
+        <DayPill
+          title={t('feedback.received')}
+          day={form.receivedOn}
+          onChange={receivedOn => form.setDetails({receivedOn})}
+        />
+        <SourceFilePill form={form} />
+      </View>
+      <ImportProgress projectId={form.projectId} />
       <SwitchRow
-        icon="project"
         title={t('feedback.readAll')}
         isOn={form.readAll}
-        onChange={readAll => form.update({readAll})}
+        onChange={readAll => form.setDetails({readAll})}
       />
-      <DayRow
-        title={t('feedback.received')}
-        day={form.receivedOn}
-        onChange={receivedOn => form.update({receivedOn})}
-      />
-      <FileLinkRow
-        projectId={form.projectId}
-        fileId={form.fileId}
-        readerId={form.readerId}
-        draftId={form.draftId}
-        onChange={fileId => form.update({fileId})}
-      />
-      <AppText type="detail" tone="muted" style={styles.hint}>
-        {t('feedback.hint')}
-      </AppText>
     </View>
   );
 });
 
-const styles = StyleSheet.create({hint: {paddingTop: 14, paddingBottom: 8}});
+const styles = StyleSheet.create({
+  details: {paddingTop: 4},
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+});

@@ -1,25 +1,33 @@
 import {observer} from 'mobx-react';
-import {useLayoutEffect, useRef, useState} from 'react';
-import {View} from 'react-native';
+import {useLayoutEffect, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {cardStyle} from '../../theme/card';
 import {themedStyles} from '../../theme/theme';
+import AppText from '../common/app_text';
 import Button from '../common/button';
-import Field from '../common/field';
-import IconButton from '../common/icon_button';
 import Input from '../common/input';
 import ProblemText from '../common/problem_text';
-import LineControls from './line_controls';
+import {askWhoseMessages} from './ask_whose';
+import LineControls, {LineComment} from './line_controls';
+import LineMarks from './line_marks';
+import RunHeading from './run_heading';
 
-export default observer(function LineCard({line, number, sections, tags}) {
+// At rest a line is its text and one row. `runLength` is set on the first line
+// of a run, which has the section above it.
+export default observer(function LineCard({
+  form,
+  line,
+  number,
+  runLength,
+  sections,
+}) {
   const styles = useStyles();
   const input = useRef();
-  const {form, summary_problem: problem, wants_focus: wantsFocus} = line;
-  // Once shown it stays, or it would vanish under the cursor when emptied.
-  const [hasComment, setHasComment] = useState(false);
-  if (line.comment !== '' && !hasComment) {
-    setHasComment(true);
-  }
+  const {wants_focus: wantsFocus, faulty_field: fault} = line;
+  const problem = line.problems.summary;
+  const isOpen = line.is_active || Boolean(fault);
+  const parts = {form, line, number};
 
   useLayoutEffect(() => {
     if (wantsFocus) {
@@ -28,9 +36,27 @@ export default observer(function LineCard({line, number, sections, tags}) {
     }
   }, [line, wantsFocus]);
 
+  function change(text) {
+    const chat = form.typeSummary(line, text, sections);
+    if (chat) {
+      askWhoseMessages(form, chat);
+    } else if (!line.is_active) {
+      // A paste has become lines, which the keyboard would cover.
+      Keyboard.dismiss();
+    }
+  }
+
   return (
-    <View style={[styles.card, !line.is_valid && styles.invalid]}>
-      <View style={styles.row}>
+    <View>
+      {runLength > 0 && (
+        <RunHeading {...parts} length={runLength} sections={sections} />
+      )}
+      <View
+        style={[
+          styles.card,
+          line.is_active && styles.active,
+          fault && styles.invalid,
+        ]}>
         <Input
           ref={input}
           multiline
@@ -43,57 +69,62 @@ export default observer(function LineCard({line, number, sections, tags}) {
           aria-invalid={problem !== null}
           value={line.summary}
           style={styles.summary}
-          onChangeText={text => form.typeSummary(line, text, sections)}
-          onReturn={() => form.continueAfter(line)}
+          onFocus={() => {
+            form.forgetPaste();
+            form.activate(line);
+          }}
+          onChangeText={change}
+          onReturn={cursor => form.continueAfter(line, cursor)}
+          onRevealed={form.revealOf(line.nameOf('summary'))}
         />
-        <IconButton
-          icon="close"
-          size={18}
-          tone="muted"
-          label={t('feedback.line.remove', {number})}
-          onPress={() => form.remove(line)}
-        />
+        <ProblemText problem={problem} style={styles.problem} />
+        {problem?.reason === 'too_long' && (
+          <Button
+            kind="link"
+            title={t('feedback.line.overflow')}
+            style={styles.overflow}
+            onPress={line.moveOverflowToComment}
+          />
+        )}
+        {isOpen ? (
+          <LineComment {...parts} />
+        ) : (
+          line.comment !== '' && (
+            <AppText
+              type="detail"
+              tone="muted"
+              numberOfLines={1}
+              style={styles.comment}>
+              {line.comment}
+            </AppText>
+          )
+        )}
+        <LineMarks {...parts} isOpen={isOpen} />
+        {isOpen && (
+          <LineControls
+            {...parts}
+            startsRun={runLength > 0}
+            sections={sections}
+          />
+        )}
       </View>
-      <ProblemText problem={problem} style={styles.inset} />
-      {problem?.reason === 'too_long' && (
-        <Button
-          kind="link"
-          title={t('feedback.line.overflow')}
-          style={styles.overflow}
-          onPress={line.moveOverflowToComment}
-        />
-      )}
-      {hasComment && (
-        <Field
-          isTall
-          label={t('feedback.line.comment', {number})}
-          value={line.comment}
-          problem={line.comment_problem}
-          style={styles.inset}
-          onChangeText={comment => line.update({comment})}
-        />
-      )}
-      <LineControls
-        line={line}
-        number={number}
-        sections={sections}
-        tags={tags}
-      />
     </View>
   );
 });
 
 const useStyles = themedStyles(colors => ({
-  card: {...cardStyle(colors), marginBottom: 10},
+  card: {...cardStyle(colors), marginBottom: 7},
+  active: {borderColor: colors.accentText},
   invalid: {borderColor: colors.danger},
-  row: {flexDirection: 'row', alignItems: 'flex-start'},
+  // The card's border shows the focus, and the row below starts in the padding.
   summary: {
-    flex: 1,
-    paddingLeft: 12,
+    paddingHorizontal: 12,
     paddingTop: 12,
-    paddingBottom: 6,
-    borderRadius: 11,
+    paddingBottom: 10,
+    marginBottom: -9,
+    outlineWidth: 0,
   },
-  inset: {paddingHorizontal: 12, paddingVertical: 4},
+  problem: {paddingHorizontal: 12, paddingTop: 6},
+  comment: {paddingHorizontal: 12, paddingTop: 2},
   overflow: {alignSelf: 'flex-start', marginLeft: 4},
 }));

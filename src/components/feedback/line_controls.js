@@ -1,35 +1,90 @@
 import {observer} from 'mobx-react';
+import {useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
+import Field from '../common/field';
 import IconButton from '../common/icon_button';
 import Input from '../common/input';
 import Pill from '../common/pill';
 import ProblemText from '../common/problem_text';
-import {pickEntry, pickPriority} from '../sheets/pickers';
+import {pickPriority} from '../sheets/pickers';
 import TagFinder from '../tags/tag_finder';
-import TagToggles, {commonNames} from '../tags/tag_toggles';
+import {askToMoveLines, sectionNameOf} from './run_heading';
+import {SuggesterContext} from './suggester_context';
 
 const named = (label, value) => (value ? `${label}, ${value}` : label);
 
-// A line's tags, section, priority and location. It does not read the summary,
-// so typing that never draws it again.
-export default observer(function LineControls({line, number, sections, tags}) {
-  const {form} = line;
-  const offered = [...commonNames(tags), ...form.typed_names];
-  const isTagging = line.is_tagging || line.typed_tag !== '';
-  const section = sections.find(entry => entry.id === line.sectionId)?.name;
-  const priority = line.priority !== 'none' && t(`priority.${line.priority}`);
+// What each further field of a line has in common.
+const bind = (form, line, field) => ({
+  onFocus: () => form.activate(line),
+  onRevealed: form.revealOf(line.nameOf(field)),
+});
 
-  async function chooseSection() {
-    const sectionId = await pickEntry(
-      'section',
-      form.projectId,
-      line.sectionId,
-    );
-    if (sectionId !== undefined) {
-      form.setLineSection(line, sectionId);
-    }
+export const LineComment = observer(function Comment({form, line, number}) {
+  // Once shown it stays, or it would vanish under the cursor when emptied.
+  const [isShown, setIsShown] = useState(false);
+  if (line.comment !== '' && !isShown) {
+    setIsShown(true);
   }
+  return (
+    isShown && (
+      <Field
+        isTall
+        label={t('feedback.line.comment', {number})}
+        value={line.comment}
+        problem={line.problems.comment}
+        style={styles.comment}
+        onChangeText={comment => line.update({comment})}
+        {...bind(form, line, 'comment')}
+      />
+    )
+  );
+});
+
+const LineTagFinder = observer(function Finder({form, line}) {
+  const tags = useContext(SuggesterContext)?.tags ?? [];
+
+  function take(name, {isChip} = {}) {
+    form.releaseSuggestions();
+    line.setTag(name, true);
+    line.update({typed_tag: '', is_tagging: !isChip});
+  }
+
+  function finish() {
+    line.finishTagging();
+    form.focus(line);
+  }
+
+  return (
+    <View style={styles.finder}>
+      <TagFinder
+        autoFocus={line.is_tagging}
+        tags={tags}
+        listed={line.tags}
+        text={line.typed_tag}
+        onChangeText={text => line.update({typed_tag: text, known_tags: tags})}
+        onPick={take}
+        onDone={finish}
+        {...bind(form, line, 'tag')}
+      />
+    </View>
+  );
+});
+
+// The controls of the line being worked on. They do not read the summary, so
+// typing that never draws them again.
+export default observer(function LineControls({
+  form,
+  line,
+  number,
+  startsRun,
+  sections,
+}) {
+  const priority = line.priority !== 'none' && t(`priority.${line.priority}`);
+  const sectionLabel = t(
+    startsRun ? 'feedback.line.ownSection' : 'feedback.line.section',
+    {number},
+  );
 
   async function choosePriority() {
     line.update({
@@ -37,43 +92,16 @@ export default observer(function LineControls({line, number, sections, tags}) {
     });
   }
 
-  function finishTagging() {
-    form.setTagging(null);
-    form.focus(line);
-  }
-
   return (
-    <View style={styles.controls}>
-      <TagToggles
-        tags={tags}
-        offered={offered}
-        chosen={line.tags}
-        onChange={line.setTag}
-      />
+    <View>
+      {(line.is_tagging || line.typed_tag !== '') && (
+        <LineTagFinder form={form} line={line} />
+      )}
       <View style={styles.row}>
-        <IconButton
-          role="checkbox"
-          icon="praise"
-          size={20}
-          label={t('feedback.line.praise', {number})}
-          checked={line.praise}
-          isFilled={line.praise}
-          tone={line.praise ? 'praise' : 'muted'}
-          onPress={() => line.update({praise: !line.praise})}
-        />
         <Pill
-          icon="tag"
-          text={t('tags.title')}
-          label={t('feedback.line.tags', {number})}
-          aria-expanded={isTagging}
-          isActive={isTagging}
-          onPress={() => form.setTagging(isTagging ? null : line)}
-        />
-        <Pill
-          icon={section ? undefined : 'section'}
-          text={section ?? t('facet.section')}
-          label={named(t('feedback.line.section', {number}), section)}
-          onPress={chooseSection}
+          text={t('facet.section')}
+          label={named(sectionLabel, sectionNameOf(line, sections))}
+          onPress={() => askToMoveLines(form, line, 1)}
         />
         <Pill
           text={priority || t('priority.title')}
@@ -87,34 +115,43 @@ export default observer(function LineControls({line, number, sections, tags}) {
           style={styles.location}
           onChangeText={location => line.update({location})}
           onReturn={() => form.continueAfter(line)}
+          {...bind(form, line, 'location')}
         />
-      </View>
-      <ProblemText problem={line.location_problem} style={styles.below} />
-      {isTagging && (
-        <View style={styles.below}>
-          <TagFinder
-            autoFocus={line.is_tagging}
-            tags={tags}
-            listed={[...offered, ...line.tags]}
-            text={line.typed_tag}
-            onChangeText={text => line.update({typed_tag: text})}
-            onPick={name => form.addTypedTag(line, name)}
-            onDone={finishTagging}
+        <View style={styles.buttons}>
+          {number > 1 && (
+            <IconButton
+              icon="join"
+              size={18}
+              tone="muted"
+              label={t('feedback.line.join', {number})}
+              onPress={() => form.joinWithAbove(line)}
+            />
+          )}
+          <IconButton
+            icon="close"
+            size={18}
+            tone="muted"
+            label={t('feedback.line.remove', {number})}
+            onPress={() => form.remove(line)}
           />
         </View>
-      )}
+      </View>
+      <ProblemText problem={line.problems.location} style={styles.problem} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  controls: {paddingHorizontal: 12, paddingBottom: 4},
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
+    paddingLeft: 12,
   },
-  location: {flexGrow: 1, flexBasis: 56, width: 56, paddingHorizontal: 4},
-  below: {paddingBottom: 8},
+  buttons: {flexDirection: 'row', marginLeft: 'auto'},
+  location: {flexGrow: 1, flexBasis: 48, width: 48, paddingHorizontal: 4},
+  comment: {paddingHorizontal: 12, paddingTop: 10},
+  finder: {paddingHorizontal: 12, paddingTop: 2},
+  problem: {paddingHorizontal: 12, paddingBottom: 8},
 });

@@ -1,28 +1,66 @@
 import {observer} from 'mobx-react';
-import {useRef} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {useCallback, useRef} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import Button from '../common/button';
 import Pages from '../common/pages';
+import {ScrollerContext} from '../common/use_reveal';
 import FeedbackDetails from './feedback_details';
 import LineCard from './line_card';
+import SetAside from './set_aside';
 
 // The list mounts all but its first lines a moment late, which a fast typist
 // would outrun. So its first lines reach past the one that is to take the
 // focus, and pages keep that number small.
-const FIRST_LINES = 5;
+const FIRST_LINES = 7;
 const PAGE = 200;
 
 const keyOf = line => line.key;
 
+const Footer = observer(function ListFooter({form, nextStart}) {
+  return (
+    <View>
+      <View style={styles.actions}>
+        {nextStart < form.shown.length ? (
+          <Button
+            kind="link"
+            icon="forward"
+            title={t('feedback.nextPage')}
+            onPress={() => form.update({focus_index: nextStart})}
+          />
+        ) : (
+          <Button
+            kind="link"
+            icon="add"
+            title={t('feedback.addLine')}
+            onPress={() => form.continueAfter(form.shown.at(-1))}
+          />
+        )}
+        {form.written.length > 1 && form.unmarked.length > 0 && (
+          <Button
+            kind="link"
+            title={t('feedback.removeUntagged')}
+            onPress={form.removeUnmarked}
+          />
+        )}
+      </View>
+      <SetAside form={form} />
+    </View>
+  );
+});
+
 // Not a FlashList: that would hand a field that is being typed in to another line.
-export default observer(function LineList({form, catalog, tags}) {
+export default observer(function LineList({form, catalog}) {
   const list = useRef();
-  const count = form.lines.length;
+  const getScroller = useCallback(() => list.current.getNativeScrollRef(), []);
+  const {shown, runs} = form;
+  const count = shown.length;
   const shownCount = useRef(count);
   const index = Math.min(form.focus_index, count - 1);
   const start = index - (index % PAGE);
+  const hasSections =
+    runs.size > 1 || Boolean(shown[0].sectionId || shown[0].heading);
 
   // Keeps a new last line, and its controls, above the keyboard.
   function followLastLine() {
@@ -33,7 +71,7 @@ export default observer(function LineList({form, catalog, tags}) {
   }
 
   return (
-    <>
+    <ScrollerContext value={getScroller}>
       <Pages
         count={count}
         size={PAGE}
@@ -43,14 +81,15 @@ export default observer(function LineList({form, catalog, tags}) {
       <FlatList
         key={start}
         ref={list}
-        data={form.lines.slice(start, start + PAGE)}
+        data={shown.slice(start, start + PAGE)}
         keyExtractor={keyOf}
         renderItem={({item, index: at}) => (
           <LineCard
+            form={form}
             line={item}
             number={start + at + 1}
+            runLength={hasSections ? runs.get(item) : undefined}
             sections={catalog.section}
-            tags={tags}
           />
         )}
         initialNumToRender={FIRST_LINES + index - start}
@@ -58,34 +97,26 @@ export default observer(function LineList({form, catalog, tags}) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onContentSizeChange={followLastLine}
+        ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
-          start === 0 ? <FeedbackDetails form={form} catalog={catalog} /> : null
-        }
-        ListFooterComponent={
-          start + PAGE < count ? (
-            <Button
-              kind="link"
-              icon="forward"
-              title={t('feedback.nextPage')}
-              style={styles.add}
-              onPress={() => form.update({focus_index: start + PAGE})}
-            />
+          start === 0 ? (
+            <FeedbackDetails form={form} catalog={catalog} />
           ) : (
-            <Button
-              kind="link"
-              icon="add"
-              title={t('feedback.addLine')}
-              style={styles.add}
-              onPress={() => form.continueAfter(form.lines.at(-1))}
-            />
+            <View />
           )
         }
+        ListFooterComponent={<Footer form={form} nextStart={start + PAGE} />}
       />
-    </>
+    </ScrollerContext>
   );
 });
 
 const styles = StyleSheet.create({
   content: {...COLUMN, paddingHorizontal: GUTTER, paddingBottom: GUTTER},
-  add: {alignSelf: 'flex-start'},
+  header: {marginBottom: 7},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
 });

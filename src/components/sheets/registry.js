@@ -1,4 +1,5 @@
 import {registerSheet} from 'react-native-actions-sheet';
+import WhoseSheet from '../feedback/whose_sheet';
 import FilterSheet from '../filters/filter_sheet';
 import AddSectionsSheet from '../outline/add_sections_sheet';
 import ActionsSheet from './actions_sheet';
@@ -13,6 +14,7 @@ const SHEETS = {
   choice: ChoiceSheet,
   question: QuestionSheet,
   text: TextSheet,
+  whose: WhoseSheet,
 };
 
 // The key gives fresh state to a sheet that opens again as soon as it closes.

@@ -1,5 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
+import {LIMITS} from '../../rules/limits';
 
 // Scripts without capitals are left out: many put no spaces between words.
 const WORD_PART = /[\p{Lu}\p{Ll}\p{M}\p{N}]/u;
@@ -74,4 +75,25 @@ export function findInsertion(before, after) {
     inserted: after.slice(start, end),
     tail: after.slice(end),
   };
+}
+
+const LINE_BREAK = /[\n\r\u2028\u2029]/;
+
+export const hasLineBreak = text => LINE_BREAK.test(text);
+
+// A keyboard puts in a word at a time; a paste brings lines, a great deal, or a
+// phrase into an empty field.
+export const isPaste = ({head, inserted, tail}) =>
+  inserted.trim() !== '' &&
+  (hasLineBreak(inserted) ||
+    inserted.length > LIMITS.summary ||
+    ((head + tail).trim() === '' && /\S\s+\S/.test(inserted)));
+
+// Whether `text` is more likely an edit of `one` than of `other`.
+export function isEditOf(one, other, text) {
+  const distanceFrom = before => {
+    const {head, inserted, tail} = findInsertion(before, text);
+    return inserted.length + before.length - head.length - tail.length;
+  };
+  return distanceFrom(one) < distanceFrom(other);
 }

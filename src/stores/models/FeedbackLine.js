@@ -1,10 +1,20 @@
-import {getParent, types} from 'mobx-state-tree';
+import uniqBy from 'lodash/uniqBy';
+import {types} from 'mobx-state-tree';
 import {v4 as randomKey} from 'uuid';
-import {cleanText, nameKey} from '../../rules/text';
-import {fieldProblem, typedTagProblem} from '../../utils/field_problem';
 import {splitOverflow} from '../../intake/paste/overflow';
+import {PRIORITIES} from '../../rules/tables';
+import {cleanText, nameKey} from '../../rules/text';
+import {fieldProblem} from '../../utils/field_problem';
+import {
+  tagNamesIn,
+  typedTagsProblem,
+  withoutLastName,
+} from '../../utils/tag_names';
 
 const id = types.maybeNull(types.string);
+
+const joined = (texts, separator) =>
+  [...new Set(texts.map(text => text.trim()))].filter(Boolean).join(separator);
 
 // One line of the feedback form, which Save turns into a note.
 export const FeedbackLine = types
@@ -19,40 +29,59 @@ export const FeedbackLine = types
     sectionId: id,
     tags: types.frozen([]),
     typed_tag: '',
+    // A chapter that the source names and the project lacks.
+    heading: '',
+    // Why it is under Set aside, if it is.
+    aside: '',
   })
-  .volatile(() => ({wants_focus: false, is_tagging: false}))
+  .volatile(() => ({
+    is_active: false,
+    is_tagging: false,
+    wants_focus: false,
+    holds_suggestions: false,
+    known_tags: [],
+  }))
   .views(self => ({
-    get form() {
-      return getParent(self, 2);
-    },
     // With a comment or a location it has words that skipping it would lose.
     get is_blank() {
       return cleanText(self.summary + self.comment + self.location) === '';
     },
-    get summary_problem() {
-      return self.is_blank
-        ? null
-        : fieldProblem('notes', 'summary', self.summary);
-    },
-    get comment_problem() {
-      return fieldProblem('notes', 'comment', self.comment);
-    },
-    get location_problem() {
-      return fieldProblem('notes', 'location', self.location);
-    },
-    get is_valid() {
-      return !(
-        self.summary_problem ||
-        self.comment_problem ||
-        self.location_problem ||
-        typedTagProblem(self.typed_tag)
+    get is_marked() {
+      return (
+        self.tags.length > 0 ||
+        self.typed_tag !== '' ||
+        self.praise ||
+        self.priority !== 'none'
       );
     },
-    // As db/ takes it, with the tag that is still being typed.
+    get problems() {
+      return {
+        summary: self.is_blank
+          ? null
+          : fieldProblem('notes', 'summary', self.summary),
+        comment: fieldProblem('notes', 'comment', self.comment),
+        location: fieldProblem('notes', 'location', self.location),
+        tag: typedTagsProblem(self.typed_tag, self.known_tags),
+      };
+    },
+    get faulty_field() {
+      return Object.keys(self.problems).find(field => self.problems[field]);
+    },
+    get place() {
+      return {sectionId: self.sectionId, heading: self.heading};
+    },
+    isInRunWith: other =>
+      self.sectionId === other?.sectionId && self.heading === other.heading,
+    // What the form calls one of this line's fields.
+    nameOf: field => `${self.key} ${field}`,
+    // As db/ takes it, with the tags that are still being typed.
     get values() {
       const {noteId, summary, comment, location, priority, praise, sectionId} =
         self;
-      const tags = [...self.tags, cleanText(self.typed_tag)].filter(Boolean);
+      const tags = [
+        ...self.tags,
+        ...tagNamesIn(self.typed_tag, self.known_tags),
+      ];
       return {
         noteId,
         summary,
@@ -69,9 +98,36 @@ export const FeedbackLine = types
     update(changes) {
       Object.assign(self, changes);
     },
+    // A chip that is turned on answers the name being typed.
     setTag(name, isOn) {
       const others = self.tags.filter(tag => nameKey(tag) !== nameKey(name));
       self.tags = isOn ? [...others, name] : others;
+      if (isOn) {
+        self.typed_tag = withoutLastName(self.typed_tag);
+      }
+    },
+    // Closes the tag field, and takes what is typed in it.
+    finishTagging() {
+      if (self.typed_tag !== '' && !self.problems.tag) {
+        self.tags = uniqBy(self.values.tags, nameKey);
+        self.typed_tag = '';
+      }
+      self.is_tagging = false;
+    },
+    absorb(below) {
+      self.update({
+        noteId: self.noteId ?? below.noteId,
+        summary:
+          `${self.summary.trimEnd()} ${below.summary.trimStart()}`.trim(),
+        comment: joined([self.comment, below.comment], '\n'),
+        location: joined([self.location, below.location], ', '),
+        priority: PRIORITIES.findLast(priority =>
+          [self.priority, below.priority].includes(priority),
+        ),
+        praise: self.praise || below.praise,
+        sectionId: self.sectionId ?? below.sectionId,
+        tags: uniqBy([...self.tags, ...below.values.tags], nameKey),
+      });
     },
     moveOverflowToComment() {
       const {summary, overflow} = splitOverflow(self.summary);

@@ -2,9 +2,9 @@ import {useState} from 'react';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import {useColors} from '../../theme/theme';
 import {dateOf, dayOf, formatDay} from '../../utils/dates';
-import LinkRow from '../cells/link_row';
+import Pill from '../common/pill';
 
-export default function DayRow({title, day, onChange}) {
+export default function DayPill({title, day, onChange}) {
   const {isDark} = useColors();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -15,10 +15,10 @@ export default function DayRow({title, day, onChange}) {
 
   return (
     <>
-      <LinkRow
+      <Pill
         icon="calendar"
-        title={title}
-        value={formatDay(day)}
+        text={formatDay(day)}
+        label={`${title}, ${formatDay(day)}`}
         onPress={() => setIsOpen(true)}
       />
       <DateTimePicker

@@ -1,0 +1,12 @@
+import {observer} from 'mobx-react';
+import {createContext, useDeferredValue} from 'react';
+import {useSuggester} from '../../stores/use_cases/suggestions';
+
+export const SuggesterContext = createContext();
+
+// A tapped chip shows first; the other lines learn from it afterwards.
+export default observer(function FormSuggester({form, children}) {
+  const examples = useDeferredValue(form.examples);
+  const suggester = useSuggester({projectId: form.projectId}, examples);
+  return <SuggesterContext value={suggester}>{children}</SuggesterContext>;
+});
