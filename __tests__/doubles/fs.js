@@ -77,6 +77,16 @@ export default {
     }
     fs.renameSync(from, to);
   },
+  async read(file, length, position, encoding) {
+    const isIos = Platform.OS === 'ios';
+    const end = isIos && length === 0 ? undefined : position + length;
+    const bytes = fs.readFileSync(file).subarray(position, end);
+    // Android can't encode the count of -1 that it gets at the end of a file.
+    if (!isIos && length > 0 && bytes.length === 0) {
+      throw nativeError('EUNSPECIFIED', 'length=-1');
+    }
+    return bytes.toString(encoding);
+  },
   writeFile: writingWith(fs.writeFileSync),
   appendFile: writingWith(fs.appendFileSync),
   downloadFile: options => ({jobId: 1, promise: download(options)}),

@@ -31,7 +31,7 @@ export async function listKeptFiles() {
   return RNFS.readdir(keptFolder());
 }
 
-async function requireFile(localPath) {
+export async function requireFile(localPath) {
   if (!(await hasFile(localPath))) {
     throw codedError('missing_file');
   }
@@ -69,7 +69,7 @@ async function findCopyFolder(fileName) {
   }
 }
 
-async function copyToCaches(uri, fileName) {
+export async function copyToCaches(uri, fileName) {
   const [{status, copyError}] = await keepLocalCopy({
     files: [{uri, fileName}],
     destination: 'cachesDirectory',
@@ -81,7 +81,7 @@ async function copyToCaches(uri, fileName) {
   return `${await findCopyFolder(fileName)}/${fileName}`;
 }
 
-async function removeLeftovers(uri, fileName) {
+export async function removeLeftovers(uri, fileName) {
   const folder = await findCopyFolder(fileName);
   if (folder) {
     await RNFS.unlink(folder);

@@ -50,7 +50,7 @@ export async function listKeptFiles() {
   return names.filter(name => !name.endsWith('.crswap'));
 }
 
-async function readFile(localPath) {
+export async function readFile(localPath) {
   const handle = await findFile(localPath);
   if (!handle) {
     throw codedError('missing_file');

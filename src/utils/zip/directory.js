@@ -94,7 +94,7 @@ function widen(entry, extra) {
 function parseEntries(bytes) {
   const {u16, u32} = numbersIn(bytes);
   const entries = [];
-  for (let at = 0; at < bytes.length; ) {
+  for (let at = 0; at < bytes.length;) {
     if (u32(at) !== ENTRY.signature) {
       throw damaged();
     }

@@ -1,0 +1,74 @@
+import countBy from 'lodash/countBy';
+import truncate from 'lodash/truncate';
+import {t} from '../../locales/i18n';
+import {LIMITS} from '../../rules/limits';
+import {sectionFinder} from '../paste/section_finder';
+import {keyWords} from '../paste/section_keys';
+import {isGroup, pickChapterLines} from './chapter_lines';
+
+const ROOM_FOR_COUNT = 8;
+
+const shorten = (text, length) => truncate(text, {length, omission: '…'});
+
+// "Part Two" is also the start of a section called "Part Two, Chapter 1".
+const isChapter = section => keyWords(section.name).includes('chapter');
+
+// Gives each line a name that a section can have, and that no other line has.
+function withNames(lines) {
+  const plainName = ({text, kind, number, hasTitle}) =>
+    kind === '' && !hasTitle ? t('word.chapter', {number}) : text;
+  const totals = countBy(lines, line => `${plainName(line)}.`);
+  const used = new Map();
+  let group = null;
+  return lines.map(line => {
+    group = isGroup(line) ? line.text : group;
+    const plain = plainName(line);
+    const isShared = totals[`${plain}.`] > 1 && group && !isGroup(line);
+    const name = shorten(
+      isShared ? `${group}, ${plain}` : plain,
+      LIMITS.sectionName,
+    );
+    const count = (used.get(name) ?? 0) + 1;
+    used.set(name, count);
+    return {
+      ...line,
+      group,
+      name:
+        count === 1
+          ? name
+          : `${shorten(name, LIMITS.sectionName - ROOM_FOR_COUNT)} (${count})`,
+    };
+  });
+}
+
+// A file's chapters in order, each `{paragraph, name, sectionId}`. One that the
+// project lacks has no `sectionId`, and a part that it lacks has no name either.
+export function findChapters(titleLines, sections) {
+  const finder = sectionFinder(sections);
+  const lines = withNames(pickChapterLines(titleLines, finder));
+  const hasOnlyGroups = lines.every(isGroup);
+  const takenIn = new Map();
+  let aboveId;
+  return lines.map(line => {
+    const found = [
+      finder.one(line.name, aboveId),
+      finder.forChapterLine(line.text, aboveId),
+      ...finder.all(line.text),
+      line.otherName && finder.one(line.otherName, aboveId),
+    ].filter(one => one && !(isGroup(line) && isChapter(one)));
+    // The first chapter of a second part is not that of the first.
+    const section =
+      found.find(one => !takenIn.has(one)) ??
+      found.find(one => takenIn.get(one) === line.group);
+    if (section) {
+      takenIn.set(section, line.group);
+      aboveId = section.id;
+    }
+    const isOffered = section || hasOnlyGroups || !isGroup(line);
+    return {
+      paragraph: line.index,
+      name: isOffered ? line.name : null,
+      sectionId: section?.id ?? null,
+    };
+  });
+}

@@ -1,0 +1,53 @@
+import {checksumOf} from '../../utils/checksum';
+import {squeezeSpaces} from '../paste/lines';
+
+const hash = text => checksumOf(text).toString(36);
+
+// A feedback keeps a mark of each comment that it took, as `importedComments`.
+// Word renumbers comments, so a mark is made of who said what, when, and on
+// which words. Stored marks rely on this staying as it is.
+export const markOf = ({author, text, date, passage}) =>
+  [
+    hash(`${author}\n${squeezeSpaces(text)}`),
+    date && hash(date),
+    hash(passage),
+  ].join('.');
+
+export const splitMarks = stored => stored?.split(' ').filter(Boolean) ?? [];
+
+// From surest to least sure: all is the same; the passage has been edited; another
+// program has changed the date. On another draft, that last is a remark made again.
+const LIKENESSES = [
+  ({said, date, passage}) => `${said}.${date}.${passage}`,
+  ({said, date}) => date && `${said}.${date}`,
+  ({said, passage, isOtherDraft}) => !isOtherDraft && `${said}.${passage}`,
+];
+
+function parse({mark, ...rest}) {
+  const [said, date, passage] = mark.split('.');
+  return {said, date, passage, ...rest};
+}
+
+// Pairs comments with `stored` ones, and gives those that found one. Each of both
+// has a `mark`. A stored one pairs once, since a reader may say "typo" ten times.
+export function findKnown(comments, stored) {
+  const left = new Set(stored.map(parse));
+  const known = new Set();
+  for (const keyOf of LIKENESSES) {
+    const byKey = new Map();
+    for (const one of left) {
+      const key = keyOf(one);
+      byKey
+        .set(key, byKey.get(key) ?? [])
+        .get(key)
+        .push(one);
+    }
+    for (const comment of comments.filter(one => !known.has(one))) {
+      const key = keyOf(parse({mark: comment.mark}));
+      if (key && left.delete(byKey.get(key)?.pop())) {
+        known.add(comment);
+      }
+    }
+  }
+  return known;
+}
