@@ -102,6 +102,15 @@ async function typeNotes(page, notes) {
   }
 }
 
+const expectLines = (page, values) =>
+  expect
+    .poll(() =>
+      field(page, /^Note \d+$/).evaluateAll(nodes =>
+        nodes.map(node => node.value),
+      ),
+    )
+    .toEqual(values);
+
 async function saveFeedback(page) {
   await tap(page, 'Save');
   await expect(tab(page, 'Notes')).toBeVisible();
@@ -164,6 +173,7 @@ module.exports = {
   checkbox,
   chooseReader,
   createProject,
+  expectLines,
   expectNames,
   field,
   filterBy,

@@ -21,6 +21,7 @@ export default observer(function LineCard({
   number,
   runLength,
   sections,
+  onPasted,
 }) {
   const styles = useStyles();
   const input = useRef();
@@ -43,6 +44,7 @@ export default observer(function LineCard({
     } else if (!line.is_active) {
       // A paste has become lines, which the keyboard would cover.
       Keyboard.dismiss();
+      onPasted(number - 1);
     }
   }
 

@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import {observer} from 'mobx-react';
 import {useCallback, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -62,6 +63,19 @@ export default observer(function LineList({form, catalog}) {
   const hasSections =
     runs.size > 1 || Boolean(shown[0].sectionId || shown[0].heading);
 
+  // The field scrolls to the end of a paste, and the review starts at its top.
+  const showPaste = useCallback(
+    at =>
+      requestAnimationFrame(() =>
+        list.current?.scrollToIndex({
+          index: at % PAGE,
+          viewPosition: 0.5,
+          animated: false,
+        }),
+      ),
+    [],
+  );
+
   // Keeps a new last line, and its controls, above the keyboard.
   function followLastLine() {
     if (count === shownCount.current + 1 && index === count - 1) {
@@ -90,6 +104,7 @@ export default observer(function LineList({form, catalog}) {
             number={start + at + 1}
             runLength={hasSections ? runs.get(item) : undefined}
             sections={catalog.section}
+            onPasted={showPaste}
           />
         )}
         initialNumToRender={FIRST_LINES + index - start}
@@ -97,6 +112,7 @@ export default observer(function LineList({form, catalog}) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         onContentSizeChange={followLastLine}
+        onScrollToIndexFailed={noop}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           start === 0 ? (
