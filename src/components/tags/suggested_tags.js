@@ -23,7 +23,10 @@ export default function SuggestedTags({
   const toggles = {
     tags: suggester?.tags ?? [],
     chosen,
-    onChange,
+    onChange(name, isOn) {
+      setShown({...chips, isHeld: true});
+      onChange(name, isOn);
+    },
     style: isOneRow && styles.unwrapped,
   };
   const rows = (

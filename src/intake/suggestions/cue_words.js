@@ -10,7 +10,7 @@ export const CUE_WORDS = {
     jump cut time years months weeks decades forever middle`,
   plot: `storyline subplot twist plot_hole / coincidence contrived convenient
     implausible plausible reveal revelation reversal foreshadow telegraphed clue
-    herring premise complication surprise unexpected foresee guessed far_fetched
+    red_herring premise complication surprise unexpected foresee guessed far_fetched
     of_nowhere from_nowhere it_coming why_don why_didn / turn discovery setup
     event happens incident expect shock arbitrary random sudden why_not`,
   character: `characterization characterisation protagonist motivation / arc
@@ -86,4 +86,6 @@ export const CUE_WORDS = {
 
 // Their stems mean something else: "feels rushed" is not about feelings.
 export const UNSTEMMED_WORDS = `feelings setting meaning opening writing telling
-  moving moved thoughts senses spelling wording`.split(/\s+/);
+  moving moved thoughts senses spelling wording generic personality`.split(
+  /\s+/,
+);
