@@ -71,7 +71,7 @@ test('tags of 0.1.0 that now match become one, and its unsaved form follows them
   );
   const driver = nodeDriver(file);
   const [scope] = await driver.execute(
-    "SELECT projectId FROM tags WHERE key = 'pacing'",
+    "SELECT projectId FROM tags WHERE key = 'voice'",
     [],
   );
   await driver.execute(
