@@ -1,0 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
+import {v7 as newId} from 'uuid';
+import {isWordFile} from '../../intake/word/file_kinds';
+import {t} from '../../locales/i18n';
+import Button from '../common/button';
+
+// Opens a form of its own, so that other unsaved feedback stays as it is.
+export default function WordOffer({file}) {
+  const navigation = useNavigation();
+  const open = () =>
+    navigation.navigate('FeedbackForm', {
+      projectId: file.projectId,
+      formId: newId(),
+      wordFileId: file.id,
+    });
+  return (
+    isWordFile(file) && (
+      <Button icon="importFile" title={t('word.import')} onPress={open} />
+    )
+  );
+}
