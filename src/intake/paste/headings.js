@@ -1,147 +1,151 @@
 import {LIMITS} from '../../rules/limits';
-import {keyWords, sectionKeys} from './section_keys';
+import {findMentions, opensWith} from './mentions';
+import {withoutPlaces} from './pages';
+import {keyWords} from './section_keys';
+import {endsWithStop, isQuestion} from './sentences';
+import {isNeutral, makesRemark, wordsOf} from './vocabulary';
 
 const LONGEST_HEADING = LIMITS.sectionName + 40;
 const MOST_SEPARATORS = 4;
+const MOST_OTHER_WORDS = 6;
 
 // What stands between a section's name and a note on the same line.
 const SEPARATOR = /[:：]|[-–—] |[–—](?!\d)|\.[*_]{0,2} /g;
-// Words around a name that leave it a heading: "Notes on Chapter 7, p. 112".
-const LEAD_IN =
-  /^[*_]{0,2}(?:(?:notes|comments|thoughts) (?:on|for)|re:?|on|about) /i;
-const TRAILER =
-  /(?:,? (?:pp?|pg|pages?)\.? ?\d[-–\d]*| \([^()]*\)| notes| comments| thoughts)[*_ ]{0,3}$/i;
-// "Chapter 9 The Return", but not "Chapter 9 is slow".
-const LABEL_THEN_TITLE =
-  /^(\S+ \S+) \p{Lu}\p{Ll}\S*(?: (?:\p{Lu}\p{Ll}\S*|of|the|a|and|in|to))*$/u;
-// The "Ch 7" of "Ch 7, the dinner scene: too long".
-const LABEL_THEN_PLACE = /^(\p{L}+\.? ?\d+), \D+$/u;
-const FINAL_STOP = /[.!?]$/;
 // "Chapter 7!!" says something, so it stays as a note.
 const REACTION = /[!?\p{So}]|[:;]-?[()]/u;
-
-// These end the section above them even if the project has no such section.
-const MAIN_KINDS = ['chapter', 'part', 'act', 'book'];
-const UNNUMBERED = /^(?:prologue|epilogue|interlude|afterword)$/;
-const GENERAL =
-  /^(?:overall|in general|general|generally|big picture|summary|in summary|misc|(?:overall|general|final|other|closing) (?:thoughts|notes|comments|impressions?))$/;
-const NUMBERED = /^(\S+?)s? \d\S*(?: (?:and |to )?\d\S*)*$/;
-const NUMBER_THEN_REST = /^((\S+) \d\S*) (.+)$/;
-
-const UNKNOWN = {id: null, name: ''};
-
-// A key that two sections share names neither.
-function indexBy(entries, keysOf) {
-  const index = new Map();
-  for (const entry of entries) {
-    for (const key of new Set(keysOf(entry))) {
-      index.set(key, index.has(key) ? UNKNOWN : entry);
-    }
-  }
-  index.delete('');
-  return index;
-}
-
-// Gives a function from a name to its section, to UNKNOWN if it names a section
-// that cannot be told, or to nothing if it is no section's name at all.
-function sectionFinder(sections) {
-  const entries = sections.map(({id, name}) => ({
-    id,
-    name,
-    ...sectionKeys(name),
-  }));
-  const byWhole = indexBy(entries, entry => [entry.whole]);
-  const byPart = indexBy(entries, entry => entry.parts);
-  const byGuess = indexBy(entries, entry => entry.guesses);
-  const kinds = new Set([
-    ...MAIN_KINDS,
-    ...entries.flatMap(entry => entry.kind ?? []),
-  ]);
-
-  const lookUp = key => byWhole.get(key) ?? byPart.get(key) ?? byGuess.get(key);
-
-  // "Part 2, Chapter 7", or "Chapter 9: The Calm" for a section "The Calm".
-  function lookUpAfterNumber(key) {
-    const [, label, kind, rest] = NUMBER_THEN_REST.exec(key) ?? [];
-    if (!kinds.has(kind)) {
-      return null;
-    }
-    if (kind !== 'chapter' && rest.startsWith('chapter ')) {
-      return lookUp(rest);
-    }
-    const section = byWhole.get(rest);
-    return lookUp(label) || section?.kind ? null : section;
-  }
-
-  function isMissingSection(name, key) {
-    // The numbers of "Chapter 7: 8/10" are not one name.
-    const [, kind] = (!/[:(]| [-–—] /.test(name) && NUMBERED.exec(key)) || [];
-    return kinds.has(kind) || UNNUMBERED.test(key) || GENERAL.test(key);
-  }
-
-  return name => {
-    const key = keyWords(name).join(' ');
-    return (
-      lookUp(key) ??
-      lookUpAfterNumber(key) ??
-      (isMissingSection(name, key) ? UNKNOWN : null)
-    );
-  };
-}
+const LEADS_TO_NAME = /^(?:on|onto|about|for|from|to|re|regarding|with)$/;
+const SMALL_WORD = /^(?:of|the|an?|and|in|to|at|on|for)$/;
+const ASIDE = /^[*_ ]*\([^()]*\)[*_: ]*$/;
 
 const hasNumber = name => keyWords(name).some(word => /^\d/.test(word));
 
-function stripSurroundings(name) {
-  const core = name.replace(LEAD_IN, '').replace(TRAILER, '');
-  const [, label] = LABEL_THEN_TITLE.exec(core) ?? [];
-  return label && hasNumber(label) ? label : core;
-}
+const isTitleCase = text =>
+  (text.match(/\p{L}[\p{L}'’]*/gu) ?? ['none']).every(
+    (word, index) =>
+      /^\p{Lu}/u.test(word) || (index > 0 && SMALL_WORD.test(word)),
+  );
 
-// Where the name may end in a line that goes on with a note, longest first.
-const findSeparators = line =>
-  Array.from(line.slice(0, LONGEST_HEADING).matchAll(SEPARATOR))
-    .slice(0, MOST_SEPARATORS)
-    .reverse();
-
-// Gives a function from a line to `{sectionId, isBare}`, or to null if the line
-// is no heading. A bare heading holds nothing but a name.
-export function headingReader(sections) {
-  const find = sectionFinder(sections);
-
-  function findSurrounded(name) {
-    const core = stripSurroundings(name);
-    return core === name ? null : find(core);
-  }
-
-  function findBeforeNote(line) {
-    for (const {0: separator, index} of findSeparators(line)) {
-      const name = line.slice(0, index);
-      const [, label] =
-        (separator === ':' && LABEL_THEN_PLACE.exec(name)) || [];
-      const section =
-        find(name) ?? findSurrounded(name) ?? (label && find(label));
-      // "Anna. She never listens." and "7:30 is too early" are prose.
-      const isProse =
-        (separator.startsWith('.') && !hasNumber(name)) || /^\d+$/.test(name);
-      if (section && !isProse) {
-        return section;
-      }
-    }
+// A line that is a section's name and nothing else.
+function readName(line, finder) {
+  const [section] = finder.all(line);
+  if (!section) {
     return null;
   }
-
-  return line => {
-    const isShort = line.length <= LONGEST_HEADING;
-    const named = isShort && find(line);
-    if (named) {
-      const adds = pattern => pattern.test(line) && !pattern.test(named.name);
-      return adds(FINAL_STOP) && !hasNumber(line)
-        ? null
-        : {sectionId: named.id, isBare: !adds(REACTION)};
-    }
-    const section =
-      findBeforeNote(line) ??
-      (isShort && !FINAL_STOP.test(line) && findSurrounded(line));
-    return section ? {sectionId: section.id, isBare: false} : null;
-  };
+  const adds = holds => holds(line) && !holds(section.name);
+  if (adds(endsWithStop) && !hasNumber(line)) {
+    return null;
+  }
+  const isTitle =
+    !finder.isWhole(line) &&
+    !/^\d{1,3}\W/.test(line) &&
+    findMentions(line, finder).length === 0;
+  const form = adds(text => REACTION.test(text)) ? 'note' : 'name';
+  return {name: line, form, isTitle};
 }
+
+// "Notes on the Introduction", for a section that has no number.
+function readWordedName(line, finder) {
+  const words = wordsOf(withoutPlaces(line));
+  const first = words.findIndex(word => !isNeutral(word));
+  const end = words.findLastIndex(word => !isNeutral(word)) + 1;
+  const name = [first, first - 1]
+    .filter(start => start >= 0)
+    .map(start => words.slice(start, end).join(' '))
+    .find(core => /\D/.test(core) && finder.isWhole(core));
+  const isWorded = name && !endsWithStop(line) && !REACTION.test(line);
+  return isWorded ? {name, form: 'worded'} : null;
+}
+
+// The words after a chapter's number, without its title if they repeat that.
+function wordsAfter(rest, {name}, finder) {
+  const title = new Set(wordsOf(finder.all(name)[0]?.name ?? ''));
+  const words = wordsOf(withoutPlaces(rest));
+  const own = words.filter(word => !isNeutral(word));
+  const isTitle =
+    own.every(word => title.has(word)) &&
+    finder.all(`${name} ${withoutPlaces(rest).replace(/\(.*/, '')}`).length > 0;
+  return isTitle ? [] : words;
+}
+
+// A numbered section with other words around it. Unless these are all neutral,
+// only the layout can show that the line heads those below it.
+function readWorded(line, finder, isLaidOut) {
+  const [mention, another] = findMentions(line, finder);
+  if (!mention) {
+    return readWordedName(line, finder);
+  }
+  const rest = line.slice(mention.end);
+  const before = wordsOf(line.slice(0, mention.start));
+  const after = wordsAfter(rest, mention, finder);
+  const others = [...before, ...after];
+  if (another || isQuestion(line) || others.length > MOST_OTHER_WORDS) {
+    return null;
+  }
+  const as = form => ({name: mention.name, isSeveral: mention.isSeveral, form});
+  if (others.every(isNeutral)) {
+    const isTransition = before.length > 1;
+    if (endsWithStop(line) && !isLaidOut && before.length === 1) {
+      return null;
+    }
+    return as(REACTION.test(line) && !isTransition ? 'note' : 'worded');
+  }
+  if (endsWithStop(line)) {
+    return null;
+  }
+  const isQuiet = !makesRemark(others) && !REACTION.test(line);
+  if (before.every(isNeutral) && isTitleCase(rest) && isQuiet) {
+    const isTitle = isLaidOut || /^(?:the|an?)$/.test(after[0]);
+    return as(isTitle ? 'worded' : 'note');
+  }
+  if (isLaidOut) {
+    const leadsIn = LEADS_TO_NAME.test(before.at(-1)) && after.every(isNeutral);
+    return as(leadsIn && isQuiet ? 'worded' : 'note');
+  }
+  return before.length === 0 && ASIDE.test(rest) ? as('note') : null;
+}
+
+// The "Ch 7" of "Ch 7, the dinner scene: too long".
+function readNameAndPlace(label, finder) {
+  const [mention] = findMentions(label, finder);
+  const rest = mention && opensWith(label, mention) && label.slice(mention.end);
+  const isPlace = rest && /^,? /.test(rest) && !makesRemark(wordsOf(rest));
+  return isPlace ? {name: mention.name, isSeveral: mention.isSeveral} : null;
+}
+
+// The section before a note on the same line, as in "Ch 7: too slow".
+function readLabel(line, finder) {
+  const separators = Array.from(
+    line.slice(0, LONGEST_HEADING).matchAll(SEPARATOR),
+  ).slice(0, MOST_SEPARATORS);
+  for (const {0: separator, index} of separators.reverse()) {
+    const label = line.slice(0, index);
+    const isColon = /[:：]/.test(separator);
+    // "Anna. She never listens." and "7:30 is too early" are prose.
+    const isProse =
+      /^\d+$/.test(label) || (separator.startsWith('.') && !hasNumber(label));
+    const worded = !isProse && readWorded(label, finder, false);
+    // So is "In chapter 7 - and only there - she smiles".
+    const isWorded = worded && (isColon || !/^(?:in|at|and|so) /i.test(label));
+    const heading =
+      (!isProse && readName(label, finder)) ||
+      (isWorded && worded) ||
+      (isColon && readNameAndPlace(label, finder));
+    if (heading) {
+      return {...heading, form: 'note'};
+    }
+  }
+  return null;
+}
+
+// Null, or the section that a line sets for those below it: `{name, form,
+// isTitle, isSeveral}`. The form is 'name' for a name alone, 'worded' for one
+// with words that say nothing, and 'note' if the line also makes a remark.
+// `isLaidOut` says that the line looks like a heading, or stands above a list.
+export function readHeading(line, finder, isLaidOut = false) {
+  const whole =
+    line.length <= LONGEST_HEADING &&
+    (readName(line, finder) ?? readWorded(line, finder, isLaidOut));
+  return whole || readLabel(line, finder);
+}
+
+export const isBare = heading => Boolean(heading) && heading.form !== 'note';

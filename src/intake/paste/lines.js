@@ -1,16 +1,53 @@
 import {cleanText} from '../../rules/text';
 
 const LINE_END = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
-const ZERO_WIDTH = /[\u200b\u2060\ufeff]/g;
-// Mail programs put direction marks before right-to-left lines.
-const QUOTING = /^[\s>\u200e\u200f]+/;
-
-// The lines of pasted text, without indentation or quoting. Blank ones stay.
-export const splitLines = text =>
-  cleanText(text.replace(ZERO_WIDTH, ''))
-    .split(LINE_END)
-    .map(line => line.replace(QUOTING, '').trimEnd());
+// Soft hyphens go too, bar one that ends a line: there it split a word.
+const INVISIBLE = /[\u200b\u2060\ufeff]|\u00ad(?![\n\r])/g;
+const LIGATURE = /[\ufb00-\ufb06]/g;
+// Mail and chat programs put direction marks before lines.
+const MARGIN = /^[\s>\u200e\u200f\u202a-\u202e]*/;
+// ">50%", ">= 3" and ">:(" are not quoted.
+const AFTER_GREATER_THAN = /^(?:\d{1,9}(?![\d.)])|\d\.\d|[=_$£€]|[:.][(<])/;
 
 export const squeezeSpaces = text => text.replace(/\s+/g, ' ');
 
 export const hasWords = text => /[\p{L}\p{N}]/u.test(text);
+
+// A rule drawn with signs. "???" and "★★★" say something, and are none.
+export const isDivider = text => /^[-–—_=*~#+•·─━ ]+$/.test(text);
+
+function readLine(line) {
+  let [margin] = MARGIN.exec(line);
+  if (
+    margin.endsWith('>') &&
+    AFTER_GREATER_THAN.test(line.slice(margin.length))
+  ) {
+    margin = margin.slice(0, -1);
+  }
+  return {
+    raw: line.slice(margin.length).trimEnd(),
+    depth: margin.split('>').length - 1,
+    indent: margin.slice(margin.lastIndexOf('>') + 1),
+  };
+}
+
+const readLines = text =>
+  cleanText(text.replace(INVISIBLE, ''))
+    .replace(LIGATURE, letters => letters.normalize('NFKC'))
+    .replace(/\u00ad/g, '-')
+    .split(LINE_END)
+    .map(readLine);
+
+// The lines of pasted text, without indentation or quoting. Blank ones stay.
+export const splitLines = text => readLines(text).map(line => line.raw);
+
+// The lines that hold something. `depth` counts the quote marks before one, and
+// `afterGap` says that it opens a paragraph.
+export function readRows(text) {
+  const lines = readLines(text);
+  return lines.flatMap((line, index) => {
+    const above = lines[index - 1];
+    const afterGap = !above?.raw || above.depth !== line.depth;
+    return line.raw ? {...line, text: squeezeSpaces(line.raw), afterGap} : [];
+  });
+}

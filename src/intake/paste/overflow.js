@@ -3,9 +3,10 @@ import {textLength} from '../../rules/text';
 import {findSentenceEnds} from './sentences';
 
 // What shows as one character: a flag or a code point, then its accents, skin
-// tones, tags, Hangul vowels and finals, and whatever a joiner attaches.
+// tones, tags, Hangul vowels and finals, and whatever a joiner attaches. No
+// script stacks 30 of those.
 const CHARACTER =
-  /(?:[\u{1f1e6}-\u{1f1ff}]{2}|[^])(?:\u200d[^]?|[\p{M}\u1160-\u11ff\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}])*/gu;
+  /(?:[\u{1f1e6}-\u{1f1ff}]{2}|[^])(?:\u200d[^]?|[\p{M}\u1160-\u11ff\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]){0,30}/gu;
 
 // How many characters a cut may give up to fall in a better place.
 const SENTENCE_REACH = LIMITS.summary / 2;

@@ -1,10 +1,84 @@
-import {splitIntoPoints} from './points';
+import {readBlocks} from './blocks';
+import {readChat} from './chat';
+import {fileBlocks} from './filing';
+import {readRows} from './lines';
+import {readMail} from './mail';
+import {attachQuestions} from './questions';
+import {sectionFinder} from './section_finder';
+import {keyWords} from './section_keys';
+import {readTables, unquoteCells} from './tables';
 
-export function readPaste(text, {sections = [], sectionId = null} = {}) {
-  const lines = splitIntoPoints(text, sections, sectionId).map(point => ({
-    comment: '',
-    location: '',
-    ...point,
-  }));
-  return {lines, setAside: [], headings: [], senders: []};
+// Neighbouring rows with one of these reasons come back together.
+const WHOLE_PIECES = ['header', 'quoted', 'signOff', 'signature', 'coverNote'];
+
+const kindOf = ({heading}) => keyWords(heading.name)[0];
+
+// A heading leaves the lines only if one below it shows its section, or if it is
+// a part above its first chapter. One with more than a name is set aside.
+function resolveHeadings(entries) {
+  let below = null;
+  let shownBelow = new Set();
+  const resolve = entry => {
+    if (entry.aside) {
+      return entry;
+    }
+    const next = below;
+    below = entry;
+    if (!entry.heading) {
+      shownBelow.add(entry.sectionId);
+      return entry;
+    }
+    const isShown = entry.sectionId !== null && shownBelow.has(entry.sectionId);
+    const isPart =
+      next?.heading && kindOf(next) === 'chapter' && kindOf(entry) === 'part';
+    shownBelow = new Set();
+    if (isShown && entry.heading.form === 'name') {
+      return entry;
+    }
+    return {...entry, heading: null, aside: (isShown || isPart) && 'heading'};
+  };
+  return [...entries].reverse().map(resolve).reverse();
+}
+
+function collect(entries) {
+  const [lines, setAside, headings] = [[], [], []];
+  entries.forEach((entry, at) => {
+    const {text, aside: reason, sectionId, comment = '', location = ''} = entry;
+    if (entry.heading) {
+      headings.push(text);
+    } else if (!reason) {
+      lines.push({summary: text, comment, location, sectionId});
+    } else if (
+      WHOLE_PIECES.includes(reason) &&
+      entries[at - 1]?.aside === reason
+    ) {
+      setAside.at(-1).text += (entry.afterGap ? '\n\n' : '\n') + text;
+    } else {
+      setAside.push({text, reason, index: lines.length, sectionId});
+    }
+  });
+  return {lines, setAside, headings};
+}
+
+// Reads a reader's pasted feedback. Each piece of it ends up in one of:
+// - `lines`: `{summary, comment, location, sectionId}`, one for each point;
+// - `setAside`: `{text, reason, index, sectionId}`, which stood before
+//   `lines[index]`;
+// - `headings`: the names of sections that the lines below them now have.
+// Lines above the first heading get `sectionId`. For a chat, the result's
+// `senders` are all who wrote, and the option names those whose messages to take.
+export function readPaste(
+  text,
+  {sections = [], sectionId = null, senders} = {},
+) {
+  const finder = sectionFinder(sections);
+  const rows = readRows(unquoteCells(text));
+  const chat = readChat(rows, senders);
+  // A single line may be dictated or typed, so nothing of it is set aside.
+  const ownRows = chat?.rows ?? (rows.length > 1 ? readMail(rows) : rows);
+  const blocks = attachQuestions(
+    readBlocks(readTables(ownRows, finder), finder),
+  );
+  const entries = resolveHeadings(fileBlocks(blocks, finder, sectionId));
+  return {...collect(entries), senders: chat?.senders ?? []};
 }

@@ -76,6 +76,8 @@ export function sectionFinder(sections) {
     one,
     // Every section that the name can mean.
     all: name => withKey(keyOf(name)).map(entry => entry.section),
+    // Whether this is all of some section's name, and not only its title.
+    isWhole: name => byWhole.has(keyOf(name)),
     // Whether sections are counted in this word, as in "chapter".
     isKind: word => kinds.has(word),
 

@@ -1,3 +1,5 @@
+import {normalize} from '../../rules/text';
+
 const KINDS = new Map([
   ['ch', 'chapter'],
   ['chap', 'chapter'],
@@ -9,6 +11,8 @@ const KINDS = new Map([
   ['ep', 'episode'],
 ]);
 const KIND_WORDS = [...KINDS.keys(), ...KINDS.values(), 'act', 'book'];
+const UNNUMBERED =
+  /^(?:prologue|epilogue|interlude|afterword|foreword|preface)$/;
 
 const UNITS = 'one two three four five six seven eight nine'.split(' ');
 const BELOW_TWENTY = [
@@ -42,22 +46,25 @@ const TWO_WORD_NUMBER = new RegExp(
 
 export const isKind = word => KIND_WORDS.includes(word.toLowerCase());
 
+export const spellOutKind = word => KINDS.get(word) ?? word;
+
+export const isUnnumbered = word => UNNUMBERED.test(word);
+
 // The number that a token spells, in digits, if it spells one.
-const readNumber = (token = '') =>
+export const readNumber = (token = '') =>
   /^\d/.test(token) ? token.replace(/^0+(?=\d)/, '') : SPELLED.get(token);
 
 // A name's words in one spelling: "**CH. VII:**" gives ['chapter', '7'].
 export function keyWords(name) {
   const tokens =
-    name
-      .normalize('NFKC')
+    normalize(name, 'NFKC')
       .toLowerCase()
       .replace(TWO_WORD_NUMBER, '$1$2')
       .match(TOKEN) ?? [];
   return tokens.map((token, index) => {
     const isNumbered =
       /^\d/.test(token) || (index > 0 && isKind(tokens[index - 1]));
-    return (isNumbered && readNumber(token)) || KINDS.get(token) || token;
+    return (isNumbered && readNumber(token)) || spellOutKind(token);
   });
 }
 
@@ -80,5 +87,8 @@ export function sectionKeys(name) {
     const parts = [words.slice(0, 2).join(' '), words.slice(2).join(' ')];
     return {whole, kind: words[0], parts, guesses: []};
   }
-  return {whole, parts: [], guesses: []};
+  const parts = isUnnumbered(words[0])
+    ? [words[0], words.slice(1).join(' ')]
+    : [];
+  return {whole, parts, guesses: []};
 }

@@ -1,5 +1,5 @@
 import {hasWords} from './lines';
-import {stripMarkers} from './markers';
+import {markerReader, stripMarkers} from './markers';
 
 // Stops, then closing quotes or brackets, then spaces.
 const ENDING = /([.!?…؟۔।。！？｡]+)(["'”’»)\]*_」』）]*)(\s*)/g;
@@ -59,23 +59,38 @@ export const findSentenceEnds = text =>
     .filter(match => isSentenceEnd(text, match))
     .map(match => match.index + match[0].length);
 
+export const endsWithStop = text =>
+  /[.!?…؟。！？]["'”’»)*_]{0,3}$/.test(text.slice(-4));
+
+export const isQuestion = text => /[?？؟][)*_]{0,3}$/.test(text.slice(-4));
+
 export const endsMidSentence = text =>
   !findSentenceEnds(text).includes(text.length);
 
-// Sentences, without the list markers that stood between them.
-export function splitSentences(text) {
+// Each sentence as `{text, isItem, asks}`, with the spaces after it and without
+// the list marker before it. `itemNumber` is the paragraph's own, if any.
+export function splitSentences(text, itemNumber) {
+  const readMarker = markerReader(itemNumber);
   const sentences = [];
   let start = 0;
   for (const end of [...findSentenceEnds(text), text.length]) {
     const piece = text.slice(start, end);
-    const sentence = stripMarkers(piece);
-    if (hasWords(sentence) || sentences.length === 0) {
-      sentences.push(sentence);
-    } else if (sentence || end === text.length) {
+    const last = sentences.at(-1);
+    const isLoneMarker = stripMarkers(piece) === '' && end < text.length;
+    if (isLoneMarker && piece.length < LONGEST_ABBREVIATION && !last?.asks) {
+      // A "2." goes with the words after it, unless it answers a question.
+      continue;
+    }
+    if (last && !hasWords(stripMarkers(piece))) {
       // A smiley, or a closing "7.", belongs to the sentence before it.
-      sentences[sentences.length - 1] += piece;
+      last.text += piece;
+    } else {
+      const unmarked = readMarker(piece).content;
+      const content = last ? unmarked : piece;
+      const asks = isQuestion(piece.trimEnd());
+      sentences.push({text: content, isItem: content !== piece, asks});
     }
     start = end;
   }
-  return sentences.map(sentence => sentence.trimEnd());
+  return sentences;
 }

@@ -1,0 +1,122 @@
+import {isBare} from './headings';
+import {isQuestion} from './sentences';
+
+const LONGEST_QUESTION = 500;
+
+const ASKS_FOR_SECTION =
+  /\b(?:which|what|any|favou?rite|best|worst|weakest|strongest)\b.{0,20}\b(?:chapter|part|section)s?\b(?! \d)|\b(?:where|when|point|far) (?:did|do|would|were) you\b|^chapters (?:that|which|I|to)\b/i;
+const ASKS_READER = /\byour?\b/i;
+const SHORT_ANSWER =
+  /^(?:(?:yes|yep|yeah|nope|mostly|not really|sort of|kind of)\b|no(?:[,.!]|$)|[\d★*][\d★☆*/. ]{0,9}$)/i;
+const QUESTION_MARKER = /^Q\d{0,2}[:.)] /;
+const ANSWER_MARKER = /^(?:A\d{0,2}|Answer): (?=\S)/;
+
+const asks = block =>
+  block.isPrompt ||
+  (!block.aside &&
+    !block.table &&
+    !block.heading &&
+    block.text.length <= LONGEST_QUESTION &&
+    (isQuestion(block.text) ||
+      QUESTION_MARKER.test(block.text) ||
+      (block.text.endsWith(':') && ASKS_FOR_SECTION.test(block.text))));
+
+// The paragraph under a question. An answer to a quoted one may ask back.
+function findAnswers(blocks, index) {
+  const question = blocks[index];
+  const answers = [];
+  for (let at = index + 1; at < blocks.length; at += 1) {
+    const block = blocks[at];
+    const isFirst = answers.length === 0;
+    const asksAnew = asks(block) && (block.isPrompt || !question.isPrompt);
+    if (block.aside || asksAnew || (block.afterGap && !isFirst)) {
+      break;
+    }
+    answers.push(block);
+  }
+  // The next item of the same list answers nothing.
+  const [first] = answers;
+  const isSibling =
+    question.isItem &&
+    first?.isItem &&
+    first.indent === question.indent &&
+    (first.number === undefined) === (question.number === undefined);
+  return isSibling ? [] : answers;
+}
+
+// Whether a section's name under a question answers it, or heads more notes.
+function isNamedInAnswer({question, answers}, index, isKnownQuestion) {
+  const block = answers[index];
+  const below = answers[index + 1];
+  const hasNotes = below && !below.heading;
+  if (hasNotes && block.leadsList) {
+    return false;
+  }
+  if (index > 0 && answers[index - 1].heading) {
+    return false;
+  }
+  if (ASKS_FOR_SECTION.test(question.text)) {
+    return index === 0 || !hasNotes;
+  }
+  if (!isBare(block.heading)) {
+    return isKnownQuestion;
+  }
+  const isClose = question.isPrompt || (!block.afterGap && !question.isItem);
+  return isClose && !hasNotes && !block.isMarked && !block.leadsList;
+}
+
+const looksAsked = ({question, answers: [first]}) =>
+  ASKS_READER.test(question.text) ||
+  ASKS_FOR_SECTION.test(question.text) ||
+  SHORT_ANSWER.test(first.text);
+
+// Readers ask questions too, and those are notes. It takes several that look
+// like the writer's, and few that don't, to make a questionnaire.
+function isQuestionnaire(pairs) {
+  const asked = pairs.filter(looksAsked).length;
+  return asked >= 2 && asked >= pairs.length / 2;
+}
+
+// Moves the writer's questions into the `comment` of their answers, and takes
+// the `heading` from a section's name that is given as an answer.
+export function attachQuestions(blocks) {
+  const pairs = blocks
+    .flatMap((question, index) =>
+      asks(question) ? {question, answers: findAnswers(blocks, index)} : [],
+    )
+    .filter(({answers}) => answers.length > 0);
+  const unquoted = pairs.filter(
+    ({question}) => !question.isPrompt && !question.isMessage,
+  );
+  const inQuestionnaire = new Set(isQuestionnaire(unquoted) ? unquoted : []);
+  const moved = new Set();
+  for (const pair of pairs) {
+    const {question, answers} = pair;
+    const isWriters =
+      question.isPrompt ||
+      QUESTION_MARKER.test(question.text) ||
+      (inQuestionnaire.has(pair) && (looksAsked(pair) || !answers[0].afterGap));
+    for (const [index, block] of answers.entries()) {
+      const isNamed = block.heading && isNamedInAnswer(pair, index, isWriters);
+      if (isNamed) {
+        const {isTitle, name} = block.heading;
+        const isSection = !isTitle || ASKS_FOR_SECTION.test(question.text);
+        Object.assign(block, {heading: null, ownName: isSection && name});
+      }
+      const isReply = isNamed || (index === 0 && SHORT_ANSWER.test(block.text));
+      if (isWriters && !isBare(block.heading)) {
+        block.text = block.text.replace(ANSWER_MARKER, '');
+        block.comment = question.text;
+        moved.add(question);
+      } else if (isReply) {
+        block.comment = question.text;
+      }
+    }
+  }
+  return blocks.flatMap(block => {
+    if (moved.has(block) && !block.aside) {
+      return [];
+    }
+    return block.isPrompt ? {aside: 'quoted', ...block} : block;
+  });
+}
