@@ -28,14 +28,23 @@ function rowsOf(catalog, filters, noted, coverage) {
 
 // Set when several drafts of one project are counted together. `latest` has the
 // last of each project.
-function poolOf(catalog, noted, coverage) {
+function poolOf(catalog, inScope, coverage) {
   const drafts = catalog.draft.filter(
-    draft => noted.drafts.has(draft.num) || coverage.isReadWhole(draft),
+    draft => inScope.drafts.has(draft.num) || coverage.isReadWhole(draft),
   );
   const latest = Object.values(groupBy(drafts, 'projectId')).map(own =>
     own.at(-1),
   );
   return drafts.length > latest.length ? {drafts: drafts.length, latest} : null;
+}
+
+function standingOf(bySection) {
+  const lists = [...bySection.values()];
+  const onlyPraise = lists.every(notes => notes.every(isPraise));
+  const isOpen = lists.some(notes =>
+    notes.some(note => note.state === STATE.open),
+  );
+  return {onlyPraise, isFinished: !onlyPraise && !isOpen};
 }
 
 // The cards and the section map, which are two layouts of the same counts.
@@ -52,23 +61,18 @@ export async function readAgreement(tx, view) {
     ? inScope
     : await readTaggedNotes(tx, catalog, filters);
 
-  const noted = survey(inScope);
+  const noted = survey(inScope.byTag);
   const readers = countInScope(noted, coverage, filters.section);
   const rows = rowsOf(catalog, filters, noted, coverage);
   const cardFor = cardMaker(catalog, rows, readers);
   const unquoted = [...catalog.tag, {id: NONE}]
-    .filter(tag => shown.has(tag.id))
-    .map(tag => {
-      const all = inScope.get(tag.id);
-      const onlyPraise = all.every(isPraise);
-      return {
-        ...cardFor(tag, shown.get(tag.id)),
-        onlyPraise,
-        isFinished: !onlyPraise && all.every(note => note.state !== STATE.open),
-      };
-    });
+    .filter(tag => shown.byTag.has(tag.id))
+    .map(tag => ({
+      ...cardFor(tag, shown.byTag.get(tag.id)),
+      ...standingOf(inScope.byTag.get(tag.id)),
+    }));
   const [[untagged = null], tagged] = partition(
-    await withQuotes(tx, catalog, filters, unquoted),
+    await withQuotes(tx, catalog, filters, rows, unquoted),
     card => card.tag.id === NONE,
   );
   const [works, cards] = partition(tagged, 'onlyPraise');
@@ -79,7 +83,7 @@ export async function readAgreement(tx, view) {
     sectionsChosen: filters.section.length,
     readers,
     silent: readers - noted.readers.size,
-    pool: poolOf(catalog, noted, coverage),
+    pool: poolOf(catalog, inScope, coverage),
     // The catalog is in order of name, and these sorts keep that for ties.
     cards: orderBy(cards, ['readers', 'open'], ['desc', 'desc']),
     works: orderBy(works, 'liked', 'desc'),

@@ -1,9 +1,17 @@
 import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
 import {allows, hasFilters, homeOf, liveFilters, NONE} from '../rules/filters';
 import {percentOf} from '../rules/percent';
 import {readCatalog} from './catalog';
-import {readCoverage} from './coverage';
-import {countInScope, isPraise, readTaggedNotes, survey, tally} from './tally';
+import {readCoverage, readRespondents} from './coverage';
+import {
+  countInScope,
+  isPraise,
+  onDraft,
+  readTaggedNotes,
+  survey,
+  tally,
+} from './tally';
 
 // In the order shown: what still needs work comes first.
 const VERDICTS = [
@@ -39,49 +47,50 @@ async function choosePair(tx, catalog, draftIds) {
 }
 
 // What one draft's feedback says, and what it covers.
-async function readRound(tx, catalog, draft, byTag, filters) {
-  const own = new Map(
-    [...byTag].map(([key, notes]) => [
-      key,
-      notes.filter(note => note.draft === draft.num),
-    ]),
-  );
-  const coverage = await readCoverage(tx, catalog, {
-    ...filters,
-    draft: [draft.id],
-  });
+async function readRound(tx, catalog, draft, byTag, shared) {
+  const filters = {...shared, draft: [draft.id]};
+  const own = onDraft(byTag, draft);
   const noted = survey(own);
+  const coverage = await readCoverage(tx, catalog, filters);
+  const readers = new Set([
+    ...noted.readers,
+    ...coverage.wholeReaders(filters.section),
+    ...(await readRespondents(tx, catalog, filters)),
+  ]);
+  const hasSections = catalog.section.length > 0;
   return {
-    notesOf: key => own.get(key) ?? [],
+    notesOf: key => own.get(key) ?? new Map(),
     inScope: countInScope(noted, coverage, filters.section),
-    readers: new Set([...noted.readers, ...coverage.readers(filters.section)]),
-    // A remark on the whole work is re-read only by a reading of the whole.
+    readers,
+    // Where there are sections, only a reading of the whole re-reads a remark
+    // that is on none of them.
     hasRead: section =>
-      (section && noted.bySection.has(section.num)) || coverage.isRead(section),
+      hasSections
+        ? (section && noted.bySection.has(section.num)) ||
+          coverage.isRead(section)
+        : readers.size > 0,
   };
 }
 
 const shareOf = ({raisers}, {inScope}) => ({
-  readers: raisers.size,
+  readers: raisers.length,
   of: inScope,
-  percent: percentOf(raisers.size, inScope),
+  percent: percentOf(raisers.length, inScope),
 });
 
-// Why a problem is absent from the later draft. `places` maps a section's `num`
-// to its entry and its place in the manuscript.
+// The verdict on a tag whose later notes, if any, are all praise. `places` maps a
+// section's `num` to its entry and its place in the manuscript.
 function explainSilence(earlierNotes, laterNotes, after, places) {
-  const raisedIn = new Set(
-    earlierNotes.filter(note => !isPraise(note)).map(note => note.section),
+  const raisedIn = [...earlierNotes.keys()].filter(
+    num => !earlierNotes.get(num).every(isPraise),
   );
   const unread = orderBy(
-    [...raisedIn].map(num => places.get(num)),
+    raisedIn.map(num => places.get(num)),
     'place',
   )
     .map(({section}) => section)
     .filter(section => !after.hasRead(section));
-  const isPraised = laterNotes.some(
-    note => note.section === 0 || raisedIn.has(note.section),
-  );
+  const isPraised = [0, ...raisedIn].some(num => laterNotes.has(num));
   const ifRead = isPraised ? 'now_praised' : 'not_raised_again';
   return {verdict: unread.length > 0 ? 'not_reread' : ifRead, unread};
 }
@@ -89,9 +98,9 @@ function explainSilence(earlierNotes, laterNotes, after, places) {
 // The evidence is about the draft that first raised it: how many of its raisers
 // read the other draft, and what became of their notes.
 function evidenceOf({raisers, problems, complete, declined}, other) {
-  const readBoth = [...raisers].filter(reader => other.readers.has(reader));
+  const readBoth = raisers.filter(reader => other.readers.has(reader));
   return {
-    raisers: raisers.size,
+    raisers: raisers.length,
     readBoth: readBoth.length,
     notes: problems,
     complete,
@@ -102,7 +111,7 @@ function evidenceOf({raisers, problems, complete, declined}, other) {
 // Null for a tag that has no problem in either draft.
 function rowFor(tag, before, after, places) {
   const notes = [before.notesOf(tag.id), after.notesOf(tag.id)];
-  const [was, is] = notes.map(tally);
+  const [was, is] = notes.map(bySection => tally(bySection.values()));
   if (was.problems + is.problems === 0) {
     return null;
   }
@@ -115,7 +124,7 @@ function rowFor(tag, before, after, places) {
     tag,
     earlier: shareOf(was, before),
     later: shareOf(is, after),
-    liked: is.likers.size,
+    liked: is.likers.length,
     verdict,
     unread,
     evidence: isNew ? evidenceOf(is, before) : evidenceOf(was, after),
@@ -139,7 +148,7 @@ export async function readComparison(tx, {draftIds = [], ...view}) {
     return null;
   }
   const filters = {section, reader, draft: [earlier.id, later.id]};
-  const byTag = await readTaggedNotes(tx, catalog, filters);
+  const {byTag} = await readTaggedNotes(tx, catalog, filters);
   const before = await readRound(tx, catalog, earlier, byTag, filters);
   const after = await readRound(tx, catalog, later, byTag, filters);
   const places = new Map(
@@ -161,7 +170,7 @@ export async function readComparison(tx, {draftIds = [], ...view}) {
     earlier,
     later,
     isFiltered: hasFilters({section, reader, tag, draft: []}),
-    untagged: after.notesOf(NONE).length,
+    untagged: sumBy([...after.notesOf(NONE).values()], 'length'),
     rows: orderBy(
       rows,
       [

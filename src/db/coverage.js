@@ -36,20 +36,50 @@ function reachesOf(catalog, readings) {
   });
 }
 
+// The feedback that passes the draft and reader filters and meets `condition`.
+// Of several that say the same, it gives the latest.
+async function readFeedback(tx, catalog, filters, condition = 'true') {
+  const {draft, reader} = filters;
+  const byDraft = draft.length > 0 && !draft.includes(NONE);
+  const rows = await tx.all(
+    `SELECT projectId, readerId, draftId, sectionId, readAll, max(id) AS id
+    FROM sessions WHERE projectId IN ${LIST} AND deletedAt IS NULL
+      AND ${condition} ${byDraft ? `AND draftId IN ${LIST}` : ''}
+    GROUP BY projectId, readerId, draftId, sectionId, readAll`,
+    [
+      catalog.projects.map(project => project.id),
+      ...(byDraft ? [draft] : []),
+    ].map(list => JSON.stringify(list)),
+  );
+  return withReaderAndDraft(catalog, rows)
+    .filter(
+      item => allows(draft, item.draft?.id) && allows(reader, item.reader?.id),
+    )
+    .map(item => ({...item, reader: item.reader?.num ?? 0}));
+}
+
+// The readers of any feedback that passes the section, draft and reader filters,
+// whether or not it has notes.
+export async function readRespondents(tx, catalog, filters) {
+  const live = new Set(catalog.section.map(section => section.id));
+  const feedback = await readFeedback(tx, catalog, filters);
+  return feedback
+    .filter(({sectionId}) =>
+      allows(filters.section, live.has(sectionId) ? sectionId : null),
+    )
+    .map(item => item.reader);
+}
+
 // Who read what, as the feedback itself records it, notes aside. It heeds the
 // draft and reader filters. A section is a catalog's entry, or null for "No
 // section", and a reader is a `num`, or 0 for the unknown one.
 export async function readCoverage(tx, catalog, filters) {
-  const rows = await tx.all(
-    `SELECT projectId, readerId, draftId, sectionId, readAll, max(id) AS id
-    FROM sessions WHERE projectId IN ${LIST} AND deletedAt IS NULL
-    GROUP BY projectId, readerId, draftId, sectionId, readAll`,
-    [JSON.stringify(catalog.projects.map(project => project.id))],
+  const feedback = await readFeedback(
+    tx,
+    catalog,
+    filters,
+    '(readAll OR sectionId IS NOT NULL)',
   );
-  const feedback = withReaderAndDraft(catalog, rows)
-    .filter(({draft}) => allows(filters.draft, draft?.id))
-    .filter(({reader}) => allows(filters.reader, reader?.id))
-    .map(item => ({...item, reader: item.reader?.num ?? 0}));
   const readings = feedback.filter(item => item.readAll);
   const everyone = new Set(readings.map(item => item.reader));
   const wholeDrafts = new Set(readings.map(item => item.draft));
@@ -81,18 +111,8 @@ export async function readCoverage(tx, catalog, filters) {
     isReadWhole: draft => wholeDrafts.has(draft),
     // Those whose reading of a whole draft passes a section filter.
     wholeReaders,
-    // They, and those with any other feedback that passes it.
-    readers: (sectionIds = []) => [
-      ...wholeReaders(sectionIds),
-      ...feedback
-        .filter(item => allows(sectionIds, item.sectionId))
-        .map(item => item.reader),
-    ],
     // Whether a feedback is set to this section, or a whole reading covers it.
-    // In a work with no sections, any feedback reads the whole.
     isRead: section =>
-      countWholeReaders(section) > 0 ||
-      chosen.has(section?.id) ||
-      (catalog.section.length === 0 && feedback.length > 0),
+      countWholeReaders(section) > 0 || chosen.has(section?.id),
   };
 }

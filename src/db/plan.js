@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import {FACETS, liveFilters, NO_FILTERS} from '../rules/filters';
 import {readAgreement} from './agreement';
 import {readCatalog} from './catalog';
-import {readCoverage} from './coverage';
+import {readRespondents} from './coverage';
 import {readNoteList} from './note_list';
 
 const EVERY_NOTE = 2 ** 31;
@@ -23,8 +23,7 @@ export async function readPlan(tx, {limit = EVERY_NOTE, ...view}) {
       within: {status},
       count: limit,
     });
-  const everyone = await readCoverage(tx, catalog, NO_FILTERS);
-  const readers = new Set(everyone.readers());
+  const readers = new Set(await readRespondents(tx, catalog, NO_FILTERS));
   return {
     title: catalog.project?.title ?? '',
     withSubprojects: catalog.projects.length > 1,
