@@ -95,6 +95,7 @@ test('a keyboard’s correction is not taken for a paste, and a second tap opens
 test('a screen reader hears once that a line is too long', async () => {
   await openNewProject();
   await startFeedback('Reader A');
+  await type('Note 1', 'a'.repeat(280));
   AccessibilityInfo.announceForAccessibility.mockClear();
   await type('Note 1', 'a'.repeat(281));
   await type('Note 1', 'a'.repeat(282));

@@ -138,7 +138,7 @@ export async function followReader(tx, sessionId, fileId, {readerId, draftId}) {
 }
 
 // A file that was labelled as its feedback is stays so when that is corrected.
-async function correctFile(tx, form, original) {
+export async function correctFile(tx, form, original) {
   const file = await liveRow(tx, 'files', form.fileId);
   if (file?.readerId === original.readerId) {
     await followReader(tx, original.id, file.id, {
