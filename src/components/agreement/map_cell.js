@@ -43,7 +43,7 @@ export default memo(function MapCell({column, row, most, onOpen}) {
         </AppText>
       )}
       {liked > 0 && (
-        <View style={styles.liked}>
+        <View aria-hidden style={styles.liked}>
           <Icon isFilled name="praise" tone="praise" size={10} />
           <AppText type="small" tone="praise" style={styles.likedCount}>
             {liked}

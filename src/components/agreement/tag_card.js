@@ -26,11 +26,16 @@ const MOST_NAMES = 8;
 // What the readers said, who they are and where it applies.
 function Evidence({card, agreement: {rows, silent, sectionsChosen}}) {
   const styles = useStyles();
-  const {tag, quote, raisers, likers} = card;
+  const {tag, quote, isHigh, raisers, likers} = card;
   const places = placesOf(card, rows);
   return (
     <>
       <AppText numberOfLines={tag.fix ? 1 : 2} style={styles.quote}>
+        {isHigh && (
+          <AppText type="strong" tone="danger">
+            {t('agreement.high')}{' '}
+          </AppText>
+        )}
         {quoted(quote)}
       </AppText>
       <Fact icon="readers" numberOfLines={2}>
@@ -90,7 +95,6 @@ export default memo(function TagCard({card, agreement, onOpen}) {
         [notes, t('count.open', {count: card.open})],
       ];
   const praise = isWorking ? [] : praiseTexts(card);
-  const high = card.isHigh && t('priority.named', {name: t('priority.high')});
   const openNotes = () => onOpen({tag: tag.id});
 
   return (
@@ -98,18 +102,10 @@ export default memo(function TagCard({card, agreement, onOpen}) {
       style={[isQuiet && styles.quiet, isUntagged && styles.untagged]}
       onPress={openNotes}>
       <Touchable
-        label={[name, ...share, ...counts, ...praise, high]
-          .filter(Boolean)
-          .join(', ')}
+        label={[name, ...share, ...counts, ...praise].join(', ')}
         onPress={openNotes}>
         <View style={TITLE_LINE}>
-          <TagTitle name={name} color={tag.color}>
-            {high && (
-              <Fact icon="priority" type="label" tone="danger">
-                {t('priority.high')}
-              </Fact>
-            )}
-          </TagTitle>
+          <TagTitle name={name} color={tag.color} />
           <AppText
             type="strong"
             tone={isQuiet ? 'muted' : (isWorking && 'praise') || 'text'}>

@@ -11,14 +11,13 @@ export const TITLE_LINE = {
   columnGap: 12,
 };
 
-export default function TagTitle({name, color, children}) {
+export default function TagTitle({name, color}) {
   return (
     <View style={styles.tag}>
       {color && <ColorDot color={color} />}
       <AppText type="title" style={styles.name}>
         {name}
       </AppText>
-      {children}
     </View>
   );
 }
