@@ -1,7 +1,10 @@
 import range from 'lodash/range';
+import {saveRows} from '../../src/db/core/write';
 import {readOutline} from '../../src/db/outline';
-import {addSections, moveSection} from '../../src/db/sections';
+import {readProjects} from '../../src/db/projects';
+import {addSections, insertSections, moveSection} from '../../src/db/sections';
 import {SECTION_NAMES} from '../../src/intake/section_names';
+import {entryName} from '../../src/utils/entry_name';
 import {openNovel} from '../support/novel';
 
 const outlineOf = async novel =>
@@ -67,4 +70,78 @@ test.each([
 ])('adding by %s, case %#', (way, typed, expected) => {
   const {names, problem} = SECTION_NAMES[way](typed);
   expect(problem?.reason ?? names).toEqual(expected);
+});
+
+test('sections go into several gaps at once, and one Undo removes them', async () => {
+  const novel = await openNovel({sections: ['B', 'D']});
+  const {undo} = await novel.db.change(tx =>
+    insertSections(tx, novel.projectId, [
+      {name: 'A', index: 0},
+      {name: 'C', index: 1},
+      {name: 'E', index: 9},
+      {name: 'F'},
+    ]),
+  );
+  expect(await outlineOf(novel)).toEqual(
+    [...'ABCDEF'].map(name => `${name} 0`),
+  );
+  await undo();
+  expect(await outlineOf(novel)).toEqual(['B 0', 'D 0']);
+});
+
+test('a move to the same place changes nothing', async () => {
+  const novel = await openNovel({sections: ['A', 'B', 'C']});
+  await novel.run(tx => addSections(tx, novel.projectId, ['D', 'E'], 1));
+  expect(
+    await novel.db.change(tx =>
+      moveSection(tx, novel.projectId, novel.ids.A, 0),
+    ),
+  ).toMatchObject({isEmpty: true});
+});
+
+test.each([
+  [
+    ['Part One', 'Chapter 1', 'Storm', 'Chapter 2', 'Part Two', 'chapter 2'],
+    [
+      'Part One',
+      'Chapter 1',
+      'Storm',
+      'Chapter 2 (Part One)',
+      'Part Two',
+      'chapter 2 (Part Two)',
+    ],
+  ],
+  [
+    ['Aside', 'Storm', 'Aside', 'Calm', 'Aside'],
+    ['Aside', 'Storm', 'Aside (after Storm)', 'Calm', 'Aside (after Calm)'],
+  ],
+  [
+    ['Storm', 'Aside', 'Aside'],
+    ['Storm', 'Aside', 'Aside (2)'],
+  ],
+])('sections of one name are told apart in %j', async (sections, names) => {
+  const novel = await openNovel({sections});
+  const entries = await novel.read(readOutline, {facet: 'section'});
+  expect(entries.map(entry => entryName('section', entry))).toEqual(names);
+});
+
+test('praise is not open, and what won’t change is not complete', async () => {
+  const novel = await openNovel({sections: ['A']});
+  await novel.add('Reader A', Array(4).fill({section: 'A'}));
+  const [liked, declined, complete] = await novel.noteIds();
+  const closed = {status: 'complete', completedAt: '2027-01-06T00:00:00.000Z'};
+  await novel.run(tx =>
+    saveRows(tx, 'notes', [
+      {id: liked, praise: true},
+      {id: declined, ...closed, declined: true},
+      {id: complete, ...closed},
+    ]),
+  );
+  const counts = {notes: 4, open: 1, praise: 1};
+  expect(await novel.read(readOutline, {facet: 'section'})).toMatchObject([
+    counts,
+  ]);
+  expect(await novel.read(readProjects)).toMatchObject([
+    {...counts, complete: 1, declined: 1},
+  ]);
 });

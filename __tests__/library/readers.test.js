@@ -1,12 +1,18 @@
 import {saveFormEdits} from '../../src/db/core/form_edits';
+import {liveRow} from '../../src/db/core/rows';
+import {saveRows} from '../../src/db/core/write';
 import {readCatalog} from '../../src/db/catalog';
 import {feedbackOf} from '../../src/db/feedback';
 import {deleteProject} from '../../src/db/projects';
 import {
   countNotesOfReader,
+  createReader,
   deleteReader,
+  mergeReaders,
+  readFeedbackOfReader,
   readReaders,
 } from '../../src/db/readers';
+import {ownName} from '../../src/utils/entry_name';
 import {openNovel} from '../support/novel';
 
 // Reader B has notes in a novel, its subproject and a second project.
@@ -80,4 +86,56 @@ test('saving a profile that was deleted meanwhile keeps what was typed', async (
   expect(await novel.read(readReaders)).toContainEqual(
     expect.objectContaining({phone: '+1 (555) 0100', notes: 3}),
   );
+});
+
+describe('two readers of one name', () => {
+  async function openWithNamesake(details) {
+    const {novel, story, readerId} = await openShelf();
+    const twinId = await novel.run(async tx => {
+      await saveRows(tx, 'readers', [
+        {id: readerId, email: 'b@example.com', info: 'Quick'},
+      ]);
+      return createReader(tx, {name: 'reader  b', ...details});
+    });
+    await novel.add(null, [{}], {readerId: twinId, sourceText: 'Too slow.'});
+    return {novel, story, readerId, twinId};
+  }
+
+  test('merge into one, losing no detail, and Undo parts them', async () => {
+    const {novel, readerId, twinId} = await openWithNamesake({
+      email: 'work@example.com',
+      phone: '555',
+      info: 'Blunt',
+    });
+    const before = await novel.read(readReaders);
+    expect(before.map(ownName)).toEqual(
+      expect.arrayContaining(['Reader B', 'reader  b (2)']),
+    );
+    const {undo} = await novel.db.change(tx =>
+      mergeReaders(tx, twinId, readerId),
+    );
+    expect(await readersOfNotes(novel)).toEqual(Array(4).fill('Reader B'));
+    expect(
+      await novel.read(tx => liveRow(tx, 'readers', readerId)),
+    ).toMatchObject({
+      email: 'b@example.com',
+      phone: '555',
+      info: 'Quick\nBlunt\nwork@example.com',
+    });
+    expect(
+      await novel.read(readFeedbackOfReader, {readerId, limit: 2}),
+    ).toMatchObject([{sourceText: 'Too slow.'}, {sourceText: ''}]);
+    await undo();
+    expect(await novel.read(readReaders)).toEqual(before);
+  });
+
+  test('stay two if the notes about them would not fit', async () => {
+    const {novel, readerId, twinId} = await openWithNamesake({
+      info: 'x'.repeat(1000),
+    });
+    await expect(
+      novel.run(tx => mergeReaders(tx, twinId, readerId)),
+    ).rejects.toMatchObject({code: 'reader_info_too_long'});
+    expect(await novel.read(readReaders)).toHaveLength(4);
+  });
 });

@@ -45,3 +45,30 @@ test('a tab may stand before a chapter’s own number', () => {
 test('blank text has no names', () => {
   expect(splitIntoNames(' \n\n')).toEqual([]);
 });
+
+test.each([
+  ['Chapter 2: Rain      14', 'Chapter 2: Rain'],
+  ['Chapter 3: Snow...27', 'Chapter 3: Snow'],
+  ['Chapter 4: Hail…31', 'Chapter 4: Hail'],
+  ['Thaw\tp. 40', 'Thaw'],
+  ['Preface\u00a0\u00a0\u00a0\u00a0xi', 'Preface'],
+  ['Chapter      5', 'Chapter 5'],
+  ['Room  101', 'Room 101'],
+])('reads the line %s', (line, name) => {
+  expect(splitIntoNames(line)).toEqual([name]);
+});
+
+test('page numbers after one space show by rising down the list', () => {
+  expect(
+    splitIntoNames('Part One\nChapter 1 3\nRoom 101 14\n1987  27'),
+  ).toEqual(['Part One', 'Chapter 1', 'Room 101', '1987']);
+});
+
+test.each([
+  [['Day 1', 'Day 9', 'Day 40']],
+  [['Spring 1987', 'Summer 1990', 'Winter 1999']],
+  [['Verse 1', 'Chorus 1', 'Verse 2', 'Bridge 2']],
+  [['Catch 22', 'Room 101', 'Apollo 13']],
+])('%j has no page numbers', names => {
+  expect(splitIntoNames(names.join('\n'))).toEqual(names);
+});

@@ -7,10 +7,24 @@ import {removeInto} from './merges';
 
 const currentOf = drafts => drafts.find(draft => draft.isCurrent)?.id;
 
-// Every action writes numbers and flags as they should now show, which also
-// ends any disagreement that two devices left behind.
+// Of several flagged drafts the latest written is current, so writing one whose
+// flag two devices left stale would make it current. This clears such flags
+// first, and keeps Undo from setting them again.
+async function clearStaleFlags(tx, drafts) {
+  await saveRows(
+    {...tx, reversals: []},
+    'drafts',
+    drafts
+      .filter(draft => !draft.isCurrent)
+      .map(({id}) => ({id, isCurrent: false})),
+  );
+}
+
+// Gives each draft the number and flag that it should show. Only those that
+// differ are written.
 async function rewriteDrafts(tx, projectId, edit) {
   const drafts = await draftsOf(tx, projectId);
+  await clearStaleFlags(tx, drafts);
   const {list, currentId = currentOf(drafts)} = edit(
     drafts.map(({id}) => ({id})),
   );
@@ -37,12 +51,21 @@ export async function addDraft(tx, projectId, label) {
 export const makeDraftCurrent = (tx, projectId, id) =>
   rewriteDrafts(tx, projectId, list => ({list, currentId: id}));
 
-// The new stamp must not make it current, should it have a stale flag.
-export async function renameDraft(tx, draft, label) {
-  const currentId = currentOf(await draftsOf(tx, draft.projectId));
-  await saveName(tx, 'draft', draft, label);
-  await makeDraftCurrent(tx, draft.projectId, currentId);
+// Each is `{entry, name}`: a draft as it was seen, and its new label. One that
+// was deleted meanwhile comes back, but not as the current one.
+export async function renameDrafts(tx, renames) {
+  const currentId = currentOf(await draftsOf(tx, renames[0].entry.projectId));
+  await clearStaleFlags(
+    tx,
+    renames.map(({entry: {id}}) => ({id, isCurrent: id === currentId})),
+  );
+  for (const {entry, name} of renames) {
+    await saveName(tx, 'draft', entry, name);
+  }
 }
+
+export const renameDraft = (tx, entry, name) =>
+  renameDrafts(tx, [{entry, name}]);
 
 export const moveDraft = (tx, projectId, id, index) =>
   rewriteDrafts(tx, projectId, drafts => {

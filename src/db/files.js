@@ -1,5 +1,6 @@
 import {keepingExtension} from '../device/file_names';
-import {cleanText} from '../rules/text';
+import {LIMITS} from '../rules/limits';
+import {cleanText, textLength} from '../rules/text';
 import {codedError} from '../utils/errors';
 import {tellApart} from '../utils/namesakes';
 import {byName} from '../utils/search_text';
@@ -56,8 +57,14 @@ export async function addFile(tx, {localPath, ...file}) {
   await setLocalPath(tx, file.id, localPath);
 }
 
-export const renameFile = (tx, file, name) =>
-  saveName(tx, 'file', file, keepingExtension(file, cleanText(name)));
+export async function renameFile(tx, file, typed) {
+  const name = keepingExtension(file, cleanText(typed));
+  const fits = text => textLength(text) <= LIMITS.fileName;
+  if (fits(typed) && !fits(name)) {
+    throw codedError('no_room_for_extension');
+  }
+  await saveName(tx, 'file', file, name);
+}
 
 // For `kind`, `readerId` and `draftId`.
 export const updateFile = (tx, id, fields) =>

@@ -1,5 +1,7 @@
+import sumBy from 'lodash/sumBy';
 import {v7 as newId} from 'uuid';
 import {LIMITS} from '../rules/limits';
+import {STATE, STATES} from '../rules/note_states';
 import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
 import {PROJECT_SHOWS} from './catalog';
@@ -19,13 +21,16 @@ const CHILD_TABLES = [
 const latestIn = table =>
   `coalesce((SELECT max(updatedAt) FROM ${table} WHERE projectId = p.id), '')`;
 
+const countOf = state =>
+  `sum((SELECT count(*) FROM placements
+    WHERE project = p.num AND p.deletedAt IS NULL AND state = ${STATE[state]})) AS ${state}`;
+
 // A project's figures take in its subprojects', since they are deleted with it.
 export async function readProjects(tx, {parentId = null} = {}) {
   const rows = await tx.all(
     `SELECT top.id, top.title, top.description, top.archived,
       sum(p.deletedAt IS NULL AND p.id <> top.id) AS subprojects,
-      sum((SELECT count(*) FROM placements WHERE project = p.num AND p.deletedAt IS NULL)) AS notes,
-      sum((SELECT count(*) FROM placements WHERE project = p.num AND p.deletedAt IS NULL AND state = 1)) AS complete,
+      ${STATES.map(countOf).join(', ')},
       sum((SELECT count(*) FROM files WHERE projectId = p.id AND p.deletedAt IS NULL AND deletedAt IS NULL)) AS files,
       max(max(p.updatedAt, ${CHILD_TABLES.map(latestIn).join(', ')})) AS changedAt
     FROM projects top JOIN projects p ON top.id IN (p.id, p.parentId)
@@ -36,7 +41,7 @@ export async function readProjects(tx, {parentId = null} = {}) {
   return rows.map(row => ({
     ...row,
     archived: row.archived === 1,
-    open: row.notes - row.complete,
+    notes: sumBy(STATES, state => row[state]),
   }));
 }
 

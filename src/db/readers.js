@@ -1,11 +1,16 @@
 import keyBy from 'lodash/keyBy';
+import uniq from 'lodash/uniq';
 import {v7 as newId} from 'uuid';
-import {cleanText} from '../rules/text';
+import {LIMITS} from '../rules/limits';
+import {cleanText, textLength} from '../rules/text';
+import {codedError} from '../utils/errors';
+import {tellApart} from '../utils/namesakes';
 import {byName} from '../utils/search_text';
-import {PROJECT_SHOWS, readCatalog} from './catalog';
+import {PROJECT_SHOWS, readCatalog, withReaderAndDraft} from './catalog';
 import {noteConditions} from './conditions';
-import {LIST} from './core/rows';
+import {LIST, liveRow} from './core/rows';
 import {deleteRows, saveRows} from './core/write';
+import {removeInto} from './merges';
 
 // Readers belong to the owner. A project's own are those whom its feedback or
 // files name, subprojects included.
@@ -27,7 +32,7 @@ export async function readReaders(tx, {projectId}) {
     ),
     'reader',
   );
-  return byName(readers).map(({num, ...reader}) => ({
+  return tellApart(byName(readers)).map(({num, ...reader}) => ({
     ...reader,
     isInProject: reader.isInProject === 1,
     notes: counts[num]?.notes ?? 0,
@@ -43,6 +48,42 @@ export async function createReader(
     {id, name: cleanText(name), email, phone, info},
   ]);
   return id;
+}
+
+// A reader's latest feedback in a project and its subprojects, up to `limit`,
+// each with its original text.
+export async function readFeedbackOfReader(tx, {projectId, readerId, limit}) {
+  const catalog = await readCatalog(tx, {projectId, withSubprojects: true});
+  const rows = await tx.all(
+    `SELECT id, projectId, readerId, draftId, receivedOn, sourceText FROM sessions
+    WHERE readerId = ? AND projectId IN ${LIST} AND deletedAt IS NULL
+    ORDER BY receivedOn DESC, id DESC LIMIT ?`,
+    [readerId, JSON.stringify(catalog.projects.map(({id}) => id)), limit],
+  );
+  return withReaderAndDraft(catalog, rows);
+}
+
+// Makes two readers one. A contact detail that has no field left goes into the
+// notes about them.
+export async function mergeReaders(tx, id, homeId) {
+  const from = await liveRow(tx, 'readers', id);
+  const home = await liveRow(tx, 'readers', homeId);
+  if (!from || !home) {
+    throw codedError('reader_gone');
+  }
+  const email = home.email || from.email;
+  const phone = home.phone || from.phone;
+  const spare = [from.email, from.phone].filter(
+    detail => detail !== email && detail !== phone,
+  );
+  const info = uniq([home.info, from.info, ...spare])
+    .filter(Boolean)
+    .join('\n');
+  if (textLength(info) > LIMITS.readerInfo) {
+    throw codedError('reader_info_too_long');
+  }
+  await saveRows(tx, 'readers', [{id: homeId, email, phone, info}]);
+  await removeInto(tx, 'readers', id, homeId);
 }
 
 const FEEDBACK_OF_READER = `SELECT s.id FROM sessions s CROSS JOIN projects p ON p.id = s.projectId

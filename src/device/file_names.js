@@ -48,7 +48,7 @@ export function keepingExtension(file, name) {
   const opensAs = extensionFor({name, mimeType: file.mimeType});
   return [opensAs, splitName(name).extension.toLowerCase()].includes(extension)
     ? name
-    : firstCharacters(name, LIMITS.fileName - extension.length) + extension;
+    : name && name + extension;
 }
 
 // A name for a file that leaves the app. Android reads a path as a URI, so

@@ -8,6 +8,7 @@ import LinkRow from '../cells/link_row';
 import AppText from '../common/app_text';
 import Segments from '../common/segments';
 import {pickEntry} from '../sheets/pickers';
+import WordOffer from '../word/word_offer';
 import {formatSize, whenAdded} from './file_text';
 import OpenFileButton from './open_file_button';
 
@@ -30,6 +31,7 @@ export default function FileProperties({file}) {
           {formatSize(file.sizeBytes)} · {whenAdded(file)}
         </AppText>
       </View>
+      <WordOffer file={file} />
       <OpenFileButton fileId={file.id} title={t('files.open')} />
       <View>
         <Segments

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {entryName} from '../../utils/entry_name';
+import {ownName} from '../../utils/entry_name';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import Row from '../cells/row';
@@ -9,7 +9,7 @@ import {describeFile, shortName} from './file_text';
 export default function FileRow({file}) {
   const navigation = useNavigation();
   const {id: fileId, projectId} = file;
-  const name = entryName('file', file);
+  const name = ownName(file);
   const actions = fileActions(file);
   return (
     <ActionRow id={fileId} name={name} actions={actions}>

@@ -1,14 +1,14 @@
 import prettyBytes from 'pretty-bytes';
 import {t} from '../../locales/i18n';
 import {formatMoment} from '../../utils/dates';
-import {entryName} from '../../utils/entry_name';
+import {ownName} from '../../utils/entry_name';
 
 const HEAD = 45;
 const TAIL = 14;
 
 // For rows. The end stays, since versions of a file often differ only there.
 export function shortName(file) {
-  const name = entryName('file', file);
+  const name = ownName(file);
   const characters = Array.from(name);
   return characters.length > HEAD + TAIL + 1
     ? [...characters.slice(0, HEAD), '…', ...characters.slice(-TAIL)].join('')
@@ -27,8 +27,8 @@ export const whenAdded = ({id}) =>
 
 export const describeFile = file =>
   [
-    file.reader && entryName('reader', file.reader),
-    file.draft && entryName('draft', file.draft),
+    file.reader && ownName(file.reader),
+    file.draft && ownName(file.draft),
     formatSize(file.sizeBytes),
     file.hasNamesake && whenAdded(file),
     file.notes > 0 && t('count.notes', {count: file.notes}),

@@ -7,24 +7,34 @@ import AppText from '../common/app_text';
 import Meter from '../common/meter';
 
 // A phone's copy reports nothing until it ends, so there is a spinner too.
-export default observer(function ImportProgress({projectId, style}) {
+export function ProgressRow({title, percent, style}) {
   const colors = useColors();
-  return FileImports.runningIn(projectId).map(([id, {name, percent}]) => (
+  return (
     <View
-      key={id}
       accessible
       role="progressbar"
-      aria-label={t('files.importing', {name})}
+      aria-label={title}
       aria-valuenow={percent}
       style={[styles.row, style]}>
       <ActivityIndicator aria-hidden color={colors.accent} />
       <View style={styles.texts}>
         <AppText type="detail" numberOfLines={1}>
-          {t('files.importing', {name})}
+          {title}
         </AppText>
         <Meter percent={percent} />
       </View>
     </View>
+  );
+}
+
+export default observer(function ImportProgress({projectId, style}) {
+  return FileImports.runningIn(projectId).map(([id, {name, percent}]) => (
+    <ProgressRow
+      key={id}
+      title={t('files.importing', {name})}
+      percent={percent}
+      style={style}
+    />
   ));
 });
 

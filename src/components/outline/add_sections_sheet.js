@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {addSections} from '../../db/sections';
-import {t} from '../../locales/i18n';
-import {change} from '../../stores/changes';
+import {missingSections} from '../../intake/missing_sections';
 import {SECTION_NAMES} from '../../intake/section_names';
+import {t} from '../../locales/i18n';
+import {placeSections} from '../../stores/use_cases/outline';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Field from '../common/field';
@@ -14,8 +14,10 @@ import {useSheetSubmit} from '../sheets/use_sheet_submit';
 
 const USUAL_RUN = 30;
 
-// `index` is where they go, and `count` is how many sections there are now.
-export default function AddSectionsSheet({projectId, index, count}) {
+// `existing` has the names of the sections so far. New ones go at `index`, or
+// else where a list has them among those.
+export default function AddSectionsSheet({projectId, index, existing}) {
+  const count = existing.length;
   const [way, setWay] = useState('one');
   const [typed, setTyped] = useState({
     name: '',
@@ -25,8 +27,21 @@ export default function AddSectionsSheet({projectId, index, count}) {
     to: String(count < USUAL_RUN ? USUAL_RUN : count + 10),
   });
   const {names, problem} = SECTION_NAMES[way](typed);
-  const {submit, shownProblem} = useSheetSubmit(problem, () =>
-    change(tx => addSections(tx, projectId, names, index)),
+  const all = names.map(name => ({name, index}));
+  const missing = missingSections(names, existing).map(addition => ({
+    ...addition,
+    index: index ?? addition.index,
+  }));
+  const repeated = names.length - missing.length;
+  // A second "Chapter 8" or "Interlude" is typed on purpose.
+  const isOne = way === 'one';
+  const additions = isOne ? all : missing;
+  const {submit, shownProblem} = useSheetSubmit(
+    problem ?? (additions.length === 0 ? {reason: 'all_exist'} : null),
+    () => placeSections(projectId, additions),
+  );
+  const {submit: submitAll} = useSheetSubmit(problem, () =>
+    placeSections(projectId, all),
   );
 
   const fieldFor = (field, label, props) => (
@@ -85,15 +100,35 @@ export default function AddSectionsSheet({projectId, index, count}) {
           }
         }
       />
-      {names.length > 1 && (
-        <AppText type="detail" tone="muted">
-          {t('outline.adding.preview', {first: names[0], last: names.at(-1)})}
+      {repeated > 0 && (
+        <AppText role="status">
+          {t(`outline.adding.${isOne ? 'namesake' : 'existing'}`, {
+            count: repeated,
+          })}
         </AppText>
       )}
-      <Button
-        title={t('outline.adding.submit', {count: names.length})}
-        onPress={submit}
-      />
+      {names.length > 1 && missing.length > 0 && (
+        <AppText type="detail" tone="muted">
+          {t('outline.adding.preview', {
+            count: missing.length,
+            first: missing[0].name,
+            last: missing.at(-1).name,
+          })}
+        </AppText>
+      )}
+      {(additions.length > 0 || repeated === 0) && (
+        <Button
+          title={t('outline.adding.submit', {count: additions.length})}
+          onPress={submit}
+        />
+      )}
+      {repeated > 0 && !isOne && (
+        <Button
+          kind="secondary"
+          title={t('outline.adding.anyway', {count: names.length})}
+          onPress={submitAll}
+        />
+      )}
     </Sheet>
   );
 }

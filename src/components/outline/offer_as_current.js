@@ -1,23 +1,22 @@
-import {readCatalog} from '../../db/catalog';
-import {makeDraftCurrent} from '../../db/drafts';
 import {t} from '../../locales/i18n';
-import {change, readOnce} from '../../stores/changes';
+import {loadCatalog} from '../../stores/use_cases/catalog';
+import {setCurrentDraft} from '../../stores/use_cases/outline';
 import {confirm} from '../sheets/prompts';
 
 // A project's first draft is current by itself, so that one is not asked about.
 export async function offerAsCurrent(projectId, draftId) {
-  const {draft: drafts} = await readOnce(readCatalog, {projectId});
-  const {name, isCurrent} = drafts.find(draft => draft.id === draftId);
+  const {draft: drafts} = await loadCatalog({projectId});
+  const draft = drafts.find(({id}) => id === draftId);
   const isWanted =
-    !isCurrent &&
+    !draft.isCurrent &&
     (await confirm({
-      title: t('outline.offerTitle', {name}),
+      title: t('outline.offerTitle', {name: draft.name}),
       message: t('outline.offerMessage'),
       action: t('outline.makeCurrent'),
       closeTitle: t('outline.notNow'),
       kind: 'primary',
     }));
   if (isWanted) {
-    await change(tx => makeDraftCurrent(tx, projectId, draftId));
+    await setCurrentDraft(draft);
   }
 }

@@ -1,39 +1,25 @@
-import {readCatalog} from '../../db/catalog';
-import {
-  addDraft,
-  deleteDraft,
-  makeDraftCurrent,
-  moveDraft,
-  renameDraft,
-} from '../../db/drafts';
-import {deleteSection, moveSection, renameSection} from '../../db/sections';
+import {nextNumber} from '../../intake/renumber';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS} from '../../rules/tables';
-import {change, readOnce} from '../../stores/changes';
+import {nameKey} from '../../rules/text';
+import {loadCatalog} from '../../stores/use_cases/catalog';
+import {
+  appendDraft,
+  moveEntry,
+  removeEntry,
+  renameEntry,
+  setCurrentDraft,
+} from '../../stores/use_cases/outline';
+import {entryName} from '../../utils/entry_name';
 import {menuAction} from '../cells/menu_action';
+import {finderOf, optionFor} from '../sheets/pickers';
 import {askForText, choose, presentSheet} from '../sheets/prompts';
-import {optionFor} from '../sheets/pickers';
 import {offerAsCurrent} from './offer_as_current';
 
-// `facet` is one of these, and `entry` a row of `readOutline`.
-const KINDS = {
-  section: {
-    move: moveSection,
-    rename: renameSection,
-    remove: deleteSection,
-  },
-  draft: {
-    move: moveDraft,
-    rename: renameDraft,
-    remove: deleteDraft,
-  },
-};
-
+// `facet` is 'section' or 'draft', and `entry` a row of `useOutline`.
 const othersOf = async (facet, {projectId, id}) =>
-  (await readOnce(readCatalog, {projectId}))[facet].filter(
-    other => other.id !== id,
-  );
+  (await loadCatalog({projectId}))[facet].filter(other => other.id !== id);
 
 const askForName = (facet, props) =>
   askForText({
@@ -42,75 +28,84 @@ const askForName = (facet, props) =>
     ...props,
   });
 
+function suggestDraftName(names) {
+  const taken = new Set(names.map(nameKey));
+  const nameFrom = number => {
+    const name = t('outline.draft.suggested', {number});
+    return taken.has(nameKey(name)) ? nameFrom(number + 1) : name;
+  };
+  return nameFrom(nextNumber(names));
+}
+
 // New sections go at `index`, or else last, as a new draft always does.
 export async function addEntries(facet, projectId, index) {
-  const {length: count} = await othersOf(facet, {projectId});
+  const existing = (await othersOf(facet, {projectId})).map(({name}) => name);
   if (facet === 'section') {
-    return presentSheet('addSections', {projectId, index, count});
+    return presentSheet('addSections', {projectId, index, existing});
   }
   const id = await askForName(facet, {
     title: t('outline.draft.add'),
     action: t('action.add'),
-    initial: t('outline.draft.suggested', {number: count + 1}),
-    onSave: label => change(tx => addDraft(tx, projectId, label)),
+    initial: suggestDraftName(existing),
+    onSave: label => appendDraft(projectId, label),
   });
   return id && offerAsCurrent(projectId, id);
 }
 
-export const moveEntry = (facet, {projectId, id}, index) =>
-  change(tx => KINDS[facet].move(tx, projectId, id, index));
-
 async function askForPlace(facet, entry) {
-  const afterOthers = (await othersOf(facet, entry)).map(({name}, at) => ({
+  const others = await othersOf(facet, entry);
+  const find = finderOf(others);
+  const afterOthers = others.map((other, at) => ({
     id: at + 1,
-    title: t('outline.after', {place: at + 2, name}),
+    title: t('outline.after', {place: at + 2, name: entryName(facet, other)}),
   }));
-  const place = await choose({
-    title: t('outline.moveTitle', {name: entry.name}),
+  const index = await choose({
+    title: t('outline.moveTitle', {name: entryName(facet, entry)}),
     options: [{id: 0, title: t('outline.first')}, ...afterOthers],
     chosen: entry.index,
+    // A number alone is a place, and a name is the one to go after.
+    findIds: typed =>
+      /^\d{1,3}\.?$/.test(typed)
+        ? [parseInt(typed, 10) - 1]
+        : find(typed).map(id => 1 + others.findIndex(other => other.id === id)),
+    searchedText: ({id, title}) =>
+      id ? entryName(facet, others[id - 1]) : title,
   });
-  return place !== undefined && moveEntry(facet, entry, place);
+  return index !== undefined && moveEntry(facet, entry, index);
 }
 
 const rename = (facet, entry) =>
   askForName(facet, {
     title: t(`outline.${facet}.rename`),
     initial: entry.name,
-    onSave: name => change(tx => KINDS[facet].rename(tx, entry, name)),
+    onSave: name => renameEntry(facet, entry, name),
   });
 
 // A merge is a delete whose notes must go to another section.
-async function removeInto(facet, entry, verb) {
+async function askForHome(facet, entry, verb) {
   const others = await othersOf(facet, entry);
   const nowhere =
     verb === 'delete' ? [{id: NONE, title: t(`none.${facet}`)}] : [];
   const homeId = await choose({
-    title: t(`outline.${verb}Title`, {name: entry.name}),
+    title: t(`outline.${verb}Title`, {name: entryName(facet, entry)}),
     message: t(`outline.${verb}Message`, {count: entry.notes}),
     options: [...nowhere, ...others.map(optionFor)],
+    findIds: finderOf(others),
   });
   if (homeId) {
     const home = others.find(other => other.id === homeId);
-    await change(
-      tx => KINDS[facet].remove(tx, entry.projectId, entry.id, home?.id),
-      {
-        undo: t(`outline.${verb}d`, {name: entry.name, home: home?.name}),
-      },
-    );
+    await removeEntry(facet, entry, home, verb);
   }
 }
 
 export function entryActions(facet, entry) {
-  const {projectId, id, index, isLast} = entry;
+  const {projectId, index, isLast} = entry;
   const isSection = facet === 'section';
   const hasOthers = index > 0 || !isLast;
   return [
     !isSection &&
       !entry.isCurrent &&
-      menuAction('outline.makeCurrent', 'star', () =>
-        change(tx => makeDraftCurrent(tx, projectId, id)),
-      ),
+      menuAction('outline.makeCurrent', 'star', () => setCurrentDraft(entry)),
     menuAction('action.rename', 'edit', () => rename(facet, entry)),
     index > 0 &&
       menuAction('outline.moveUp', 'moveUp', () =>
@@ -133,13 +128,10 @@ export function entryActions(facet, entry) {
     isSection &&
       hasOthers &&
       menuAction('outline.merge', 'merge', () =>
-        removeInto(facet, entry, 'merge'),
+        askForHome(facet, entry, 'merge'),
       ),
-    {
-      ...menuAction('action.delete', 'delete', () =>
-        removeInto(facet, entry, 'delete'),
-      ),
-      isDestructive: true,
-    },
+    menuAction('action.delete', 'delete', () =>
+      askForHome(facet, entry, 'delete'),
+    ),
   ].filter(Boolean);
 }

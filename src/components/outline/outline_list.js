@@ -2,9 +2,10 @@ import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import {numberIn} from '../../intake/name_numbers';
+import {moveEntry} from '../../stores/use_cases/outline';
 import {COLUMN} from '../../theme/metrics';
 import Pages from '../common/pages';
-import {moveEntry} from './outline_actions';
 import OutlineRow from './outline_row';
 
 // Dragging needs every row mounted, so a very long list comes in pages, and a
@@ -12,7 +13,7 @@ import OutlineRow from './outline_row';
 const PAGE = 100;
 const FIRST_ROWS = 14;
 
-export default function OutlineList({projectId, facet, entries}) {
+export default function OutlineList({facet, entries}) {
   const scroller = useAnimatedRef();
   const [page, setPage] = useState(0);
   // A move that fails has to put the dragged row back.
@@ -43,21 +44,30 @@ export default function OutlineList({projectId, facet, entries}) {
     }
   }
 
+  // A bare "1" beside "Draft 2" would contradict it.
+  const showsNumbers =
+    facet === 'draft' &&
+    !entries.some(({name}) => /\d/.test(name) || numberIn(name));
+
   const renderRow = useCallback(
-    ({item}) => <OutlineRow facet={facet} entry={item} />,
-    [facet],
+    ({item}) => (
+      <OutlineRow facet={facet} entry={item} showsNumber={showsNumbers} />
+    ),
+    [facet, showsNumbers],
   );
 
   const drop = useCallback(
     async ({key: id, fromIndex, toIndex}) => {
+      const entry = entries.find(other => other.id === id);
       if (
+        entry &&
         fromIndex !== toIndex &&
-        !(await moveEntry(facet, {projectId, id}, start + toIndex))
+        !(await moveEntry(facet, entry, start + toIndex))
       ) {
         setFailedMoves(failures => failures + 1);
       }
     },
-    [facet, projectId, start],
+    [entries, facet, start],
   );
 
   return (

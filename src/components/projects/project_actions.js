@@ -1,6 +1,6 @@
-import {deleteProject, updateProject} from '../../db/projects';
 import {t} from '../../locales/i18n';
-import {change} from '../../stores/changes';
+import {removeProject, setArchived} from '../../stores/use_cases/projects';
+import {menuAction} from '../cells/menu_action';
 import {confirm} from '../sheets/prompts';
 
 async function remove({id, title, notes, files, subprojects}) {
@@ -19,32 +19,21 @@ async function remove({id, title, notes, files, subprojects}) {
     action: t('action.delete'),
   });
   if (isSure) {
-    await change(tx => deleteProject(tx, id), {
-      undo: t('projects.deleted', {title}),
-    });
+    await removeProject({id, title});
   }
 }
 
-export const editProjectAction = (navigation, id) => ({
-  title: t('projects.edit'),
-  icon: 'edit',
-  onPress: () => navigation.navigate('ProjectForm', {editedId: id}),
-});
+export const editProjectAction = (navigation, id) =>
+  menuAction('projects.edit', 'edit', () =>
+    navigation.navigate('ProjectForm', {editedId: id}),
+  );
 
 export const projectActions = (navigation, project) => [
   editProjectAction(navigation, project.id),
-  {
-    title: t(project.archived ? 'projects.unarchive' : 'projects.archive'),
-    icon: 'archive',
-    onPress: () =>
-      change(tx =>
-        updateProject(tx, project.id, {archived: !project.archived}),
-      ),
-  },
-  {
-    title: t('action.delete'),
-    icon: 'delete',
-    isDestructive: true,
-    onPress: () => remove(project),
-  },
+  menuAction(
+    project.archived ? 'projects.unarchive' : 'projects.archive',
+    'archive',
+    () => setArchived(project, !project.archived),
+  ),
+  menuAction('action.delete', 'delete', () => remove(project)),
 ];

@@ -9,20 +9,25 @@ import {formatMoment} from '../../utils/dates';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import AppText from '../common/app_text';
+import Icon from '../common/icon';
 import Meter from '../common/meter';
 import Touchable from '../common/touchable';
 import {projectActions} from './project_actions';
 
-export default function ProjectCard({project}) {
+export default function ProjectCard({project, hasUnsaved}) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {id, title, description, notes, open, complete} = project;
+  const {id, title, description, notes, open, complete, declined, praise} =
+    project;
   const actions = projectActions(navigation, project);
   const counts = [
     t('count.notes', {count: notes}),
     t('count.open', {count: open}),
     t('count.complete', {count: complete}),
-  ];
+    declined > 0 && t('count.wontChange', {count: declined}),
+    praise > 0 && t('count.praised', {count: praise}),
+  ].filter(Boolean);
+  const unsaved = hasUnsaved && t('projects.unsaved');
   const changed = t('projects.changed', {
     when: formatMoment(project.changedAt),
   });
@@ -31,7 +36,7 @@ export default function ProjectCard({project}) {
       <ActionRow id={id} name={title} actions={actions}>
         <View style={[styles.card, project.archived && styles.archived]}>
           <Touchable
-            label={[title, description, ...counts, changed]
+            label={[title, description, ...counts, unsaved, changed]
               .filter(Boolean)
               .join(', ')}
             style={styles.body}
@@ -40,15 +45,23 @@ export default function ProjectCard({project}) {
             {description !== '' && (
               <AppText numberOfLines={2}>{description}</AppText>
             )}
-            {notes > 0 && (
+            {open + complete > 0 && (
               <Meter
-                percent={percentOf(complete, notes)}
+                percent={percentOf(complete, open + complete)}
                 style={styles.meter}
               />
             )}
             <AppText type="detail" tone="muted">
               {counts.join(' · ')}
             </AppText>
+            {unsaved && (
+              <View style={styles.unsaved}>
+                <Icon name="edit" tone="accentText" size={14} />
+                <AppText type="detail" tone="accentText">
+                  {unsaved}
+                </AppText>
+              </View>
+            )}
             <AppText type="small" tone="muted">
               {changed}
             </AppText>
@@ -65,5 +78,6 @@ const useStyles = themedStyles(colors => ({
   card: {...cardStyle(colors), flexDirection: 'row', alignItems: 'flex-start'},
   archived: {borderColor: colors.border, backgroundColor: colors.strip},
   body: {flex: 1, gap: 3, padding: 12, paddingRight: 0},
+  unsaved: {flexDirection: 'row', alignItems: 'center', gap: 5},
   meter: {height: 6, marginVertical: 5},
 }));

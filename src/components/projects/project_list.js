@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
-import {readProjects} from '../../db/projects';
 import {t} from '../../locales/i18n';
-import {useRead} from '../../stores/use_read';
+import {useProjects} from '../../stores/use_cases/projects';
+import {useProjectsWithUnsavedFeedback} from '../../stores/use_cases/unsaved';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
 import FloatingButton from '../common/floating_button';
@@ -10,7 +10,8 @@ import ProjectCard from './project_card';
 
 // The top-level projects, or one project's subprojects.
 export default function ProjectList({parentId = null, empty, create}) {
-  const projects = useRead(readProjects, {parentId});
+  const projects = useProjects(parentId);
+  const unsavedIds = useProjectsWithUnsavedFeedback();
   if (!projects) {
     return null;
   }
@@ -29,7 +30,12 @@ export default function ProjectList({parentId = null, empty, create}) {
           {items: active},
           {title: t('projects.archived'), items: archived},
         ]}
-        renderRow={project => <ProjectCard project={project} />}
+        renderRow={project => (
+          <ProjectCard
+            project={project}
+            hasUnsaved={unsavedIds.includes(project.id)}
+          />
+        )}
       />
       <FloatingButton {...create} />
     </>

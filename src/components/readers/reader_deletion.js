@@ -1,6 +1,6 @@
-import {countNotesOfReader, deleteReader} from '../../db/readers';
 import {t} from '../../locales/i18n';
-import {change, readOnce} from '../../stores/changes';
+import {loadNoteCounts, removeReader} from '../../stores/use_cases/readers';
+import {ownName} from '../../utils/entry_name';
 import {ask} from '../sheets/prompts';
 
 function askAboutNotes(name, {notes: count, projects}) {
@@ -15,14 +15,12 @@ function askAboutNotes(name, {notes: count, projects}) {
   });
 }
 
-// `commit` works as `change` does, and gives this its result.
-export async function askAndDeleteReader({id, name}, commit = change) {
-  const counts = await readOnce(countNotesOfReader, {readerId: id});
-  const answer = counts.notes > 0 ? await askAboutNotes(name, counts) : 'keep';
+// Resolves to something truthy once the reader is deleted.
+export async function askAndDeleteReader(reader, form) {
+  const counts = await loadNoteCounts(reader.id);
+  const answer =
+    counts.notes > 0 ? await askAboutNotes(ownName(reader), counts) : 'keep';
   return (
-    answer &&
-    commit(tx => deleteReader(tx, id, {withNotes: answer === 'delete'}), {
-      undo: t('readers.deleted'),
-    })
+    answer && removeReader(reader.id, {withNotes: answer === 'delete', form})
   );
 }

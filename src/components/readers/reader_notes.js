@@ -1,8 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {TickedNotes} from '../../stores/models/TickedNotes';
-import {GUTTER} from '../../theme/metrics';
 import GroupHeading from '../cells/group_heading';
 import AppText from '../common/app_text';
 import Page from '../common/page';
@@ -25,7 +24,7 @@ export default function ReaderNotes({projectId, readerId, children}) {
         query={query}
         selection={selection}
         header={
-          <View style={styles.header}>
+          <View>
             {children}
             {heading}
           </View>
@@ -44,5 +43,3 @@ export default function ReaderNotes({projectId, readerId, children}) {
     </>
   );
 }
-
-const styles = StyleSheet.create({header: {paddingTop: GUTTER}});

@@ -1,24 +1,27 @@
 import {useNavigation} from '@react-navigation/native';
 import {t} from '../../locales/i18n';
+import {ownName} from '../../utils/entry_name';
 import ActionRow from '../cells/action_row';
+import {menuAction} from '../cells/menu_action';
 import MoreButton from '../cells/more_button';
 import Row from '../cells/row';
 import {askAndDeleteReader} from './reader_deletion';
+import {askAndMergeReader} from './reader_merging';
 
-export default function ReaderRow({projectId, reader}) {
+export default function ReaderRow({projectId, reader, canMerge}) {
   const navigation = useNavigation();
-  const {id: readerId, name, email, phone, notes, isInProject} = reader;
+  const {id: readerId, email, phone, notes, isInProject} = reader;
+  const name = ownName(reader);
   const open = () =>
     navigation.navigate('ReaderProfile', {projectId, readerId});
   const actions = [
-    {title: t('readers.edit'), icon: 'edit', onPress: open},
-    {
-      title: t('action.delete'),
-      icon: 'delete',
-      isDestructive: true,
-      onPress: () => askAndDeleteReader(reader),
-    },
-  ];
+    menuAction('readers.edit', 'edit', open),
+    canMerge &&
+      menuAction('readers.merge', 'merge', () =>
+        askAndMergeReader(projectId, reader),
+      ),
+    menuAction('action.delete', 'delete', () => askAndDeleteReader(reader)),
+  ].filter(Boolean);
   return (
     <ActionRow id={readerId} name={name} actions={actions}>
       <Row

@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import {useCallback, useState} from 'react';
 import {Platform} from 'react-native';
 import {t} from '../../locales/i18n';
@@ -10,32 +11,55 @@ import OptionList, {LONG_LIST, matchingOptions} from './option_list';
 import Sheet, {useCloseSheet} from './sheet';
 import {useSheetSubmit} from './use_sheet_submit';
 
+// The options that the typed name means outright, then those that hold its words.
+function search({options, findIds, searchedText}, name) {
+  if (name === '') {
+    return {meant: [], matches: options};
+  }
+  const key = nameKey(name);
+  const exact = options.filter(option => nameKey(option.title) === key);
+  const foundIds = new Set(findIds?.(name));
+  const meant = union(
+    exact,
+    options.filter(({id}) => foundIds.has(id)),
+  );
+  const searched = options.map(option => ({
+    title: searchedText?.(option) ?? option.title,
+    option,
+  }));
+  const holding = matchingOptions(searched, name).map(({option}) => option);
+  return {isTaken: exact.length > 0, meant, matches: union(meant, holding)};
+}
+
 // Picks one of `options`. With `adding: {label, table, field, onAdd(name)}`, a
 // name that is not among them can be added, and `onAdd`'s result is the answer.
-export default function ChoiceSheet({title, message, options, chosen, adding}) {
+// `findIds(typed)` gives the options that a name means besides its own title,
+// and `searchedText(option)` is what to search in place of the title.
+export default function ChoiceSheet({title, message, chosen, adding, ...list}) {
+  const {options} = list;
   const close = useCloseSheet();
   const [query, setQuery] = useState('');
   const chosenIds = useCallback(() => [chosen], [chosen]);
   const name = cleanText(query);
-  const matches = matchingOptions(options, query);
-  const named = matches.find(option => nameKey(option.title) === nameKey(name));
-  const isNew = adding && name !== '' && !named;
+  const {isTaken, meant, matches} = search(list, name);
+  const isNew = Boolean(adding) && name !== '' && !isTaken;
   const {submit: add, shownProblem} = useSheetSubmit(
     isNew ? fieldProblem(adding.table, adding.field, name) : null,
     () => adding.onAdd(name),
   );
 
+  // Where the name could mean several, they stay listed for a tap.
   function takeTyped() {
-    const match = named ?? matches[0];
-    if (isNew) {
+    const candidates = meant.length > 0 ? meant : matches;
+    if (isNew && meant.length === 0) {
       add();
-    } else if (name !== '' && match) {
-      close(match.id);
+    } else if (name !== '' && (isTaken || candidates.length === 1)) {
+      close(candidates[0].id);
     }
   }
 
   return (
-    <Sheet title={title} hasList>
+    <Sheet title={title} hasList holdsText={isNew && meant.length === 0}>
       {message && <AppText>{message}</AppText>}
       {(adding || options.length > LONG_LIST) && (
         <Field

@@ -1,26 +1,46 @@
-import {readCatalog} from '../../db/catalog';
-import {addDraft} from '../../db/drafts';
-import {createReader} from '../../db/readers';
-import {addSections} from '../../db/sections';
+import {numberIn} from '../../intake/name_numbers';
+import {sectionFinder} from '../../intake/paste/section_finder';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS, PRIORITIES} from '../../rules/tables';
-import {change, readOnce} from '../../stores/changes';
-import {entryName} from '../../utils/entry_name';
+import {loadCatalog} from '../../stores/use_cases/catalog';
+import {addEntry} from '../../stores/use_cases/outline';
+import {loadReaders} from '../../stores/use_cases/readers';
+import {entryName, ownName} from '../../utils/entry_name';
 import {offerAsCurrent} from '../outline/offer_as_current';
 import {choose} from './prompts';
 
-const ADD = {
-  section: async (tx, projectId, name) =>
-    (await addSections(tx, projectId, [name]))[0],
-  draft: addDraft,
-  reader: (tx, projectId, name) => createReader(tx, {name}),
-};
-
 export const optionFor = entry => ({
   id: entry.id,
-  title: entry.name,
+  title: ownName(entry),
   value: entry.isCurrent ? t('picker.current') : undefined,
+});
+
+// A `findIds` for sections or drafts: "Chapter 5" means "Chapter 5: Low Tide",
+// and so does "5".
+export function finderOf(entries) {
+  const finder = sectionFinder(entries);
+  return typed => {
+    const found = finder.all(typed);
+    return (
+      found.length > 0
+        ? found
+        : entries.filter(({name}) => String(numberIn(name)?.number) === typed)
+    ).map(entry => entry.id);
+  };
+}
+
+// Readers of one name also show what tells a writer which is which.
+export const readerOption = reader => ({
+  ...optionFor(reader),
+  detail: reader.hasNamesake
+    ? [
+        reader.email || reader.phone,
+        t('picker.notesHere', {count: reader.notes}),
+      ]
+        .filter(Boolean)
+        .join(' · ')
+    : undefined,
 });
 
 export const nameIn = (catalog, facet, id) =>
@@ -32,15 +52,21 @@ export const nameIn = (catalog, facet, id) =>
 // Picks a section, draft or reader, or adds one on the spot. Resolves to its id,
 // to null for none, and to undefined if the user backs out.
 export async function pickEntry(facet, projectId, chosenId) {
-  const entries = (await readOnce(readCatalog, {projectId}))[facet];
+  const isReader = facet === 'reader';
+  const entries = (await loadCatalog({projectId}))[facet];
+  const options =
+    isReader && entries.some(entry => entry.hasNamesake)
+      ? (await loadReaders(projectId)).map(readerOption)
+      : entries.map(optionFor);
   const id = await choose({
     title: t(`picker.choose.${facet}`),
-    options: [...entries.map(optionFor), {id: NONE, title: t(`none.${facet}`)}],
+    options: [...options, {id: NONE, title: t(`none.${facet}`)}],
     chosen: chosenId === null ? NONE : chosenId,
+    findIds: isReader ? undefined : finderOf(entries),
     adding: {
       ...NAME_FIELDS[facet],
       label: t(`picker.find.${facet}`),
-      onAdd: name => change(tx => ADD[facet](tx, projectId, name)),
+      onAdd: name => addEntry(facet, projectId, name),
     },
   });
   if (id === NONE) {

@@ -7,15 +7,15 @@ import Segments from '../../components/common/segments';
 import HeaderOptions from '../../components/header/header_options';
 import {addEntries} from '../../components/outline/outline_actions';
 import OutlineList from '../../components/outline/outline_list';
-import {readOutline} from '../../db/outline';
+import RenumberBar from '../../components/outline/renumber_bar';
 import {t} from '../../locales/i18n';
-import {useRead} from '../../stores/use_read';
+import {useOutline} from '../../stores/use_cases/outline';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 
 const FACETS = ['section', 'draft'];
 
 function Entries({projectId, facet}) {
-  const entries = useRead(readOutline, {projectId, facet});
+  const entries = useOutline(projectId, facet);
   if (!entries) {
     return null;
   }
@@ -33,7 +33,8 @@ function Entries({projectId, facet}) {
   ) : (
     <>
       <FloatingButton {...add} />
-      <OutlineList projectId={projectId} facet={facet} entries={entries} />
+      <RenumberBar facet={facet} entries={entries} />
+      <OutlineList facet={facet} entries={entries} />
     </>
   );
 }
@@ -61,6 +62,6 @@ export default function Outline({route}) {
 }
 
 const styles = StyleSheet.create({
-  facets: {...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 10},
+  facets: {...COLUMN, paddingHorizontal: GUTTER, paddingTop: 10},
   entries: {flex: 1},
 });

@@ -3,43 +3,25 @@ import Field from '../../components/common/field';
 import Page from '../../components/common/page';
 import UnsavedBanner from '../../components/common/unsaved_banner';
 import FormHeader from '../../components/header/form_header';
-import {liveRow} from '../../db/core/rows';
-import {createProject, isAtFreeLimit} from '../../db/projects';
 import {t} from '../../locales/i18n';
-import {readOnce} from '../../stores/changes';
-import {textForm} from '../../stores/models/TextForm';
-import Premium from '../../stores/Premium';
-import {useForm} from '../../stores/use_form';
-
-const Form = textForm('projects', ['title', 'description']);
+import {
+  needsPremiumToCreate,
+  saveProject,
+  useProjectForm,
+} from '../../stores/use_cases/projects';
 
 export default observer(function ProjectForm({navigation, route}) {
   const {editedId, parentId = null} = route.params ?? {};
-  const form = useForm(
-    Form,
-    `project:${editedId ?? `in ${parentId}`}`,
-    async tx => ({
-      original: editedId ? await liveRow(tx, 'projects', editedId) : null,
-    }),
-  );
+  const form = useProjectForm({editedId, parentId});
 
   async function save() {
-    // A browser can come here by its address, past the check on Projects.
-    if (
-      form &&
-      !form.original &&
-      !parentId &&
-      !Premium.is_unlocked &&
-      (await readOnce(isAtFreeLimit))
-    ) {
-      return navigation.replace('Premium');
+    if (!form) {
+      return;
     }
-    const done = await form?.submit(tx =>
-      form.original
-        ? form.saveEdits(tx)
-        : createProject(tx, {...form.changes, parentId}),
-    );
-    if (done) {
+    // A browser can come here by its address, past the check on Projects.
+    if (!form.original && !parentId && (await needsPremiumToCreate())) {
+      navigation.replace('Premium');
+    } else if (await saveProject(form, parentId)) {
       navigation.goBack();
     }
   }

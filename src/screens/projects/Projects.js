@@ -1,17 +1,14 @@
 import IconButton from '../../components/common/icon_button';
 import HeaderOptions from '../../components/header/header_options';
 import ProjectList from '../../components/projects/project_list';
-import {isAtFreeLimit} from '../../db/projects';
 import {t} from '../../locales/i18n';
-import {readOnce} from '../../stores/changes';
-import Premium from '../../stores/Premium';
+import {needsPremiumToCreate} from '../../stores/use_cases/projects';
 
 export default function Projects({navigation}) {
-  async function create() {
-    const needsPremium =
-      !Premium.is_unlocked && (await readOnce(isAtFreeLimit));
-    navigation.navigate(needsPremium ? 'Premium' : 'ProjectForm');
-  }
+  const create = async () =>
+    navigation.navigate(
+      (await needsPremiumToCreate()) ? 'Premium' : 'ProjectForm',
+    );
 
   return (
     <>

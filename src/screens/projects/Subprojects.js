@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import EmptyState from '../../components/common/empty_state';
 import ProjectList from '../../components/projects/project_list';
-import {readCatalog} from '../../db/catalog';
 import {t} from '../../locales/i18n';
-import {useRead} from '../../stores/use_read';
+import {useCatalog} from '../../stores/use_cases/catalog';
 
 export default function Subprojects({view}) {
   const navigation = useNavigation();
   const parentId = view.project_id;
-  if (useRead(readCatalog, view.scope)?.project?.parentId) {
+  if (useCatalog(view.scope)?.project?.parentId) {
     return (
       <EmptyState
         icon="subprojects"

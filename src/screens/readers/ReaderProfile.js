@@ -1,41 +1,37 @@
 import {observer} from 'mobx-react';
+import GroupHeading from '../../components/cells/group_heading';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
 import Page from '../../components/common/page';
 import UnsavedBanner from '../../components/common/unsaved_banner';
 import FormHeader from '../../components/header/form_header';
 import {askAndDeleteReader} from '../../components/readers/reader_deletion';
+import ReaderFeedback from '../../components/readers/reader_feedback';
 import ReaderFields from '../../components/readers/reader_fields';
+import {askAndSaveReader} from '../../components/readers/reader_merging';
 import ReaderNotes from '../../components/readers/reader_notes';
-import {liveRow} from '../../db/core/rows';
-import {createReader} from '../../db/readers';
 import {t} from '../../locales/i18n';
-import {textForm} from '../../stores/models/TextForm';
-import {useForm} from '../../stores/use_form';
-
-const Form = textForm('readers', ['name', 'email', 'phone', 'info']);
+import {useReaderForm} from '../../stores/use_cases/readers';
 
 export default observer(function ReaderProfile({navigation, route}) {
   const {projectId, readerId} = route.params;
-  const form = useForm(Form, `reader:${readerId ?? 'new'}`, async tx => ({
-    original: readerId ? await liveRow(tx, 'readers', readerId) : null,
-  }));
+  const form = useReaderForm(readerId);
 
   const leaveIf = done => done && navigation.goBack();
 
   const save = async () =>
-    leaveIf(
-      await form?.submit(tx =>
-        readerId ? form.saveEdits(tx) : createReader(tx, form.changes),
-      ),
-    );
+    leaveIf(form && (await askAndSaveReader(projectId, form)));
 
   const remove = async () =>
-    leaveIf(await askAndDeleteReader(form.original, form.discard));
+    leaveIf(await askAndDeleteReader(form.original, form));
 
   const header = (
     <FormHeader
-      title={t(readerId ? 'readers.profile' : 'readers.new')}
+      title={
+        readerId
+          ? (form?.original?.name ?? t('readers.profile'))
+          : t('readers.new')
+      }
       onSave={save}
     />
   );
@@ -51,12 +47,16 @@ export default observer(function ReaderProfile({navigation, route}) {
       />
     );
   }
-  const fields = <ReaderFields form={form} onSave={save} />;
+  const fields = (
+    <ReaderFields projectId={projectId} form={form} onSave={save} />
+  );
   return (
     <>
       {header}
       {readerId ? (
         <ReaderNotes projectId={projectId} readerId={readerId}>
+          <ReaderFeedback projectId={projectId} readerId={readerId} />
+          <GroupHeading title={t('readers.details')} />
           {fields}
           <Row
             icon="delete"

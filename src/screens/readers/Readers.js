@@ -5,14 +5,13 @@ import EmptyState from '../../components/common/empty_state';
 import FloatingButton from '../../components/common/floating_button';
 import GroupedList from '../../components/common/grouped_list';
 import ReaderRow from '../../components/readers/reader_row';
-import {readReaders} from '../../db/readers';
 import {t} from '../../locales/i18n';
-import {useRead} from '../../stores/use_read';
+import {useReaders} from '../../stores/use_cases/readers';
 
 export default function Readers({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
-  const readers = useRead(readReaders, {projectId});
+  const readers = useReaders(projectId);
   const add = {
     title: t('readers.add'),
     onPress: () => navigation.navigate('ReaderProfile', {projectId}),
@@ -38,7 +37,11 @@ export default function Readers({view}) {
             {title: t('readers.others'), items: others},
           ]}
           renderRow={reader => (
-            <ReaderRow projectId={projectId} reader={reader} />
+            <ReaderRow
+              projectId={projectId}
+              reader={reader}
+              canMerge={readers.length > 1}
+            />
           )}
         />
       </>

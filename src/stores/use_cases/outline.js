@@ -4,14 +4,17 @@ import {
   makeDraftCurrent,
   moveDraft,
   renameDraft,
+  renameDrafts,
 } from '../../db/drafts';
 import {readOutline} from '../../db/outline';
 import {createReader} from '../../db/readers';
 import {
   addSections,
   deleteSection,
+  insertSections,
   moveSection,
   renameSection,
+  renameSections,
 } from '../../db/sections';
 import {t} from '../../locales/i18n';
 import {entryName} from '../../utils/entry_name';
@@ -20,8 +23,18 @@ import {useRead} from '../use_read';
 
 // A `facet` is 'section' or 'draft', and an `entry` is a row of `useOutline`.
 const WRITES = {
-  section: {move: moveSection, rename: renameSection, remove: deleteSection},
-  draft: {move: moveDraft, rename: renameDraft, remove: deleteDraft},
+  section: {
+    move: moveSection,
+    rename: renameSection,
+    renameAll: renameSections,
+    remove: deleteSection,
+  },
+  draft: {
+    move: moveDraft,
+    rename: renameDraft,
+    renameAll: renameDrafts,
+    remove: deleteDraft,
+  },
 };
 
 const ADD = {
@@ -43,15 +56,23 @@ export const addEntry = (facet, projectId, name) =>
 export const addMissingSections = (projectId, names, index) =>
   change(tx => addSections(tx, projectId, names, index));
 
+// Each addition is `{name, index}`, and goes before the section now at `index`.
+export const placeSections = (projectId, additions) =>
+  change(tx => insertSections(tx, projectId, additions), {
+    undo: t('outline.added', {
+      count: additions.length,
+      name: additions[0].name,
+    }),
+  });
+
 export const appendDraft = (projectId, name) =>
   change(tx => addDraft(tx, projectId, name), {
     undo: t('outline.added', {count: 1, name}),
   });
 
-export const setCurrentDraft = (draft, {canUndo = true} = {}) =>
+export const setCurrentDraft = draft =>
   change(tx => makeDraftCurrent(tx, draft.projectId, draft.id), {
-    undo:
-      canUndo && t('outline.madeCurrent', {name: entryName('draft', draft)}),
+    undo: t('outline.madeCurrent', {name: entryName('draft', draft)}),
   });
 
 export const moveEntry = (facet, entry, index) =>
@@ -65,6 +86,12 @@ export const moveEntry = (facet, entry, index) =>
 export const renameEntry = (facet, entry, name) =>
   change(tx => WRITES[facet].rename(tx, entry, name), {
     undo: t('outline.renamed', {name: entryName(facet, entry)}),
+  });
+
+// Each is `{entry, name}`.
+export const renameEntries = (facet, renames) =>
+  change(tx => WRITES[facet].renameAll(tx, renames), {
+    undo: t(`outline.${facet}.renumbered`, {count: renames.length}),
   });
 
 // Its notes go to `home`, if there is one. `verb` is 'merge' or 'delete'.

@@ -37,8 +37,12 @@ export const saveProject = (form, parentId) =>
       : createProject(tx, {...form.changes, parentId}),
   );
 
-export const setArchived = (id, archived) =>
-  change(tx => updateProject(tx, id, {archived}));
+export const setArchived = ({id, title}, archived) =>
+  change(tx => updateProject(tx, id, {archived}), {
+    undo: t(archived ? 'projects.wasArchived' : 'projects.wasUnarchived', {
+      title,
+    }),
+  });
 
 export const removeProject = ({id, title}) =>
   change(tx => deleteProject(tx, id), {undo: t('projects.deleted', {title})});

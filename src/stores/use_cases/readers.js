@@ -3,9 +3,12 @@ import {
   countNotesOfReader,
   createReader,
   deleteReader,
+  mergeReaders,
+  readFeedbackOfReader,
   readReaders,
 } from '../../db/readers';
 import {t} from '../../locales/i18n';
+import {ownName} from '../../utils/entry_name';
 import {change, readOnce} from '../changes';
 import {textForm} from '../models/TextForm';
 import {useForm} from '../use_form';
@@ -18,6 +21,9 @@ export const useReaders = projectId => useRead(readReaders, {projectId});
 
 export const loadReaders = projectId => readOnce(readReaders, {projectId});
 
+export const useFeedbackOfReader = (projectId, readerId, limit) =>
+  useRead(readFeedbackOfReader, {projectId, readerId, limit});
+
 export const loadNoteCounts = readerId =>
   readOnce(countNotesOfReader, {readerId});
 
@@ -26,10 +32,28 @@ export const useReaderForm = readerId =>
     original: readerId ? await liveRow(tx, 'readers', readerId) : null,
   }));
 
-export const saveReader = form =>
-  form.submit(tx =>
-    form.original ? form.saveEdits(tx) : createReader(tx, form.changes),
+const undoOfMerge = home => ({
+  undo: t('readers.merged', {name: ownName(home)}),
+});
+
+async function store(tx, form) {
+  if (!form.original) {
+    return createReader(tx, form.changes);
+  }
+  await form.saveEdits(tx);
+  return form.original.id;
+}
+
+export const saveReader = form => form.submit(tx => store(tx, form));
+
+export const saveReaderInto = (form, home) =>
+  form.submit(
+    async tx => mergeReaders(tx, await store(tx, form), home.id),
+    undoOfMerge(home),
   );
+
+export const mergeReaderInto = (id, home) =>
+  change(tx => mergeReaders(tx, id, home.id), undoOfMerge(home));
 
 // The reader's open `form`, if there is one, is closed by the same change.
 export const removeReader = (id, {withNotes, form}) =>

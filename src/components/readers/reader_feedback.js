@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {t} from '../../locales/i18n';
+import {useFeedbackOfReader} from '../../stores/use_cases/readers';
+import {cardStyle} from '../../theme/card';
+import {themedStyles} from '../../theme/theme';
+import GroupHeading from '../cells/group_heading';
+import AppText from '../common/app_text';
+import Button from '../common/button';
+import FeedbackRow from '../feedback/feedback_row';
+
+const AT_A_TIME = 3;
+const OPENING_LINES = 6;
+const OPENING_LENGTH = 240;
+
+const openingOf = text =>
+  Array.from(text.slice(0, 2 * OPENING_LENGTH))
+    .slice(0, OPENING_LENGTH)
+    .join('')
+    .split('\n', OPENING_LINES)
+    .join('\n');
+
+function OriginalText({text}) {
+  const styles = useStyles();
+  const [isWhole, setIsWhole] = useState(false);
+  const opening = openingOf(text);
+  const isLong = opening !== text;
+  return (
+    <View style={styles.card}>
+      <AppText selectable>
+        {isLong && !isWhole ? `${opening.trimEnd()}…` : text}
+      </AppText>
+      {isLong && (
+        <Button
+          kind="link"
+          title={t(isWhole ? 'readers.showLess' : 'readers.showAll')}
+          aria-expanded={isWhole}
+          onPress={() => setIsWhole(!isWhole)}
+        />
+      )}
+    </View>
+  );
+}
+
+// What a reader sent, in their own words, the latest first.
+export default function ReaderFeedback({projectId, readerId}) {
+  const [count, setCount] = useState(AT_A_TIME);
+  const found = useFeedbackOfReader(projectId, readerId, count + 1) ?? [];
+  return (
+    found.length > 0 && (
+      <View>
+        <GroupHeading title={t('readers.feedback')} />
+        {found.slice(0, count).map(feedback => (
+          <View key={feedback.id}>
+            <FeedbackRow feedback={feedback} />
+            {feedback.sourceText !== '' && (
+              <OriginalText text={feedback.sourceText} />
+            )}
+          </View>
+        ))}
+        {found.length > count && (
+          <Button
+            kind="link"
+            title={t('readers.earlier')}
+            onPress={() => setCount(2 * count)}
+          />
+        )}
+      </View>
+    )
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  card: {...cardStyle(colors), padding: 12, marginBottom: 5},
+}));
