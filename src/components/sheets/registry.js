@@ -2,6 +2,7 @@ import {registerSheet} from 'react-native-actions-sheet';
 import WhoseSheet from '../feedback/whose_sheet';
 import FilterSheet from '../filters/filter_sheet';
 import AddSectionsSheet from '../outline/add_sections_sheet';
+import RenumberSheet from '../outline/renumber_sheet';
 import ActionsSheet from './actions_sheet';
 import ChoiceSheet from './choice_sheet';
 import QuestionSheet from './question_sheet';
@@ -13,6 +14,7 @@ const SHEETS = {
   filter: FilterSheet,
   choice: ChoiceSheet,
   question: QuestionSheet,
+  renumber: RenumberSheet,
   text: TextSheet,
   whose: WhoseSheet,
 };
