@@ -36,6 +36,12 @@ const describeEarlier = (kind, earlier) =>
     text: shorten(earlier.text, LONGEST_QUOTED_COMMENT),
   });
 
+// Looked up once, since a file has hundreds of passages.
+const [BEFORE_PASSAGE, AFTER_PASSAGE] = t('word.context.passage', {
+  text: '\n',
+}).split('\n');
+const quote = passage => BEFORE_PASSAGE + passage + AFTER_PASSAGE;
+
 function toLine(piece, {passage, replyTo, follows}) {
   const {summary, overflow} = splitOverflow(piece);
   const said = [
@@ -43,7 +49,6 @@ function toLine(piece, {passage, replyTo, follows}) {
     describeEarlier('reply', replyTo),
     describeEarlier('follows', follows),
   ].filter(Boolean);
-  const quote = text => t('word.context.passage', {text});
   const room = LIMITS.comment - [...said, quote('')].join('\n\n').length;
   const marked = passage && room > 1 ? [quote(shorten(passage, room))] : [];
   return {

@@ -14,6 +14,11 @@ export function attribute(attributes, name) {
 // A switch is on unless its value says otherwise.
 export const isOn = value => !['0', 'false', 'off'].includes(value);
 
+// Most of a Word file is empty elements that set fonts and spacing. A pattern
+// drops those that nothing reads far sooner than the parser gets through them.
+const emptyElementsBut = names =>
+  new RegExp(`<\\w+:(?!(?:${names.join('|')})[\\s/])\\w+(?:\\s[^<>]*)?/>`, 'g');
+
 // Streams one XML entry of a zip through `handlers`, which are `{open, close,
 // text, skipped}`: the first two by element name, and `skipped` the names of
 // elements whose content is passed over. Resolves to the root's name.
@@ -21,6 +26,7 @@ export async function parseEntry(source, entry, handlers, onBytes) {
   const open = new Map(Object.entries(handlers.open));
   const close = new Map(Object.entries(handlers.close ?? {}));
   const skipped = new Set(handlers.skipped);
+  const unread = emptyElementsBut([...open.keys(), ...close.keys()]);
   let root = null;
   let depth = 0;
   let skipDepth = Infinity;
@@ -53,7 +59,7 @@ export async function parseEntry(source, entry, handlers, onBytes) {
     {xmlMode: true},
   );
   await unpackText(source, entry, (text, bytes) => {
-    parser.write(text);
+    parser.write(root === null ? text : text.replace(unread, ''));
     onBytes?.(bytes);
   });
   // The parser would mend XML that is cut short, and so hide the loss.
