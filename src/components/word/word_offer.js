@@ -15,7 +15,12 @@ export default function WordOffer({file}) {
     });
   return (
     isWordFile(file) && (
-      <Button icon="importFile" title={t('word.import')} onPress={open} />
+      <Button
+        actsOnce
+        icon="importFile"
+        title={t('word.import')}
+        onPress={open}
+      />
     )
   );
 }
