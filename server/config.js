@@ -70,6 +70,8 @@ const ENVIRONMENT = z.object({
     .optional(),
   LOGIN_LIMIT: wholeNumber(1, 1e9).default(10),
   HOURLY_LIMIT: wholeNumber(1, 1e9).default(30),
+  ACCOUNT_ROWS: wholeNumber(1, 1e9).default(2_000_000),
+  ACCOUNT_MEGABYTES: wholeNumber(1, 1e9).default(20_000),
   BILLING_LOCAL: flag,
   APPLE_CLIENT_IDS: list.default([]),
   APPLE_AUTHORIZE_URL: safeUrl,
@@ -151,6 +153,8 @@ export function readConfig(environment) {
     trustProxy: env.TRUST_PROXY,
     loginLimit: env.LOGIN_LIMIT,
     hourlyLimit: env.HOURLY_LIMIT,
+    accountRows: env.ACCOUNT_ROWS,
+    accountBytes: env.ACCOUNT_MEGABYTES * 1e6,
     localBilling: env.BILLING_LOCAL,
     providers: {apple: provider('APPLE'), google: provider('GOOGLE')},
     appStore: env.APP_STORE_BUNDLE_ID && {

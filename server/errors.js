@@ -13,6 +13,8 @@ const ERRORS = {
   email_taken: [409, 'This e-mail address already has an account'],
   row_missing: [409, 'Push the row of this file first'],
   receipt_in_use: [409, 'This purchase belongs to another account'],
+  behind: [409, 'The account has changes that must be pulled first'],
+  account_full: [413, 'The account has reached its limit of rows or bytes'],
   too_large: [413, 'The request is too large'],
   unsupported_media_type: [415, 'This content type is not accepted here'],
   invalid_item: [422, 'The item is malformed'],

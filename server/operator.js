@@ -2,7 +2,7 @@ import {day} from '../src/rules/fields.js';
 import {hashPassword} from './accounts/passwords.js';
 import {findPasswordUser, normalizeEmail} from './accounts/users.js';
 import {ownPurchase, recordPurchase} from './billing/purchases.js';
-import {replaceEpoch} from './db/epoch.js';
+import {replaceEveryEpoch} from './db/epoch.js';
 import {OperatorError} from './errors.js';
 import {randomToken} from './secret.js';
 
@@ -59,7 +59,7 @@ export async function resetPassword(db, email) {
 
 export async function afterRestore(db) {
   await db.transaction().execute(async trx => {
-    await replaceEpoch(trx);
+    await replaceEveryEpoch(trx);
     await trx.deleteFrom('sign_ins').execute();
   });
   return 'Every device will ask for sign-in, then send what the backup lacks.';

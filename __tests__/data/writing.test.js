@@ -5,6 +5,7 @@ import {
   readProjects,
   updateProject,
 } from '../../src/db/projects';
+import {takeBatch} from '../../src/db/sync/queue';
 import {noteTagId} from '../../src/rules/tables';
 import {textLength} from '../../src/rules/text';
 import {nodeDriver, openTestDatabase} from '../support/database';
@@ -50,7 +51,7 @@ test('an edit is stamped after the last even if the clock has gone back', async 
   });
 });
 
-test('a row has one queue item, which keeps the row before its first unsent edit', async () => {
+test('a row has one queue item, which keeps only what its unsent edits replaced', async () => {
   const {db, projectId, run} = await openNovel({title: 'Sent'});
   await db.read(tx => tx.all('DELETE FROM syncQueue'));
   await run(tx => updateProject(tx, projectId, {title: 'Second'}));
@@ -59,9 +60,14 @@ test('a row has one queue item, which keeps the row before its first unsent edit
   const [item, ...others] = await queueOf(db);
   expect(others).toEqual([]);
   expect(item.id).toBeGreaterThan(first.id);
-  expect([item.base, item.payload].map(json => JSON.parse(json).title)).toEqual(
-    ['Sent', 'Third'],
-  );
+  expect(JSON.parse(item.base)).toEqual({
+    title: 'Sent',
+    updatedAt: expect.any(String),
+    history: null,
+  });
+  expect(await db.transaction(tx => takeBatch(tx, 500))).toMatchObject([
+    {op: 'upsert', payload: {title: 'Third', description: ''}},
+  ]);
 });
 
 test('a read never sees a change that goes on to fail', async () => {

@@ -71,7 +71,8 @@ describe.each(DATABASES)('overwritten text on %s', database => {
   test('stays dismissed when the losing push is repeated', async () => {
     const account = await pushInTurn(note, tick, comment);
     const [payload] = await pulledRows(account, 'conflicts');
-    const dismissal = edited({table: 'conflicts', payload}, 1e8, {
+    const dismissal = edited({table: 'conflicts', payload}, 3, {
+      updatedAt: new Date(backend.now() + 1000).toISOString(),
       deletedAt: at(3),
     });
     await account.push(dismissal);

@@ -64,7 +64,7 @@ test('a run of changes makes one cycle', async () => {
   const starts = start();
   await pass(1);
   [1, 2, 3].forEach(schedule.soon);
-  await pass(60);
+  await pass(25);
   expect(starts).toEqual([0, 1.5]);
 });
 
@@ -73,7 +73,7 @@ test('what is asked for during a cycle runs after it, once', async () => {
   await pass(1);
   schedule.now();
   schedule.soon();
-  await pass(60);
+  await pass(25);
   expect(starts).toEqual([0, 10]);
 });
 
@@ -83,8 +83,16 @@ test('makes no call while offline', async () => {
   schedule.now();
   await pass(60);
   onlineManager.setOnline(true);
-  await pass(60);
+  await pass(25);
   expect(starts).toEqual([60]);
+});
+
+test('asks twice a minute while the app shows, and never while it is hidden', async () => {
+  const starts = start();
+  await pass(70);
+  focusManager.setFocused(false);
+  await pass(600);
+  expect(starts).toEqual([0, 30, 60]);
 });
 
 test('stopping aborts the cycle, and no retry follows', async () => {

@@ -73,14 +73,76 @@ const FIRST_SCHEMA = [
   )`,
 ];
 
+const CURSORS_AND_SIZES = [
+  // Null stands for the database's epoch.
+  `alter table users add epoch text`,
+  ...['unmarked_until', 'row_count', 'byte_count'].map(
+    column => `alter table users add ${column} bigint not null default 0`,
+  ),
+  `update users set unmarked_until = last_changed_at,
+    row_count = (select count(*) from synced_rows where owner_id = users.id),
+    byte_count = (
+      select coalesce(sum(size), 0) from synced_rows where owner_id = users.id
+    )`,
+
+  `create table cursors (
+    owner_id text not null references users on delete cascade,
+    changed_at bigint not null,
+    mark text not null,
+    primary key (owner_id, changed_at)
+  )`,
+];
+
+async function runAll(db, statements) {
+  for (const statement of statements) {
+    await sql.raw(statement).execute(db);
+  }
+}
+
+// The two databases read JSON in different ways, so this is done here.
+async function eachRow(db, condition, handle) {
+  const {rows} = await sql
+    .raw(`select owner_id, body from synced_rows where ${condition}`)
+    .execute(db);
+  for (const {owner_id, body} of rows) {
+    await handle(owner_id, JSON.parse(body))?.execute(db);
+  }
+}
+
+const countUploadedBytes = db =>
+  eachRow(db, "table_name = 'files'", (ownerId, file) =>
+    file.remotePath
+      ? sql`update users set byte_count = byte_count + ${file.sizeBytes}
+        where id = ${ownerId}`
+      : null,
+  );
+
+// A reader's overwritten text is purged with the reader.
+const tieTextsToReaders = db =>
+  eachRow(
+    db,
+    "table_name = 'conflicts' and project_id is null",
+    (ownerId, conflict) =>
+      conflict.tableName === 'readers'
+        ? sql`update synced_rows set project_id = ${conflict.rowId}
+          where owner_id = ${ownerId} and id = ${conflict.id}
+            and table_name = 'conflicts'`
+        : null,
+  );
+
 // They run in the order of their names. Never change a released one.
 export const MIGRATIONS = {
   '001_first_schema': {
     async up(db) {
-      for (const statement of FIRST_SCHEMA) {
-        await sql.raw(statement).execute(db);
-      }
+      await runAll(db, FIRST_SCHEMA);
       await db.insertInto('epoch').values({value: randomUUID()}).execute();
+    },
+  },
+  '002_cursors_and_sizes': {
+    async up(db) {
+      await runAll(db, CURSORS_AND_SIZES);
+      await countUploadedBytes(db);
+      await tieTextsToReaders(db);
     },
   },
 };

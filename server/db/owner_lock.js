@@ -1,7 +1,32 @@
 import {sql} from 'kysely';
 import {ApiError} from '../errors.js';
 
-// Runs `work(trx, lastChangedAt)` while nothing else can change this owner's
+const COLUMNS = [
+  'id',
+  'epoch',
+  'last_changed_at',
+  'unmarked_until',
+  'row_count',
+  'byte_count',
+];
+
+function existing(owner) {
+  if (!owner) {
+    throw new ApiError('unauthorized');
+  }
+  return owner;
+}
+
+// What sync keeps of an account.
+export const readOwner = (db, ownerId) =>
+  db
+    .selectFrom('users')
+    .select(COLUMNS)
+    .where('id', '=', ownerId)
+    .executeTakeFirst()
+    .then(existing);
+
+// Runs `work(trx, owner)` while nothing else can change this owner's
 // data. An update as the first statement takes the row lock in PostgreSQL and
 // the write lock in SQLite.
 export const withOwnerLock = (db, ownerId, work) =>
@@ -10,10 +35,7 @@ export const withOwnerLock = (db, ownerId, work) =>
       .updateTable('users')
       .set({last_changed_at: sql.ref('last_changed_at')})
       .where('id', '=', ownerId)
-      .returning('last_changed_at')
+      .returning(COLUMNS)
       .executeTakeFirst();
-    if (!owner) {
-      throw new ApiError('unauthorized');
-    }
-    return work(trx, owner.last_changed_at);
+    return work(trx, existing(owner));
   });

@@ -1,6 +1,8 @@
 import {rowId} from '../../src/rules/fields.js';
 import {LIMITS} from '../../src/rules/limits.js';
+import {readOwner} from '../db/owner_lock.js';
 import {ApiError} from '../errors.js';
+import {growthOf, roomOf} from '../sync/quota.js';
 import {changeRows, entryKey, readRows} from '../sync/rows.js';
 
 const BYTES = 'application/octet-stream';
@@ -43,7 +45,7 @@ async function* exactly(size, body) {
 }
 
 export async function fileRoutes(app, {backend, guards}) {
-  const {db, files} = backend;
+  const {config, db, files} = backend;
   // The body is left unread, for the route to stream.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(BYTES, async () => {});
@@ -52,16 +54,31 @@ export async function fileRoutes(app, {backend, guards}) {
     const ownerId = request.user.id;
     const {id} = request.params;
     const remotePath = `/files/${id}`;
+
+    // The change to the file's row, once it is known to exist and to fit.
+    async function uploadedEntry(reader, owner) {
+      const previous = await requireLiveRow(reader, ownerId, id, 'row_missing');
+      const entry = {table: 'files', row: {...previous, remotePath}, previous};
+      if (!roomOf(owner, config)(growthOf([entry]))) {
+        throw new ApiError('account_full');
+      }
+      return entry;
+    }
+
     refuseIfTooLarge(Number(request.headers['content-length']));
-    const {sizeBytes} = await requireLiveRow(db, ownerId, id, 'row_missing');
+    const {sizeBytes} = (await uploadedEntry(db, await readOwner(db, ownerId)))
+      .row;
 
     await files.receive(exactly(sizeBytes, request.raw), receivedPath =>
-      changeRows(backend, ownerId, async (trx, store) => {
+      changeRows(backend, ownerId, async (trx, store, owner) => {
         // The row may have changed while the bytes were on their way.
-        const row = await requireLiveRow(trx, ownerId, id, 'row_missing');
-        if (!row.remotePath || !files.has(ownerId, id)) {
+        const entry = await uploadedEntry(trx, owner);
+        if (entry.row.sizeBytes !== sizeBytes) {
+          throw new ApiError('size_mismatch');
+        }
+        if (!entry.previous.remotePath || !files.has(ownerId, id)) {
           await files.keep(receivedPath, ownerId, id);
-          await store([{table: 'files', row: {...row, remotePath}}]);
+          await store([entry]);
         }
       }),
     );

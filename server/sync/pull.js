@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
-import {readEpoch} from '../db/epoch.js';
-import {toTimestamp} from '../time.js';
+import {readEpoch, replaceOwnersEpoch} from '../db/epoch.js';
+import {readOwner} from '../db/owner_lock.js';
+import {handOutCursor, isOwnCursor} from './cursors.js';
 
 const PAGE_BYTES = 4 * 1024 * 1024;
 
@@ -23,9 +24,20 @@ const selectPage = (ownerId, since, limit) => sql`
   )
   order by changed_at`;
 
+// A cursor from a history that the database no longer has means a restore. One
+// from an earlier epoch needs no new one: its device starts over anyway.
+async function epochFor(db, owner, query) {
+  const epoch = owner.epoch ?? (await readEpoch(db));
+  const isRestored =
+    (query.epoch ?? epoch) === epoch && !(await isOwnCursor(db, owner, query));
+  return isRestored ? replaceOwnersEpoch(db, owner.id) : epoch;
+}
+
 // The reply as JSON text: stored bodies go into it without being parsed.
-export async function pull(db, ownerId, {since, limit}) {
-  const epoch = await readEpoch(db);
+export async function pull(db, ownerId, query) {
+  const {since, mark, limit} = query;
+  const owner = await readOwner(db, ownerId);
+  const epoch = await epochFor(db, owner, query);
   const {rows} = await selectPage(ownerId, Date.parse(since), limit).execute(
     db,
   );
@@ -33,7 +45,12 @@ export async function pull(db, ownerId, {since, limit}) {
   const entries = rows.map(
     row => `{"table":"${row.table_name}","row":${row.body}}`,
   );
-  const next = last ? toTimestamp(last.changed_at) : since;
-  const hasMore = last ? last.changed_at < last.last_changed_at : false;
-  return `{"epoch":"${epoch}","rows":[${entries.join()}],"next":"${next}","hasMore":${hasMore}}`;
+  const rest = JSON.stringify({
+    epoch,
+    ...(last
+      ? await handOutCursor(db, owner, last.changed_at)
+      : {next: since, mark}),
+    hasMore: last ? last.changed_at < last.last_changed_at : false,
+  });
+  return `{"rows":[${entries.join()}],${rest.slice(1)}`;
 }

@@ -1,22 +1,22 @@
 import {sql} from 'kysely';
 import {LIMITS} from '../../src/rules/limits.js';
-import {DAY, toTimestamp} from '../time.js';
+import {purgedRow} from '../../src/rules/stubs.js';
+import {DAY} from '../time.js';
 import {changeRows, entryKey, inBatches, readRows} from './rows.js';
 
-// Rows deleted long enough ago, and rows that a purged project held.
+// Rows deleted long enough ago, and rows that a purged project or reader held.
 const selectDue = (db, {now}) =>
   db.selectFrom('synced_rows as held').where(
     sql`((state = 'deleted' and changed_at < ${now() - LIMITS.daysBeforePurge * DAY})
       or exists (
-        select 1 from synced_rows as project
-        where project.owner_id = held.owner_id and project.id = held.project_id
-          and project.table_name = 'projects' and project.state = 'stub'
+        select 1 from synced_rows as holder
+        where holder.owner_id = held.owner_id and holder.id = held.project_id
+          and holder.table_name in ('projects', 'readers') and holder.state = 'stub'
       ))`,
   );
 
 const purgeOwner = (backend, ownerId) =>
   changeRows(backend, ownerId, async (trx, store) => {
-    const purgedAt = toTimestamp(backend.now());
     let due;
     // Each round reaches one level down: project, subproject, its rows.
     do {
@@ -32,11 +32,8 @@ const purgeOwner = (backend, ownerId) =>
         );
         await store(
           batch.map(({table, id}) => {
-            const {updatedAt, deletedAt} = rows.get(entryKey(table, id));
-            return {
-              table,
-              row: {id, updatedAt, deletedAt: deletedAt ?? purgedAt},
-            };
+            const previous = rows.get(entryKey(table, id));
+            return {table, row: purgedRow(previous, backend.now()), previous};
           }),
         );
       }

@@ -1,73 +1,148 @@
+import {findLostTexts} from '../../src/rules/lost_text.js';
+import {isSwept} from '../../src/rules/stubs.js';
+import {ApiError} from '../errors.js';
 import {toTimestamp} from '../time.js';
-import {findLostTexts} from './conflicts.js';
+import {isOwnCursor} from './cursors.js';
 import {checkItem} from './items.js';
-import {changeRows, entryKey, isStub, readRows} from './rows.js';
+import {overwrite} from './overwrite.js';
+import {growthOf, roomOf} from './quota.js';
+import {changeRows, entryKey, isStub, readColumns, readRows} from './rows.js';
+import {lowerStamps} from './stamps.js';
 
-// A field that the push lacks keeps its stored value; a stub keeps nothing.
-function overwrite(table, stored, row) {
-  if (isStub(row)) {
-    return row;
+// Each item is compared with, and answered by, a whole row. This bounds those.
+const MOST_ROW_BYTES = 8 * 1024 * 1024;
+
+const keyOf = ({table, row}) => entryKey(table, row.id);
+
+const idsOf = entries => entries.map(({row}) => row.id);
+
+async function refuseIfBehind(trx, owner, cursor) {
+  const isLatest =
+    Date.parse(cursor.since) === owner.last_changed_at &&
+    (await isOwnCursor(trx, owner, cursor));
+  if (!isLatest) {
+    throw new ApiError('behind');
   }
-  return {...(table === 'files' && {remotePath: null}), ...stored, ...row};
 }
 
-// Settles the items in order against `held`, which it updates.
-function settle(items, held, timestamp) {
-  const applied = new Set();
-  const changes = new Map();
-  const lostTexts = [];
+function refuseIfHeavy(items, records) {
+  const sizes = new Map([...records].map(([key, {size}]) => [key, size]));
   for (const item of items) {
-    const {table, row, base} = item;
-    const key = entryKey(table, row.id);
-    const stored = held.get(key);
-    const wins = !stored || row.updatedAt > stored.updatedAt;
-    if (stored) {
-      const [winner, loser] = wins ? [row, stored] : [stored, row];
-      lostTexts.push(...findLostTexts({table, winner, loser, base}, timestamp));
-    }
-    if (wins) {
-      held.set(key, overwrite(table, stored, row));
-      changes.set(key, {table, row: held.get(key)});
-      applied.add(item);
-    }
+    const size = Buffer.byteLength(JSON.stringify(item.row));
+    sizes.set(keyOf(item), Math.max(size, sizes.get(keyOf(item)) ?? 0));
   }
-  return {applied, changes, lostTexts};
+  const total = items.reduce((sum, item) => sum + sizes.get(keyOf(item)), 0);
+  if (total > MOST_ROW_BYTES && items.length > 1) {
+    throw new ApiError('too_large', {
+      message: 'These rows are too large to compare at once: send fewer',
+    });
+  }
 }
 
-const idsOf = rows => rows.map(row => row.id);
+// A purge that swept a row with its project was no edit, so the same version
+// can come back, as it must when a restore undid the project's return.
+const beats = (row, stored) =>
+  !stored ||
+  row.updatedAt > stored.updatedAt ||
+  (row.updatedAt === stored.updatedAt &&
+    !row.deletedAt &&
+    isStub(stored) &&
+    isSwept(stored));
 
-export async function push(backend, ownerId, sentItems) {
+function lostTextsOf({table, base}, winner, loser) {
+  // With no base, a stub does not tell whether its text had been seen.
+  const canTell = base || (base === null && !isStub(winner));
+  return canTell && loser ? findLostTexts(table, {winner, loser, base}) : [];
+}
+
+// What one item does to the stored row: `row` is set if the item wins.
+function decide(item, stored, now) {
+  const afterStored = stored ? Date.parse(stored.updatedAt) + 1 : 0;
+  const pushed = lowerStamps(item.row, now, Math.max(now, afterStored));
+  if (!beats(pushed, stored)) {
+    return {lost: lostTextsOf(item, stored, item.row)};
+  }
+  const row = overwrite(item.table, stored, pushed);
+  return {row, lost: lostTextsOf(item, row, stored)};
+}
+
+// Resolves to the entries to store and to each item's outcome.
+async function applyItems(trx, owner, items, {config, now}) {
+  const ids = idsOf(items);
+  const records = await readColumns(trx, owner.id, ids, ['size', 'changed_at']);
+  refuseIfHeavy(items, records);
+
+  const original = await readRows(trx, owner.id, ids);
+  const held = new Map(
+    [...original].map(([key, row]) => [
+      key,
+      lowerStamps(row, now(), records.get(key).changed_at),
+    ]),
+  );
+  const take = roomOf(owner, config);
+  const results = new Map();
+  const conflicts = [];
+  for (const item of items) {
+    const previous = held.get(keyOf(item));
+    const {row, lost} = decide(item, previous, now());
+    const growth = growthOf([
+      ...(row ? [{row, previous}] : []),
+      ...lost.map(conflict => ({row: conflict})),
+    ]);
+    if (take(growth, Boolean(previous && row?.deletedAt))) {
+      held.set(keyOf(item), row ?? previous);
+      conflicts.push(...lost);
+      results.set(item, row ? 'applied' : 'stale');
+    }
+  }
+
+  const changes = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    const [row, previous] = [held.get(key), original.get(key)];
+    if (row !== previous) {
+      changes.set(key, {table: item.table, row, previous});
+    }
+  }
+  return {held, results, changes, conflicts};
+}
+
+async function addConflicts(trx, ownerId, {changes, conflicts}, updatedAt) {
+  const entries = conflicts.map(conflict => ({
+    table: 'conflicts',
+    row: {...conflict, updatedAt},
+  }));
+  const kept = await readColumns(trx, ownerId, idsOf(entries), ['size']);
+  for (const entry of entries) {
+    if (!kept.has(keyOf(entry)) && !changes.has(keyOf(entry))) {
+      changes.set(keyOf(entry), entry);
+    }
+  }
+}
+
+function resultOf(item, {results, held}) {
+  if (results.has(item)) {
+    return {status: 200, result: results.get(item), row: held.get(keyOf(item))};
+  }
+  const refusal = item.refusal ?? new ApiError('account_full');
+  return {status: 422, result: 'rejected', ...refusal.body};
+}
+
+// With `since`, the push is taken only if that is still the latest cursor.
+export function push(backend, ownerId, {items: sentItems, since, mark}) {
   const items = sentItems.map(checkItem);
   const valid = items.filter(item => !item.refusal);
 
-  return changeRows(backend, ownerId, async (trx, store) => {
-    const held = await readRows(
-      trx,
-      ownerId,
-      idsOf(valid.map(item => item.row)),
-    );
-    const {applied, changes, lostTexts} = settle(
-      valid,
-      held,
-      toTimestamp(backend.now()),
-    );
-    const alreadyKept = await readRows(trx, ownerId, idsOf(lostTexts));
-    for (const row of lostTexts) {
-      const key = entryKey('conflicts', row.id);
-      if (!alreadyKept.has(key) && !changes.has(key)) {
-        changes.set(key, {table: 'conflicts', row});
-      }
+  return changeRows(backend, ownerId, async (trx, store, owner) => {
+    if (since) {
+      await refuseIfBehind(trx, owner, {since, mark});
     }
-    await store([...changes.values()]);
-
-    return items.map(item =>
-      item.refusal
-        ? {status: 422, result: 'rejected', ...item.refusal.body}
-        : {
-            status: 200,
-            result: applied.has(item) ? 'applied' : 'stale',
-            row: held.get(entryKey(item.table, item.row.id)),
-          },
-    );
+    const outcome = await applyItems(trx, owner, valid, backend);
+    await addConflicts(trx, ownerId, outcome, toTimestamp(backend.now()));
+    const cursor = await store([...outcome.changes.values()]);
+    return {
+      results: items.map(item => resultOf(item, outcome)),
+      ...(since && cursor),
+    };
   });
 }

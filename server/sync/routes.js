@@ -6,21 +6,25 @@ import {toTimestamp} from '../time.js';
 import {pull} from './pull.js';
 import {push} from './push.js';
 
+const token = z.string().max(100).optional();
 const PUSH = z.object({
   items: z.array(z.unknown()).min(1).max(LIMITS.pushItems),
+  since: timestamp.optional(),
+  mark: token,
 });
 const PULL = z.object({
   since: timestamp.default(toTimestamp(0)),
+  mark: token,
+  epoch: token,
   limit: z.coerce.number().int().min(1).max(LIMITS.pullRows).default(500),
 });
 
 export async function syncRoutes(app, {backend, guards}) {
   app.addHook('onRequest', guards.premium);
 
-  app.post('/sync/push', {bodyLimit: LIMITS.pushBytes}, async request => {
-    const {items} = parseRequest(PUSH, request.body);
-    return {results: await push(backend, request.user.id, items)};
-  });
+  app.post('/sync/push', {bodyLimit: LIMITS.pushBytes}, async request =>
+    push(backend, request.user.id, parseRequest(PUSH, request.body)),
+  );
 
   app.get('/sync/pull', async (request, reply) => {
     const query = parseRequest(PULL, request.query);

@@ -1,5 +1,8 @@
 import {sql} from 'kysely';
+import {STUB} from '../../src/rules/tables.js';
 import {withOwnerLock} from '../db/owner_lock.js';
+import {recordCursor} from './cursors.js';
+import {growthOf} from './quota.js';
 
 // Keeps each statement under both databases' limits on bound values.
 const ROWS_PER_STATEMENT = 500;
@@ -9,7 +12,7 @@ const REPLACED_COLUMNS = ['changed_at', 'state', 'project_id', 'size', 'body'];
 export const entryKey = (table, id) => `${table}/${id}`;
 
 export const isStub = row =>
-  Object.keys(row).every(key => ['id', 'updatedAt', 'deletedAt'].includes(key));
+  Object.keys(row).every(key => Object.hasOwn(STUB.shape, key));
 
 function stateOf(row) {
   if (row.deletedAt === null) {
@@ -24,25 +27,38 @@ export function* inBatches(list) {
   }
 }
 
-// The owner's rows with these ids, in any table, by `entryKey`.
-export async function readRows(db, ownerId, ids) {
-  const rows = new Map();
-  for (const batch of inBatches(ids)) {
+// The owner's records with these ids, in any table, by `entryKey`.
+export async function readColumns(db, ownerId, ids, columns) {
+  const found = new Map();
+  for (const batch of inBatches([...new Set(ids)])) {
     // Given `id in (...)`, PostgreSQL expects an average owner and reads all
     // their rows. A join makes both databases look up each key.
     const keys = sql.join(batch.map(id => sql`(${ownerId}, ${id})`));
     const {rows: records} = await sql`
       with wanted (owner_id, id) as (values ${keys})
-      select table_name, held.id, body from wanted cross join synced_rows as held
+      select table_name, held.id, ${sql.join(columns.map(sql.ref))}
+      from wanted cross join synced_rows as held
       where held.owner_id = wanted.owner_id and held.id = wanted.id`.execute(
       db,
     );
-    for (const {table_name, id, body} of records) {
-      rows.set(entryKey(table_name, id), JSON.parse(body));
+    for (const record of records) {
+      found.set(entryKey(record.table_name, record.id), record);
     }
   }
-  return rows;
+  return found;
 }
+
+export async function readRows(db, ownerId, ids) {
+  const records = await readColumns(db, ownerId, ids, ['body']);
+  return new Map([...records].map(([key, {body}]) => [key, JSON.parse(body)]));
+}
+
+// The project, or for a reader's overwritten text the reader, whose purge takes
+// this row too.
+const holderOf = row =>
+  row.projectId ??
+  row.parentId ??
+  (row.tableName === 'readers' ? row.rowId : null);
 
 function toRecord(ownerId, {table, row}, changedAt) {
   const body = JSON.stringify(row);
@@ -52,7 +68,7 @@ function toRecord(ownerId, {table, row}, changedAt) {
     table_name: table,
     changed_at: changedAt,
     state: stateOf(row),
-    project_id: row.projectId ?? row.parentId ?? null,
+    project_id: holderOf(row),
     size: Buffer.byteLength(body),
     body,
   };
@@ -73,15 +89,20 @@ const upsert = (trx, records) =>
     )
     .execute();
 
-// The one way to change synced rows: `work(trx, store)` runs under the owner's
-// lock, and `store(entries)` stamps each with a `changed_at` of its own. So
-// changes commit in that order, and a pull's cursor never passes an unseen one.
+// The one way to change synced rows: `work(trx, store, owner)` runs under the
+// owner's lock. `store` takes entries, each with the `previous` row that it
+// replaces, and gives each a `changed_at` of its own. So changes commit in that
+// order, and a pull's cursor never passes an unseen one. It resolves to the
+// cursor after them, if there were any.
 export const changeRows = ({db, files, now}, ownerId, work) =>
-  withOwnerLock(db, ownerId, async (trx, lastChangedAt) => {
-    let changedAt = lastChangedAt;
+  withOwnerLock(db, ownerId, async (trx, owner) => {
+    let changedAt = owner.last_changed_at;
     const purgedFileIds = [];
 
     async function store(entries) {
+      if (entries.length === 0) {
+        return null;
+      }
       for (const batch of inBatches(entries)) {
         const records = batch.map(entry => {
           changedAt = Math.max(now(), changedAt + 1);
@@ -92,16 +113,20 @@ export const changeRows = ({db, files, now}, ownerId, work) =>
         });
         await upsert(trx, records);
       }
-    }
-
-    const result = await work(trx, store);
-    if (changedAt !== lastChangedAt) {
+      const {rows, bytes} = growthOf(entries);
       await trx
         .updateTable('users')
-        .set({last_changed_at: changedAt})
+        .set(eb => ({
+          last_changed_at: changedAt,
+          row_count: eb('row_count', '+', rows),
+          byte_count: eb('byte_count', '+', bytes),
+        }))
         .where('id', '=', ownerId)
         .execute();
+      return recordCursor(trx, ownerId, changedAt);
     }
+
+    const result = await work(trx, store, owner);
     await files.erase(ownerId, purgedFileIds);
     return result;
   });

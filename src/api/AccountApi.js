@@ -1,11 +1,14 @@
 import {bearer} from './http';
 import {PAGE, PREMIUM, resultsFor, UPLOAD} from './replies';
 
+// The cursor of a device that has pulled nothing.
+const START = new Date(0).toISOString();
+
 const SYNC_TIMEOUT_MS = 2 * 60_000;
 // Enough for the largest file at 50 kB a second.
 const UPLOAD_TIMEOUT_MS = 20 * 60_000;
 
-// The routes of one signed-in session. `files` is the device's file store.
+// The routes of one sign-in. `files` is the device's file store.
 export function createAccountApi({send, session, files, baseURL}) {
   const call = request =>
     session.authorized(token =>
@@ -13,27 +16,28 @@ export function createAccountApi({send, session, files, baseURL}) {
     );
 
   return {
-    pull: ({since, limit}, signal) =>
+    pull: ({epoch, since, mark, limit}, signal) =>
       call({
         url: '/sync/pull',
-        params: {since, limit},
+        params: {epoch, since, mark, limit},
         reply: PAGE,
         timeout: SYNC_TIMEOUT_MS,
         signal,
       }),
 
-    push: (items, signal) =>
+    push: (items, {since = START, mark}, signal) =>
       call({
         method: 'post',
         url: '/sync/push',
         data: {
-          items: items.map(({table, rowId, op, payload, base}) => ({
+          items: items.map(({table, rowId, op, payload}) => ({
             table,
             rowId,
             op,
             payload,
-            base,
           })),
+          since,
+          mark,
         },
         reply: resultsFor(items),
         timeout: SYNC_TIMEOUT_MS,

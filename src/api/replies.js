@@ -15,10 +15,13 @@ export const SIGN_IN = z.object({
 
 const row = z.object({id: z.string(), updatedAt: z.string()});
 
+const mark = z.string().optional();
+
 export const PAGE = z.object({
   epoch: z.string(),
   rows: z.array(z.object({table: z.string(), row})),
   next: timestamp,
+  mark,
   hasMore: z.boolean(),
 });
 
@@ -31,6 +34,10 @@ const result = z.discriminatedUnion('result', [
 ]);
 
 export const resultsFor = items =>
-  z.object({results: z.array(result).length(items.length)});
+  z.object({
+    results: z.array(result).length(items.length),
+    next: timestamp.optional(),
+    mark,
+  });
 
 export const UPLOAD = z.object({remotePath: z.string()});

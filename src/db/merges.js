@@ -1,5 +1,6 @@
-import {idsWhere} from './core/rows';
-import {patchRows, timestamp} from './core/write';
+import {reviveRows} from './core/revival';
+import {idsWhere, isStub, LIST, rowsById} from './core/rows';
+import {patchRows, saveRows, timestamp} from './core/write';
 
 // For each table whose rows can be merged, what refers to them.
 export const REFERENCES = {
@@ -23,20 +24,67 @@ export async function removeInto(tx, table, id, homeId) {
   });
 }
 
+// Resolves to a map from each merged row's id to the row that it went into.
+async function readHomes(tx, table) {
+  const rows = await tx.all(
+    `SELECT id, mergedInto FROM ${table} WHERE mergedInto <> ''
+    ORDER BY deletedAt DESC, id`,
+  );
+  return new Map(rows.map(row => [row.id, row.mergedInto]));
+}
+
+function lastHome(homes, id) {
+  const passed = new Set();
+  let home = id;
+  while (homes.has(home) && !passed.has(home)) {
+    passed.add(home);
+    home = homes.get(home);
+  }
+  return home;
+}
+
 // Resolves to a function from an id to the row that now stands for it.
 export async function readMerges(tx, table) {
-  const rows = await tx.all(
-    `SELECT id, mergedInto FROM ${table} WHERE mergedInto <> ''`,
-  );
-  const homes = new Map(rows.map(row => [row.id, row.mergedInto]));
-  return function homeOf(id) {
-    // Two devices can each merge one row into the other.
-    const passed = new Set();
-    let home = id;
-    while (homes.has(home) && !passed.has(home)) {
-      passed.add(home);
-      home = homes.get(home);
+  const homes = await readHomes(tx, table);
+  return id => lastHome(homes, id);
+}
+
+// Two devices can each merge one row into the other. The later merge gives way.
+async function breakCircles(tx, table, homes) {
+  for (const id of [...homes.keys()]) {
+    if (lastHome(homes, id) === id) {
+      const [row] = await rowsById(tx, table, [id]);
+      if (!isStub(table, row)) {
+        await patchRows(tx, table, [id], {deletedAt: null, mergedInto: ''});
+        homes.delete(id);
+      }
     }
-    return home;
-  };
+  }
+}
+
+// Moves what still refers to a merged row, as work from another device may.
+export async function followMerges(tx) {
+  for (const [table, {column, tables}] of Object.entries(REFERENCES)) {
+    const homes = await readHomes(tx, table);
+    await breakCircles(tx, table, homes);
+    for (const referring of homes.size > 0 ? tables : []) {
+      const rows = await tx.all(
+        `SELECT id, ${column} AS merged FROM ${referring}
+        WHERE ${column} IN ${LIST} AND deletedAt IS NULL`,
+        [JSON.stringify([...homes.keys()])],
+      );
+      await saveRows(
+        tx,
+        referring,
+        rows.map(({id, merged}) => ({id, [column]: lastHome(homes, merged)})),
+      );
+    }
+  }
+}
+
+// Restores deleted rows with all that they need, as `reviveRows` does, and in
+// the place of any section, draft or reader that was merged since.
+export async function bringBack(tx, table, ids) {
+  await reviveRows(tx, table, ids);
+  await followMerges(tx);
 }

@@ -5,11 +5,19 @@ import {isStorable, textLength} from './text.js';
 // zod's compiled parsers need `eval`, which the page's security policy forbids.
 z.config({jitless: true});
 
-// Trimming and NFC shorten text, but only padding makes it this much shorter.
-const MOST_UNITS_PER_CODE_POINT = 16;
+// NFC shortens text, but never this much.
+const MOST_UNITS_PER_CODE_POINT = 8;
+
+// White space around a text doesn't count towards its length, so it has a limit
+// of its own.
+const MOST_PADDING = 1000;
 
 function textProblem(value, min, max) {
-  if (value.length > max * MOST_UNITS_PER_CODE_POINT) {
+  const {length: units} = value.trim();
+  if (
+    units > max * MOST_UNITS_PER_CODE_POINT ||
+    value.length - units > MOST_PADDING
+  ) {
     return {reason: 'too_long', limit: max};
   }
   if (!isStorable(value)) {

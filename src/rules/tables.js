@@ -23,7 +23,22 @@ const times = {
   updatedAt: timestamp,
   deletedAt: timestamp.nullable(),
 };
-const row = fields => z.strictObject({...times, ...fields});
+
+// The longest that either part of a row's `history` gets. See history.js.
+export const HISTORY_LENGTH = 20;
+
+const history = z
+  .strictObject({
+    times: z
+      .record(z.string().regex(/^[a-zA-Z]{1,40}$/), timestamp)
+      .refine(value => Object.keys(value).length <= HISTORY_LENGTH),
+    replaced: z.array(z.string().regex(/^[0-9a-f]{8}$/)).max(HISTORY_LENGTH),
+  })
+  .nullish();
+
+// A row that is only ever made and deleted needs no history.
+const fixedRow = fields => z.strictObject({...times, ...fields});
+const row = fields => fixedRow({...fields, history});
 const mergedInto = rowId.or(z.literal('')).nullish();
 const onlyIfValid = {when: ({issues}) => issues.length === 0};
 
@@ -101,11 +116,11 @@ export const TABLES = {
     fix: text(0, LIMITS.tagFix).nullish(),
     mergedInto,
   }),
-  noteTags: row({projectId: rowId, noteId: rowId, tagId: rowId}).refine(
+  noteTags: fixedRow({projectId: rowId, noteId: rowId, tagId: rowId}).refine(
     link => link.id === noteTagId(link.noteId, link.tagId),
     {path: ['id'], ...onlyIfValid},
   ),
-  conflicts: row({
+  conflicts: fixedRow({
     projectId: reference,
     tableName: text(1, 40),
     rowId,
@@ -127,7 +142,11 @@ export const OPTIONAL_FIELDS = {
 };
 
 // What is left of a deleted row once its content is purged.
-export const STUB = z.strictObject({...times, deletedAt: timestamp});
+export const STUB = z.strictObject({
+  ...times,
+  deletedAt: timestamp,
+  mergedInto,
+});
 
 // Typed text, which is kept and offered back when another device overwrites it.
 export const TYPED_FIELDS = {
@@ -148,4 +167,13 @@ export const NAME_FIELDS = {
   reader: {table: 'readers', field: 'name'},
   file: {table: 'files', field: 'name'},
   tag: {table: 'tags', field: 'name'},
+};
+
+// The field by which a message names a row of each table.
+export const NAMED_BY = {
+  projects: 'title',
+  notes: 'summary',
+  ...Object.fromEntries(
+    Object.values(NAME_FIELDS).map(({table, field}) => [table, field]),
+  ),
 };

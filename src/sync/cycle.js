@@ -7,8 +7,16 @@ import {pullRows} from './pull';
 import {pushRows} from './push';
 import {uploadFiles} from './uploads';
 
-// One round of sync: pull, push, upload, pull. Once `signal` aborts it stores
-// nothing more, so a late reply cannot reach data that has changed hands.
+// The backend takes a push only from a device that has pulled everything, so
+// each merge is made with all the facts.
+async function exchangeRows(parts) {
+  do {
+    await pullRows(parts);
+  } while (!(await pushRows(parts)));
+}
+
+// One round of sync: pull, push, upload. Once `signal` aborts it stores nothing
+// more, so a late reply cannot reach data that has changed hands.
 export async function runCycle({db, api, signal, onReceived}) {
   const transaction = job =>
     db.transaction(tx => {
@@ -20,11 +28,10 @@ export async function runCycle({db, api, signal, onReceived}) {
   const parts = {transaction, api, signal, onReceived};
 
   try {
-    await pullRows(parts);
-    do {
-      await pushRows(parts);
-      await uploadFiles(parts);
-    } while (await pullRows(parts));
+    await exchangeRows(parts);
+    if (await uploadFiles(parts)) {
+      await exchangeRows(parts);
+    }
     await transaction(tx => writeSyncedAt(tx, timestamp(tx)));
   } catch (error) {
     await db.transaction(tx => resetUploads(tx, 'uploading'));

@@ -1,58 +1,45 @@
 import {startEpoch} from '../db/sync/epoch';
-import {readPosition} from '../db/sync/position';
-import {storePage} from '../db/sync/pull';
+import {clearCursor, readPosition} from '../db/sync/position';
+import {finishPull, storePage} from '../db/sync/pull';
 
 // The screens' reads wait while a page is stored, so pages are short.
 const PAGE_ROWS = 1000;
-// But each commit, and the refresh after it, costs more as the tables grow. So
-// a very long pull stores this share of what it has so far at a time.
-const SHARE_PER_COMMIT = 1 / 25;
 
-// Joins pages of `epoch` until they hold `leastRows`. It stops at a page of any
-// other epoch, and the whole is then of that one.
-async function fetchRows({api, signal}, {epoch, since}, leastRows) {
-  // With no epoch stored the first page is discarded, so it may as well be short.
-  const limit = epoch ? PAGE_ROWS : 1;
-  const page = await api.pull({since, limit}, signal);
-  if (page.epoch !== epoch || !page.hasMore || page.rows.length >= leastRows) {
-    return page;
-  }
-  const rest = await fetchRows(
-    {api, signal},
-    {epoch, since: page.next},
-    leastRows - page.rows.length,
-  );
-  return {...rest, rows: page.rows.concat(rest.rows)};
+// Resolves to the position from which to pull everything again.
+async function startOver(tx, position, epoch) {
+  await finishPull(tx);
+  await (epoch === position.epoch ? clearCursor(tx) : startEpoch(tx, epoch));
+  return readPosition(tx);
 }
 
-// Pulls to the end. Resolves to true if that began a new epoch, which queues
-// every row.
-export async function pullRows({transaction, onReceived, ...link}) {
-  let {epoch, since} = await transaction(readPosition);
-  let isNewEpoch = false;
-  let received = 0;
+// Pulls to the end, and merges what it brings with what is unsent.
+export async function pullRows({transaction, api, signal, onReceived}) {
+  let position = await transaction(readPosition);
+  // A page that is sure to be discarded may as well be short.
   const ask = () =>
-    fetchRows(link, {epoch, since}, received * SHARE_PER_COMMIT);
+    api.pull(
+      {
+        ...position,
+        limit: position.epoch && !position.isPartial ? PAGE_ROWS : 1,
+      },
+      signal,
+    );
 
-  let page = await ask();
-  while (page) {
-    const present = page;
-    if (present.epoch === epoch) {
-      since = present.next;
+  let coming = await ask();
+  while (coming) {
+    const page = coming;
+    if (page.epoch === position.epoch && !position.isPartial) {
+      position = {epoch: page.epoch, since: page.next, mark: page.mark};
       // The next page travels while this one is stored.
-      [page] = await Promise.all([
-        present.hasMore && ask(),
-        present.rows.length > 0 && transaction(tx => storePage(tx, present)),
+      [coming] = await Promise.all([
+        page.hasMore && ask(),
+        page.rows.length > 0 && transaction(tx => storePage(tx, page)),
       ]);
-      received += present.rows.length;
-      onReceived?.(present.rows.length);
+      onReceived?.(page.rows.length);
     } else {
-      await transaction(tx => startEpoch(tx, present.epoch));
-      epoch = present.epoch;
-      since = null;
-      isNewEpoch = true;
-      page = await ask();
+      position = await transaction(tx => startOver(tx, position, page.epoch));
+      coming = await ask();
     }
   }
-  return isNewEpoch;
+  await transaction(finishPull);
 }

@@ -1,9 +1,11 @@
-import {settleBatch, takeBatch} from '../db/sync/queue';
+import {readPosition} from '../db/sync/position';
+import {storeReply, takeBatch} from '../db/sync/queue';
 import {LIMITS} from '../rules/limits';
 
 const TOO_LARGE = {results: [{result: 'rejected', error: {code: 'too_large'}}]};
 
-// Pushes until only failed items are left.
+// Pushes until only failed items are left. Resolves to false if it has to stop
+// because the backend has news that must be pulled first.
 export async function pushRows({transaction, api, signal}) {
   let mostItems = LIMITS.pushItems;
 
@@ -11,7 +13,7 @@ export async function pushRows({transaction, api, signal}) {
   // smaller batch should be tried; a single item that is too large is refused.
   async function push(items) {
     try {
-      return await api.push(items, signal);
+      return await api.push(items, await transaction(readPosition), signal);
     } catch (error) {
       if (error.status !== 413) {
         throw error;
@@ -25,14 +27,21 @@ export async function pushRows({transaction, api, signal}) {
     }
   }
 
-  for (;;) {
-    const items = await transaction(tx => takeBatch(tx, mostItems));
-    if (items.length === 0) {
-      return;
+  try {
+    for (;;) {
+      const items = await transaction(tx => takeBatch(tx, mostItems));
+      if (items.length === 0) {
+        return true;
+      }
+      const reply = await push(items);
+      if (reply) {
+        await transaction(tx => storeReply(tx, items, reply));
+      }
     }
-    const reply = await push(items);
-    if (reply) {
-      await transaction(tx => settleBatch(tx, items, reply.results));
+  } catch (error) {
+    if (error.code !== 'behind') {
+      throw error;
     }
+    return false;
   }
 }

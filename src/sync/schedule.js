@@ -8,7 +8,9 @@ import debounce from 'lodash/debounce';
 
 const BACKOFF_SECONDS = [5, 30, 2 * 60, 10 * 60];
 // Lets a run of taps go out as one push.
-const SETTLE_MS = 500;
+const PAUSE_MS = 500;
+// How often an open app asks what other devices have done.
+const POLL_MS = 30_000;
 
 const retryDelay = (failures, error) =>
   1000 *
@@ -18,9 +20,9 @@ const retryDelay = (failures, error) =>
   );
 
 // Runs `cycle(signal)` at once, and again whenever asked, on returning to the
-// app and on reconnecting: one at a time, never offline, and backing off after
-// a failure. `onState` gets `{isRunning}` as a run starts, and its `error`
-// too as it ends.
+// app, on reconnecting and twice a minute while the app shows: one at a time,
+// never offline, and backing off after a failure. `onState` gets `{isRunning}`
+// as a run starts, and its `error` too as it ends.
 export function startSchedule({cycle, onState}) {
   const client = new QueryClient();
   let isRunning = false;
@@ -76,7 +78,12 @@ export function startSchedule({cycle, onState}) {
     request();
   }
 
-  const soon = debounce(request, SETTLE_MS, {maxWait: 10 * SETTLE_MS});
+  const soon = debounce(request, PAUSE_MS, {maxWait: 10 * PAUSE_MS});
+  const poll = setInterval(() => {
+    if (focusManager.isFocused() && !isRunning) {
+      request();
+    }
+  }, POLL_MS);
   const subscriptions = [
     focusManager.subscribe(isFocused => isFocused && now()),
     onlineManager.subscribe(isOnline => isOnline && now()),
@@ -90,6 +97,7 @@ export function startSchedule({cycle, onState}) {
     stop() {
       isStopped = true;
       soon.cancel();
+      clearInterval(poll);
       client.cancelQueries();
       subscriptions.forEach(unsubscribe => unsubscribe());
       client.unmount();

@@ -1,20 +1,19 @@
-import {
-  readUploads,
-  setUploadState,
-  storeRemotePaths,
-} from '../db/sync/transfers';
+import {readUploads, setUploadState} from '../db/sync/transfers';
 
 // Sending the same bytes again would get the same answer.
 const isRefusal = error =>
   error.code === 'missing_file' || [409, 413, 422].includes(error.status);
 
+// Resolves to whether it tried any. A file's `remotePath` comes with the next
+// pull, so that the cursor covers all that this device relies on.
 export async function uploadFiles({transaction, api, signal}) {
-  for (const file of await transaction(readUploads)) {
+  const files = await transaction(readUploads);
+  for (const file of files) {
     const mark = state => transaction(tx => setUploadState(tx, file.id, state));
     await mark('uploading');
     try {
-      const {remotePath} = await api.upload(file, signal);
-      await transaction(tx => storeRemotePaths(tx, [{...file, remotePath}]));
+      await api.upload(file, signal);
+      await mark('synced');
     } catch (error) {
       if (!isRefusal(error)) {
         throw error;
@@ -22,4 +21,5 @@ export async function uploadFiles({transaction, api, signal}) {
       await mark('failed');
     }
   }
+  return files.length > 0;
 }

@@ -1,26 +1,24 @@
 import {View} from 'react-native';
-import {
-  dismissConflict,
-  readConflicts,
-  restoreConflict,
-} from '../../db/sync/conflicts';
 import {t} from '../../locales/i18n';
-import {change} from '../../stores/changes';
-import {useRead} from '../../stores/use_read';
+import {
+  dismissTexts,
+  keepBothTexts,
+  restoreText,
+  useOverwrittenTexts,
+} from '../../stores/use_cases/overwritten';
 import {cardStyle} from '../../theme/card';
 import {themedStyles} from '../../theme/theme';
 import GroupHeading from '../cells/group_heading';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 
-// The rest come into view as these are settled.
+// The rest come into view as these are dealt with.
 const SHOWN_AT_ONCE = 10;
 
 function ConflictCard({conflict}) {
   const styles = useStyles();
   const {tableName, field, projectTitle, context, text, current} = conflict;
   const place = t(`overwritten.field.${tableName}.${field}`);
-  const settle = (job, undo) => () => change(tx => job(tx, conflict), {undo});
   const now = current === null ? 'deleted' : current ? 'now' : 'empty';
   return (
     <View role="group" aria-label={place} style={styles.card}>
@@ -35,13 +33,20 @@ function ConflictCard({conflict}) {
         <Button
           kind="link"
           title={t('action.dismiss')}
-          onPress={settle(dismissConflict, t('overwritten.dismissed'))}
+          onPress={() => dismissTexts([conflict])}
         />
+        {conflict.both && (
+          <Button
+            kind="link"
+            title={t('overwritten.keepBoth')}
+            onPress={() => keepBothTexts(conflict)}
+          />
+        )}
         {conflict.canRestore && (
           <Button
             kind="link"
             title={t('overwritten.restore')}
-            onPress={settle(restoreConflict, t('overwritten.restored'))}
+            onPress={() => restoreText(conflict)}
           />
         )}
       </View>
@@ -51,7 +56,7 @@ function ConflictCard({conflict}) {
 
 export default function OverwrittenText() {
   const styles = useStyles();
-  const conflicts = useRead(readConflicts) ?? [];
+  const conflicts = useOverwrittenTexts();
   return (
     conflicts.length > 0 && (
       <View style={styles.list}>
@@ -62,6 +67,13 @@ export default function OverwrittenText() {
         {conflicts.slice(0, SHOWN_AT_ONCE).map(conflict => (
           <ConflictCard key={conflict.id} conflict={conflict} />
         ))}
+        {conflicts.length > 1 && (
+          <Button
+            kind="secondary"
+            title={t('overwritten.dismissAll')}
+            onPress={() => dismissTexts(conflicts)}
+          />
+        )}
       </View>
     )
   );

@@ -1,52 +1,49 @@
 import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
-import {v7 as newId} from 'uuid';
-import {NAME_FIELDS, TYPED_FIELDS} from '../../rules/tables';
+import {findLostTexts} from '../../rules/lost_text';
+import {isMergedAway} from '../../rules/stubs';
+import {NAME_FIELDS} from '../../rules/tables';
 import {changedFields} from '../../utils/changed_fields';
 import {rowsById} from './rows';
 import {saveRows} from './write';
 
-// The backend takes a save for a knowing one, so it would keep nothing of text
-// that a sync brought in while the form was open.
-const unseenText = (table, row, {id, seen, changes}) =>
-  TYPED_FIELDS[table]
-    .filter(
-      field =>
-        field in changes &&
-        row?.[field] &&
-        ![seen[field], changes[field]].includes(row[field]),
-    )
-    .map(field => ({
-      id: newId(),
-      projectId: table === 'projects' ? id : (row.projectId ?? null),
-      tableName: table,
-      rowId: id,
-      field,
-      text: row[field],
-    }));
+// A sync can bring in text while a form is open. The form's user never saw it,
+// so it is kept. If the row was merged meanwhile, it is the form's text that has
+// no place.
+function overwrittenTexts(table, {seen, changes, stored}) {
+  const live = {...stored, deletedAt: null};
+  const edited = {...live, ...changes};
+  const [winner, loser] = isMergedAway(table, stored)
+    ? [stored, edited]
+    : [edited, live];
+  return findLostTexts(table, {winner, loser, base: seen});
+}
 
 // Each edit is `{id, seen, changes}`: the row as the form began with it, and the
 // fields that its user changed. A row that another device has deleted since
 // comes back, or the words just typed would go nowhere.
 export async function saveFormEdits(tx, table, allEdits) {
-  const edits = allEdits.filter(edit => !isEmpty(edit.changes));
+  const changed = allEdits.filter(edit => !isEmpty(edit.changes));
   const rows = keyBy(
     await rowsById(
       tx,
       table,
-      edits.map(edit => edit.id),
+      changed.map(edit => edit.id),
     ),
     'id',
   );
+  const edits = changed.map(edit => ({...edit, stored: rows[edit.id] ?? {}}));
   await saveRows(
     tx,
     'conflicts',
-    edits.flatMap(edit => unseenText(table, rows[edit.id], edit)),
+    edits.flatMap(edit => overwrittenTexts(table, edit)),
   );
   await saveRows(
     tx,
     table,
-    edits.map(({id, changes}) => ({id, ...changes, deletedAt: null})),
+    edits
+      .filter(({stored}) => !isMergedAway(table, stored))
+      .map(({id, changes}) => ({id, ...changes, deletedAt: null})),
   );
 }
 

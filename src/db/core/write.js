@@ -1,88 +1,33 @@
-import chunk from 'lodash/chunk';
-import keyBy from 'lodash/keyBy';
-import pick from 'lodash/pick';
-import {findProblems} from '../../rules/fields';
-import {OPTIONAL_FIELDS, TABLES} from '../../rules/tables';
-import {codedError} from '../../utils/errors';
-import {isStub, rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
+import {TYPED_FIELDS} from '../../rules/tables';
+import {editRows, timestamp} from './edits';
+import {reviveForWork} from './revival';
 
-export const timestamp = tx => new Date(tx.now()).toISOString();
+export {timestamp};
 
-// An edit must beat the version it was made on, whatever this clock says.
-function stampAfter(tx, previous) {
-  const earliest = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-  return new Date(Math.max(tx.now(), earliest)).toISOString();
-}
+const isWork = (table, {row, changed, isNew}) =>
+  !row.deletedAt &&
+  (isNew ||
+    changed.some(field => row[field] && TYPED_FIELDS[table]?.includes(field)));
 
-// A row has one item. Its replacement gets a new id, and keeps `base` (the row
-// before its first unsent edit) and `sent` (what last went to the backend).
-export const enqueue = (tx, table, edits) =>
-  tx.all(
-    `INSERT OR REPLACE INTO syncQueue ("table", rowId, op, payload, base, sent)
-    SELECT ?, e.value ->> 0, e.value ->> 1, e.value ->> 2,
-      iif(q.id IS NULL, e.value ->> 3, q.base), q.sent
-    FROM json_each(?) e
-    LEFT JOIN syncQueue q ON q."table" = ? AND q.rowId = e.value ->> 0`,
-    [
-      table,
-      JSON.stringify(
-        edits.map(({row, previous}) => [
-          row.id,
-          row.deletedAt ? 'delete' : 'upsert',
-          row,
-          previous ?? null,
-        ]),
-      ),
-      table,
-    ],
+// A pull can delete a project or a feedback while a form for it is open.
+async function reviveHolders(tx, table, edits) {
+  const rows = edits.filter(edit => isWork(table, edit)).map(edit => edit.row);
+  await reviveForWork(
+    tx,
+    'sessions',
+    rows.map(row => row.sessionId),
   );
-
-function applyPatch(tx, table, previous, patch) {
-  const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
-  const changed = Object.keys(patch).filter(
-    field => patch[field] !== before?.[field],
+  await reviveForWork(
+    tx,
+    'projects',
+    rows.map(row => row.projectId ?? row.parentId),
   );
-  // A row that is gone can be written again whole, but not patched.
-  const isGone = !previous || isStub(table, previous);
-  if (changed.length === 0 || (isGone && patch.deletedAt)) {
-    return [];
-  }
-  const row = {
-    deletedAt: null,
-    ...previous,
-    ...patch,
-    updatedAt: stampAfter(tx, previous),
-  };
-  const [problem] = findProblems(TABLES[table], row);
-  if (problem) {
-    throw codedError('invalid_field', problem);
-  }
-  const reversal = isGone
-    ? {id: row.id, deletedAt: row.updatedAt}
-    : pick(before, ['id', ...changed]);
-  return [{row, previous, reversal}];
 }
 
 // The one way in which a user's change reaches a synced table. A patch is an id
 // with the fields to change, or with every field for a new row.
-export async function saveRows(tx, table, patches) {
-  for (const part of chunk(patches, ROWS_PER_STATEMENT)) {
-    const ids = part.map(patch => patch.id);
-    const stored = keyBy(await rowsById(tx, table, ids), 'id');
-    const edits = part.flatMap(patch =>
-      applyPatch(tx, table, stored[patch.id], patch),
-    );
-    if (edits.length > 0) {
-      await storeRows(
-        tx,
-        table,
-        edits.map(edit => edit.row),
-      );
-      await enqueue(tx, table, edits);
-      tx.reversals.unshift({table, patches: edits.map(edit => edit.reversal)});
-    }
-  }
-}
+export const saveRows = (tx, table, patches) =>
+  editRows(tx, table, patches, edits => reviveHolders(tx, table, edits));
 
 export const patchRows = (tx, table, ids, fields) =>
   saveRows(
@@ -96,7 +41,7 @@ export const deleteRows = (tx, table, ids) =>
 
 export async function reverseChange(tx, reversals) {
   for (const {table, patches} of reversals) {
-    await saveRows(tx, table, patches);
+    await editRows(tx, table, patches);
   }
 }
 

@@ -25,7 +25,12 @@ export async function handOver(tx, userId) {
 
 // Leaves an empty database that belongs to `userId`, or with null to nobody.
 export async function eraseData(tx, userId) {
-  for (const table of [...Object.keys(TABLES), 'syncQueue', 'deviceValues']) {
+  for (const table of [
+    ...Object.keys(TABLES),
+    'syncQueue',
+    'arrivals',
+    'deviceValues',
+  ]) {
     await tx.all(`DELETE FROM ${table}`);
     tx.touched.add(table);
   }

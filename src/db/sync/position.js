@@ -2,20 +2,28 @@ import isEqual from 'lodash/isEqual';
 import {readDeviceValue, writeDeviceValue} from '../core/device_values';
 import {FIELDS} from '../core/rows';
 
-// How far this device has pulled. A cursor counts only for the tables and
-// fields it was made with: an older app skipped those that it did not know.
+// How far this device has pulled. `isPartial` means that it lacks some of what
+// came before that point: an older app skipped the fields that it did not know.
 export async function readPosition(tx) {
   const cursor = await readDeviceValue(tx, 'cursor');
   return {
     epoch: await readDeviceValue(tx, 'epoch'),
-    since: isEqual(cursor?.fields, FIELDS) ? cursor.since : null,
+    since: cursor?.since,
+    mark: cursor?.mark,
+    isPartial: Boolean(cursor) && !isEqual(cursor.fields, FIELDS),
   };
 }
 
-export const moveCursor = (tx, since) =>
-  writeDeviceValue(tx, 'cursor', {since, fields: FIELDS});
+export const moveCursor = (tx, {next, mark}) =>
+  writeDeviceValue(tx, 'cursor', {since: next, mark, fields: FIELDS});
 
 export const clearCursor = tx => writeDeviceValue(tx, 'cursor', null);
+
+// The cursor itself stays, since the backend tells a restore by it.
+export async function markCursorPartial(tx) {
+  const cursor = await readDeviceValue(tx, 'cursor');
+  await writeDeviceValue(tx, 'cursor', cursor && {...cursor, fields: null});
+}
 
 export const writeEpoch = (tx, epoch) => writeDeviceValue(tx, 'epoch', epoch);
 

@@ -1,37 +1,47 @@
 import chunk from 'lodash/chunk';
 import {LIMITS} from '../../rules/limits';
-import {CONTENT_FIELDS, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
+import {purgedRow} from '../../rules/stubs';
+import {STUB} from '../../rules/tables';
+import {
+  CONTENT_FIELDS,
+  FIELDS,
+  LIST,
+  ROWS_PER_STATEMENT,
+  storeRows,
+} from '../core/rows';
 import {deletedWithContents} from './deleted_rows';
-import {clearCursor} from './position';
+import {markCursorPartial} from './position';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
+// A base holds text too, which has to go.
 const stripQueueItems = (tx, table, stubs) =>
   tx.all(
-    `UPDATE syncQueue SET op = 'delete', payload = stub, base = NULL, sent = NULL
-    FROM (SELECT value AS stub, value ->> 'id' AS stubId FROM json_each(?))
-    WHERE "table" = ? AND rowId = stubId`,
-    [JSON.stringify(stubs), table],
+    `UPDATE syncQueue SET op = 'delete',
+      base = iif(base IS NULL, NULL, json_object(
+        'updatedAt', base ->> 'updatedAt', 'deletedAt', NULL))
+    WHERE "table" = ? AND rowId IN ${LIST}`,
+    [table, JSON.stringify(stubs.map(stub => stub.id))],
   );
 
 // Turns what was deleted long ago into stubs, as the backend does when sync is
 // on. `updatedAt` stays and nothing is queued, so this is no edit.
 export async function purgeDeletedRows(tx) {
-  const limit = new Date(
-    tx.now() - LIMITS.daysBeforePurge * DAY_MS,
-  ).toISOString();
-  for (const {table, where} of deletedWithContents(`deletedAt < '${limit}'`)) {
+  const limit = tx.now() - LIMITS.daysBeforePurge * DAY_MS;
+  const isDue = `deletedAt < '${new Date(limit).toISOString()}'`;
+  for (const {table, where} of deletedWithContents(isDue)) {
+    const kept = FIELDS[table].filter(field => field in STUB.shape);
     const content = CONTENT_FIELDS[table].map(field => `"${field}"`);
-    const stubs = await tx.all(
-      `SELECT id, updatedAt, coalesce(deletedAt, ?) AS deletedAt FROM ${table}
-      WHERE ${where} AND coalesce(${content.join(', ')}) IS NOT NULL`,
-      [limit],
+    const rows = await tx.all(
+      `SELECT ${kept} FROM ${table}
+      WHERE ${where} AND coalesce(${content}) IS NOT NULL`,
     );
+    const stubs = rows.map(row => purgedRow(row, limit));
     for (const part of chunk(stubs, ROWS_PER_STATEMENT)) {
       await storeRows(tx, table, part);
       await stripQueueItems(tx, table, part);
       // Another device may have brought the project back in the meantime.
-      await clearCursor(tx);
+      await markCursorPartial(tx);
     }
   }
 }

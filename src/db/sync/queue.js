@@ -1,77 +1,116 @@
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
+import takeWhile from 'lodash/takeWhile';
 import {LIMITS} from '../../rules/limits';
-import {LIST} from '../core/rows';
-import {storeRemoteRows} from './remote_rows';
+import {enqueue} from '../core/queue_items';
+import {FIELDS, LIST, rowsById, storeRows} from '../core/rows';
+import {moveCursor} from './position';
+import {finishPull} from './pull';
+import {isSameRow, storeRemoteRows} from './remote_rows';
 
 // Well under the backend's limit, so that a slow link finishes a push in time.
 const BATCH_BYTES = LIMITS.pushBytes / 4;
 
 const OLDEST = 'FROM syncQueue WHERE NOT failed ORDER BY id LIMIT ?';
 
-// The oldest items that fit in one push, and always at least one. Each is
-// noted as sent before it leaves, since the reply may never come.
-export async function takeBatch(tx, mostItems) {
-  const items = await tx.all(
-    `UPDATE syncQueue SET sent = payload WHERE id IN (
-      SELECT id FROM (
-        SELECT id, size, sum(size) OVER (ORDER BY id) AS total FROM (
-          SELECT id, octet_length(payload) + coalesce(octet_length(base), 0) AS size
-          ${OLDEST}))
-      WHERE total <= ? OR total = size)
-    RETURNING id, "table", rowId, op, payload, base`,
-    [mostItems, BATCH_BYTES],
-  );
-  return items
-    .sort((a, b) => a.id - b.id)
-    .map(item => ({
-      ...item,
-      payload: JSON.parse(item.payload),
-      base: JSON.parse(item.base),
-    }));
+const rowIdsOf = items => items.map(item => item.rowId);
+
+const listOfIds = items => JSON.stringify(items.map(item => item.id));
+
+// Resolves to a function from an item to what `read` gave for its row.
+async function readForItems(items, read) {
+  const tables = {};
+  for (const [table, group] of Object.entries(groupBy(items, 'table'))) {
+    tables[table] = keyBy(await read(table, rowIdsOf(group)), 'id');
+  }
+  return item => tables[item.table][item.rowId];
 }
 
-// For rows whose last sent version the backend is known to have taken.
-export const rebaseOnSent = (tx, table, rowIds) =>
+// SQLite knows a text's length without loading it.
+const readSizes = (tx, table, ids) =>
   tx.all(
-    `UPDATE syncQueue SET base = sent WHERE "table" = ? AND rowId IN ${LIST}`,
-    [table, JSON.stringify(rowIds)],
+    `SELECT id, ${FIELDS[table]
+      .map(field => `coalesce(octet_length("${field}"), 0)`)
+      .join(' + ')} AS size
+    FROM ${table} WHERE id IN ${LIST}`,
+    [JSON.stringify(ids)],
   );
 
-async function settleAccepted(tx, table, outcomes) {
-  const removed = await tx.all(
-    `DELETE FROM syncQueue WHERE id IN ${LIST} RETURNING id`,
-    [JSON.stringify(outcomes.map(outcome => outcome.id))],
+// The oldest items that fit in one push, and always at least one, each with its
+// `payload`. They are noted as sent before they leave: the reply may never come.
+export async function takeBatch(tx, mostItems) {
+  const oldest = await tx.all(`SELECT id, "table", rowId, op ${OLDEST}`, [
+    mostItems,
+  ]);
+  const measure = await readForItems(oldest, (table, ids) =>
+    readSizes(tx, table, ids),
   );
-  const done = new Set(removed.map(item => item.id));
-  await storeRemoteRows(
+  let bytes = 0;
+  const items = takeWhile(oldest, (item, index) => {
+    bytes += measure(item).size;
+    return index === 0 || bytes <= BATCH_BYTES;
+  });
+  await tx.all(`UPDATE syncQueue SET sent = 1 WHERE id IN ${LIST}`, [
+    listOfIds(items),
+  ]);
+  const rowOf = await readForItems(items, (table, ids) =>
+    rowsById(tx, table, ids),
+  );
+  return items.map(item => ({...item, payload: rowOf(item)}));
+}
+
+async function storeApplied(tx, table, outcomes) {
+  const removed = keyBy(
+    await tx.all(`DELETE FROM syncQueue WHERE id IN ${LIST} RETURNING id`, [
+      listOfIds(outcomes),
+    ]),
+    'id',
+  );
+  const [done, editedSince] = partition(outcomes, ({id}) => removed[id]);
+  // The backend may have lowered a stamp.
+  await storeRows(
     tx,
     table,
-    outcomes.filter(({id}) => done.has(id)).map(({row}) => row),
+    done
+      .filter(({row, payload}) => !isSameRow(table, row, payload))
+      .map(({row}) => row),
   );
-  // The others were edited again during the push, and keep that edit.
-  await rebaseOnSent(
+  const bases = keyBy(editedSince, 'rowId');
+  const rows = await rowsById(tx, table, rowIdsOf(editedSince));
+  await enqueue(
     tx,
     table,
-    outcomes
-      .filter(({id, result}) => !done.has(id) && result === 'applied')
-      .map(({rowId}) => rowId),
+    rows.map(row => ({row, base: bases[row.id].row})),
   );
 }
 
 // `results` has the backend's answer for each of `items`, in order.
-export async function settleBatch(tx, items, results) {
-  const outcomes = items.map((item, index) => ({...results[index], ...item}));
-  const isRejected = ({result}) => result === 'rejected';
-  for (const {id, error} of outcomes.filter(isRejected)) {
+export async function storeReply(tx, items, {results, next, mark}) {
+  const {applied, stale, rejected} = groupBy(
+    items.map((item, index) => ({...results[index], ...item})),
+    'result',
+  );
+  for (const {id, error} of rejected ?? []) {
     await tx.all(
       `UPDATE syncQueue SET failed = 1, attempts = attempts + 1, lastError = ?
       WHERE id = ?`,
       [error.code, id],
     );
   }
-  const accepted = outcomes.filter(outcome => !isRejected(outcome));
-  for (const [table, group] of Object.entries(groupBy(accepted, 'table'))) {
-    await settleAccepted(tx, table, group);
+  for (const [table, group] of Object.entries(groupBy(applied, 'table'))) {
+    await storeApplied(tx, table, group);
+  }
+  for (const [table, group] of Object.entries(groupBy(stale, 'table'))) {
+    const rows = group.map(({row}) => row);
+    await storeRemoteRows(tx, table, rows);
+  }
+  if (stale) {
+    await finishPull(tx);
+  }
+  // Nothing came between the last pull and this push, so it needs no echo.
+  if (next) {
+    await moveCursor(tx, {next, mark});
   }
 }
 

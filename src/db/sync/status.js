@@ -1,13 +1,18 @@
+import {NAMED_BY} from '../../rules/tables';
 import {readSyncedAt} from './position';
 import {UNSENT_BYTES} from './transfers';
 
 const FAILURES_LISTED = 20;
 
+const nameOfRow = Object.entries(NAMED_BY).map(
+  ([table, field]) =>
+    `WHEN '${table}' THEN (SELECT ${field} FROM ${table} WHERE id = q.rowId)`,
+);
+
 const FAILURES = `
-  SELECT 'row ' || id AS key, "table", lastError AS code, coalesce(
-    payload ->> 'summary', payload ->> 'title', payload ->> 'name',
-    payload ->> 'label') AS name
-  FROM syncQueue WHERE failed
+  SELECT 'row ' || id AS key, "table", lastError AS code,
+    CASE "table" ${nameOfRow.join(' ')} END AS name
+  FROM syncQueue q WHERE failed
   UNION ALL SELECT 'bytes ' || id, 'files', 'upload_failed', name
   FROM files WHERE ${UNSENT_BYTES} AND uploadState = 'failed'`;
 

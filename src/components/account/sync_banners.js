@@ -1,0 +1,84 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import uniqBy from 'lodash/uniqBy';
+import {observer} from 'mobx-react';
+import {t} from '../../locales/i18n';
+import Account from '../../stores/Account';
+import {
+  dismissRevivals,
+  useOverwrittenTexts,
+  useRevivals,
+} from '../../stores/use_cases/overwritten';
+import Banner from '../common/banner';
+import Button from '../common/button';
+import OfflineBanner from './offline_banner';
+
+// News that can wait is kept off the screens where people type.
+const OVERVIEWS = ['Projects', 'Project'];
+
+function LinkTo({screen, title}) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      kind="link"
+      title={title}
+      onPress={() => navigation.navigate(screen)}
+    />
+  );
+}
+
+const ExpiredBanner = observer(
+  () =>
+    Account.expired_user && (
+      <Banner icon="alert" message={t('account.expired')}>
+        <LinkTo screen="SignIn" title={t('signIn.title')} />
+      </Banner>
+    ),
+);
+
+function OverwrittenBanner() {
+  const count = useOverwrittenTexts().length;
+  return (
+    count > 0 && (
+      <Banner icon="alert" message={t('overwritten.news', {count})}>
+        <LinkTo screen="Settings" title={t('overwritten.review')} />
+      </Banner>
+    )
+  );
+}
+
+function RevivedBanner() {
+  const revivals = useRevivals();
+  const [first, ...others] = uniqBy(revivals, 'rowId');
+  return (
+    first && (
+      <Banner
+        icon="restore"
+        message={t(others.length > 0 ? 'revived.several' : 'revived.one', {
+          what: t(`revived.what.${first.tableName}`, {name: first.name}),
+          count: others.length,
+        })}>
+        <Button
+          kind="link"
+          title={t('action.dismiss')}
+          onPress={() => dismissRevivals(revivals)}
+        />
+      </Banner>
+    )
+  );
+}
+
+export default function SyncBanners() {
+  const {name} = useRoute();
+  return (
+    <>
+      <OfflineBanner />
+      {OVERVIEWS.includes(name) && (
+        <>
+          <ExpiredBanner />
+          <OverwrittenBanner />
+          <RevivedBanner />
+        </>
+      )}
+    </>
+  );
+}

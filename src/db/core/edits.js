@@ -1,0 +1,95 @@
+import chunk from 'lodash/chunk';
+import keyBy from 'lodash/keyBy';
+import pick from 'lodash/pick';
+import union from 'lodash/union';
+import {findProblems} from '../../rules/fields';
+import {hasHistory, historyAfterEdit} from '../../rules/history';
+import {OPTIONAL_FIELDS, TABLES} from '../../rules/tables';
+import {codedError} from '../../utils/errors';
+import {baseOf, enqueue, readItems} from './queue_items';
+import {isStub, rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
+
+// One time for a whole transaction, so rows that were deleted together share it.
+export const timestamp = tx =>
+  (tx.timestamp ??= new Date(tx.now()).toISOString());
+
+// The earliest stamp, from `time` on, that beats this version of a row.
+export const stampAfter = (version, time) =>
+  time > version.updatedAt
+    ? time
+    : new Date(Date.parse(version.updatedAt) + 1).toISOString();
+
+// A patch may be a copy of a whole row, but it cannot set these.
+const BOOKKEEPING = ['updatedAt', 'history'];
+
+function applyPatch(tx, table, patch, previous, item) {
+  const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
+  const changed = Object.keys(patch).filter(
+    field => patch[field] !== before?.[field] && !BOOKKEEPING.includes(field),
+  );
+  // A row that is gone can be written again whole, but not patched.
+  const isNew = !previous || isStub(table, previous);
+  if (changed.length === 0 || (isNew && patch.deletedAt)) {
+    return [];
+  }
+  const {history, ...fields} = patch;
+  const row = {
+    deletedAt: null,
+    ...previous,
+    ...fields,
+    // An edit must beat the version it was made on, whatever this clock says.
+    updatedAt: previous ? stampAfter(previous, timestamp(tx)) : timestamp(tx),
+  };
+  const base = baseOf(previous, item);
+  if (previous && hasHistory(table)) {
+    row.history = historyAfterEdit(table, previous, row, !item?.sent && base);
+  }
+  const [problem] = findProblems(TABLES[table], row);
+  if (problem) {
+    throw codedError('invalid_field', problem);
+  }
+  const reversal = isNew
+    ? {id: row.id, deletedAt: row.updatedAt}
+    : pick(before, ['id', ...changed]);
+  return [{row, base, sent: item?.sent, changed, isNew, reversal}];
+}
+
+async function applyPatches(tx, table, patches) {
+  const ids = patches.map(patch => patch.id);
+  const [rows, items] = await Promise.all([
+    rowsById(tx, table, ids),
+    readItems(tx, table, ids),
+  ]);
+  const stored = keyBy(rows, 'id');
+  return patches.flatMap(patch =>
+    applyPatch(tx, table, patch, stored[patch.id], items.get(patch.id)),
+  );
+}
+
+const columnsOf = (table, edits) =>
+  edits.some(edit => edit.isNew)
+    ? undefined
+    : union(
+        ...edits.map(edit => edit.changed),
+        hasHistory(table) ? ['history'] : [],
+      );
+
+// Checks, stamps, stores and queues the patched rows, and records the way back.
+// `onStored` gets each batch of edits, as `{row, changed, isNew}`.
+export async function editRows(tx, table, patches, onStored) {
+  let done = 0;
+  for (const part of chunk(patches, ROWS_PER_STATEMENT)) {
+    const edits = await applyPatches(tx, table, part);
+    if (edits.length > 0) {
+      const rows = edits.map(edit => edit.row);
+      await storeRows(tx, table, rows, columnsOf(table, edits));
+      await enqueue(tx, table, edits);
+      tx.reversals.unshift({table, patches: edits.map(edit => edit.reversal)});
+      await onStored?.(edits);
+    }
+    done += part.length;
+    if (patches.length > part.length) {
+      tx.onProgress?.(done / patches.length);
+    }
+  }
+}

@@ -1,0 +1,92 @@
+import isEqual from 'lodash/isEqual';
+import max from 'lodash/max';
+import {
+  differIn,
+  editTime,
+  FIELD_GROUPS,
+  fingerprint,
+  hasHistory,
+  makeHistory,
+  valueOf,
+} from '../../rules/history';
+import {findLostTexts} from '../../rules/lost_text';
+import {isMergedAway} from '../../rules/stubs';
+import {stampAfter} from '../core/edits';
+
+// Release 0.1.0 keeps no history. Its edits show only against the base, and
+// are dated by their row.
+function theirEditTime(table, group, {theirs, base}) {
+  const time = editTime(theirs, group[0]);
+  const isUndated =
+    base &&
+    theirs.updatedAt > base.updatedAt &&
+    time === editTime(base, group[0]) &&
+    differIn(table, group, base, theirs);
+  return isUndated ? theirs.updatedAt : time;
+}
+
+// Deleting a row again adds nothing, and its later time could undo a revival.
+const isRepeatedDeletion = (group, {mine, theirs, base}) =>
+  group[0] === 'deletedAt' &&
+  Boolean(base && mine.deletedAt && theirs.deletedAt && !mine.mergedInto);
+
+// Each group of fields comes from the version that edited it last.
+function mergeFields(table, versions) {
+  const {mine, theirs} = versions;
+  const row = {...theirs};
+  const times = {...theirs.history?.times};
+  for (const group of FIELD_GROUPS[table]) {
+    if (isRepeatedDeletion(group, versions)) {
+      continue;
+    }
+    const myTime = editTime(mine, group[0]);
+    const theirTime = theirEditTime(table, group, versions);
+    const isMineLater =
+      myTime === theirTime
+        ? mine.updatedAt > theirs.updatedAt
+        : myTime > theirTime;
+    // An optional field that this device never received says nothing.
+    const known = group.filter(field => field in mine);
+    if (isMineLater && differIn(table, known, mine, theirs)) {
+      for (const field of group.filter(one => one in mine || one in theirs)) {
+        row[field] = valueOf(table, mine, field);
+      }
+    }
+    times[group[0]] = max([myTime, theirTime]);
+  }
+  return {row, times};
+}
+
+// `mine` has unsent edits, and `theirs` is the backend's version. Returns the
+// row that has the edits of both, and a `conflicts` row for each text that has
+// no place in it. The row is `theirs` itself if there is nothing left to send.
+export function mergeVersions(table, versions) {
+  const {mine, theirs, base} = versions;
+  // These rows are only made and deleted, so the later one says it all.
+  if (!hasHistory(table)) {
+    return {row: mine.updatedAt > theirs.updatedAt ? mine : theirs, lost: []};
+  }
+  const {row, times} = mergeFields(table, versions);
+  const replaced = [theirs, mine].flatMap(one => one.history?.replaced ?? []);
+  const lost = [];
+  for (const [loser, other] of [
+    [mine, theirs],
+    [theirs, mine],
+  ]) {
+    // Text that is typed into a merged row would never show.
+    const winner = isMergedAway(table, row)
+      ? other
+      : {...row, history: other.history};
+    for (const conflict of findLostTexts(table, {winner, loser, base})) {
+      lost.push(conflict);
+      replaced.unshift(fingerprint(loser, conflict.field));
+    }
+  }
+  const history = makeHistory(times, replaced);
+  if (!isEqual(history, theirs.history ?? makeHistory({}, []))) {
+    row.history = history;
+  }
+  return isEqual(row, theirs) && mine.updatedAt <= theirs.updatedAt
+    ? {row: theirs, lost}
+    : {row: {...row, updatedAt: stampAfter(theirs, mine.updatedAt)}, lost};
+}
