@@ -4,7 +4,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import OfflineBanner from '../../components/account/offline_banner';
+import SyncBanners from '../../components/account/sync_banners';
 import InertWhileCovered from '../../components/common/inert';
 import NoticeBar from '../../components/common/notice_bar';
 import {reportCrash} from '../../stores/services';
@@ -31,7 +31,7 @@ export default function ScreenFrame({route, options, children}) {
           behavior="padding"
           keyboardVerticalOffset={useHeaderHeight()}
           style={styles.fill}>
-          <OfflineBanner />
+          <SyncBanners />
           {/* A floating button keeps within this, clear of the notices. */}
           <View style={styles.fill}>
             <ErrorBoundary FallbackComponent={Crashed} onError={reportCrash}>
