@@ -18,15 +18,17 @@ export const sectionsOf = (tx, projectId) =>
     [projectId],
   );
 
-// Two devices can each flag a draft, or delete the flagged one.
+// Two devices can each flag a draft, or delete the flagged one. The later flag
+// counts, and not a later rename or move.
 export async function draftsOf(tx, projectId) {
   const drafts = await tx.all(
-    `SELECT id, num, projectId, label AS name, isCurrent, updatedAt FROM drafts
-    WHERE projectId = ? AND deletedAt IS NULL ORDER BY number, id`,
+    `SELECT id, num, projectId, label AS name, isCurrent,
+      iif(history IS NULL, updatedAt, coalesce(history ->> '$.times.isCurrent', '')) AS chosenAt
+    FROM drafts WHERE projectId = ? AND deletedAt IS NULL ORDER BY number, id`,
     [projectId],
   );
   const flagged = drafts.filter(draft => draft.isCurrent);
-  const current = maxBy(flagged, 'updatedAt') ?? drafts.at(-1);
+  const current = maxBy(flagged, 'chosenAt') ?? drafts.at(-1);
   return drafts.map(({id, num, name}, index) => ({
     id,
     num,
