@@ -184,6 +184,7 @@ test('unsaved lines leave a merge that was undone', async ({page}) => {
   await act(page, 'Novel', 'Manage tags');
   await act(page, 'pace', 'Merge into');
   await radio(page, 'plot').click();
+  await tap(page, 'Merge');
   await tap(page, 'Undo');
   await tap(page, 'Back');
 

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import {v7 as newId} from 'uuid';
@@ -5,6 +6,7 @@ import {cleanText, stripUnstorable} from '../rules/text';
 import {changedFields} from '../utils/changed_fields';
 import {readCatalog, withReaderAndDraft} from './catalog';
 import {saveFormEdits} from './core/form_edits';
+import {reviveForWork} from './core/revival';
 import {idsWhere, LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
 import {describeNotes} from './note_details';
@@ -92,7 +94,22 @@ export async function readFeedback(tx, {sessionId}) {
   };
 }
 
-// A feedback that was deleted meanwhile comes back, since new notes need its reader.
+// What the writer chose comes back if another device has deleted it meanwhile,
+// as does the feedback itself.
+async function reviveChosen(tx, form, original) {
+  const idsIn = (feedback, field) =>
+    [feedback, ...(feedback?.lines ?? [])].map(row => row?.[field]);
+  await reviveForWork(tx, 'sessions', [original?.id]);
+  for (const facet of ['reader', 'draft', 'section']) {
+    const field = `${facet}Id`;
+    await reviveForWork(
+      tx,
+      `${facet}s`,
+      difference(idsIn(form, field), idsIn(original, field)),
+    );
+  }
+}
+
 function saveSession(tx, id, form, original) {
   const changes = changedFields(original, form, FEEDBACK_FIELDS);
   if (changes.importedComments === '') {
@@ -102,9 +119,7 @@ function saveSession(tx, id, form, original) {
     changes.sourceText = stripUnstorable(form.sourceText).trim();
   }
   return original
-    ? saveFormEdits(tx, 'sessions', [
-        {id, seen: original, changes: {...changes, deletedAt: null}},
-      ])
+    ? saveFormEdits(tx, 'sessions', [{id, seen: original, changes}])
     : saveRows(tx, 'sessions', [
         {...BLANK_FEEDBACK, ...changes, id, projectId: form.projectId},
       ]);
@@ -158,6 +173,7 @@ export async function saveFeedback(tx, form, original = null) {
     .map(line => ({...line, noteId: line.noteId ?? newId()}));
   const kept = new Set(lines.map(line => line.noteId));
 
+  await reviveChosen(tx, form, original);
   await saveSession(tx, sessionId, form, original);
   if (original && original.fileId !== fileId) {
     await followFile(tx, sessionId, original.fileId, fileId);

@@ -5,6 +5,13 @@ import {confirm} from '../sheets/prompts';
 import Banner from './banner';
 import Button from './button';
 
+export const askToDiscard = async form =>
+  (await confirm({
+    title: t('unsaved.discardTitle'),
+    message: t('unsaved.discardMessage'),
+    action: t('action.discard'),
+  })) && form.discard();
+
 function statusOf(form, message = t('unsaved.kept')) {
   if (form.keeping_failed) {
     return {
@@ -23,12 +30,7 @@ export default observer(function UnsavedBanner({form, message}) {
   const navigation = useNavigation();
 
   async function discard() {
-    const isSure = await confirm({
-      title: t('unsaved.discardTitle'),
-      message: t('unsaved.discardMessage'),
-      action: t('action.discard'),
-    });
-    if (isSure && (await form.discard())) {
+    if (await askToDiscard(form)) {
       navigation.goBack();
     }
   }

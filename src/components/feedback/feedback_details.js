@@ -5,6 +5,7 @@ import SwitchRow from '../cells/switch_row';
 import Pill from '../common/pill';
 import ImportProgress from '../files/import_progress';
 import {nameIn, pickEntry} from '../sheets/pickers';
+import WordImport from '../word/word_import';
 import DayPill from './day_pill';
 import SourceFilePill from './source_file_pill';
 
@@ -24,8 +25,8 @@ export default observer(function FeedbackDetails({form, catalog}) {
     const texts =
       facet === 'reader' && !form.readerId && !form.original
         ? {text: choose, isActive: true}
-        : {text: value, label: `${choose}, ${value}`};
-    return <Pill icon={facet} onPress={pick} {...texts} />;
+        : {icon: facet, text: value, label: `${choose}, ${value}`};
+    return <Pill onPress={pick} {...texts} />;
   }
 
   return (
@@ -47,6 +48,7 @@ export default observer(function FeedbackDetails({form, catalog}) {
         isOn={form.readAll}
         onChange={readAll => form.setDetails({readAll})}
       />
+      <WordImport form={form} sections={catalog.section} />
     </View>
   );
 });

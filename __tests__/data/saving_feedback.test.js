@@ -1,4 +1,5 @@
 import {v7 as newId} from 'uuid';
+import {deleteRows} from '../../src/db/core/write';
 import {readFeedback, saveFeedback} from '../../src/db/feedback';
 import {addFile, deleteFile, readFile} from '../../src/db/files';
 import {updateNotes} from '../../src/db/notes';
@@ -63,4 +64,15 @@ test('a corrected reader reaches the file, unless other feedback uses it', async
   await novel.add('Reader B', [{}], {fileId});
   await edit(sessionId, {readerId: novel.ids['Reader A']});
   expect(await readerOfFile()).toBe('Reader B');
+});
+
+test('a save brings back the reader and the project that were deleted while its form was open', async () => {
+  await novel.run(async tx => {
+    await deleteRows(tx, 'readers', [novel.ids['Reader A']]);
+    await deleteRows(tx, 'projects', [novel.projectId]);
+  });
+  await novel.add('Reader A', [{summary: 'Kept'}]);
+  expect((await novel.list()).notes).toMatchObject([
+    {summary: 'Kept', reader: {name: 'Reader A'}},
+  ]);
 });
