@@ -14,10 +14,28 @@ export function attribute(attributes, name) {
 // A switch is on unless its value says otherwise.
 export const isOn = value => !['0', 'false', 'off'].includes(value);
 
-// Most of a Word file is empty elements that set fonts and spacing. A pattern
-// drops those that nothing reads far sooner than the parser gets through them.
-const emptyElementsBut = names =>
-  new RegExp(`<\\w+:(?!(?:${names.join('|')})[\\s/])\\w+(?:\\s[^<>]*)?/>`, 'g');
+const FIRST_TAG = /<(?:\w+:)?(\w+)/;
+
+// Most of a Word file's tags set fonts and spacing. A pattern drops those that
+// nothing reads far sooner than the parser gets through them.
+const tagsOtherThan = names =>
+  new RegExp(
+    `</?\\w+:(?!(?:${names.join('|')})[\\s/>])\\w+(?:\\s[^<>]*|/)?>`,
+    'g',
+  );
+
+// Passes text on in pieces that end with a whole tag.
+function atTagEnds(onXml) {
+  let rest = '';
+  return text => {
+    const end = text.lastIndexOf('>') + 1;
+    if (end > 0) {
+      onXml(rest + text.slice(0, end));
+      rest = '';
+    }
+    rest += text.slice(end);
+  };
+}
 
 // Streams one XML entry of a zip through `handlers`, which are `{open, close,
 // text, skipped}`: the first two by element name, and `skipped` the names of
@@ -26,8 +44,8 @@ export async function parseEntry(source, entry, handlers, onBytes) {
   const open = new Map(Object.entries(handlers.open));
   const close = new Map(Object.entries(handlers.close ?? {}));
   const skipped = new Set(handlers.skipped);
-  const unread = emptyElementsBut([...open.keys(), ...close.keys()]);
-  let root = null;
+  let root;
+  let unread;
   let depth = 0;
   let skipDepth = Infinity;
 
@@ -37,7 +55,6 @@ export async function parseEntry(source, entry, handlers, onBytes) {
         depth += 1;
         if (depth < skipDepth) {
           const name = localName(fullName);
-          root ??= name;
           open.get(name)?.(attributes);
           skipDepth = skipped.has(name) ? depth : Infinity;
         }
@@ -58,12 +75,19 @@ export async function parseEntry(source, entry, handlers, onBytes) {
     },
     {xmlMode: true},
   );
+  const write = atTagEnds(xml => {
+    root ??= FIRST_TAG.exec(xml)?.[1];
+    unread ??=
+      root &&
+      tagsOtherThan([root, ...open.keys(), ...close.keys(), ...skipped]);
+    parser.write(unread ? xml.replace(unread, '') : xml);
+  });
   await unpackText(source, entry, (text, bytes) => {
-    parser.write(root === null ? text : text.replace(unread, ''));
+    write(text);
     onBytes?.(bytes);
   });
   // The parser would mend XML that is cut short, and so hide the loss.
-  if (root === null || depth !== 0) {
+  if (!root || depth !== 0) {
     throw codedError('word_damaged');
   }
   return root;
