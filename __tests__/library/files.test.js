@@ -14,6 +14,7 @@ import {
 import {deleteNotes, readNote} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {deleteReader} from '../../src/db/readers';
+import {takeBatch} from '../../src/db/sync/queue';
 import {openNovel} from '../support/novel';
 
 async function keep({run, projectId}, name, fields) {
@@ -39,10 +40,10 @@ test('files are listed by name, and their local path is never queued', async () 
     {name: 'À.txt'},
     {name: 'b.txt', localPath: `${later}.txt`, notes: 0},
   ]);
-  const [{payload}] = await novel.read(tx =>
-    tx.all('SELECT payload FROM syncQueue WHERE rowId = ?', [later]),
-  );
-  expect(JSON.parse(payload)).not.toHaveProperty('localPath');
+  const batch = await novel.db.transaction(tx => takeBatch(tx, 500));
+  const {payload} = batch.find(item => item.rowId === later);
+  expect(payload).toHaveProperty('name', 'b.txt');
+  expect(payload).not.toHaveProperty('localPath');
 });
 
 test('a dead reader or draft reads as none', async () => {

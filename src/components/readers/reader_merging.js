@@ -25,7 +25,7 @@ export const namesakesInForm = (readers, form) =>
 // Resolves as `change` does, or to undefined if the user backs out.
 export async function askAndSaveReader(projectId, form) {
   const namesakes =
-    form.is_valid && 'name' in form.changes
+    !form.first_fault && 'name' in form.changes
       ? namesakesInForm(await loadReaders(projectId), form)
       : [];
   if (namesakes.length === 0) {
