@@ -11,11 +11,16 @@ import {
 import Button from '../common/button';
 import Field from '../common/field';
 import ProblemText from '../common/problem_text';
+import {askToDiscard} from '../common/unsaved_banner';
+
+// A longer one scrolls in its field, so that the notes stay in view.
+const LONG_FIX = 200;
 
 // `fix` is the stored text as it is now. A form is used once, so after a save, or
 // a change from elsewhere, this asks for a new one with `onDone`.
 const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
   const form = useFixForm(rowId, useRoute().params);
+  const text = form?.text ?? fix ?? '';
   const isDirty = Boolean(form?.is_dirty);
   const isOutdated = form && !isDirty && (fix ?? form.stored) !== form.stored;
 
@@ -40,12 +45,13 @@ const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
     <View>
       <Field
         multiline
+        isTall={text.length > LONG_FIX}
         label={t(owner ? 'tags.fix.titleIn' : 'tags.fix.title', {owner})}
         placeholder={t('tags.fix.hint')}
         readOnly={!form?.original}
-        value={form?.text ?? fix ?? ''}
+        value={text}
         problem={form?.problem}
-        onChangeText={text => form.type(text)}
+        onChangeText={form?.type}
       />
       {form?.keeping_failed && (
         <ProblemText problem={{message: t('unsaved.keeping_failed')}} />
@@ -55,7 +61,7 @@ const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
           <Button
             kind="dangerLink"
             title={t('action.discard')}
-            onPress={closeBy(() => form.discard())}
+            onPress={closeBy(() => askToDiscard(form))}
           />
           <Button
             title={t('action.save')}

@@ -1,7 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import {StyleSheet, View} from 'react-native';
 import {nameKey} from '../../rules/text';
-import {byName} from '../../utils/search_text';
 import Touchable from '../common/touchable';
 import TagChip from './tag_chip';
 
@@ -9,17 +8,15 @@ import TagChip from './tag_chip';
 // and color. With a `label`, they are a group of that name.
 export default function TagToggles({
   tags,
-  offered,
+  names,
   chosen = [],
-  names = [...offered, ...chosen],
   label,
   onChange,
   style,
-  children,
 }) {
   const chosenKeys = chosen.map(nameKey);
   return (
-    (names.length > 0 || children) && (
+    names.length > 0 && (
       <View
         role={label && 'group'}
         aria-label={label}
@@ -40,17 +37,10 @@ export default function TagToggles({
             </Touchable>
           );
         })}
-        {children}
       </View>
     )
   );
 }
-
-const COMMON_TAGS = 4;
-
-// `tags` is in order of use. By name, the chips hold still as the counts change.
-export const commonNames = tags =>
-  byName(tags.slice(0, COMMON_TAGS)).map(tag => tag.name);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, flexShrink: 1},
