@@ -149,3 +149,24 @@ test('a tag filter that 0.1.0 remembered by name still applies', async ({
   await tap(page, 'Back');
   await expect(button(page, 'Filter by tag')).toContainText('pacing');
 });
+
+test('the unsaved fix of a deleted tag says so, and is discarded only when sure', async ({
+  page,
+}) => {
+  await tab(page, 'Agreement').click();
+  await tap(page, 'slow');
+  await field(page, 'My fix').fill('x'.repeat(1001));
+  await tap(page, 'Back');
+  await act(page, 'Novel', 'Manage tags');
+  await act(page, 'slow', 'Delete');
+  await tap(page, 'Back');
+  await tap(page, 'Continue');
+  await expect(text(page, 'This tag has been deleted')).toBeVisible();
+  await tap(page, 'Discard');
+  await button(sheet(page), 'Discard').click();
+  await expect(field(page, 'My fix')).toHaveValue('');
+  await tap(page, 'Back');
+  await expect(button(page, 'pacing')).toBeVisible();
+  await expect(button(page, 'Continue')).toBeHidden();
+  await expect(button(page, 'slow')).toBeHidden();
+});

@@ -30,10 +30,10 @@ const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
     }
   }, [isOutdated, onDone]);
 
-  // Leaving saves it. Text that is too long stays kept, as in any form.
+  // Leaving saves it. Text that is too long, or whose tag is gone, stays kept.
   useEffect(
     () => () => {
-      if (form?.is_dirty) {
+      if (form?.is_dirty && !form.was_deleted) {
         submitFix(form);
       }
     },
@@ -53,6 +53,9 @@ const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
         problem={form?.problem}
         onChangeText={form?.type}
       />
+      {form?.was_deleted && (
+        <ProblemText problem={{message: t('tags.fix.tagDeleted')}} />
+      )}
       {form?.keeping_failed && (
         <ProblemText problem={{message: t('unsaved.keeping_failed')}} />
       )}

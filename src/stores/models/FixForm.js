@@ -26,6 +26,6 @@ export const FixForm = KeptForm.props({text: ''})
       self.text = text;
     },
   }))
-  .preProcessSnapshot(
-    ({kept, original}) => kept ?? {original, text: original?.fix},
+  .preProcessSnapshot(({kept, original}) =>
+    kept ? {...kept, was_deleted: !original} : {original, text: original?.fix},
   );
