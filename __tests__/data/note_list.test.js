@@ -1,7 +1,9 @@
 import fc from 'fast-check';
+import {v7 as newId} from 'uuid';
 import {readCatalog} from '../../src/db/catalog';
 import {addDraft} from '../../src/db/drafts';
 import {feedbackOf, readFeedback} from '../../src/db/feedback';
+import {addFile, readFile} from '../../src/db/files';
 import {
   countNotesOnlyInSubprojects,
   readFilterCounts,
@@ -169,11 +171,25 @@ test('reading a whole draft does not cover a section written for a later one', a
   ]);
 });
 
-test('a feedback’s only note takes its original text to the new reader', async () => {
+test('a feedback’s only note takes its original text and file to the new reader', async () => {
   const novel = await openNovel();
+  const fileId = newId();
   const sessionId = await novel.add('Reader A', [{}], {
     sourceText: 'It drags.',
+    fileId,
   });
+  await novel.run(tx =>
+    addFile(tx, {
+      id: fileId,
+      projectId: novel.projectId,
+      kind: 'feedback',
+      name: 'a.pdf',
+      mimeType: 'application/pdf',
+      sizeBytes: 1,
+      localPath: 'a',
+      readerId: novel.ids['Reader A'],
+    }),
+  );
   const readerId = await novel.run(tx => createReader(tx, {name: 'Reader B'}));
   const [noteId] = await novel.noteIds();
   await novel.run(tx => reassignNote(tx, noteId, {readerId}));
@@ -185,6 +201,7 @@ test('a feedback’s only note takes its original text to the new reader', async
     sourceText: 'It drags.',
     lines: [{noteId}],
   });
+  expect((await novel.read(readFile, {fileId})).reader.id).toBe(readerId);
 });
 
 test('a note names its subproject, and an empty parent knows where the notes are', async () => {

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import Papa from 'papaparse';
 import {v7 as newId} from 'uuid';
+import {readCatalog} from '../../src/db/catalog';
+import {patchRows} from '../../src/db/core/write';
 import {writeProjectCsv} from '../../src/db/export';
 import {addFile, deleteFile} from '../../src/db/files';
 import {deleteNotes, setNotesStatus, updateNotes} from '../../src/db/notes';
@@ -99,6 +101,21 @@ test('a row holds every field, and a dead reference is empty', async () => {
   await run(tx => deleteFile(tx, fileId));
   await run(tx => deleteReader(tx, novel.ids['Reader A']));
   expect(await exported(novel)).toMatchObject([{File: '', Reader: ''}]);
+});
+
+test('praise, a decision and a tag’s fix are in the last columns', async () => {
+  const novel = await openNovel();
+  await novel.add(null, [{tags: ['pacing', 'voice']}, {praise: true}]);
+  const ids = await novel.noteIds();
+  await novel.run(tx => setNotesStatus(tx, ids, 'declined'));
+  const [pacing] = (await novel.read(readCatalog)).tag;
+  await novel.run(tx =>
+    patchRows(tx, 'tags', pacing.rowIds, {fix: 'Cut ten pages'}),
+  );
+  expect(await exported(novel)).toMatchObject([
+    {Praise: 'no', "Won't change": 'yes', 'My fix': 'pacing: Cut ten pages'},
+    {Praise: 'yes', "Won't change": 'no', 'My fix': ''},
+  ]);
 });
 
 test.each(['=1+1', '+1', '-1', '@A1', '＝1+1', '=1+1\nmore', '=1\r\nmore'])(

@@ -5,7 +5,12 @@ import {dayOf} from '../utils/dates';
 import {readCatalog} from './catalog';
 import {LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
-import {BLANK_FEEDBACK, countNotesIn, feedbackOf} from './feedback';
+import {
+  BLANK_FEEDBACK,
+  correctFile,
+  countNotesIn,
+  feedbackOf,
+} from './feedback';
 import {describeNotes, ofFile} from './note_details';
 import {tagNotes} from './tags';
 
@@ -128,6 +133,7 @@ export async function reassignNote(tx, noteId, changes) {
     (feedback.sourceText || feedback.fileId || feedback.readAll)
   ) {
     await patchRows(tx, 'sessions', [sessionId], changes);
+    await correctFile(tx, {...feedback, ...changes}, feedback);
     return;
   }
   await patchRows(tx, 'notes', [noteId], {

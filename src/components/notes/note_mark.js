@@ -22,8 +22,7 @@ export default function NoteMark({note: {id, summary, state}}) {
   if (state === 'declined') {
     return (
       <IconButton
-        // A control of its own, so that a double tap does not go on to complete it.
-        key="declined"
+        actsOnce
         label={t('notes.reopenNamed', {summary})}
         icon="declined"
         tone="muted"

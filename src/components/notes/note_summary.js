@@ -44,7 +44,8 @@ export const spokenNote = (note, groupBy) =>
 export default function NoteSummary({note, groupBy}) {
   const isDone = note.state === 'complete';
   const isClosed = isDone || note.state === 'declined';
-  const decision = decisionOf(note);
+  // In a grouped list, its heart and its heading say that a note is praise.
+  const decision = !(groupBy && note.state === 'praise') && decisionOf(note);
   const origin = originOf(note, groupBy).join(' · ');
   const priority = priorityOf(note);
   return (

@@ -2,8 +2,7 @@ import {createContext, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {addTags} from '../../stores/use_cases/notes';
-import {TOUCH_TARGET} from '../../theme/metrics';
-import Pill from '../common/pill';
+import IconButton from '../common/icon_button';
 import SuggestedTags from '../tags/suggested_tags';
 import {askTag} from './note_prompts';
 
@@ -23,11 +22,13 @@ export default function QuickTags({note}) {
         label={t('tags.suggestedFor', {name: note.summary})}
         text={note.summary}
         chosen={NO_TAGS}
+        style={styles.chips}
         onChange={name => addTags([note.id], [name])}
       />
-      <Pill
+      <IconButton
+        size={18}
         icon="tag"
-        text={t('notes.addTag')}
+        label={t('notes.addTag')}
         onPress={() => askTag([note.id], note)}
       />
     </View>
@@ -35,14 +36,6 @@ export default function QuickTags({note}) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    marginTop: -8,
-    paddingLeft: TOUCH_TARGET,
-    paddingRight: 12,
-    paddingBottom: 4,
-  },
+  row: {flexDirection: 'row', marginTop: -8, paddingLeft: 12, paddingBottom: 4},
+  chips: {flex: 1},
 });

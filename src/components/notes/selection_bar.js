@@ -2,11 +2,12 @@ import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {loadNoteIds, useNoteIds} from '../../stores/use_cases/notes';
-import {COLUMN, GUTTER} from '../../theme/metrics';
+import {COLUMN} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Icon from '../common/icon';
+import IconButton from '../common/icon_button';
 import Touchable from '../common/touchable';
 import {showActions} from '../sheets/prompts';
 import {actionsForNotes} from './note_actions';
@@ -24,15 +25,15 @@ const Bar = observer(function ActiveBar({selection, query}) {
     ...action,
     onPress: async () => (await action.onPress()) && selection.stop(),
   }));
-  const more = {
-    title: t('notes.more'),
-    icon: 'more',
-    onPress: () => showActions(title, actions.slice(IN_BAR)),
-  };
 
   return (
     <View style={styles.bar}>
       <View style={[styles.row, styles.top]}>
+        <IconButton
+          icon="close"
+          label={t('action.cancel')}
+          onPress={selection.stop}
+        />
         <AppText role="status" type="strong" style={styles.count}>
           {title}
         </AppText>
@@ -41,15 +42,17 @@ const Bar = observer(function ActiveBar({selection, query}) {
           title={t('notes.selectAll')}
           onPress={async () => selection.start(await loadNoteIds(query))}
         />
-        <Button
-          kind="link"
-          title={t('action.cancel')}
-          onPress={selection.stop}
+        <IconButton
+          icon="more"
+          label={t('notes.more')}
+          disabled={count === 0}
+          onPress={() => showActions(title, actions.slice(IN_BAR))}
         />
       </View>
       <View style={styles.row}>
-        {[...actions.slice(0, IN_BAR), more].map(
-          ({title: name, icon, isDestructive, onPress}) => (
+        {actions
+          .slice(0, IN_BAR)
+          .map(({title: name, icon, isDestructive, onPress}) => (
             <Touchable
               key={name}
               label={name}
@@ -65,8 +68,7 @@ const Bar = observer(function ActiveBar({selection, query}) {
                 {name}
               </AppText>
             </Touchable>
-          ),
-        )}
+          ))}
       </View>
     </View>
   );
@@ -89,12 +91,13 @@ const useStyles = themedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
   },
-  top: {paddingLeft: GUTTER, paddingRight: 7},
+  top: {paddingHorizontal: 4},
   count: {flexGrow: 1},
   action: {
     flexGrow: 1,
     alignItems: 'center',
     gap: 2,
+    paddingHorizontal: 2,
     paddingBottom: 8,
   },
 }));
