@@ -8,7 +8,7 @@ import {
   setPriority,
 } from '../../stores/use_cases/notes';
 import {loadTags} from '../../stores/use_cases/tags';
-import {tagNamesIn} from '../../utils/tag_names';
+import {tagNamesIn, typedTagsProblem} from '../../utils/tag_names';
 import {pickEntry, pickPriority} from '../sheets/pickers';
 import {choose} from '../sheets/prompts';
 import {tagOption} from '../tags/tag_actions';
@@ -29,6 +29,7 @@ export async function askTag(ids, {projectId, withSubprojects}) {
     adding: {
       label: t('picker.find.tag'),
       ...NAME_FIELDS.tag,
+      problemOf: text => typedTagsProblem(text, tags),
       onAdd: text => ({result: text}),
     },
   });

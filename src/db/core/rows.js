@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 import union from 'lodash/union';
+import {stubOf} from '../../rules/stubs';
 import {OPTIONAL_FIELDS, STUB, TABLES} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
 import {searchTextOf} from '../../utils/search_text';
@@ -39,13 +40,6 @@ export const LIST = '(SELECT value FROM json_each(?))';
 export const isStub = (table, row) =>
   row.deletedAt !== null &&
   CONTENT_FIELDS[table].every(field => (row[field] ?? null) === null);
-
-export const stubOf = ({id, updatedAt, deletedAt, mergedInto}) => ({
-  id,
-  updatedAt,
-  deletedAt,
-  ...(mergedInto && {mergedInto}),
-});
 
 function decode(table, row) {
   if (isStub(table, row)) {
