@@ -152,7 +152,7 @@ test('a whole revision: 30 chapters, 8 readers and 3 drafts', async ({
   await tab(page, 'Agreement').click();
   await expect(
     button(page, 'pacing, 7 of 8 readers, 87%, 7 notes, 7 open').locator('..'),
-  ).toContainText('Most in Chapter 3 (4), Chapter 1 (3)');
+  ).toContainText('In “Chapter 3” and “Chapter 1”');
   await tab(page, 'By section').click();
   const cells = button(page, /^\w+ in /);
   await expectNames(cells, [

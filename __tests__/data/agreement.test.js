@@ -96,7 +96,7 @@ test('a reader who both likes and faults fills one part of the bar, and disagree
   await novel.add('Reader A', [tagged('pacing', 'A'), liked('pacing', 'A')]);
   await novel.add('Reader B', [liked('pacing', 'B')]);
   expect((await novel.read(readAgreement)).cards).toMatchObject([
-    {percent: 50, likedPercent: 50, liked: 2, isDisputed: false},
+    {percent: 50, likedPercent: 50, liked: 2, disputed: []},
   ]);
 });
 

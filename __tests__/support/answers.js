@@ -3,12 +3,13 @@ import pick from 'lodash/pick';
 
 const idOf = entry => entry?.id ?? null;
 
-export function cardsOf({cards, untagged, works, readers: of}) {
+export function cardsOf({cards, untagged, works, rows, readers: of}) {
   const kinds = {problem: cards, untagged: untagged ? [untagged] : [], works};
   return Object.entries(kinds).flatMap(([kind, own]) =>
     own.map(card => ({
       ...pick(card, 'percent', 'likedPercent', 'notes', 'open', 'complete'),
-      ...pick(card, 'declined', 'isDisputed', 'isHigh', 'isFinished', 'quote'),
+      ...pick(card, 'declined', 'isHigh', 'isFinished', 'quote'),
+      disputed: card.disputed.map(row => idOf(rows[row].section)),
       tag: card.tag.id,
       kind,
       of,

@@ -130,9 +130,11 @@ function recountCard(book, filters, tag) {
     open: open.length,
     complete: thatAre(notes, 'complete').length,
     declined: thatAre(notes, 'declined').length,
-    isDisputed: praise(notes).some(liked =>
-      inSection(problems(notes), liked.section).some(
-        fault => fault.draft === liked.draft && fault.reader !== liked.reader,
+    disputed: placesIn(book).filter(place =>
+      inSection(praise(notes), place).some(liked =>
+        inSection(problems(notes), place).some(
+          fault => fault.draft === liked.draft && fault.reader !== liked.reader,
+        ),
       ),
     ),
     isHigh: open.some(note => note.priority === 'high'),

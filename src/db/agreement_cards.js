@@ -19,7 +19,8 @@ function areAtOdds(notes) {
 }
 
 // Returns `cardFor(tag, bySection)`, which counts one tag's notes. A card's `cells`
-// are the places among `rows` where it has notes, the most raised first.
+// are the places among `rows` where it has notes, the most raised first, and
+// `disputed` are those where readers disagree.
 export function cardMaker(catalog, rows, readersInScope) {
   const rowOf = new Map(rows.map(({section}, row) => [section?.num ?? 0, row]));
   const placeOf = new Map(catalog.reader.map(({num}, place) => [num, place]));
@@ -31,13 +32,19 @@ export function cardMaker(catalog, rows, readersInScope) {
       .map(place => catalog.reader[place] ?? null);
 
   return function cardFor(tag, bySection) {
-    const lists = [...bySection.values()];
-    const {raisers, likers, problems, praise, ...counts} = tally(lists);
+    const {raisers, likers, problems, praise, ...counts} = tally(
+      bySection.values(),
+    );
     const cells = [];
+    const disputed = [];
     bySection.forEach((notes, section) => {
       const here = tally([notes]);
+      const row = rowOf.get(section);
+      if (here.praise > 0 && here.problems > 0 && areAtOdds(notes)) {
+        disputed.push(row);
+      }
       cells.push({
-        row: rowOf.get(section),
+        row,
         readers: here.raisers.length,
         liked: here.likers.length,
         urgency: here.urgency,
@@ -59,7 +66,7 @@ export function cardMaker(catalog, rows, readersInScope) {
       open: counts.open,
       complete: counts.complete,
       declined: counts.declined,
-      isDisputed: praise > 0 && problems > 0 && lists.some(areAtOdds),
+      disputed: disputed.sort((a, b) => a - b),
       isHigh: counts.urgency === MOST_URGENT,
       raisers: entriesOf(raisers),
       likers: entriesOf(likers),

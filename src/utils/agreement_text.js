@@ -3,15 +3,16 @@ import {entryName} from './entry_name';
 
 export const quoted = text => t('agreement.quote', {text});
 
+export const andMore = (names, count) =>
+  count > 0 ? t('agreement.andMore', {names, count}) : names;
+
 // The first `most` names, and how many follow.
 export function someNames(facet, entries, most) {
   const names = entries
     .slice(0, most)
     .map(entry => entryName(facet, entry))
     .join(', ');
-  return entries.length > most
-    ? t('agreement.andMore', {names, count: entries.length - most})
-    : names;
+  return andMore(names, entries.length - most);
 }
 
 // The sections where a tag is raised, or with no problem shown, where it is
@@ -19,7 +20,6 @@ export function someNames(facet, entries, most) {
 export const placesOf = (card, rows) =>
   card.cells
     .map(cell => ({
-      row: cell.row,
       section: rows[cell.row].section,
       readers: card.readers > 0 ? cell.readers : cell.liked,
     }))
@@ -47,12 +47,16 @@ export function whereText(places) {
   return t(`agreement.where.${key}`, {first, second, sections: places.length});
 }
 
-// What praise adds to a card or a cell.
-export const praiseTexts = ({liked, isDisputed}) =>
-  [
-    liked > 0 && t('agreement.liked', {count: liked}),
-    isDisputed && t('agreement.disagree'),
-  ].filter(Boolean);
+// Says where, since that is often not where the tag is raised most.
+export function disputeText({disputed}, rows) {
+  const {section} = rows[disputed[0]];
+  const others = disputed.length - 1;
+  if (!section) {
+    return t('agreement.disagree');
+  }
+  const names = quoted(entryName('section', section));
+  return t('agreement.disagreeOn', {where: andMore(names, others)});
+}
 
 export const likedShare = ({liked}, readers) =>
   t('agreement.likedShare', {liked, readers});

@@ -1,11 +1,17 @@
-import sortBy from 'lodash/sortBy';
 import {t} from '../locales/i18n';
 import {FACETS} from '../rules/filters';
-import {likedShare, placesOf, praiseTexts, raisedShare} from './agreement_text';
+import {
+  likedShare,
+  placesOf,
+  andMore,
+  disputeText,
+  quoted,
+  raisedShare,
+} from './agreement_text';
 import {entryName} from './entry_name';
 import {foldRuns} from './fold_runs';
 
-const MOST_SECTIONS = 10;
+const MOST_SECTIONS = 5;
 
 const linesOf = lines => lines.filter(Boolean).join('\n');
 
@@ -25,18 +31,18 @@ const priorityName = priority =>
   t('priority.named', {name: t(`priority.${priority}`)});
 
 function filtersLine(filters, nameOf) {
-  const named = (name, values) => t('sharedPlan.filter', {name, values});
+  const named = (name, values) => t(`sharedPlan.filter.${name}`, {values});
   const {status, priority, flagged} = filters;
   const parts = [
     ...FACETS.filter(facet => filters[facet].length > 0).map(facet =>
       named(
-        t(`facet.${facet}`),
+        facet,
         filters[facet].map(entry => nameOf(facet, entry)).join(', '),
       ),
     ),
-    status && named(t('facet.status'), t(`status.${status}`)),
-    priority && named(t('priority.title'), t(`priority.${priority}`)),
-    flagged && t('filters.flagged'),
+    status && named('status', t(`status.${status}`)),
+    priority && named('priority', t(`priority.${priority}`)),
+    flagged && named('flagged'),
   ].filter(Boolean);
   return parts.length > 0
     ? t('sharedPlan.filters', {filters: parts.join('; ')})
@@ -56,26 +62,32 @@ function opening({title, withSubprojects, filters, agreement}, nameOf) {
   ]);
 }
 
-const fixLine = ({fix}) =>
-  fix && `   ${t('agreement.fix', {text: indented(fix, '   ')})}`;
+const withDetails = (heading, details) =>
+  indented(linesOf([heading, ...details]), '   ');
 
-// The sections where it is raised most, in the manuscript's order.
+const fixLine = ({fix}) => fix && t('agreement.fix', {text: fix});
+
 function sectionsLine(card, rows) {
   const places = placesOf(card, rows);
-  const names = sortBy(places.slice(0, MOST_SECTIONS), 'row')
-    .map(place => entryName('section', place.section))
-    .join('; ');
-  const count = places.length - MOST_SECTIONS;
+  const names = places
+    .slice(0, MOST_SECTIONS)
+    .map(({section, readers}) =>
+      t('sharedPlan.place', {
+        name: quoted(entryName('section', section)),
+        readers: t('count.readers', {count: readers}),
+      }),
+    )
+    .join(', ');
   return (
     names &&
-    `   ${t('sharedPlan.sections', {
-      names: count > 0 ? t('agreement.andMore', {names, count}) : names,
-    })}`
+    t('sharedPlan.sections', {
+      names: andMore(names, places.length - MOST_SECTIONS),
+    })
   );
 }
 
 function tagBlock(card, index, {readers, rows}) {
-  const {tag, percent, open, complete, declined} = card;
+  const {tag, percent, liked, open, complete, declined} = card;
   const share = t('sharedPlan.tag', {
     number: index + 1,
     name: entryName('tag', tag),
@@ -85,32 +97,38 @@ function tagBlock(card, index, {readers, rows}) {
   const counts = [
     t('count.open', {count: open}),
     complete > 0 && t('count.complete', {count: complete}),
-    declined > 0 && t('agreement.declined', {count: declined}),
+    declined > 0 && t('notes.declinedCount', {count: declined}),
   ];
-  return linesOf([
-    [share, ...praiseTexts(card)].join(', '),
-    `   ${t('sharedPlan.notes', {counts: counts.filter(Boolean).join(', ')})}`,
-    sectionsLine(card, rows),
-    fixLine(tag),
-  ]);
+  return withDetails(
+    liked > 0 ? `${share}, ${t('agreement.liked', {count: liked})}` : share,
+    [
+      card.disputed.length > 0 && disputeText(card, rows),
+      sectionsLine(card, rows),
+      t('sharedPlan.notes', {counts: counts.filter(Boolean).join(', ')}),
+      fixLine(tag),
+    ],
+  );
 }
 
-function noteLine(note, nameOf) {
-  const {summary, reader, location, priority, state, tags} = note;
+function noteLine(note, {pool}, nameOf) {
+  const {summary, reader, draft, location, priority, state, tags} = note;
   const details = [
     nameOf('reader', reader),
+    // A subproject's section says whose it is.
+    !note.section && note.subproject,
+    pool && draft && nameOf('draft', draft),
     location,
-    tags.map(tag => tag.name).join(', '),
+    tags.map(tag => nameOf('tag', tag)).join(', '),
     state === 'open' && priority !== 'none' && priorityName(priority),
   ];
   return `- ${indented(summary, '  ')} (${details.filter(Boolean).join('; ')})`;
 }
 
-const noteBlocks = (notes, hasSections, nameOf) =>
+const noteBlocks = (notes, agreement, nameOf) =>
   foldRuns(notes, note => note.section?.id ?? '').map(({items}) =>
     linesOf([
-      hasSections && entryName('section', items[0].section),
-      ...items.map(note => noteLine(note, nameOf)),
+      agreement.hasSections && entryName('section', items[0].section),
+      ...items.map(note => noteLine(note, agreement, nameOf)),
     ]),
   );
 
@@ -118,16 +136,18 @@ const noteBlocks = (notes, hasSections, nameOf) =>
 export function planParagraphs(plan, {withNames}) {
   const {agreement} = plan;
   const nameOf = namer(plan.readers, withNames);
-  const notesOf = list => noteBlocks(list.notes, agreement.hasSections, nameOf);
+  const notesOf = list => noteBlocks(list.notes, agreement, nameOf);
   const part = (heading, blocks) =>
     blocks.length > 0 ? [t(`sharedPlan.${heading}`), ...blocks] : [];
-  const likedTags = agreement.works.flatMap(card => [
-    t('sharedPlan.likedTag', {
-      name: entryName('tag', card.tag),
-      share: likedShare(card, agreement.readers),
-    }),
-    fixLine(card.tag),
-  ]);
+  const likedTags = agreement.works.map(card =>
+    withDetails(
+      t('sharedPlan.likedTag', {
+        name: entryName('tag', card.tag),
+        share: likedShare(card, agreement.readers),
+      }),
+      [fixLine(card.tag)],
+    ),
+  );
   return [
     opening(plan, nameOf),
     ...part(

@@ -55,13 +55,13 @@ function DraftBar({draft, share, tone}) {
   );
 }
 
-function Evidence({row: {verdict, evidence, liked, unread}, earlier, later}) {
+function Evidence({row: {verdict, evidence, liked, unread}, later}) {
   const {notes, complete, declined} = evidence;
   const draft = entryName('draft', later);
   const sections = unread.filter(Boolean);
   const outcome = [
     t('comparison.completed', {complete, count: notes}),
-    declined > 0 && t('agreement.declined', {count: declined}),
+    declined > 0 && t('notes.declinedCount', {count: declined}),
   ];
   return (
     <>
@@ -80,14 +80,14 @@ function Evidence({row: {verdict, evidence, liked, unread}, earlier, later}) {
       )}
       {liked > 0 && (
         <Fact icon="praise" tone="praise">
-          {t('comparison.liked', {count: liked, draft})}
+          {t('comparison.liked', {count: liked})}
         </Fact>
       )}
       <Fact icon="readers">
-        {t('comparison.readBoth', {
-          ...evidence,
-          draft: verdict === 'new' ? entryName('draft', earlier) : draft,
-        })}
+        {t(
+          verdict === 'new' ? 'comparison.readEarlier' : 'comparison.readLater',
+          evidence,
+        )}
       </Fact>
       <Fact icon={complete > 0 ? 'complete' : 'open'}>
         {outcome.filter(Boolean).join(' · ')}
@@ -117,7 +117,7 @@ export default function ComparisonRow({row, earlier, later, onPress}) {
         <DraftBar draft={earlier} share={row.earlier} tone="muted" />
         <DraftBar draft={later} share={row.later} tone="accent" />
       </View>
-      <Evidence row={row} earlier={earlier} later={later} />
+      <Evidence row={row} later={later} />
     </TappableCard>
   );
 }

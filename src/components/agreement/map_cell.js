@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {themedStyles, useColors} from '../../theme/theme';
-import {praiseTexts, raisedShare} from '../../utils/agreement_text';
+import {raisedShare} from '../../utils/agreement_text';
 import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
@@ -24,53 +24,76 @@ export default memo(function MapCell({column, row, most, onOpen}) {
   const label = t('agreement.cell', {
     tag: name,
     section: entryName('section', row.section),
-    share: [raisedShare(cell, row.readers), ...praiseTexts({liked})].join(', '),
+    share: raisedShare(cell, row.readers),
   });
+  const hasBoth = readers > 0 && liked > 0;
   return (
-    <Touchable
-      label={label}
-      style={[
-        styles.cell,
-        {width},
-        readers > 0 && {backgroundColor: heat[level]},
-      ]}
-      onPress={() =>
-        onOpen({tag: card.tag.id, section: row.section?.id ?? NONE})
-      }>
-      {readers > 0 && (
-        <AppText type="strong" style={{color: onHeat[level]}}>
-          {readers}
-        </AppText>
-      )}
-      {liked > 0 && (
-        <View aria-hidden style={styles.liked}>
-          <Icon isFilled name="praise" tone="praise" size={10} />
-          <AppText type="small" tone="praise" style={styles.likedCount}>
-            {liked}
+    <View style={{width}}>
+      <Touchable
+        label={
+          liked > 0
+            ? `${label}, ${t('agreement.liked', {count: liked})}`
+            : label
+        }
+        style={[styles.cell, readers > 0 && {backgroundColor: heat[level]}]}
+        onPress={() =>
+          onOpen({tag: card.tag.id, section: row.section?.id ?? NONE})
+        }>
+        {readers > 0 && (
+          <AppText
+            type="strong"
+            style={[
+              styles.count,
+              {color: onHeat[level]},
+              hasBoth && styles.left,
+            ]}>
+            {readers}
           </AppText>
+        )}
+      </Touchable>
+      {/* Over the button: its name has to hold its text, and "2 3" says nothing. */}
+      {liked > 0 && (
+        <View aria-hidden style={[styles.over, hasBoth && styles.right]}>
+          <View style={styles.liked}>
+            <Icon isFilled name="praise" tone="praise" size={10} />
+            <AppText type="small" tone="praise" style={styles.likedCount}>
+              {liked}
+            </AppText>
+          </View>
         </View>
       )}
-    </Touchable>
+    </View>
   );
 });
 
 const useStyles = themedStyles(colors => ({
   // The border is the gap between cells, and still part of the target.
   cell: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 3,
+    height: '100%',
     borderWidth: 2,
     borderRadius: 9,
     borderColor: colors.page,
     backgroundColor: colors.strip,
   },
+  count: {textAlign: 'center'},
+  left: {width: '44%'},
+  over: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: '100%',
+    height: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  right: {width: '64%'},
   // On a ground of its own, since pink can't be read on orange.
   liked: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 4,
+    gap: 1,
+    paddingHorizontal: 3,
     paddingVertical: 1,
     borderRadius: 99,
     backgroundColor: colors.page,

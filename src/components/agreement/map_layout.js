@@ -72,7 +72,7 @@ export function layOutMap({cards, works, rows}, screenWidth, letter) {
   ).map(({kind, items}) => ({
     rows: items,
     isFolded: kind !== null,
-    size: (kind === null ? 46 : 26) * scale,
+    size: (kind === null ? 46 : 28) * scale,
   }));
   return {
     nameWidth,

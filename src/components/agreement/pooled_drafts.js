@@ -21,7 +21,7 @@ export default function PooledDrafts({pool: {drafts, latest}, view}) {
         label={title}
         style={styles.button}
         onPress={() => view.setFilter('draft', ids)}>
-        <AppText type="label" tone="accentText" numberOfLines={2}>
+        <AppText type="label" tone="accentText" numberOfLines={1}>
           {title}
         </AppText>
       </Touchable>
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    marginTop: -10,
+    marginTop: -8,
     paddingHorizontal: GUTTER,
   },
   text: {flex: 1},

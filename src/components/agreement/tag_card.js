@@ -4,9 +4,9 @@ import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {themedStyles} from '../../theme/theme';
 import {
+  disputeText,
   likedShare,
   placesOf,
-  praiseTexts,
   quoted,
   raisedShare,
   someNames,
@@ -30,7 +30,15 @@ function Evidence({card, agreement: {rows, silent, sectionsChosen}}) {
   const places = placesOf(card, rows);
   return (
     <>
-      <AppText numberOfLines={tag.fix ? 1 : 2} style={styles.quote}>
+      {card.disputed.length > 0 && (
+        <Fact icon="disagree" type="label" tone="text" numberOfLines={2}>
+          {disputeText(card, rows)}
+        </Fact>
+      )}
+      <AppText
+        tone={card.isFinished ? 'muted' : 'text'}
+        numberOfLines={tag.fix ? 1 : 2}
+        style={styles.quote}>
         {isHigh && (
           <AppText type="strong" tone="danger">
             {t('agreement.high')}{' '}
@@ -70,7 +78,7 @@ function Outcome({card: {complete, declined}}) {
       )}
       {declined > 0 && (
         <Fact icon="declined" type="label">
-          {t('agreement.declined', {count: declined})}
+          {t('notes.declinedCount', {count: declined})}
         </Fact>
       )}
     </View>
@@ -79,11 +87,11 @@ function Outcome({card: {complete, declined}}) {
 
 export default memo(function TagCard({card, agreement, onOpen}) {
   const styles = useStyles();
-  const {tag, percent, liked, isDisputed, isFinished} = card;
+  const {tag, percent, liked, isFinished} = card;
   const isUntagged = tag.id === NONE;
   const isWorking = card.onlyPraise && !isUntagged;
   const isQuiet = isUntagged || isFinished;
-  const name = entryName('tag', isUntagged ? null : tag);
+  const name = entryName('tag', tag);
   const notes = t('count.notes', {count: card.notes});
   const [share, counts] = isWorking
     ? [[likedShare(card, agreement.readers)], [notes]]
@@ -94,7 +102,10 @@ export default memo(function TagCard({card, agreement, onOpen}) {
         ],
         [notes, t('count.open', {count: card.open})],
       ];
-  const praise = isWorking ? [] : praiseTexts(card);
+  const praise = [
+    !isWorking && liked > 0 && t('agreement.liked', {count: liked}),
+    !isUntagged && card.disputed.length > 0 && t('agreement.disagree'),
+  ].filter(Boolean);
   const openNotes = () => onOpen({tag: tag.id});
 
   return (
@@ -127,11 +138,6 @@ export default memo(function TagCard({card, agreement, onOpen}) {
               {t('agreement.liked', {count: liked})}
             </Fact>
           )}
-          {isDisputed && (
-            <Fact icon="disagree" type="label" tone="text">
-              {t('agreement.disagree')}
-            </Fact>
-          )}
         </View>
       </Touchable>
       {isUntagged ? (
@@ -156,6 +162,6 @@ const useStyles = themedStyles(colors => ({
   untagged: {borderColor: colors.outline, borderStyle: 'dashed'},
   meter: {marginTop: 6, marginBottom: 5},
   facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
-  quote: {marginVertical: 3},
+  quote: {marginVertical: 2},
   prompt: {flexDirection: 'row', alignItems: 'center', marginTop: 4},
 }));

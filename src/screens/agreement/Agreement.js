@@ -121,7 +121,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: GUTTER,
-    paddingVertical: 10,
+    paddingVertical: 8,
   },
   views: {flex: 1},
   add: {
