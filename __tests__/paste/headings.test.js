@@ -1,10 +1,11 @@
-import {splitIntoPoints} from '../../src/intake/paste/points';
+import {readPaste} from '../../src/intake/paste/read_paste';
+import {readNamed} from '../support/pastes';
 
 const read = (text, ...names) =>
-  splitIntoPoints(
-    text,
-    ['Opening', ...names].map(name => ({id: name, name})),
-  ).map(point => [point.sectionId, point.summary]);
+  readNamed(text, ['Opening', ...names]).lines.map(line => [
+    line.sectionId,
+    line.summary,
+  ]);
 
 // What becomes of a line that stands between two notes on the opening.
 const between = (line, ...names) =>
@@ -29,6 +30,14 @@ describe.each(['Chapter 7', 'Ch 7', 'Chapter Seven', '7', ...TITLED])(
       '- Chapter 7',
       '=== Chapter 7 ===',
       'Part 2, Chapter 7',
+      'Notes on chapter 7:',
+      'Chapter 7 The Return',
+      'My thoughts about chapter seven',
+      'Now back to chapter 7!',
+      'Re: ch. 7 (cont.)',
+      'Chapter 7 typos',
+      'Chapter 7, pages 80-95',
+      'The seventh chapter',
     ])('is named by %s', heading => {
       expect(between(heading, name, 'Chapter 17')).toEqual([[name, 'Slow']]);
     });
@@ -42,8 +51,7 @@ describe.each(['Chapter 7', 'Ch 7', 'Chapter Seven', '7', ...TITLED])(
       'Ch 7, p. 112: typo',
       'Chapter 7: 8/10',
       'Chapter 7 (3/5)',
-      'Chapter 7 The Return',
-      'Notes on chapter 7:',
+      'Chapter 7: Dull',
       'Chapter 7 👍',
     ])('is set by %s, which stays a note', line => {
       expect(between(line, name)).toEqual([
@@ -90,7 +98,7 @@ test.each([
   ['Chapter 31: too slow', ['Chapter 3']],
   ['Chapter 31: The Storm', ['Chapter 7: The Storm']],
   ['Epilogue', ['Chapter 7']],
-  ['Chapters 7-8: too slow', ['Chapter 7', 'Chapter 8']],
+  ['Chapters 7-8', ['Chapter 7', 'Chapter 8']],
   ['Chapter 7', ['Chapter 7: Dawn', 'Chapter 7: Dusk']],
   ['Anna', ['1. Anna', '3. Anna']],
 ])('%s stays a note and ends the section above, among %j', (line, names) => {
@@ -104,6 +112,18 @@ test.each([
   'Chapter 7 is where I stopped',
   'Chapter 7, however, drags.',
   'Chapter 7’s ending: weak',
+  'chapter 7 sags',
+])('%s files only itself', line => {
+  expect(between(line, 'Chapter 7: The Storm')).toEqual([
+    ['Chapter 7: The Storm', line],
+    ['Opening', 'Slow'],
+  ]);
+});
+
+test.each([
+  'This undoes chapter 7.',
+  'What about chapter 7?',
+  'Notes on The Storm',
   'The Storm was the best part',
   'The storm. What a scene.',
   'The storm!',
@@ -125,8 +145,8 @@ test('a numbered list does not name numbered sections', () => {
 });
 
 test('a heading with nothing below it stays as a point', () => {
-  expect(read('Hi\nCh 1\nCh 2\nSlow\nCh 3', '1', '2', '3')).toEqual([
-    [null, 'Hi'],
+  expect(read('Wow\nCh 1\nCh 2\nSlow\nCh 3', '1', '2', '3')).toEqual([
+    [null, 'Wow'],
     ['1', 'Ch 1'],
     ['2', 'Slow'],
     ['3', 'Ch 3'],
@@ -149,7 +169,7 @@ test('a note beside a heading may be wrapped', () => {
 
 test('a wrapped sentence may end in a section’s name', () => {
   expect(read(`${WRAPPED}\nchapter 7.\nSlow`, 'Ch 7')).toEqual([
-    [null, `${WRAPPED} chapter 7.`],
+    ['Ch 7', `${WRAPPED} chapter 7.`],
     [null, 'Slow'],
   ]);
 });
@@ -158,8 +178,7 @@ test('a split paragraph follows the headings inside it', () => {
   const long = `Ch 1: ${'very '.repeat(60)}slow.`;
   expect(read(`${long} The best? Ch 3. Ch 2: fine.`, '1', '2', '3')).toEqual([
     ['1', long],
-    ['1', 'The best?'],
-    ['1', 'Ch 3.'],
+    ['1', 'The best? Ch 3.'],
     ['2', 'Ch 2: fine.'],
   ]);
 });
@@ -167,13 +186,112 @@ test('a split paragraph follows the headings inside it', () => {
 test.each([
   'Overall thoughts',
   'General:',
-  'Overall: I loved it',
   '**Final notes**',
-])('%s ends the section above it', line => {
+  'Characters',
+  '## The mother',
+  '\nSENSE OF PLACE',
+])('%j ends the section above it, and is set aside', line => {
+  expect(between(line)).toEqual([[null, 'Slow']]);
+});
+
+test.each([
+  'Overall: I loved it',
+  '\nThe villain: too nice',
+  '\nWhat I liked:',
+])('%j ends the section above it, and stays a note', line => {
   expect(between(line)).toEqual([
-    [null, line],
+    [null, line.trim()],
     [null, 'Slow'],
   ]);
+});
+
+test.each([
+  'Ch 7\nOverall: tense\n- Slow',
+  'Ch 7\nLikes:\n- Dog\nDislikes:\n- Slow',
+  'Ch 7\n\nPacing: fine.\n\nDialogue: stiff.',
+  '## Ch 7\nGood\n### Typos\n- teh',
+  'Ch 7\n- Good\n- Ines: too calm\n\nAlso: slow',
+  'Scattered musings about ch 7\n- Slow',
+])('all of %j is in the chapter', text => {
+  expect(new Set(read(text, 'Ch 7').map(([section]) => section))).toEqual(
+    new Set(['Ch 7']),
+  );
+});
+
+test('the section that the writer chose holds through topics and mentions', () => {
+  const text = 'Overall: tense\n\nPros:\n- It echoes chapter 2\n\nThe dog: odd';
+  const {lines} = readNamed(text, ['Ch 2', 'Ch 7'], {sectionId: 'Ch 7'});
+  expect(lines.map(line => line.sectionId)).toEqual(['Ch 7', 'Ch 7', 'Ch 7']);
+});
+
+test('a remark above a list stays a note, and sets the section', () => {
+  expect(read('Loved ch 7\n- the dog', 'Ch 7')).toEqual([
+    ['Ch 7', 'Loved ch 7'],
+    ['Ch 7', 'the dog'],
+  ]);
+});
+
+test('a character is not the chapter that is named after her', () => {
+  expect(
+    read('Ines: too calm\n\nThe cast:\nInes\nShe is flat.', '3. Ines'),
+  ).toEqual([
+    [null, 'Ines: too calm'],
+    [null, 'Ines'],
+    [null, 'She is flat.'],
+  ]);
+});
+
+test('chapters that start again are told apart by their part', () => {
+  const sections = ['Part I', 'Chapter 1', 'Part II', 'Chapter 1'].map(
+    (name, index) => ({id: `s${index}`, name}),
+  );
+  const text = 'Part 2\nChapter 1\nSlow\nPart One, ch. 1\nFast';
+  expect(readPaste(text, {sections}).lines.map(line => line.sectionId)).toEqual(
+    ['s3', 's1'],
+  );
+});
+
+test.each([
+  ['I gave up in chapter seven.', 'Ch 7'],
+  ['Unlike ch.2, ch.7 moves.', 'Ch 2'],
+  ['Chs 2 to 7 could be one.', 'Ch 2'],
+  ['The 2nd chapter has no hook.', 'Ch 2'],
+  ['Low Tide: too long', '9. Low Tide'],
+  ['Cut the prologue.', 'Prologue: Ash'],
+  ['Chapter 31 repeats chapter 2.', null],
+  ['The chapter I liked is gone.', null],
+  ['In every chapter two people argue.', null],
+  ['A fine chapter. Two things jar.', null],
+])('with no heading, %s goes to %s', (line, section) => {
+  expect(
+    read(
+      `${line}\nSlow`,
+      'Ch 1',
+      'Ch 2',
+      'Ch 7',
+      '9. Low Tide',
+      'Prologue: Ash',
+    ),
+  ).toEqual([
+    [section, line],
+    [null, 'Slow'],
+  ]);
+});
+
+test('a paragraph that goes from chapter to chapter is split', () => {
+  expect(read('Ch 1 drags. Cut it. Ch 2 flies.', '1', '2')).toEqual([
+    ['1', 'Ch 1 drags. Cut it.'],
+    ['2', 'Ch 2 flies.'],
+  ]);
+});
+
+test.each([
+  ['Typo on pg 31, line 4', 'pg 31, line 4'],
+  ['pp. 8–12 drag', 'pp. 8–12'],
+  ['p. 9\nteh', 'p. 9'],
+  ['It took 20 pages to start', ''],
+])('%j has the location %j', (text, location) => {
+  expect(readPaste(text).lines.map(line => line.location)).toEqual([location]);
 });
 
 test('a place within a chapter still names the chapter', () => {

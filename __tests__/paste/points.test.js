@@ -1,22 +1,22 @@
-import {splitIntoPoints} from '../../src/intake/paste/points';
+import {summaries} from '../support/pastes';
 
-const summaries = text => splitIntoPoints(text, []).map(point => point.summary);
 const LONG = `This sentence is ${'very '.repeat(55)}long.`;
 const WRAPPED = 'The middle third sags, and I kept losing track of who knew';
 
 describe('lines', () => {
-  test('each line is a point, unless it has no letter or digit', () => {
+  test('each line is a point, unless it is a rule', () => {
     expect(summaries('One\n\n-----\n* * *\n:)\n>\n 2 \n')).toEqual([
       'One',
+      ':)',
       '2',
     ]);
     expect(summaries('')).toEqual([]);
   });
 
   test.each(
-    '- -- * + • – — · 1. 12. 1) (1) a) (a) B) (iv) ii. b. 1.) ## （1）'
+    '- -- * + • – — · ▸ ❖ 1. 1) (1) a) (a) B) (iv) ii. b. 1.) ## （1）'
       .split(' ')
-      .concat('- 1.', '> > -', '\uf0b7\t'),
+      .concat('- 1.', '> > -', '\uf0b7\t', '\uf076', 'o\t', '* [x]'),
   )('the marker %s goes', marker => {
     expect(summaries(`${marker} Too slow`)).toEqual(['Too slow']);
   });
@@ -42,6 +42,11 @@ describe('lines', () => {
     'p. 4 has a typo',
     '# of characters is too high',
     '(s)he is unclear',
+    '12. Too slow',
+    '>3 narrators is a lot',
+    '●●●○○',
+    '§ 4 is unclear',
+    '?!',
   ])('%s has no marker', line => expect(summaries(line)).toEqual([line]));
 });
 
@@ -61,6 +66,25 @@ describe('hard-wrapped lines', () => {
     expect(summaries(`${first}\n${second}`)).toEqual([`${first} ${second}`]);
   });
 
+  test.each([
+    [
+      'The quarrel on the pier came out of nowhere for me, since until then',
+      'Ines had agreed with every word.',
+    ],
+    [`${WRAPPED} about`, 'Ines and the boat'],
+    ['I never found out who paid for the', 'boat'],
+  ])('%s goes on in a name or past a narrow margin', (first, second) => {
+    expect(summaries(`${first}\n${second}`)).toEqual([`${first} ${second}`]);
+  });
+
+  test.each([
+    ['every-\nthing', 'everything'],
+    ['every\u00ad\nthing', 'everything'],
+    ['the well-\nworn \ufb01le', 'the well-worn file'],
+  ])('mend a word that print has split: %j', (split, whole) => {
+    expect(summaries(`${WRAPPED} ${split}`)).toEqual([`${WRAPPED} ${whole}`]);
+  });
+
   test('keep a number that is not the next of their list', () => {
     expect(
       summaries(`1. ${WRAPPED} in\n   12. ${WRAPPED}\n2. ${WRAPPED}\n3) Flat`),
@@ -72,7 +96,7 @@ describe('hard-wrapped lines', () => {
     ['the next item of a list begun in mid-line', `So (1) ${WRAPPED}\n2) What`],
     ['a blank line', `${WRAPPED}\n\nwhat`],
     ['a marker', `${WRAPPED}\n- what`],
-    ['a capital', `${WRAPPED}\nÉmile`],
+    ['a capital, where no sentence ends', `${WRAPPED}\nÉmile`],
     ['a quoted capital', `${WRAPPED}\n“What”`],
     ['a sentence end', `${WRAPPED}.”\nWhat`],
     ['a full stop', `${WRAPPED}.\nwhat`],
@@ -115,21 +139,35 @@ describe('long points', () => {
 
   test('Chinese and Japanese sentences need no space', () => {
     const long = `${'长'.repeat(280)}。`;
-    expect(summaries(`${long}真的吗？「はい。」好！`)).toEqual([
-      long,
-      '真的吗？',
-      '「はい。」',
-      '好！',
-    ]);
+    const parts = [
+      '她为什么要离开那座岛？',
+      '「我一点也不知道。」',
+      '这一段写得非常好！',
+    ];
+    expect(summaries(long + parts.join(''))).toEqual([long, ...parts]);
   });
 
   test('lose the markers that a split brings to the front', () => {
-    expect(summaries(`${LONG} 2. Cut it. (b) add more. - End it.`)).toEqual([
+    expect(summaries(`${LONG} 1. Cut it. (b) add more. - End it.`)).toEqual([
       LONG,
       'Cut it.',
       'add more.',
       'End it.',
     ]);
+  });
+
+  test('keep a very short sentence with its neighbour', () => {
+    const middle = `The middle is ${'far '.repeat(50)}too slow.`;
+    const end = 'The ending, though, made up for all of it.';
+    expect(summaries(`Well. Hmm. ${middle} I skimmed. ${end} I wept.`)).toEqual(
+      [`Well. Hmm. ${middle} I skimmed.`, `${end} I wept.`],
+    );
+  });
+
+  test('keep a number that is no item of a list', () => {
+    expect(summaries(`${LONG} 48. The comma is missing on that page.`)).toEqual(
+      [LONG, '48. The comma is missing on that page.'],
+    );
   });
 
   test('keep a closing number or smiley', () => {

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import countBy from 'lodash/countBy';
 import {LIMITS} from '../../src/rules/limits';
 import {isStorable, textLength} from '../../src/rules/text';
-import {splitIntoPoints} from '../../src/intake/paste/points';
+import {hasTooManyRows, readPaste} from '../../src/intake/paste/read_paste';
 import {works} from '../support/shared_works';
 
 const quote = (text, prefix) => text.replace(/^/gm, prefix);
@@ -18,11 +19,22 @@ const RETYPINGS = Object.entries({
   'nested quoting': text => quote(text, '> >>'),
 });
 
-const MARKER = /^(?:>|(?:--?|[*+•–]|\d{1,3}[.)]|\(?[a-z]\)|\(\d+\))\s)/;
+const MARKER = /^(?:>|(?:--?|[*+•–]|1[.)]|\(?[a-z]\)|\(1\))\s)/;
 const NUMBERING = /(?<!\S)(?:\d{1,3}\.|\(?(?:\d{1,3}|[a-z]|[ivx]+)\))(?!\S)/g;
-const wordsOf = text =>
-  text.replace(NUMBERING, '').match(/[\p{L}\p{N}]+/gu) ?? [];
-const keptWords = points => points.flatMap(point => wordsOf(point.summary));
+const wordsOf = text => text.match(/[\p{L}\p{N}]+/gu) ?? [];
+
+// The words of a paste, list numbers aside, that its reading has too few of.
+function lostWords(text, {lines, setAside, headings}) {
+  const kept = countBy(
+    [
+      ...lines.flatMap(line => [line.summary, line.comment, line.location]),
+      ...setAside.map(piece => piece.text),
+      ...headings,
+    ].flatMap(wordsOf),
+  );
+  const pasted = countBy(wordsOf(text.normalize('NFC').replace(NUMBERING, '')));
+  return Object.keys(pasted).filter(word => !(kept[word] >= pasted[word]));
+}
 
 (works.length > 0 ? describe : describe.skip)('real reviews', () => {
   const reviews = works.flatMap(work => {
@@ -30,14 +42,16 @@ const keptWords = points => points.flatMap(point => wordsOf(point.summary));
     return work.feedback.map(({text}) => ({
       text,
       sections,
-      points: splitIntoPoints(text, sections),
+      read: readPaste(text, {sections}),
     }));
   });
-  const summaries = reviews.flatMap(({points}) => points.map(p => p.summary));
+  const summaries = reviews.flatMap(({read}) =>
+    read.lines.map(line => line.summary),
+  );
 
   test('lose no word', () => {
-    for (const {text, points} of reviews) {
-      expect(keptWords(points)).toEqual(wordsOf(text.normalize('NFC')));
+    for (const {text, read} of reviews) {
+      expect(lostWords(text, read)).toEqual([]);
     }
   });
 
@@ -51,10 +65,61 @@ const keptWords = points => points.flatMap(point => wordsOf(point.summary));
   });
 
   test.each(RETYPINGS)('read the same with %s', (_name, retype) => {
-    for (const {text, sections, points} of reviews) {
-      expect(splitIntoPoints(retype(text), sections)).toEqual(points);
+    for (const {text, sections, read} of reviews) {
+      expect(readPaste(retype(text), {sections})).toEqual(read);
     }
   });
+});
+
+const ROWS = [
+  'Hi all,',
+  'Hello! Done at last.',
+  'Thanks,',
+  'Reader A',
+  '--',
+  '-----',
+  'Sent from my phone',
+  'P.S. Lunch soon',
+  'a@example.com',
+  'From: Reader A <a@example.com>',
+  'Subject: Fwd: book',
+  '---- Forwarded message ----',
+  'On 2 May 2026, Reader B wrote:',
+  'Which chapter dragged?',
+  'Did you cry?',
+  'Yes',
+  'Chapter 7',
+  'Notes on ch 7',
+  'Part 2',
+  'Ch 9: flat',
+  'Characters:',
+  'Overall: fine',
+  'p. 12',
+  'The middle third sags, and I kept losing track of who knew',
+  'The dog is a delight.',
+  '[02/05/2026, 10:00] Reader A: slow start',
+  '[02/05/2026, 10:01] Reader B: why?',
+  'Reader B 9:14 PM',
+  'Chapter\tPage\tNote',
+  'Ch 7\t12\ttoo wet',
+  '| Tempête | too long |',
+];
+
+test('a paste of far more rows than a feedback holds is known at once', () => {
+  expect(hasTooManyRows('a\n'.repeat(10_001))).toBe(true);
+  expect(hasTooManyRows('a\n\n\n\n\n'.repeat(10_000))).toBe(false);
+});
+
+test.each([
+  ['combining marks', '\u0323\u0301'],
+  ['line breaks', '\n'],
+  ['spaces', ' '],
+  ['dots', '.'],
+  ['digits', '1'],
+  ['quote marks', '>'],
+])('a long run of %s is read', (_name, unit) => {
+  const {lines} = readPaste(`Odd${unit.repeat(90_000)}name`);
+  expect(lines.at(-1).summary.slice(-4)).toBe('name');
 });
 
 describe('generated text', () => {
@@ -74,17 +139,37 @@ describe('generated text', () => {
   test('loses no word', () => {
     fc.assert(
       fc.property(email, text => {
-        expect(keptWords(splitIntoPoints(text, []))).toEqual(wordsOf(text));
+        expect(lostWords(text, readPaste(text, {sections}))).toEqual([]);
       }),
       options,
+    );
+  });
+
+  test('loses no word of a mail, a chat or a table', () => {
+    const row = fc.tuple(
+      fc.constantFrom('', '', '', '\n', '> ', '>> ', '- '),
+      fc.constantFrom(...ROWS),
+    );
+    const paste = fc
+      .array(row, {maxLength: 14, size: 'max'})
+      .map(rows => rows.map(parts => parts.join('')).join('\n'));
+    fc.assert(
+      fc.property(paste, text => {
+        const read = readPaste(text, {sections, senders: ['Reader A']});
+        expect(lostWords(text, read)).toEqual([]);
+        for (const {index} of read.setAside) {
+          expect(index).toBeLessThanOrEqual(read.lines.length);
+        }
+      }),
+      {...options, numRuns: 1000},
     );
   });
 
   test('reads the same however it is typed', () => {
     fc.assert(
       fc.property(email, fc.constantFrom(...RETYPINGS), (text, [, retype]) => {
-        expect(splitIntoPoints(retype(text), sections)).toEqual(
-          splitIntoPoints(text, sections),
+        expect(readPaste(retype(text), {sections})).toEqual(
+          readPaste(text, {sections}),
         );
       }),
       options,
@@ -100,7 +185,8 @@ describe('generated text', () => {
     const anything = fc.string({unit, maxLength: 100, size: 'max'});
     fc.assert(
       fc.property(anything, anything, (text, name) => {
-        for (const {summary} of splitIntoPoints(text, [{id: 'any', name}])) {
+        for (const {summary} of readPaste(text, {sections: [{id: 'any', name}]})
+          .lines) {
           expect(summary).toMatch(/^\S(?:.*\S)?$/);
           expect(isStorable(summary)).toBe(true);
         }

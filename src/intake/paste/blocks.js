@@ -1,6 +1,11 @@
 import {isBare, readHeading} from './headings';
 import {hasWords, isDivider, squeezeSpaces} from './lines';
-import {markerReader, stripMarkers} from './markers';
+import {
+  isMarkedAsQuestion,
+  markerReader,
+  stripAnswerMarker,
+  stripMarkers,
+} from './markers';
 import {isQuestion} from './sentences';
 import {continuesAbove, joinWrapped} from './wrapping';
 
@@ -22,8 +27,12 @@ function readMarkers(rows) {
       return {...row, line};
     }
     const {content, number} = readMarker(row.raw);
-    const text = squeezeSpaces(content);
     const above = rows[index - 1];
+    const squeezed = squeezeSpaces(content);
+    const text =
+      above && isMarkedAsQuestion(above.text)
+        ? stripAnswerMarker(squeezed)
+        : squeezed;
     const mayAnswer = !above || above.isPrompt || isQuestion(above.text);
     if (isDivider(line) || text === '') {
       const isEmpty = isDivider(line) ? line.length > 1 : number !== 1;
@@ -41,6 +50,17 @@ function readMarkers(rows) {
   });
 }
 
+// The "7." of "7. The Storm" may be a chapter's number.
+function readNumberedName({line, isNumbered, isItem}, finder) {
+  const title = isNumbered && stripMarkers(line);
+  if (!title) {
+    return null;
+  }
+  return [line, `chapter ${line}`, ...(isItem ? [] : [title])]
+    .map(name => readHeading(name, finder))
+    .find(heading => heading?.form === 'name');
+}
+
 function readLayout(row, below, finder) {
   const isMarked =
     Boolean(row.level) ||
@@ -52,12 +72,9 @@ function readLayout(row, below, finder) {
     (!row.isItem ||
       below.indent.length > row.indent.length ||
       (row.number !== undefined && below.number === undefined));
-  // The "7." of "7. The Storm" may be part of a section's name.
-  const numbered = row.isNumbered && readHeading(row.line, finder);
   const heading =
-    numbered && isBare(numbered) && !numbered.isTitle
-      ? numbered
-      : readHeading(row.text, finder, isMarked || leadsList);
+    readNumberedName(row, finder) ??
+    readHeading(row.text, finder, isMarked || leadsList);
   // In a list of names, one may also be a chapter's title.
   const isListed = heading?.isTitle && row.isItem && !leadsList;
   return {...row, isMarked, leadsList, heading: isListed ? null : heading};
@@ -95,11 +112,13 @@ export function readBlocks(sourceRows, finder) {
       groups.push([row]);
     }
   });
-  // Some programs copy paragraphs with no blank line between them.
+  // Some programs copy paragraphs with no blank line between them. Between two
+  // headings, though, such lines are rather a list.
   const hasGaps = rows.slice(1).some(row => row.afterGap);
-  return groups.map(([first, ...rest]) => ({
+  const lastHeading = groups.findLastIndex(([first]) => first.heading);
+  return groups.map(([first, ...rest], index) => ({
     ...first,
     text: joinWrapped([first.text, ...rest.map(row => row.line)]),
-    opensParagraph: first.afterGap || !hasGaps,
+    opensParagraph: first.afterGap || (!hasGaps && index >= lastHeading),
   }));
 }

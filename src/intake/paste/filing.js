@@ -15,12 +15,18 @@ class Filing {
   entries = [];
   // The last section named tells apart chapters that share a number.
   lastId = null;
+  // The heading in force. `isHeld`: it outranks a chapter that a line mentions.
+  // `isEmpty`: no line is under it yet. `hasTopics`: topics divide it.
+  run = null;
+  // A page number that stood alone, for the lines right under it.
   page = '';
   hasRead = false;
 
   constructor(finder, sectionId) {
     this.finder = finder;
-    this.run = {sectionId, isHeld: sectionId !== null};
+    // The writer's choice of section holds as a heading does, through topics too.
+    const isHeld = sectionId !== null;
+    this.run = {sectionId, isHeld, isEmpty: isHeld, hasTopics: isHeld};
     this.lastId = sectionId;
   }
 
@@ -30,9 +36,10 @@ class Filing {
     this.entries.push({sectionId: this.run.sectionId, ...entry});
   }
 
-  startRun(heading, {level}) {
+  startRun(heading, {level, isMessage}) {
     const sectionId = heading.isSeveral ? null : this.idOf(heading.name);
-    const isHeld = !heading.isSeveral;
+    // A chat moves on without saying so.
+    const isHeld = !heading.isSeveral && (isBare(heading) || !isMessage);
     this.run = {sectionId, isHeld, level, isEmpty: isBare(heading)};
     this.lastId = sectionId ?? this.lastId;
   }
@@ -118,10 +125,10 @@ class Filing {
     const heading = this.headingOf(block);
     if (isBare(heading)) {
       this.startRun(heading, block);
-      this.add({text, heading, location: findLocation(text)});
+      this.add({text, heading});
       return;
     }
-    const page = text.length < 40 && findLocation(text);
+    const page = !block.comment && findLocation(text);
     if (
       page &&
       !hasWords(text.replace(page, '')) &&
@@ -148,7 +155,7 @@ class Filing {
     );
   }
 
-  readTableRow({text, table: {name, location, label}}) {
+  readTableRow({text, comment, table: {name, location, label}}) {
     const outer = this.run;
     if (name) {
       this.startRun({name, form: 'note'}, {});
@@ -158,7 +165,7 @@ class Filing {
       this.add({text: label, heading: {name, form: 'name'}});
     }
     const summary = [!isShown && label, text].filter(Boolean).join(' – ');
-    this.addPoints({text: summary, location});
+    this.addPoints({text: summary, comment, location});
     this.run = outer;
   }
 }

@@ -3,7 +3,13 @@ import {findMentions, opensWith} from './mentions';
 import {withoutPlaces} from './pages';
 import {keyWords} from './section_keys';
 import {endsWithStop, isQuestion} from './sentences';
-import {isNeutral, makesRemark, wordsOf} from './vocabulary';
+import {
+  isNeutral,
+  isTitleCase,
+  makesRemark,
+  namesTopic,
+  wordsOf,
+} from './vocabulary';
 
 const LONGEST_HEADING = LIMITS.sectionName + 40;
 const MOST_SEPARATORS = 4;
@@ -13,17 +19,10 @@ const MOST_OTHER_WORDS = 6;
 const SEPARATOR = /[:：]|[-–—] |[–—](?!\d)|\.[*_]{0,2} /g;
 // "Chapter 7!!" says something, so it stays as a note.
 const REACTION = /[!?\p{So}]|[:;]-?[()]/u;
-const LEADS_TO_NAME = /^(?:on|onto|about|for|from|to|re|regarding|with)$/;
-const SMALL_WORD = /^(?:of|the|an?|and|in|to|at|on|for)$/;
+const BEFORE_NOTE = /^[*_ ]*[-–—:,.].*[\p{L}\d]/u;
 const ASIDE = /^[*_ ]*\([^()]*\)[*_: ]*$/;
 
 const hasNumber = name => keyWords(name).some(word => /^\d/.test(word));
-
-const isTitleCase = text =>
-  (text.match(/\p{L}[\p{L}'’]*/gu) ?? ['none']).every(
-    (word, index) =>
-      /^\p{Lu}/u.test(word) || (index > 0 && SMALL_WORD.test(word)),
-  );
 
 // A line that is a section's name and nothing else.
 function readName(line, finder) {
@@ -67,8 +66,42 @@ function wordsAfter(rest, {name}, finder) {
   return isTitle ? [] : words;
 }
 
-// A numbered section with other words around it. Unless these are all neutral,
+// "Chapter 6 sags" and "Cried at chapter 9" have a verb.
+const hasVerb = ([first = ''], [next = '']) =>
+  (!isNeutral(first) && first.endsWith('ed')) ||
+  (!isNeutral(next) && /(?:ed|s)$/.test(next));
+
+// The form of a line with the words `before` and `after` a section's number,
+// and the text `rest` after it. Unless the words are all neutral or a title,
 // only the layout can show that the line heads those below it.
+function formOf({line, rest, before, after}, isLaidOut) {
+  const others = [...before, ...after];
+  const isLabel = BEFORE_NOTE.test(rest);
+  const isReaction = REACTION.test(line);
+  const isTopic = before.length === 0 && namesTopic(after) && !isLabel;
+  if (others.every(isNeutral) || isTopic) {
+    // "And chapter 9." goes on from the line above. "On to chapter 9!" doesn't.
+    if (before.length === 1 && line.endsWith('.') && !isLaidOut) {
+      return null;
+    }
+    return isReaction && before.length < 2 ? 'note' : 'worded';
+  }
+  if (endsWithStop(line)) {
+    return null;
+  }
+  const isQuiet = !makesRemark(others) && !isReaction;
+  if (isQuiet && before.every(isNeutral) && isTitleCase(rest)) {
+    return isLaidOut || /^(?:the|an?)$/.test(after[0]) ? 'worded' : 'note';
+  }
+  if (isLaidOut) {
+    const leadsIn = before.length === 0 || isNeutral(before.at(-1));
+    const isPlain = leadsIn && isQuiet && !isLabel && !hasVerb(before, after);
+    return isPlain ? 'worded' : 'note';
+  }
+  return before.length === 0 && ASIDE.test(rest) ? 'note' : null;
+}
+
+// A section with other words around it.
 function readWorded(line, finder, isLaidOut) {
   const [mention, another] = findMentions(line, finder);
   if (!mention) {
@@ -77,31 +110,13 @@ function readWorded(line, finder, isLaidOut) {
   const rest = line.slice(mention.end);
   const before = wordsOf(line.slice(0, mention.start));
   const after = wordsAfter(rest, mention, finder);
-  const others = [...before, ...after];
-  if (another || isQuestion(line) || others.length > MOST_OTHER_WORDS) {
-    return null;
-  }
-  const as = form => ({name: mention.name, isSeveral: mention.isSeveral, form});
-  if (others.every(isNeutral)) {
-    const isTransition = before.length > 1;
-    if (endsWithStop(line) && !isLaidOut && before.length === 1) {
-      return null;
-    }
-    return as(REACTION.test(line) && !isTransition ? 'note' : 'worded');
-  }
-  if (endsWithStop(line)) {
-    return null;
-  }
-  const isQuiet = !makesRemark(others) && !REACTION.test(line);
-  if (before.every(isNeutral) && isTitleCase(rest) && isQuiet) {
-    const isTitle = isLaidOut || /^(?:the|an?)$/.test(after[0]);
-    return as(isTitle ? 'worded' : 'note');
-  }
-  if (isLaidOut) {
-    const leadsIn = LEADS_TO_NAME.test(before.at(-1)) && after.every(isNeutral);
-    return as(leadsIn && isQuiet ? 'worded' : 'note');
-  }
-  return before.length === 0 && ASIDE.test(rest) ? as('note') : null;
+  const isShort = before.length + after.length <= MOST_OTHER_WORDS;
+  const form =
+    isShort &&
+    !another &&
+    !isQuestion(line) &&
+    formOf({line, rest, before, after}, isLaidOut);
+  return form ? {name: mention.name, isSeveral: mention.isSeveral, form} : null;
 }
 
 // The "Ch 7" of "Ch 7, the dinner scene: too long".

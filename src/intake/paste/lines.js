@@ -14,12 +14,12 @@ export const squeezeSpaces = text => text.replace(/\s+/g, ' ');
 export const hasWords = text => /[\p{L}\p{N}]/u.test(text);
 
 // A rule drawn with signs. "???" and "★★★" say something, and are none.
-export const isDivider = text => /^[-–—_=*~#+•·─━ ]+$/.test(text);
+export const isDivider = text => /^(?:[-–—_=*~#+•·─━ ]+|```\w*)$/.test(text);
 
 function readLine(line) {
   let [margin] = MARGIN.exec(line);
   if (
-    margin.endsWith('>') &&
+    /(?:^|\s)>$/.test(margin.slice(-2)) &&
     AFTER_GREATER_THAN.test(line.slice(margin.length))
   ) {
     margin = margin.slice(0, -1);

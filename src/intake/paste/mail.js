@@ -4,7 +4,7 @@ import {markGreeting} from './greetings';
 import {isDivider} from './lines';
 import {readMailHeader} from './mail_headers';
 import {markQuotes} from './quotes';
-import {markSignOffs} from './sign_offs';
+import {endsMessage, markSignOffs} from './sign_offs';
 
 // How many messages within messages are looked into.
 const DEEPEST = 8;
@@ -53,7 +53,9 @@ function markMessage(rows, level) {
   const {top, next, end} = markHeaders(rows, depth);
   const [message, below] = [rows.slice(0, end), rows.slice(end)];
   message.forEach((row, index) => {
-    row.followsQuote = message[index - 1]?.depth > depth;
+    const above = message[index - 1];
+    // Nobody answers the name under a quoted message.
+    row.followsQuote = above?.depth > depth && !endsMessage(above);
   });
   const own = message.filter(row => row.depth === depth && !row.aside);
   markSignOffs(own, markGreeting(own) || Boolean(top || next));

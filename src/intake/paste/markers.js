@@ -43,6 +43,10 @@ function stripAll(text, patterns) {
 
 export const stripBullets = text => stripAll(text, BULLETS);
 
+export const isMarkedAsQuestion = text => /^Q\d{0,2}[:.)] /.test(text);
+
+export const stripAnswerMarker = text => text.replace(/^A\d{0,2}[:.)] /, '');
+
 export const stripMarkers = text => stripAll(text, MARKERS);
 
 // Gives a function that takes the markers off each text in turn, as `{content,

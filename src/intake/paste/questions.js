@@ -1,4 +1,5 @@
 import {isBare} from './headings';
+import {isMarkedAsQuestion} from './markers';
 import {isQuestion} from './sentences';
 
 const LONGEST_QUESTION = 500;
@@ -8,8 +9,6 @@ const ASKS_FOR_SECTION =
 const ASKS_READER = /\byour?\b/i;
 const SHORT_ANSWER =
   /^(?:(?:yes|yep|yeah|nope|mostly|not really|sort of|kind of)\b|no(?:[,.!]|$)|[\d★*][\d★☆*/. ]{0,9}$)/i;
-const QUESTION_MARKER = /^Q\d{0,2}[:.)] /;
-const ANSWER_MARKER = /^(?:A\d{0,2}|Answer): (?=\S)/;
 
 const asks = block =>
   block.isPrompt ||
@@ -18,7 +17,7 @@ const asks = block =>
     !block.heading &&
     block.text.length <= LONGEST_QUESTION &&
     (isQuestion(block.text) ||
-      QUESTION_MARKER.test(block.text) ||
+      isMarkedAsQuestion(block.text) ||
       (block.text.endsWith(':') && ASKS_FOR_SECTION.test(block.text))));
 
 // The paragraph under a question. An answer to a quoted one may ask back.
@@ -45,24 +44,29 @@ function findAnswers(blocks, index) {
 }
 
 // Whether a section's name under a question answers it, or heads more notes.
-function isNamedInAnswer({question, answers}, index, isKnownQuestion) {
+function isNamedInAnswer({question, answers, next}, index, isWriters) {
   const block = answers[index];
-  const below = answers[index + 1];
+  // The reader's own next question is a note.
+  const below = answers[index + 1] ?? (!isWriters && !next?.afterGap && next);
   const hasNotes = below && !below.heading;
-  if (hasNotes && block.leadsList) {
+  const isFirst = index === 0;
+  if ((hasNotes && block.leadsList) || answers[index - 1]?.heading) {
     return false;
   }
-  if (index > 0 && answers[index - 1].heading) {
-    return false;
-  }
-  if (ASKS_FOR_SECTION.test(question.text)) {
-    return index === 0 || !hasNotes;
+  if (
+    ASKS_FOR_SECTION.test(question.text) ||
+    isMarkedAsQuestion(question.text)
+  ) {
+    return isFirst || !hasNotes;
   }
   if (!isBare(block.heading)) {
-    return isKnownQuestion;
+    return isWriters;
   }
   const isClose = question.isPrompt || (!block.afterGap && !question.isItem);
-  return isClose && !hasNotes && !block.isMarked && !block.leadsList;
+  const isListed = isFirst || answers[index - 1].ownName;
+  return (
+    isClose && isListed && !hasNotes && !block.isMarked && !block.leadsList
+  );
 }
 
 const looksAsked = ({question, answers: [first]}) =>
@@ -80,11 +84,11 @@ function isQuestionnaire(pairs) {
 // Moves the writer's questions into the `comment` of their answers, and takes
 // the `heading` from a section's name that is given as an answer.
 export function attachQuestions(blocks) {
-  const pairs = blocks
-    .flatMap((question, index) =>
-      asks(question) ? {question, answers: findAnswers(blocks, index)} : [],
-    )
-    .filter(({answers}) => answers.length > 0);
+  const pairs = blocks.flatMap((question, index) => {
+    const answers = asks(question) ? findAnswers(blocks, index) : [];
+    const next = blocks[index + 1 + answers.length];
+    return answers.length > 0 ? {question, answers, next} : [];
+  });
   const unquoted = pairs.filter(
     ({question}) => !question.isPrompt && !question.isMessage,
   );
@@ -92,9 +96,13 @@ export function attachQuestions(blocks) {
   const moved = new Set();
   for (const pair of pairs) {
     const {question, answers} = pair;
+    // It is itself an answer, which asks back.
+    if (question.comment) {
+      continue;
+    }
     const isWriters =
       question.isPrompt ||
-      QUESTION_MARKER.test(question.text) ||
+      isMarkedAsQuestion(question.text) ||
       (inQuestionnaire.has(pair) && (looksAsked(pair) || !answers[0].afterGap));
     for (const [index, block] of answers.entries()) {
       const isNamed = block.heading && isNamedInAnswer(pair, index, isWriters);
@@ -105,7 +113,6 @@ export function attachQuestions(blocks) {
       }
       const isReply = isNamed || (index === 0 && SHORT_ANSWER.test(block.text));
       if (isWriters && !isBare(block.heading)) {
-        block.text = block.text.replace(ANSWER_MARKER, '');
         block.comment = question.text;
         moved.add(question);
       } else if (isReply) {

@@ -44,11 +44,9 @@ export function markQuotes(rows, depth) {
       isOwn(below) &&
       text.length <= LONGEST_PROMPT &&
       (text.includes('?') || !isWholeMessage);
-    if (!isAnswered && isOwn(above) && above.text.endsWith(':')) {
-      continue;
-    }
+    const isLedUpTo = isOwn(above) && above.text.endsWith(':');
     const unanswered = isAnswered ? quoted.slice(0, -prompt.length) : quoted;
-    for (const row of unanswered) {
+    for (const row of isLedUpTo ? [] : unanswered) {
       row.aside = 'quoted';
     }
     if (isAnswered) {

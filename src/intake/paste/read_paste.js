@@ -1,3 +1,4 @@
+import {LIMITS} from '../../rules/limits';
 import {readBlocks} from './blocks';
 import {readChat} from './chat';
 import {fileBlocks} from './filing';
@@ -6,7 +7,7 @@ import {readMail} from './mail';
 import {attachQuestions} from './questions';
 import {sectionFinder} from './section_finder';
 import {keyWords} from './section_keys';
-import {readTables, unquoteCells} from './tables';
+import {readTables, unwrapCells} from './tables';
 
 // Neighbouring rows with one of these reasons come back together.
 const WHOLE_PIECES = ['header', 'quoted', 'signOff', 'signature', 'coverNote'];
@@ -60,6 +61,13 @@ function collect(entries) {
   return {lines, setAside, headings};
 }
 
+// Headings, quotes and a chat's times make more rows than lines, but not this many.
+const MOST_ROWS = 5 * LIMITS.feedbackLines;
+
+// Whether a paste is too long to be worth reading: it would not fit a feedback.
+export const hasTooManyRows = text =>
+  (text.match(/\S.*/g)?.length ?? 0) > MOST_ROWS;
+
 // Reads a reader's pasted feedback. Each piece of it ends up in one of:
 // - `lines`: `{summary, comment, location, sectionId}`, one for each point;
 // - `setAside`: `{text, reason, index, sectionId}`, which stood before
@@ -72,7 +80,7 @@ export function readPaste(
   {sections = [], sectionId = null, senders} = {},
 ) {
   const finder = sectionFinder(sections);
-  const rows = readRows(unquoteCells(text));
+  const rows = readRows(unwrapCells(text));
   const chat = readChat(rows, senders);
   // A single line may be dictated or typed, so nothing of it is set aside.
   const ownRows = chat?.rows ?? (rows.length > 1 ? readMail(rows) : rows);

@@ -1,4 +1,5 @@
 import {normalize} from '../../rules/text';
+import {readNumeral} from '../numerals';
 
 const KINDS = new Map([
   ['ch', 'chapter'],
@@ -14,35 +15,9 @@ const KIND_WORDS = [...KINDS.keys(), ...KINDS.values(), 'act', 'book'];
 const UNNUMBERED =
   /^(?:prologue|epilogue|interlude|afterword|foreword|preface)$/;
 
-const UNITS = 'one two three four five six seven eight nine'.split(' ');
-const BELOW_TWENTY = [
-  ...UNITS,
-  ...'ten eleven twelve thirteen fourteen fifteen'.split(' '),
-  ...'sixteen seventeen eighteen nineteen'.split(' '),
-];
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const ROMAN_UNITS = ',i,ii,iii,iv,v,vi,vii,viii,ix'.split(',');
-const ROMAN_TENS = ',x,xx,xxx,xl,l,lx,lxx,lxxx,xc'.split(',');
-
-function spellings(number) {
-  const [tens, units] = [Math.floor(number / 10), number % 10];
-  const words =
-    BELOW_TWENTY[number - 1] ?? TENS[tens - 2] + (UNITS[units - 1] ?? '');
-  return [words, ROMAN_TENS[tens] + ROMAN_UNITS[units]];
-}
-
-// "seven", "vii" and "twentyone", up to 99.
-const SPELLED = new Map(
-  Array.from({length: 99}, (_, index) => index + 1).flatMap(number =>
-    spellings(number).map(spelling => [spelling, String(number)]),
-  ),
-);
-
 const TOKEN = /\d+(?:\.\d+)*[a-z]?(?![a-z\d])|[\p{L}\p{M}]+|\p{N}+/gu;
-const TWO_WORD_NUMBER = new RegExp(
-  `\\b(${TENS.join('|')})[- ](${UNITS.join('|')})\\b`,
-  'g',
-);
+const TWO_WORD_NUMBER =
+  /\b((?:twen|thir|for|fif|six|seven|eigh|nine)ty)[- ](one|two|three|four|five|six|seven|eight|nine)\b/g;
 
 export const isKind = word => KIND_WORDS.includes(word.toLowerCase());
 
@@ -52,7 +27,9 @@ export const isUnnumbered = word => UNNUMBERED.test(word);
 
 // The number that a token spells, in digits, if it spells one.
 export const readNumber = (token = '') =>
-  /^\d/.test(token) ? token.replace(/^0+(?=\d)/, '') : SPELLED.get(token);
+  /^\d/.test(token)
+    ? token.replace(/^0+(?=\d)/, '')
+    : readNumeral(token)?.toString();
 
 // A name's words in one spelling: "**CH. VII:**" gives ['chapter', '7'].
 export function keyWords(name) {

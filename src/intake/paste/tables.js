@@ -2,7 +2,8 @@ import {isBare, readHeading} from './headings';
 import {squeezeSpaces} from './lines';
 import {stripMarkers} from './markers';
 import {findLocation} from './pages';
-import {isKind} from './section_keys';
+import {isKind, keyWords} from './section_keys';
+import {isQuestion} from './sentences';
 import {isNeutral, wordsOf} from './vocabulary';
 
 // A spreadsheet quotes a cell that holds a line break or a quotation mark.
@@ -13,12 +14,24 @@ const PAGE_COLUMN = /^(?:pages?|pg|p|location)\b/i;
 const NUMBER = /^\d{1,5}(?:[-–]\d{1,5})?$/;
 const LONGEST_COLUMN_NAME = 30;
 
-export const unquoteCells = text =>
-  text.replace(QUOTED_CELL, (quoted, cell) =>
-    /[\n\r]|""/.test(cell)
-      ? `\t${squeezeSpaces(cell).replaceAll('""', '"')}`
-      : quoted,
+// Puts each quoted cell on one line, so that its row is.
+export const unwrapCells = text =>
+  text.replace(QUOTED_CELL, (_quoted, cell) =>
+    /[\n\r]/.test(cell) && !cell.includes('""')
+      ? `\t${squeezeSpaces(cell)}`
+      : `\t"${squeezeSpaces(cell)}"`,
   );
+
+// A passage that a reader quotes keeps its marks, unless every cell has them.
+function unquoteCells(cells) {
+  const isQuoted = cell => /^".*"$/.test(cell);
+  const areAllQuoted = cells.every(isQuoted);
+  return cells.map(cell =>
+    isQuoted(cell) && (areAllQuoted || cell.includes('""'))
+      ? cell.slice(1, -1).replaceAll('""', '"')
+      : cell,
+  );
+}
 
 function splitCells({raw, indent}, isInTable) {
   if (PIPED.test(raw)) {
@@ -31,6 +44,9 @@ function splitCells({raw, indent}, isInTable) {
 
 const isSectionColumn = name => isKind(wordsOf(name ?? '')[0] ?? '');
 
+const saysSomething = column =>
+  column && !isSectionColumn(column) && !wordsOf(column).every(isNeutral);
+
 function namesColumns(cells, below) {
   const isKnown = cell => {
     const words = wordsOf(cell);
@@ -41,10 +57,17 @@ function namesColumns(cells, below) {
     );
   };
   const areNames = cells.every(
-    cell => cell.length <= LONGEST_COLUMN_NAME && !/\d/.test(cell),
+    cell =>
+      cell.length <= LONGEST_COLUMN_NAME &&
+      !/\d/.test(keyWords(cell).join('')) &&
+      !isQuestion(cell),
   );
   const isRuled = below && PIPED.test(below.raw) && RULE.test(below.raw);
-  return below && areNames && (isRuled || cells.some(isKnown));
+  return (
+    below &&
+    areNames &&
+    (isRuled || isSectionColumn(cells[0]) || cells.filter(isKnown).length > 1)
+  );
 }
 
 // `label` is the cell that names a section, and `name` the section's name.
@@ -76,7 +99,7 @@ function readCells(cells, columns, finder) {
   });
   const text = said
     .map(({cell, column}) =>
-      column && said.length > 1 ? `${column}: ${cell}` : cell,
+      said.length > 1 && saysSomething(column) ? `${column}: ${cell}` : cell,
     )
     .join(' – ');
   return {text, table};
@@ -86,31 +109,31 @@ function readCells(cells, columns, finder) {
 // cells are the row's text.
 export function readTables(rows, finder) {
   // Where there is no space at all, tabs stand for spaces.
-  if (!rows.some(row => /[^\S\t]|\|/.test(row.raw))) {
+  if (!rows.some(row => /[^\S\t]/.test(row.raw) || PIPED.test(row.raw))) {
     return rows;
   }
-  let columns = null;
+  let columns = [];
+  let isInTable = false;
   let nameAbove;
   return rows.map((row, index) => {
     const isFree = !row.aside && !row.isPrompt && !row.isMessage;
-    const cells =
-      isFree &&
-      splitCells(row, columns !== null)?.map(cell =>
-        squeezeSpaces(cell).trim(),
-      );
-    if (!cells) {
-      columns = null;
+    const split = isFree && splitCells(row, isInTable);
+    const isFirst = !isInTable;
+    isInTable = Boolean(split);
+    if (!split) {
+      columns = row.afterGap ? [] : columns;
       nameAbove = undefined;
       return row;
     }
     if (RULE.test(row.text)) {
       return {...row, aside: 'divider'};
     }
-    if (columns === null && namesColumns(cells, rows[index + 1])) {
+    const cells = unquoteCells(split.map(cell => squeezeSpaces(cell).trim()));
+    const mayBeHeader = isFirst || columns.length === 0;
+    if (mayBeHeader && namesColumns(cells, rows[index + 1])) {
       columns = cells;
       return {...row, aside: 'heading'};
     }
-    columns ??= [];
     const {text, table} = readCells(cells, columns, finder);
     // An empty first cell stands for the one above it.
     table.name ??= cells[0] === '' ? nameAbove : undefined;

@@ -1,5 +1,12 @@
+import {isBare} from './headings';
 import {endsWithStop, startsWithCapital} from './sentences';
-import {makesRemark, namesTopic, namesWholeWork, wordsOf} from './vocabulary';
+import {
+  isTitleCase,
+  makesRemark,
+  namesTopic,
+  namesWholeWork,
+  wordsOf,
+} from './vocabulary';
 
 const LONGEST_TOPIC = 60;
 const MOST_WORDS = 5;
@@ -13,6 +20,8 @@ const SUMS_UP = /^(?:overall|in general|all in all|on the whole)\b/i;
 const OF_THE_CHAPTER = /\b(?:this|an?|the) (?:\w+ )?chapter\b/i;
 
 const isShouted = text => /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
+
+const isInProse = block => block?.isItem || endsWithStop(block?.text ?? '');
 
 export const opensWithLabel = text => LABEL.test(text);
 
@@ -54,23 +63,29 @@ function readTopicHeading(block, above, below) {
     return {isBare: isMarked || !above?.heading};
   }
   const standsOut = afterGap
-    ? !below.afterGap && (block.leadsList || endsWithStop(below.text))
-    : above.isItem && block.leadsList;
+    ? block.leadsList ||
+      (endsWithStop(below.text) && (!below.afterGap || isInProse(above)))
+    : above?.isItem && block.leadsList;
   const isLikely =
     standsOut &&
     !isItem &&
     words.length <= MOST_UNMARKED_WORDS &&
     startsWithCapital(text) &&
     !/\d/.test(text);
-  return isLikely ? {isBare: false} : null;
+  const isSure = words.length > 1 && isTitleCase(text) && !above?.heading;
+  return isLikely ? {isBare: isSure} : null;
 }
 
 // Null, or how a block turns to something other than a section: `{isGeneral,
 // isLabel, isBare}`. A bare topic is a heading and surely no note.
 export function readTopic(block, above, below) {
-  const isShort = below && block.text.length <= LONGEST_TOPIC;
+  const isAllOfChapter = isBare(above?.heading) && isBare(below?.heading);
+  const isShort =
+    below && !isAllOfChapter && block.text.length <= LONGEST_TOPIC;
   return (
-    readTopicLabel(block) ??
-    (isShort ? readTopicHeading(block, above, below) : null)
+    (isShort &&
+      !opensWithLabel(block.text) &&
+      readTopicHeading(block, above, below)) ||
+    readTopicLabel(block)
   );
 }

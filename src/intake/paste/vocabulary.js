@@ -17,7 +17,7 @@ const NEUTRAL = wordSet(`
   contd again note notes comment comments thought thoughts feedback remarks
   observations impression impressions reaction reactions question questions
   queries point points things bits stuff edits suggestions review critique
-  finally lastly`);
+  finally lastly issues line reading read having picking revisited`);
 
 // A line with one of these says something: it has a subject, a verb or a verdict.
 const REMARKING = wordSet(`
@@ -25,7 +25,8 @@ const REMARKING = wordSet(`
   has have had does did do not no never isn't wasn't don't didn't doesn't can't
   could should would needs need too very really quite why who how love loved
   loving like liked hate hated great good nice lovely bad best worst better slow
-  boring brilliant amazing perfect confusing confused weak strong wow yes cut`);
+  boring brilliant amazing perfect confusing confused weak strong wow yes cut
+  got felt lost gave went made fell favourite favorite`);
 
 const GENERAL = wordSet(`
   overall general generally summary sum misc miscellaneous final closing other
@@ -36,6 +37,16 @@ const TOPICS = wordSet(`
   dialogue structure prose style voice setting worldbuilding theme themes ending
   typos grammar spelling continuity pov strengths weaknesses pros cons likes
   dislikes nitpicks`);
+
+const SMALL_WORD = /^(?:of|the|an?|and|in|to|at|on|for)$/;
+
+export const isTitleCase = text =>
+  text
+    .match(/\p{L}[\p{L}'’]*/gu)
+    ?.every(
+      (word, index) =>
+        /^\p{Lu}/u.test(word) || (index > 0 && SMALL_WORD.test(word)),
+    );
 
 export const isNeutral = word => NEUTRAL.has(word);
 

@@ -9,14 +9,14 @@ import {opensWithLabel} from './topics';
 const SHORTEST_CUT = 30;
 const SHORTEST_WRAPPED = 50;
 const LONGEST_WRAPPED = 100;
-const NARROWEST_MARGIN = 60;
+const NARROWEST_MARGIN = 64;
 // Print is set by width, not by a count of letters.
 const SLACK = 6;
 const LINES_AROUND = 6;
 
 // No sentence stops at these.
 const DANGLING =
-  /(?:,|\b(?:the|an?|and|but|or|of|my|your|their|because|when|than|until|while|between))$/;
+  /(?:,|\b(?:the|an?|and|but|or|of|my|your|their|because|when|than|until|while|between|is that))$/;
 const PREPOSITION = /\b(?:in|to|at|by|from|with|for|about|after|before)$/;
 // With a capital, these begin a new point. A name or "I" need not.
 const OPENER =
@@ -45,12 +45,15 @@ function rowsFrom(rows, index) {
 
 // Whether the first word of the second line had no room on the first.
 function isFull(lines) {
-  const margin = Math.max(NARROWEST_MARGIN, ...lines.map(line => line.length));
+  const margin = Math.max(
+    NARROWEST_MARGIN,
+    ...lines.map(line => line.length - SLACK),
+  );
   const [word] = lines[1].split(' ', 1);
   return (
     margin <= LONGEST_WRAPPED &&
     hasWrapWidth(lines[0]) &&
-    lines[0].length + 1 + word.length + SLACK > margin
+    lines[0].length + 1 + word.length > margin
   );
 }
 
@@ -71,7 +74,8 @@ export function continuesAbove(rows, index, isWrapped) {
   ) {
     return true;
   }
-  if (!isCapital && isCut(above)) {
+  const leadsToName = PREPOSITION.test(tailOf(above)) && !OPENER.test(line);
+  if ((!isCapital || leadsToName) && isCut(above)) {
     return true;
   }
   const lines = rowsFrom(rows, index - 1);
