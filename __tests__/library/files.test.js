@@ -15,6 +15,7 @@ import {deleteNotes, readNote} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {deleteReader} from '../../src/db/readers';
 import {takeBatch} from '../../src/db/sync/queue';
+import {ownName} from '../../src/utils/entry_name';
 import {openNovel} from '../support/novel';
 
 async function keep({run, projectId}, name, fields) {
@@ -118,4 +119,15 @@ test('a deleted project shows no files, and takes none', async () => {
   await expect(keep(novel, 'b.txt')).rejects.toMatchObject({
     code: 'project_gone',
   });
+});
+
+test('of two files of one name, the later is numbered', async () => {
+  const novel = await openNovel();
+  const ids = [await keep(novel, 'a.txt'), await keep(novel, 'a.txt')];
+  expect(
+    (await novel.read(readFiles)).map(file => [file.id, ownName(file)]),
+  ).toEqual([
+    [ids[0], 'a.txt'],
+    [ids[1], 'a.txt (2)'],
+  ]);
 });

@@ -82,3 +82,17 @@ test('the phone’s Back spares a sheet that holds typed text', async () => {
   await answer('Save');
   expect(await control('The Storm, 2 notes')).toBeOnTheScreen();
 });
+
+test('Renumber can keep or drop the number that a volume starts at', async () => {
+  await launchWithoutAccount();
+  await openNovel({db: Database.db, sections: ['Chapter XI', 'Chapter XIII']});
+  await press('Novel');
+  await press('Sections & drafts');
+  await press('Renumber');
+  await control('Chapter XII, Was Chapter XIII', 'checkbox');
+  await press('Start from 1', 'switch');
+  await answer('Renumber 2 sections');
+  await control('Chapter II, No notes');
+  await press('Undo');
+  expect(await control('Chapter XIII, No notes')).toBeOnTheScreen();
+});

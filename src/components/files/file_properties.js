@@ -28,7 +28,10 @@ export default function FileProperties({file}) {
           {file.name}
         </AppText>
         <AppText type="detail" tone="muted">
-          {formatSize(file.sizeBytes)} · {whenAdded(file)}
+          {formatSize(file.sizeBytes)}
+        </AppText>
+        <AppText type="detail" tone="muted">
+          {whenAdded(file)}
         </AppText>
       </View>
       <WordOffer file={file} />

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {useFeedbackOfReader} from '../../stores/use_cases/readers';
 import {cardStyle} from '../../theme/card';
+import {GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import GroupHeading from '../cells/group_heading';
 import AppText from '../common/app_text';
@@ -44,11 +45,12 @@ function OriginalText({text}) {
 
 // What a reader sent, in their own words, the latest first.
 export default function ReaderFeedback({projectId, readerId}) {
+  const styles = useStyles();
   const [count, setCount] = useState(AT_A_TIME);
   const found = useFeedbackOfReader(projectId, readerId, count + 1) ?? [];
   return (
     found.length > 0 && (
-      <View>
+      <View style={styles.all}>
         <GroupHeading title={t('readers.feedback')} />
         {found.slice(0, count).map(feedback => (
           <View key={feedback.id}>
@@ -71,5 +73,6 @@ export default function ReaderFeedback({projectId, readerId}) {
 }
 
 const useStyles = themedStyles(colors => ({
+  all: {marginTop: -GUTTER, paddingBottom: GUTTER},
   card: {...cardStyle(colors), padding: 12, marginBottom: 5},
 }));

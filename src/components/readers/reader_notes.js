@@ -1,7 +1,8 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {TickedNotes} from '../../stores/models/TickedNotes';
+import {GUTTER} from '../../theme/metrics';
 import GroupHeading from '../cells/group_heading';
 import AppText from '../common/app_text';
 import Page from '../common/page';
@@ -24,7 +25,7 @@ export default function ReaderNotes({projectId, readerId, children}) {
         query={query}
         selection={selection}
         header={
-          <View>
+          <View style={styles.header}>
             {children}
             {heading}
           </View>
@@ -43,3 +44,5 @@ export default function ReaderNotes({projectId, readerId, children}) {
     </>
   );
 }
+
+const styles = StyleSheet.create({header: {paddingTop: GUTTER}});

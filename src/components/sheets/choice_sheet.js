@@ -3,7 +3,6 @@ import {useCallback, useState} from 'react';
 import {Platform} from 'react-native';
 import {t} from '../../locales/i18n';
 import {cleanText, nameKey} from '../../rules/text';
-import {fieldProblem} from '../../utils/field_problem';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
 import Field from '../common/field';
@@ -31,7 +30,7 @@ function search({options, findIds, searchedText}, name) {
   return {isTaken: exact.length > 0, meant, matches: union(meant, holding)};
 }
 
-// Picks one of `options`. With `adding: {label, table, field, onAdd(name)}`, a
+// Picks one of `options`. With `adding: {label, problemOf(name), onAdd(name)}`, a
 // name that is not among them can be added, and `onAdd`'s result is the answer.
 // `findIds(typed)` gives the options that a name means besides its own title,
 // and `searchedText(option)` is what to search in place of the title.
@@ -43,23 +42,33 @@ export default function ChoiceSheet({title, message, chosen, adding, ...list}) {
   const name = cleanText(query);
   const {isTaken, meant, matches} = search(list, name);
   const isNew = Boolean(adding) && name !== '' && !isTaken;
+  const addsOnReturn = isNew && meant.length === 0;
   const {submit: add, shownProblem} = useSheetSubmit(
-    isNew ? fieldProblem(adding.table, adding.field, name) : null,
+    isNew ? adding.problemOf(name) : null,
     () => adding.onAdd(name),
   );
 
   // Where the name could mean several, they stay listed for a tap.
   function takeTyped() {
     const candidates = meant.length > 0 ? meant : matches;
-    if (isNew && meant.length === 0) {
+    if (addsOnReturn) {
       add();
     } else if (name !== '' && (isTaken || candidates.length === 1)) {
       close(candidates[0].id);
     }
   }
 
+  const addRow = (
+    <Row
+      icon="add"
+      tone="accentText"
+      title={t('action.addNamed', {name})}
+      onPress={add}
+    />
+  );
+
   return (
-    <Sheet title={title} hasList holdsText={isNew && meant.length === 0}>
+    <Sheet title={title} hasList holdsText={addsOnReturn}>
       {message && <AppText>{message}</AppText>}
       {(adding || options.length > LONG_LIST) && (
         <Field
@@ -78,17 +87,9 @@ export default function ChoiceSheet({title, message, chosen, adding, ...list}) {
         options={matches}
         chosenIds={chosenIds}
         onPress={close}
-        header={
-          isNew ? (
-            <Row
-              icon="add"
-              tone="accentText"
-              title={t('action.addNamed', {name})}
-              onPress={add}
-            />
-          ) : null
-        }
+        header={addsOnReturn ? addRow : null}
       />
+      {isNew && !addsOnReturn && addRow}
     </Sheet>
   );
 }

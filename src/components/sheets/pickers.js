@@ -7,6 +7,7 @@ import {loadCatalog} from '../../stores/use_cases/catalog';
 import {addEntry} from '../../stores/use_cases/outline';
 import {loadReaders} from '../../stores/use_cases/readers';
 import {entryName, ownName} from '../../utils/entry_name';
+import {fieldProblem} from '../../utils/field_problem';
 import {offerAsCurrent} from '../outline/offer_as_current';
 import {choose} from './prompts';
 
@@ -52,6 +53,7 @@ export const nameIn = (catalog, facet, id) =>
 // Picks a section, draft or reader, or adds one on the spot. Resolves to its id,
 // to null for none, and to undefined if the user backs out.
 export async function pickEntry(facet, projectId, chosenId) {
+  const {table, field} = NAME_FIELDS[facet];
   const isReader = facet === 'reader';
   const entries = (await loadCatalog({projectId}))[facet];
   const options =
@@ -64,7 +66,7 @@ export async function pickEntry(facet, projectId, chosenId) {
     chosen: chosenId === null ? NONE : chosenId,
     findIds: isReader ? undefined : finderOf(entries),
     adding: {
-      ...NAME_FIELDS[facet],
+      problemOf: name => fieldProblem(table, field, name),
       label: t(`picker.find.${facet}`),
       onAdd: name => addEntry(facet, projectId, name),
     },

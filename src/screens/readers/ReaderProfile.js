@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import GroupHeading from '../../components/cells/group_heading';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
 import Page from '../../components/common/page';
@@ -56,7 +55,6 @@ export default observer(function ReaderProfile({navigation, route}) {
       {readerId ? (
         <ReaderNotes projectId={projectId} readerId={readerId}>
           <ReaderFeedback projectId={projectId} readerId={readerId} />
-          <GroupHeading title={t('readers.details')} />
           {fields}
           <Row
             icon="delete"
