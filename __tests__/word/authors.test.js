@@ -55,7 +55,15 @@ describe('a comment’s lines', () => {
   test('can be saved and lose no character, however long it is', () => {
     const text = fc
       .array(
-        fc.constantFrom('word ', 'End. ', '\n', '😀', 'x'.repeat(400), 'é'),
+        fc.constantFrom(
+          'word ',
+          'End. ',
+          '\n',
+          '😀',
+          '👨‍👩‍👧'.repeat(40),
+          'x'.repeat(400),
+          'é',
+        ),
         {minLength: 1, maxLength: 120, size: 'max'},
       )
       .map(pieces => `A${pieces.join('')}`.trim());

@@ -122,6 +122,7 @@ test.each([
     [
       'Chapter 1',
       'Chapter 2 was the hardest to write.',
+      'Chapter 3 was easy!',
       '“Anna?”',
       'Anna.',
       REMARK,

@@ -70,6 +70,11 @@ test.each([
       'xl/workbook.xml': '<workbook/>',
     }),
   ],
+  [
+    'word_damaged',
+    'deep.docx',
+    docx({body: ['<w:p>'.repeat(1000), '</w:p>'.repeat(1000)]}),
+  ],
   ['word_empty', 'a.docx', Buffer.alloc(0)],
   ['word_damaged', 'cut.docx', docx(FILE).subarray(0, 900)],
   ['word_damaged', 'no text.docx', without('word/document.xml')],

@@ -1,14 +1,12 @@
 import countBy from 'lodash/countBy';
-import truncate from 'lodash/truncate';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {sectionFinder} from '../paste/section_finder';
 import {keyWords} from '../paste/section_keys';
 import {isGroup, pickChapterLines} from './chapter_lines';
+import {shorten} from './shorten';
 
 const ROOM_FOR_COUNT = 8;
-
-const shorten = (text, length) => truncate(text, {length, omission: '…'});
 
 // "Part Two" is also the start of a section called "Part Two, Chapter 1".
 const isChapter = section => keyWords(section.name).includes('chapter');

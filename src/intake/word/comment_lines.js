@@ -1,25 +1,21 @@
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
-import truncate from 'lodash/truncate';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {squeezeSpaces} from '../paste/lines';
 import {splitOverflow} from '../paste/overflow';
+import {shorten, withWholeEnd} from './shorten';
 
 // A note holds this much of a comment, and still the start of its passage.
 const PIECE = LIMITS.comment - LIMITS.summary;
 const LONGEST_QUOTED_COMMENT = LIMITS.summary;
 const LONGEST_NAME = LIMITS.readerName;
 
-const shorten = (text, length) => truncate(text, {length, omission: '…'});
-
 // Cuts a very long comment at a paragraph, a sentence or a word.
 function intoPieces(text) {
   const pieces = [];
   let start = 0;
   while (text.length - start > PIECE) {
-    const ahead = text
-      .slice(start, start + PIECE)
-      .replace(/[\ud800-\udbff]$/, '');
+    const ahead = withWholeEnd(text.slice(start, start + PIECE));
     const gap = ['\n', '. ', ' ']
       .map(mark => ahead.lastIndexOf(mark) + mark.length)
       .find(end => end > PIECE / 2);

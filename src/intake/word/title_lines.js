@@ -1,7 +1,7 @@
 import {LIMITS} from '../../rules/limits';
 import {cleanText} from '../../rules/text';
 import {hasWords, squeezeSpaces} from '../paste/lines';
-import {keyWords, sectionKeys} from '../paste/section_keys';
+import {isUnnumbered, keyWords, sectionKeys} from '../paste/section_keys';
 
 const LONGEST_LINE = 2 * LIMITS.sectionName;
 const HIGHEST_NUMBER = 300;
@@ -14,7 +14,8 @@ const LABEL_THEN_STOP = /^(?:\S+ )?\S+[.:](?: |$)/;
 const PAGE_NUMBER = /(?:\t|\.{3}|…) ?\d+$/;
 const ONLY_LABEL = /^\p{L}+\.?\t\d+$/u;
 
-const UNNUMBERED = /^(?:prologue|epilogue|interlude|preface|afterword)$/;
+// "Chapter 2 was the hardest" only mentions one.
+const GOES_ON = /^\S+ \S*[\p{L}\p{N}] \p{Ll}/u;
 const CAPTIONS = ['figure', 'fig', 'table'];
 
 // "Chapter 7: Fog" is `{kind: 'chapter', number: 7}`, and "VII" has the kind ''.
@@ -26,10 +27,10 @@ function readLabel(text) {
     return {kind: kind ?? '', number, hasTitle: title !== ''};
   }
   const words = keyWords(text);
-  const isUnnumbered =
-    UNNUMBERED.test(words[0]) &&
+  const isChapter =
+    isUnnumbered(words[0]) &&
     (words.length === 1 || /^\S+ ?[-–—:.]/.test(text));
-  return isUnnumbered
+  return isChapter
     ? {kind: 'chapter', hasTitle: words.length > 1}
     : {hasTitle: true};
 }
@@ -69,7 +70,11 @@ export function asTitleLine({index, text: raw, format}) {
     return null;
   }
   const label = readLabel(text);
-  if (!isHeading && isSentence && label.kind === undefined) {
+  const isProse =
+    label.kind === undefined
+      ? isSentence
+      : label.kind && label.hasTitle && GOES_ON.test(text);
+  if (!isHeading && isProse) {
     return null;
   }
   return {

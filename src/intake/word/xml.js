@@ -14,6 +14,8 @@ export function attribute(attributes, name) {
 // A switch is on unless its value says otherwise.
 export const isOn = value => !['0', 'false', 'off'].includes(value);
 
+// Far deeper than text boxes within text boxes ever go.
+const DEEPEST = 200;
 const FIRST_TAG = /<(?:\w+:)?(\w+)/;
 
 // Most of a Word file's tags set fonts and spacing. A pattern drops those that
@@ -53,6 +55,9 @@ export async function parseEntry(source, entry, handlers, onBytes) {
     {
       onopentag(fullName, attributes) {
         depth += 1;
+        if (depth > DEEPEST) {
+          throw codedError('word_damaged');
+        }
         if (depth < skipDepth) {
           const name = localName(fullName);
           open.get(name)?.(attributes);
