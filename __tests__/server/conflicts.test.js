@@ -7,6 +7,7 @@ import {
   edited,
   newItem,
   pulledRows,
+  stubbed,
 } from '../support/server_rows.js';
 
 const note = newItem('notes');
@@ -63,6 +64,11 @@ describe.each(DATABASES)('overwritten text on %s', database => {
     ],
     ['the loser is deleted', [deleted(comment, 1), tick]],
     ['the text is blank', [edited(note, 1, {comment: ' '}), tick]],
+    [
+      'a deletion is sent again after a restore',
+      [{...deleted(note, 1), base: null}],
+    ],
+    ['a purged row is sent again after a restore', [stubbed(note, 1)]],
     ['the push has no base', [comment, {...tick, base: undefined}]],
   ])('is not kept when %s', async (_, edits) => {
     expect(await keptAfter(note, ...edits)).toEqual([]);

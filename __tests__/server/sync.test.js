@@ -64,7 +64,7 @@ describe.each(DATABASES)('sync on %s', database => {
     ).toEqual([{status: 200, result: 'stale', row: note.payload}]);
   });
 
-  test('settles several versions of a row within one push', async () => {
+  test('takes several versions of a row within one push', async () => {
     const note = newItem('notes');
     const last = edited(note, 2, {flagged: true});
     expect(resultsOf(await account.push(note, last, edited(note, 1)))).toEqual([
@@ -73,6 +73,63 @@ describe.each(DATABASES)('sync on %s', database => {
       'stale',
     ]);
     expect(await pulledRows(account, 'notes')).toEqual([last.payload]);
+  });
+
+  test('takes a push with a cursor only if that is the latest', async () => {
+    const pushAfter = ({next, mark}, ...items) =>
+      account.call('POST', '/sync/push', {json: {items, since: next, mark}});
+    const start = await account.pullAll();
+    const {body: first} = await pushAfter(start, newItem('notes'));
+    expect(await account.pullAll()).toMatchObject({
+      next: first.next,
+      mark: first.mark,
+    });
+
+    for (const cursor of [start, {...first, mark: 'another'}]) {
+      expect(refusal(await pushAfter(cursor, newItem('notes')))).toBe(
+        '409 behind',
+      );
+    }
+    expect(resultsOf(await pushAfter(first, newItem('notes')))).toEqual([
+      'applied',
+    ]);
+    expect(await pulledRows(account, 'notes')).toHaveLength(2);
+  });
+
+  test('lowers a stamp that is over a day ahead, whenever it was stored', async () => {
+    const inDays = days => new Date(backend.now() + days * DAY).toISOString();
+    const [near, far] = [0.9, 2000].map(days =>
+      newItem('notes', {updatedAt: inDays(days)}),
+    );
+    const {results} = (await account.push(near, far)).body;
+    expect(results[0].row).toEqual(near.payload);
+    expect(results[1].row.updatedAt <= inDays(0)).toBe(true);
+
+    // As release 0.1.0 stored it.
+    await backend.db
+      .updateTable('synced_rows')
+      .set({body: JSON.stringify(far.payload)})
+      .where('id', '=', far.rowId)
+      .execute();
+    const edit = edited(far, 0, {updatedAt: inDays(0.01), flagged: true});
+    expect((await account.push(edit)).body.results).toMatchObject([
+      {result: 'applied', row: edit.payload},
+    ]);
+  });
+
+  test('refuses a small push whose reply would be huge, and takes its parts', async () => {
+    const long = newItem('sessions', {sourceText: '😀'.repeat(200_000)});
+    const stale = times(499, () => ({
+      ...edited(long, -1, {sourceText: ''}),
+      base: null,
+    }));
+    expect(refusal(await account.push(long, ...stale))).toBe('413 too_large');
+    await account.push(long);
+    expect(refusal(await account.push(...stale))).toBe('413 too_large');
+    expect(resultsOf(await account.push(...stale.slice(0, 2)))).toEqual([
+      'stale',
+      'stale',
+    ]);
   });
 
   test('misses no row with four pushers and a paging puller', async () => {
@@ -153,6 +210,16 @@ describe.each(DATABASES)('sync on %s', database => {
     ['invalid_field', 'comment', newItem('notes', {comment: undefined})],
     ['invalid_field', 'comment', newItem('notes', {comment: 'a\u0000'})],
     ['invalid_field', 'comment', newItem('notes', {comment: '\ud83d'})],
+    [
+      'invalid_field',
+      'sourceText',
+      newItem('sessions', {sourceText: `a${' '.repeat(3e6)}`}),
+    ],
+    [
+      'invalid_field',
+      'history',
+      newItem('notes', {history: {times: {summary: 'soon'}, replaced: []}}),
+    ],
     ['invalid_field', 'completedAt', newItem('notes', {status: 'complete'})],
     [
       'invalid_field',

@@ -3,6 +3,7 @@ import {createAccountApi} from '../../src/api/AccountApi';
 import {createSender} from '../../src/api/http';
 import {createPublicApi} from '../../src/api/PublicApi';
 import {createSession} from '../../src/api/Session';
+import {PROJECT_SHOWS} from '../../src/db/catalog';
 import {selectRows} from '../../src/db/core/rows';
 import {saveRows} from '../../src/db/core/write';
 import {saveFeedback} from '../../src/db/feedback';
@@ -44,8 +45,8 @@ function fileStore() {
 
 // The app's own data and sync code, signed in as `account`. Set `network` to
 // come between it and the server: it gets each request and the way to send it.
-export async function openDevice(server, account, {now} = {}) {
-  const db = await openTestDatabase({now});
+export async function openDevice(server, account, options = {}) {
+  const db = options.db ?? (await openTestDatabase(options));
   const files = fileStore();
   const deliver = createSender(server.url);
   const send = request => device.network(request, deliver);
@@ -58,7 +59,7 @@ export async function openDevice(server, account, {now} = {}) {
     change: async job => (await db.change(job)).result,
     edit: (table, id, fields) =>
       device.change(tx => saveRows(tx, table, [{id, ...fields}])),
-    sync: options => runCycle({db, api: device.api, ...options}),
+    sync: parts => runCycle({db, api: device.api, ...parts}),
     fetchFile: id => ensureLocalFile(id, device.api),
     status: () => db.read(readSyncStatus),
     all: (sql, params) => db.read(tx => tx.all(sql, params)),
@@ -94,11 +95,11 @@ export async function openDevice(server, account, {now} = {}) {
   return device;
 }
 
-export async function openDevices(server, count) {
+export async function openDevices(server, count, options) {
   const account = await server.registerPremium();
   const devices = [];
   while (devices.length < count) {
-    devices.push(await openDevice(server, account));
+    devices.push(await openDevice(server, account, options));
   }
   return Object.assign(devices, {account});
 }
@@ -114,6 +115,36 @@ export const onPush = handle => (request, deliver) =>
   request.url === '/sync/push' ? handle(request, deliver) : deliver(request);
 
 export const plainNetwork = (request, deliver) => deliver(request);
+
+export const loseReply = onPush(async (request, deliver) => {
+  await deliver(request);
+  throw codedError('timeout');
+});
+
+export async function failToSync(device, network) {
+  device.network = network;
+  await expect(device.sync()).rejects.toMatchObject({code: 'timeout'});
+  device.network = plainNetwork;
+}
+
+async function syncUntilEqual(first, second) {
+  await syncInTurn(first, second, first);
+  expect(await first.dump()).toEqual(await second.dump());
+}
+
+// For `describe.each`: the two ways in which two devices can come online.
+export const eitherOrder = [
+  ['the first device', (a, b) => syncUntilEqual(a, b)],
+  ['the second device', (a, b) => syncUntilEqual(b, a)],
+];
+
+export const shownNotes = async device =>
+  (
+    await device.all(
+      `SELECT summary FROM notes n JOIN projects p ON p.id = n.projectId
+      WHERE n.deletedAt IS NULL AND ${PROJECT_SHOWS} ORDER BY n.id`,
+    )
+  ).map(note => note.summary);
 
 export const addNotes = (device, projectId, lines) =>
   device.change(tx =>

@@ -1,136 +1,53 @@
 import fc from 'fast-check';
+import cloneDeepWith from 'lodash/cloneDeepWith';
 import {readAgreement} from '../../src/db/agreement';
 import {readCatalog} from '../../src/db/catalog';
-import {addDraft, makeDraftCurrent} from '../../src/db/drafts';
-import {addTagToNotes, deleteNotes, setNotesStatus} from '../../src/db/notes';
-import {deleteProject} from '../../src/db/projects';
-import {addSections, moveSection} from '../../src/db/sections';
-import {readConflicts, restoreConflict} from '../../src/db/sync/conflicts';
-import {deleteTag, untagNotes} from '../../src/db/tags';
+import {readConflicts} from '../../src/db/sync/conflicts';
 import {codedError} from '../../src/utils/errors';
+import {backUp} from './backup';
 import {
-  addNotes,
   addProject,
   openDevice,
   plainNetwork,
   serverForTests,
   syncInTurn,
 } from './device';
+import {choose, EDITS} from './history_edits';
+import {createLedger, shownRows} from './history_ledger';
 
-// For a long run: SYNC_HISTORIES=2000 npx jest __tests__/sync/histories
+// For a long run, give each of several shards a seed of its own:
+//   SYNC_HISTORIES=500 SYNC_SEED=1 npx jest __tests__/sync/histories
 const HISTORIES = Number(process.env.SYNC_HISTORIES ?? 25);
+const SEED = Number(process.env.SYNC_SEED ?? 20270106);
 const HOUR_MS = 3_600_000;
-const TAGS = ['pacing', 'Pacing', 'ending'];
+const FIVE_YEARS = 5 * 365 * 24;
 
-const server = serverForTests();
+// It moves only when told to, so that equal times happen too.
+let clock = Date.now();
+const server = serverForTests({now: () => clock});
 
-const choose = (list, pick) => list[pick % list.length];
-const liveRows = async (device, table) =>
-  (await device.rows(table)).filter(row => !row.deletedAt);
-
-// Text may go only when a user replaces or deletes it with it before their eyes.
-function createLedger() {
-  const typed = new Map();
-  const givenUp = new Set();
-  return {
-    typed,
-    givenUp,
-    deletedNotes: new Set(),
-    notes: new Map(),
-    type(projectId) {
-      const text = `text ${typed.size}`;
-      typed.set(text, projectId);
-      return text;
-    },
-    giveUp: (...texts) => texts.forEach(text => givenUp.add(text)),
-  };
-}
-
-const retype = (table, field) => [
-  table,
-  ({device, row, ledger}) => {
-    ledger.giveUp(row[field]);
-    const text = ledger.type(row.projectId ?? row.id);
-    return device.edit(table, row.id, {[field]: text});
-  },
-];
-
-const changing = (table, job) => [
-  table,
-  ({device, row, pick}) => device.change(tx => job(tx, row, pick)),
-];
-
-// Each acts on one live row of its table.
-const EDITS = {
-  summary: retype('notes', 'summary'),
-  comment: retype('notes', 'comment'),
-  title: retype('projects', 'title'),
-  sectionName: retype('sections', 'name'),
-  tick: changing('notes', (tx, {id, status}) =>
-    setNotesStatus(tx, [id], status === 'open' ? 'complete' : 'open'),
-  ),
-  tag: changing('notes', (tx, {id}, pick) =>
-    addTagToNotes(tx, [id], choose(TAGS, pick)),
-  ),
-  untag: changing('notes', (tx, {id}) => untagNotes(tx, [id], 'pacing')),
-  deleteTag: changing('tags', (tx, tag) =>
-    deleteTag(tx, tag, tag.name.toLowerCase()),
-  ),
-  addSection: changing('projects', (tx, {id}, pick) =>
-    addSections(tx, id, ['Chapter'], pick % 3),
-  ),
-  moveSection: changing('sections', (tx, {projectId, id}, pick) =>
-    moveSection(tx, projectId, id, pick % 3),
-  ),
-  addDraft: changing('projects', async (tx, {id}) =>
-    makeDraftCurrent(tx, id, await addDraft(tx, id, 'Draft')),
-  ),
-  chooseDraft: changing('drafts', (tx, {projectId, id}) =>
-    makeDraftCurrent(tx, projectId, id),
-  ),
-  addNote: [
-    'projects',
-    async ({device, row, ledger}) => {
-      await addNotes(device, row.id, [ledger.type(row.id)]);
-      for (const note of await liveRows(device, 'notes')) {
-        ledger.notes.set(note.id, note.projectId);
-      }
-    },
-  ],
-  deleteNote: [
-    'notes',
-    async ({device, row, ledger, pick}) => {
-      ledger.giveUp(row.summary, row.comment);
-      ledger.deletedNotes.add(row.id);
-      const {undo} = await device.db.change(tx => deleteNotes(tx, [row.id]));
-      return pick % 3 === 0 && undo();
-    },
-  ],
-  deleteProject: [
-    'projects',
-    ({device, row, ledger, pick}) => {
-      if (pick % 4 === 1) {
-        ledger.giveUp(row.title);
-        return device.change(tx => deleteProject(tx, row.id));
-      }
-    },
-  ],
-  restore: [
-    'conflicts',
-    async ({device, ledger, pick}) => {
-      const conflict = choose(await device.db.read(readConflicts), pick);
-      if (conflict?.canRestore) {
-        ledger.giveUp(conflict.current);
-        await device.change(tx => restoreConflict(tx, conflict));
-      }
-    },
-  ],
-};
-
-async function edit(device, ledger, {kind, pick}) {
-  const [table, act] = EDITS[kind];
-  const row = choose(await liveRows(device, table), pick);
-  return row && act({device, row, ledger, pick});
+async function edit({devices, ledger}, who, {kind, pick, isUndone}) {
+  const device = devices[who];
+  const before = await device.dump();
+  const shown = shownRows(before);
+  const [table, job] = EDITS[kind];
+  const row = choose(shown[table], pick);
+  const another = (name, {id, projectId}) =>
+    choose(
+      shown[name].filter(one => one.id !== id && one.projectId === projectId),
+      pick,
+    );
+  if (row) {
+    const {undo} = await device.db.change(tx =>
+      job(tx, row, {pick, another, type: ledger.type}),
+    );
+    const after = await device.dump();
+    ledger.noteAction(who, before, after);
+    if (isUndone) {
+      await undo();
+      ledger.noteAction(who, after, await device.dump());
+    }
+  }
 }
 
 const lost = () => Promise.reject(codedError('unreachable'));
@@ -144,127 +61,161 @@ const FATES = {
   editDuring: ({send, meddle}) => send().finally(meddle),
   editAndLostReply: ({send, meddle}) => send().finally(meddle).then(lost),
   otherSyncsFirst: ({send, other}) => other.sync().then(send),
-  arrivesLate: ({send, late}) => late.push(send) && lost(),
+  arrivesLate: ({send, world}) => world.late.push(send) && lost(),
+  restoredFirst: ({send, world}) => world.restore().then(send),
 };
 
+// What happens to the backend between steps.
+const EVENTS = {
+  async backUp(world) {
+    world.restore = await backUp(server, world.account);
+  },
+  restore: world => world.restore(),
+  async purge({account, ledger}) {
+    clock += 31 * 24 * HOUR_MS;
+    await server.purge();
+    const stubs = await server.db
+      .selectFrom('synced_rows')
+      .select('id')
+      .where('owner_id', '=', account.user.id)
+      .where('state', '=', 'stub')
+      .execute();
+    ledger.notePurged(stubs.map(stub => stub.id));
+  },
+};
+
+const rarely = (arbitrary, oneIn) =>
+  fc.oneof(
+    {arbitrary, weight: 1},
+    {arbitrary: fc.constant(null), weight: oneIn - 1},
+  );
+const three = arbitrary => fc.array(arbitrary, {minLength: 3, maxLength: 3});
+
 const anEdit = fc.record({
-  kind: fc.constantFrom(...Object.keys(EDITS), 'summary', 'comment', 'tick'),
+  kind: fc.constantFrom(
+    ...Object.keys(EDITS),
+    ...['summary', 'comment', 'comment', 'tick', 'flag', 'tag', 'addFeedback'],
+  ),
   pick: fc.nat(11),
+  isUndone: rarely(fc.constant(true), 6),
 });
-const aFate = fc.constantFrom(...Object.keys(FATES), 'fine', 'fine', 'fine');
+const aFate = fc.constantFrom(...Object.keys(FATES), ...Array(6).fill('fine'));
 const aStep = fc.record({
   who: fc.nat(2),
+  event: rarely(fc.constantFrom(...Object.keys(EVENTS), 'backUp'), 6),
   edits: fc.array(anEdit, {maxLength: 3}),
-  fates: fc.option(fc.array(aFate, {minLength: 3, maxLength: 3}), {freq: 3}),
+  fates: fc.option(three(aFate), {freq: 3}),
   during: anEdit,
 });
 const aHistory = fc.record({
-  skews: fc.array(fc.integer({min: -9, max: 9}), {minLength: 3, maxLength: 3}),
+  skews: three(
+    fc.oneof(
+      {arbitrary: fc.integer({min: -9, max: 9}), weight: 9},
+      {arbitrary: fc.constant(FIVE_YEARS), weight: 1},
+    ),
+  ),
   steps: fc.array(aStep, {minLength: 5, maxLength: 30, size: 'max'}),
 });
 
-async function play({skews, steps}) {
+async function begin(skews) {
   const account = await server.registerPremium();
-  const ledger = createLedger();
-  const late = [];
-  const devices = [];
-  // It stands still within a step, so that equal times happen too.
-  let clock = Date.parse('2027-01-06T12:00:00Z');
+  const world = {account, ledger: createLedger(), devices: [], late: []};
   for (const skew of skews) {
     const now = () => clock + skew * HOUR_MS;
-    devices.push(await openDevice(server, account, {now}));
+    world.devices.push(await openDevice(server, account, {now}));
   }
-  for (const device of devices.slice(0, 2)) {
-    await addProject(device);
-    for (const kind of ['addNote', 'addNote', 'addSection', 'addDraft']) {
-      await edit(device, ledger, {kind, pick: 0});
+  for (const who of [0, 1]) {
+    await addProject(world.devices[who]);
+    for (const kind of [
+      'addSection',
+      'addSection',
+      'addDraft',
+      'addFeedback',
+    ]) {
+      await edit(world, who, {kind, pick: 0});
     }
   }
-  await syncInTurn(devices[0], devices[2]);
+  await syncInTurn(world.devices[0], world.devices[2]);
+  await EVENTS.backUp(world);
+  return world;
+}
 
-  for (const {who, edits, fates, during} of steps) {
+async function play({skews, steps}) {
+  const world = await begin(skews);
+  const {devices} = world;
+  for (const {who, event, edits, fates, during} of steps) {
     const device = devices[who];
     clock += (during.pick % 3) * 1000;
+    await EVENTS[event]?.(world);
     for (const one of edits) {
-      await edit(device, ledger, one);
+      await edit(world, who, one);
     }
     if (fates) {
       const coming = [...fates];
       device.network = (request, deliver) =>
-        FATES[coming.shift() ?? 'fine']({
-          send: () => deliver(request),
-          meddle: () => edit(device, ledger, during),
-          other: devices[(who + 1) % 3],
-          late,
-        });
+        request.url.startsWith('/sync')
+          ? FATES[coming.shift() ?? 'fine']({
+              world,
+              send: () => deliver(request),
+              meddle: () => edit(world, who, during),
+              other: devices[(who + 1) % 3],
+            })
+          : deliver(request);
       await device
         .sync()
         .catch(error => expect(error.code).toBe('unreachable'));
       device.network = plainNetwork;
     } else {
-      await late.shift()?.();
+      await world.late
+        .shift()?.()
+        .catch(error => expect(error.code).toMatch(/behind|unauthorized/));
     }
   }
-  await syncInTurn(...devices, ...devices);
-  return {account, devices, ledger};
+  await syncInTurn(...devices, ...devices, ...devices);
+  return world;
 }
 
 async function whatShows(device) {
   const shown = [];
-  for (const {id: projectId} of await liveRows(device, 'projects')) {
+  for (const {id: projectId} of shownRows(await device.dump()).projects) {
     shown.push(
       await device.db.read(tx => readCatalog(tx, {projectId})),
       await device.db.read(tx => readAgreement(tx, {projectId})),
     );
   }
   // `num` is each device's own.
-  return JSON.stringify(shown, (key, value) => (key === 'num' ? 0 : value));
+  return cloneDeepWith(shown, (_, key) => (key === 'num' ? 0 : undefined));
 }
 
 async function check({account, devices, ledger}) {
-  const [first] = devices;
-  const tables = await first.dump();
+  const newcomer = await openDevice(server, account);
+  await newcomer.sync();
+  const tables = await newcomer.dump();
+  const shown = await whatShows(newcomer);
   for (const device of devices) {
     expect(await device.dump()).toEqual(tables);
-    expect(await whatShows(device)).toBe(await whatShows(first));
+    expect(await whatShows(device)).toEqual(shown);
     expect(await device.status()).toMatchObject({pending: 0, failed: 0});
   }
-  const {rows} = await account.pullAll();
-  expect(rows).toHaveLength(Object.values(tables).flat().length);
-
-  const projects = (await liveRows(first, 'projects')).map(row => row.id);
-  const shownNotes = (await first.all('SELECT id FROM placements')).map(
-    note => note.id,
-  );
-  const vanished = [...ledger.notes].filter(
-    ([id, projectId]) =>
-      projects.includes(projectId) &&
-      !ledger.deletedNotes.has(id) &&
-      !shownNotes.includes(id),
-  );
-  expect(vanished).toEqual([]);
-
-  const withinReach = [
-    ...(await first.db.read(readConflicts)),
-    ...[...tables.notes, ...tables.projects, ...tables.sections].filter(
-      row => !row.deletedAt,
-    ),
-  ].flatMap(Object.values);
-  const lostText = [...ledger.typed].filter(
-    ([text, projectId]) =>
-      projects.includes(projectId) &&
-      !ledger.givenUp.has(text) &&
-      !withinReach.includes(text),
-  );
-  expect(lostText).toEqual([]);
+  const conflicts = await newcomer.db.read(readConflicts);
+  expect(ledger.lostTexts(tables, conflicts)).toEqual([]);
+  expect(ledger.lostChanges(tables)).toEqual([]);
 }
 
 test(
-  'three devices end equal, and lose no note and no typed text',
+  'three devices end equal, and lose no typed text and no uncontested change',
   () =>
     fc.assert(
-      fc.asyncProperty(aHistory, async history => check(await play(history))),
-      {seed: 20270106, numRuns: HISTORIES, endOnFailure: true},
+      fc.asyncProperty(aHistory, async history => {
+        const world = await play(history);
+        await check(world);
+        // Or every later purge would go through it again.
+        await server.db
+          .deleteFrom('users')
+          .where('id', '=', world.account.user.id)
+          .execute();
+      }),
+      {seed: SEED, numRuns: HISTORIES, endOnFailure: !process.env.SYNC_SHRINK},
     ),
-  HISTORIES * 5000,
+  Math.max(HISTORIES * 5000, 600_000),
 );

@@ -1,6 +1,8 @@
+import {saveFormEdits} from '../../src/db/core/form_edits';
 import {deleteRows} from '../../src/db/core/write';
 import {deleteNotes} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
+import {createReader} from '../../src/db/readers';
 import {tidyAtLaunch} from '../../src/sync/housekeeping';
 import {
   addFile,
@@ -76,6 +78,22 @@ test('with sync off, deleted rows lose their text and bytes after 30 days', asyn
   expect([...device.files.bytes.keys()]).toEqual([keptFile]);
   expect(await times()).toEqual(timesBefore);
   expect(await queue()).toEqual(queueBefore);
+});
+
+test('with sync off, a deleted reader’s overwritten text goes too', async () => {
+  const device = await openDevice(server, null, {now});
+  const id = await device.change(tx =>
+    createReader(tx, {name: 'Reader A', info: 'Secret'}),
+  );
+  await device.change(async tx => {
+    await saveFormEdits(tx, 'readers', [
+      {id, seen: {}, changes: {info: 'Other'}},
+    ]);
+    await deleteRows(tx, 'readers', [id]);
+  });
+  expect(await device.rows('conflicts')).toMatchObject([{text: 'Secret'}]);
+  await launchAfter(31, device);
+  expect(await everythingStored(device)).not.toMatch(/secret/i);
 });
 
 test('stripped queue items are accepted by the backend', async () => {

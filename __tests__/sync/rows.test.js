@@ -16,6 +16,7 @@ import {codedError} from '../../src/utils/errors';
 import {
   addNotes,
   addProject,
+  loseReply,
   onPush,
   openDevice,
   openDevices,
@@ -29,10 +30,6 @@ const server = serverForTests();
 const summaries = async device =>
   (await device.rows('notes')).map(note => note.summary);
 const conflictsOn = device => device.db.read(readConflicts);
-const loseReply = onPush(async (request, deliver) => {
-  await deliver(request);
-  throw codedError('timeout');
-});
 
 // Two devices that hold the same note. The second one's clock is an hour ahead.
 async function sharedNote() {

@@ -5,7 +5,7 @@ import partition from 'lodash/partition';
 import {editTime, hasHistory} from '../../rules/history';
 import {findLostTexts} from '../../rules/lost_text';
 import {isMergedAway, isSwept} from '../../rules/stubs';
-import {TABLES} from '../../rules/tables';
+import {TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {stampAfter} from '../core/edits';
 import {dequeue, enqueue} from '../core/queue_items';
 import {rowsById, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
@@ -19,6 +19,21 @@ const wasBroughtBack = (table, {mine, theirs, item}) =>
   item &&
   (hasHistory(table) ? editTime(mine, 'deletedAt') : mine.updatedAt) >
     theirs.updatedAt;
+
+// After a restore there is no base, and a stub does not tell which edits its
+// deleter had seen. Any text that was ever retyped then counts as unseen.
+const retypedFields = (table, row) =>
+  (TYPED_FIELDS[table] ?? []).filter(field => editTime(row, field));
+
+const textsWithoutPlace = (table, {mine, theirs, base}) =>
+  findLostTexts(table, {winner: theirs, loser: mine, base}).filter(
+    ({field}) => base || retypedFields(table, mine).includes(field),
+  );
+
+const onlyLooksNew = (table, {mine, theirs, base}) =>
+  !base &&
+  mine.updatedAt <= theirs.updatedAt &&
+  retypedFields(table, mine).length === 0;
 
 // Each version is `{mine, theirs, item, base}`, where `theirs` is a stub.
 export async function holdStubs(tx, table, versions) {
@@ -40,19 +55,14 @@ export async function holdStubs(tx, table, versions) {
   await keepLostTexts(
     tx,
     deleted
-      .filter(({theirs, base}) => base && isMergedAway(table, theirs))
-      .flatMap(({mine, theirs, base}) =>
-        findLostTexts(table, {winner: theirs, loser: mine, base}),
-      ),
+      .filter(({theirs}) => isMergedAway(table, theirs))
+      .flatMap(version => textsWithoutPlace(table, version)),
   );
-
-  // A row that is no later than its stub holds no new work.
   await dequeue(
     tx,
     table,
     versions
-      .filter(({mine, theirs}) => mine.updatedAt <= theirs.updatedAt)
-      .filter(({base}) => !base)
+      .filter(version => onlyLooksNew(table, version))
       .map(({mine}) => mine.id),
   );
 }

@@ -1,0 +1,230 @@
+import {saveFormEdits} from '../../src/db/core/form_edits';
+import {deleteFeedback, saveFeedback} from '../../src/db/feedback';
+import {bringBack} from '../../src/db/merges';
+import {deleteNotes, setNotesStatus} from '../../src/db/notes';
+import {deleteProject} from '../../src/db/projects';
+import {createReader, deleteReader} from '../../src/db/readers';
+import {addSections, deleteSection} from '../../src/db/sections';
+import {dismissConflicts, readRevivals} from '../../src/db/sync/conflicts';
+import {tidyAtLaunch} from '../../src/sync/housekeeping';
+import {codedError} from '../../src/utils/errors';
+import {
+  addFile,
+  addNotes,
+  addProject,
+  eitherOrder,
+  failToSync,
+  loseReply,
+  openDevice,
+  openDevices,
+  serverForTests,
+  shownNotes,
+  syncInTurn,
+} from './device';
+
+const DAY_MS = 86_400_000;
+let daysLater = 0;
+const now = () => Date.now() + daysLater * DAY_MS;
+const server = serverForTests({now});
+afterEach(() => {
+  daysLater = 0;
+});
+
+const addFeedback = (device, fields, summaries) =>
+  device.change(tx =>
+    saveFeedback(tx, {
+      ...fields,
+      receivedOn: '2027-01-06',
+      lines: summaries.map(summary => ({summary, sectionId: fields.sectionId})),
+    }),
+  );
+
+// Two devices that hold one reader's two notes on a chapter of a subproject.
+async function share() {
+  const devices = await openDevices(server, 2, {now});
+  const [a, b] = devices;
+  const {projectId: parentId} = await addProject(a);
+  const {projectId} = await addProject(a, [], {title: 'Part', parentId});
+  const [sectionId] = await a.change(tx => addSections(tx, projectId, ['1']));
+  const readerId = await a.change(tx => createReader(tx, {name: 'Reader A'}));
+  const place = {projectId, sectionId, readerId};
+  const sessionId = await addFeedback(a, place, ['One', 'Two']);
+  await syncInTurn(a, b);
+  const ids = (await a.rows('notes')).map(note => note.id);
+  return {
+    a,
+    b,
+    account: devices.account,
+    parentId,
+    place,
+    sessionId,
+    ids,
+    ...place,
+  };
+}
+
+const news = async device =>
+  (await device.db.read(readRevivals)).map(one => one.name ?? one.tableName);
+
+describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
+  test('a deleted project comes back whole for new notes and a file, and both are told', async () => {
+    const {a, b, parentId, projectId} = await share();
+    await a.change(tx => deleteProject(tx, parentId));
+    await addNotes(b, projectId, Array(50).fill('New'));
+    const fileId = await addFile(b, projectId, 'Dear writer');
+    await sync(a, b);
+
+    expect(await shownNotes(a)).toHaveLength(52);
+    expect(await a.fetchFile(fileId)).toBe(fileId);
+    expect([await news(a), await news(b)]).toEqual([['Novel'], ['Novel']]);
+    await a.change(async tx => dismissConflicts(tx, await readRevivals(tx)));
+    await syncInTurn(a, b);
+    expect(await news(b)).toEqual([]);
+  });
+
+  test('a flag, a tick or emptied text brings nothing back', async () => {
+    const {a, b, parentId, ids} = await share();
+    await a.edit('notes', ids[0], {comment: 'Cut it'});
+    await syncInTurn(a, b);
+    await a.change(tx => deleteProject(tx, parentId));
+    await b.edit('notes', ids[0], {flagged: true, comment: ''});
+    await b.change(tx => setNotesStatus(tx, ids, 'complete'));
+    await sync(a, b);
+    expect(await shownNotes(b)).toEqual([]);
+  });
+
+  test('a comment brings back its note with the feedback and reader that went with it', async () => {
+    const {a, b, readerId, ids} = await share();
+    await a.change(tx => deleteReader(tx, readerId, {withNotes: true}));
+    await b.edit('notes', ids[0], {comment: 'Cut it'});
+    await sync(a, b);
+    expect(await shownNotes(a)).toEqual(['One', 'Two']);
+    expect(await a.rows('readers')).toMatchObject([{deletedAt: null}]);
+  });
+
+  test('a section and a reader come back for new feedback, and not for a comment', async () => {
+    const {a, b, place, projectId, sectionId, readerId, ids} = await share();
+    const deleteBoth = () =>
+      a.change(async tx => {
+        await deleteSection(tx, projectId, sectionId);
+        await deleteReader(tx, readerId);
+      });
+    await deleteBoth();
+    await addFeedback(b, place, ['Three']);
+    await sync(a, b);
+    expect(await news(a)).toEqual(['1', 'Reader A']);
+
+    await deleteBoth();
+    await b.edit('notes', ids[0], {comment: 'Cut it'});
+    await sync(a, b);
+    expect(await news(a)).toEqual([]);
+  });
+});
+
+test('a project stays deleted if its deleter had seen the work', async () => {
+  const {a, b, parentId, projectId} = await share();
+  await addNotes(b, projectId, ['Its reply is lost']);
+  await failToSync(b, loseReply);
+  await a.sync();
+  await addNotes(a, projectId, ['Never sent']);
+  await a.change(tx => deleteProject(tx, parentId));
+  await syncInTurn(a, b, a);
+  expect(await shownNotes(a)).toEqual([]);
+});
+
+test('a purged project is restored from the copy of the device that worked on it', async () => {
+  const {a, b, account, parentId, projectId, ids} = await share();
+  const fileId = await addFile(b, projectId, 'Dear writer');
+  await syncInTurn(b, a);
+  await a.change(tx => deleteNotes(tx, [ids[1]]));
+  await a.change(tx => deleteProject(tx, parentId));
+  await a.sync();
+  daysLater = 31;
+  await server.purge();
+  await a.sync();
+
+  await addNotes(b, projectId, ['New']);
+  // One row a page, and cut short on the way.
+  let pages = 0;
+  await failToSync(b, (request, deliver) =>
+    ++pages > 4
+      ? Promise.reject(codedError('timeout'))
+      : deliver({...request, params: {...request.params, limit: 1}}),
+  );
+  await tidyAtLaunch(b, {isSyncOn: true});
+  await b.sync();
+  await server.purge();
+
+  const fresh = await openDevice(server, account, {now});
+  await syncInTurn(a, fresh);
+  expect(await shownNotes(fresh)).toEqual(['One', 'New']);
+  expect(await a.dump()).toEqual(await fresh.dump());
+  expect(String(fresh.files.bytes.get(await fresh.fetchFile(fileId)))).toBe(
+    'Dear writer',
+  );
+});
+
+test('a deletion that was purged before it was sent still yields to new work', async () => {
+  const {a, b, parentId, projectId} = await share();
+  await a.change(tx => deleteProject(tx, parentId));
+  await addNotes(b, projectId, ['New']);
+  await b.sync();
+  daysLater = 31;
+  await tidyAtLaunch(a, {isSyncOn: false});
+  await syncInTurn(a, b);
+  expect(await shownNotes(a)).toEqual(['One', 'Two', 'New']);
+  expect(await b.dump()).toEqual(await a.dump());
+});
+
+describe('a form that was open while a pull deleted its project', () => {
+  async function deletedByPull() {
+    const shared = await share();
+    await shared.a.change(tx => deleteProject(tx, shared.parentId));
+    await syncInTurn(shared.a, shared.b);
+    return shared;
+  }
+
+  test.each([
+    ['new feedback', ({b, place}) => addFeedback(b, place, ['Three'])],
+    [
+      'a comment',
+      ({b, ids: [id]}) =>
+        b.change(tx =>
+          saveFormEdits(tx, 'notes', [
+            {id, seen: {}, changes: {comment: 'Cut'}},
+          ]),
+        ),
+    ],
+  ])('brings it back by saving %s', async (_, save) => {
+    const shared = await deletedByPull();
+    await save(shared);
+    await syncInTurn(shared.b, shared.a);
+    expect(await shownNotes(shared.a)).toContain('Two');
+    expect(await news(shared.a)).toEqual(['Novel']);
+  });
+
+  test('is refused once the project is purged', async () => {
+    const {b, place} = await deletedByPull();
+    daysLater = 31;
+    await server.purge();
+    await b.sync();
+    await expect(addFeedback(b, place, ['Three'])).rejects.toMatchObject({
+      code: 'project_gone',
+    });
+  });
+});
+
+test('a note is brought back with its feedback and projects, in its merged section', async () => {
+  const {a, parentId, projectId, sectionId, sessionId, ids} = await share();
+  const [home] = await a.change(tx => addSections(tx, projectId, ['2']));
+  await a.change(tx => deleteNotes(tx, [ids[1]]));
+  daysLater = 1;
+  await a.change(tx => deleteFeedback(tx, sessionId));
+  await a.change(tx => deleteSection(tx, projectId, sectionId, home));
+  await a.change(tx => deleteProject(tx, parentId));
+
+  await a.change(tx => bringBack(tx, 'notes', [ids[0]]));
+  expect(await shownNotes(a)).toEqual(['One']);
+  expect((await a.rows('notes'))[0].sectionId).toBe(home);
+  expect(await news(a)).toEqual([]);
+});
