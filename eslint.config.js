@@ -7,7 +7,7 @@ const LAYERS = [
   ['screens'],
   ['components'],
   ['stores'],
-  ['sync'],
+  ['sync', 'backup'],
   ['db', 'api'],
   ['device', 'intake'],
   ['utils', 'theme', 'locales'],

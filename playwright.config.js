@@ -15,6 +15,8 @@ module.exports = defineConfig({
   use: {
     launchOptions,
     viewport: {width: 390, height: 844},
+    // Only the tests of opening offline need the app's own.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

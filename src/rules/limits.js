@@ -13,6 +13,8 @@ export const LIMITS = {
   fileBytes: 52_428_800,
   wordUnpackedBytes: 104_857_600,
   wordComments: 20_000,
+  backupBytes: 2_000_000_000,
+  backupFiles: 40_000,
   sourceText: 200_000,
   feedbackLines: 2000,
   summary: 280,

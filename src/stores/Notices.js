@@ -43,9 +43,10 @@ const Notices = types
       self.followNavigation();
       self.failure = message;
     },
-    // How far a large change has got, from 0 to 1, or null.
-    showProgress(fraction) {
-      self.progress = fraction;
+    // How far a long job has got, from 0 to 1, or null once it has ended.
+    showProgress(fraction, label = 'action.saving') {
+      self.progress =
+        fraction === null ? null : {label, percent: Math.floor(100 * fraction)};
     },
     withdrawUndo() {
       self.offer = null;

@@ -39,13 +39,13 @@ function Bar({message, undo, onDismiss}) {
   );
 }
 
-function Progress({fraction}) {
+function Progress({label, percent}) {
   const styles = useStyles();
   return (
     <View style={styles.undo}>
       <View style={styles.row}>
         <AppText role="status" tone="onChip" style={styles.message}>
-          {t('action.saving', {percent: Math.floor(100 * fraction)})}
+          {t(label, {percent})}
         </AppText>
       </View>
     </View>
@@ -55,7 +55,7 @@ function Progress({fraction}) {
 export default observer(function NoticeBar({failuresOnly}) {
   const {failure, progress, shown_offer: offer} = Notices;
   if (progress !== null) {
-    return <Progress fraction={progress} />;
+    return <Progress {...progress} />;
   }
   return (
     <>
