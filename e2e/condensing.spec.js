@@ -197,3 +197,30 @@ test('reader, date and switch are kept with no text, and an empty form saves not
   await expect(page.getByLabel('Date received')).toHaveValue('2026-03-01');
   await expect(toggle(page, 'Read the whole draft')).toBeChecked();
 });
+
+test('a line that mentions a section’s title is a tap from it', async ({
+  page,
+}) => {
+  await tap(page, 'Add feedback');
+  await tap(page, 'Choose section');
+  await field(page, 'Find or add section').fill('The Auction');
+  await page.keyboard.press('Enter');
+  await pick(page, 'Choose section, The Auction', 'No section');
+  await paste(page, 'Note 1', '- Good title\n- The auction drags');
+  await tap(page, 'Move to The Auction, note 2');
+  await expectNames(button(page, /^(Section for note|Move to)/), [
+    'Section for note 1, No section',
+    'Section for note 2, The Auction',
+  ]);
+});
+
+test('piled accents are refused, and a flood of line breaks is read', async ({
+  page,
+}) => {
+  await tap(page, 'Add feedback');
+  await paste(page, 'Note 1', `a${'\u0301'.repeat(190_000)}`);
+  await expect(page.getByRole('alert')).toContainText('Nothing was pasted');
+  await paste(page, 'Note 1', `One${'\n'.repeat(40_000)}Two`);
+  await expectLines(page, ['One', 'Two']);
+  await expect(page.getByRole('alert')).toBeHidden();
+});

@@ -1,8 +1,14 @@
 import {useImperativeHandle, useRef} from 'react';
 import {Platform, TextInput} from 'react-native';
+import {t} from '../../locales/i18n';
+import Notices from '../../stores/Notices';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles, useColors} from '../../theme/theme';
+import {useLongPaste} from './long_paste';
 import {useReveal} from './use_reveal';
+
+// No script stacks accents like this, and drawing them freezes the screen.
+const MARK_PILE = /(?:^|\P{M})\p{M}{200}/u;
 
 // A browser's multiline field can't submit without also losing the focus.
 const submitOnEnter = onReturn => event => {
@@ -22,6 +28,7 @@ const submitOnEnter = onReturn => event => {
 export default function Input({
   ref,
   label,
+  onChangeText,
   onReturn,
   onRevealed,
   style,
@@ -33,6 +40,16 @@ export default function Input({
   const cursor = useRef();
   useImperativeHandle(ref, () => input.current, []);
   useReveal(input, onRevealed);
+  useLongPaste(input, change);
+
+  function change(text) {
+    if (MARK_PILE.test(text) && !MARK_PILE.test(props.value)) {
+      Notices.showFailure(t('failure.piled_marks'));
+    } else {
+      onChangeText(text);
+    }
+  }
+
   const onEnter =
     Platform.OS === 'web'
       ? {onKeyPress: submitOnEnter(onReturn)}
@@ -50,6 +67,7 @@ export default function Input({
       cursorColor={colors.accent}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       style={[styles.input, style]}
+      onChangeText={change}
       {...(onReturn && onEnter)}
       {...props}
     />

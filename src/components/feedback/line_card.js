@@ -26,7 +26,7 @@ export default observer(function LineCard({
   const styles = useStyles();
   const input = useRef();
   const {wants_focus: wantsFocus, faulty_field: fault} = line;
-  const problem = line.problems.summary;
+  const problem = line.summary_problem;
   const isOpen = line.is_active || Boolean(fault);
   const parts = {form, line, number};
 
@@ -50,9 +50,7 @@ export default observer(function LineCard({
 
   return (
     <View>
-      {runLength > 0 && (
-        <RunHeading {...parts} length={runLength} sections={sections} />
-      )}
+      <RunHeading {...parts} length={runLength} sections={sections} />
       <View
         style={[
           styles.card,

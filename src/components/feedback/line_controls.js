@@ -29,10 +29,10 @@ export const LineComment = observer(function Comment({form, line, number}) {
   return (
     isShown && (
       <Field
-        isTall
+        multiline
         label={t('feedback.line.comment', {number})}
         value={line.comment}
-        problem={line.problems.comment}
+        problem={line.comment_problem}
         style={styles.comment}
         onChangeText={comment => line.update({comment})}
         {...bind(form, line, 'comment')}
@@ -136,7 +136,7 @@ export default observer(function LineControls({
           />
         </View>
       </View>
-      <ProblemText problem={line.problems.location} style={styles.problem} />
+      <ProblemText problem={line.location_problem} style={styles.problem} />
     </View>
   );
 });

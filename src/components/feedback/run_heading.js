@@ -1,5 +1,5 @@
 import {observer} from 'mobx-react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
@@ -19,7 +19,19 @@ export async function askToMoveLines(form, first, count) {
   }
 }
 
-// The section of a run of lines. Changing it moves them all.
+function HeadingButton({title, tone, icon, ...props}) {
+  return (
+    <Touchable style={styles.button} {...props}>
+      <AppText type="label" tone={tone} style={styles.name}>
+        {title}
+      </AppText>
+      {icon && <Icon name={icon} tone="muted" size={14} />}
+    </Touchable>
+  );
+}
+
+// Above a line: the section of the run that it starts, which moves all `length`
+// lines of it, and the section that its own words hint at.
 export default observer(function RunHeading({
   form,
   line,
@@ -33,33 +45,48 @@ export default observer(function RunHeading({
     (line.heading
       ? t('feedback.line.notAdded', line.place)
       : t('none.section'));
+  const hinted =
+    !section && sectionNameOf({sectionId: line.hinted_id}, sections);
   return (
-    <Touchable
-      label={`${t('feedback.line.section', {number})}, ${name}`}
-      style={styles.heading}
-      onPress={() => askToMoveLines(form, line, length)}>
-      <AppText
-        type="label"
-        tone={section ? 'text' : 'muted'}
-        style={styles.name}>
-        {name}
-      </AppText>
-      <Icon name="down" tone="muted" size={14} />
-    </Touchable>
+    (length > 0 || hinted) && (
+      <View style={styles.row}>
+        {length > 0 && (
+          <HeadingButton
+            title={name}
+            tone={section ? 'text' : 'muted'}
+            icon="down"
+            label={`${t('feedback.line.section', {number})}, ${name}`}
+            onPress={() => askToMoveLines(form, line, length)}
+          />
+        )}
+        {hinted && (
+          <HeadingButton
+            title={t('feedback.line.hinted', {section: hinted})}
+            tone="accentText"
+            label={t('feedback.line.hintedLabel', {section: hinted, number})}
+            onPress={() => form.moveLines(line, 1, line.hinted_id)}
+          />
+        )}
+      </View>
+    )
   );
 });
 
 const styles = StyleSheet.create({
-  heading: {
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    marginTop: -7,
+  },
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'flex-start',
     gap: 4,
     maxWidth: '100%',
-    marginTop: -7,
     paddingTop: 10,
-    paddingLeft: 2,
-    paddingRight: 12,
+    paddingHorizontal: 2,
   },
   name: {flexShrink: 1},
 });

@@ -44,4 +44,6 @@ export default observer(function SourceFilePill({form}) {
   );
 });
 
-const styles = StyleSheet.create({row: {flexDirection: 'row', flexShrink: 1}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexGrow: 1, flexBasis: 130, minWidth: 0},
+});

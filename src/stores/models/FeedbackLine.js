@@ -11,6 +11,8 @@ import {
   withoutLastName,
 } from '../../utils/tag_names';
 
+const CHECKED_FIELDS = ['summary', 'comment', 'location', 'tag'];
+
 const id = types.maybeNull(types.string);
 
 const joined = (texts, separator) =>
@@ -31,6 +33,8 @@ export const FeedbackLine = types
     typed_tag: '',
     // A chapter that the source names and the project lacks.
     heading: '',
+    // A section that a pasted line seems to be about, for the writer to confirm.
+    hinted_id: id,
     // Why it is under Set aside, if it is.
     aside: '',
   })
@@ -54,18 +58,22 @@ export const FeedbackLine = types
         self.priority !== 'none'
       );
     },
-    get problems() {
-      return {
-        summary: self.is_blank
-          ? null
-          : fieldProblem('notes', 'summary', self.summary),
-        comment: fieldProblem('notes', 'comment', self.comment),
-        location: fieldProblem('notes', 'location', self.location),
-        tag: typedTagsProblem(self.typed_tag, self.known_tags),
-      };
+    get summary_problem() {
+      return self.is_blank
+        ? null
+        : fieldProblem('notes', 'summary', self.summary);
+    },
+    get comment_problem() {
+      return fieldProblem('notes', 'comment', self.comment);
+    },
+    get location_problem() {
+      return fieldProblem('notes', 'location', self.location);
+    },
+    get tag_problem() {
+      return typedTagsProblem(self.typed_tag, self.known_tags);
     },
     get faulty_field() {
-      return Object.keys(self.problems).find(field => self.problems[field]);
+      return CHECKED_FIELDS.find(field => self[`${field}_problem`]);
     },
     get place() {
       return {sectionId: self.sectionId, heading: self.heading};
@@ -108,7 +116,7 @@ export const FeedbackLine = types
     },
     // Closes the tag field, and takes what is typed in it.
     finishTagging() {
-      if (self.typed_tag !== '' && !self.problems.tag) {
+      if (self.typed_tag !== '' && !self.tag_problem) {
         self.tags = uniqBy(self.values.tags, nameKey);
         self.typed_tag = '';
       }

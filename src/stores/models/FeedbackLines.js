@@ -238,7 +238,9 @@ export const FeedbackLines = KeptForm.named('FeedbackLines')
         self.lines
           .slice(self.lines.indexOf(first), end)
           .filter(line => line.isInRunWith(place))
-          .forEach(line => line.update({sectionId, heading: ''}));
+          .forEach(line =>
+            line.update({sectionId, heading: '', hinted_id: null}),
+          );
         // Left behind, the feedback would claim that section was read without comment.
         if (
           self.sectionId !== null &&

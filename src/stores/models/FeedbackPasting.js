@@ -15,9 +15,6 @@ import {FeedbackLines, refuse, refuseLines} from './FeedbackLines';
 const LONGEST_PHRASE = 80;
 const MOST_SENDERS = 30;
 
-// No script stacks marks like this, and drawing them freezes the screen.
-const MARK_PILE = /(?:^|\P{M})\p{M}{500}/u;
-
 const lettersOf = text => text.replace(/[^\p{L}\p{N}]+/gu, '');
 
 export const withSource = (sourceText, added) =>
@@ -72,7 +69,7 @@ export const FeedbackPasting = FeedbackLines.named('FeedbackPasting')
         self.sourceText,
         textBeforeCut,
         ...self.lines.map(line => line.summary),
-      ].some(text => lettersOf(text).includes(letters));
+      ].some(text => letters !== '' && lettersOf(text).includes(letters));
     }
 
     // What was typed after the paste belongs at the end of what it brought.
@@ -114,10 +111,6 @@ export const FeedbackPasting = FeedbackLines.named('FeedbackPasting')
       if (!holdsText(pasted)) {
         return null;
       }
-      if (MARK_PILE.test(pasted)) {
-        refuse('feedback.unreadable');
-        return null;
-      }
       const options = {sections, sectionId: line.sectionId};
       const {lines, senders} = pastedLines(text, options);
       if (senders.length > 1 && !takesAll) {
@@ -145,7 +138,11 @@ export const FeedbackPasting = FeedbackLines.named('FeedbackPasting')
       Notices.clearFailure();
       if (isPhrase) {
         place(line, [
-          {...lines[0], summary: hasLineBreak(text) ? text.trim() : text},
+          {
+            ...lines[0],
+            hinted_id: null,
+            summary: hasLineBreak(text) ? text.trim() : text,
+          },
         ]);
         return null;
       }

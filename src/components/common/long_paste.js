@@ -1,0 +1,2 @@
+// A phone's field takes a paste by itself.
+export function useLongPaste() {}

@@ -1,0 +1,29 @@
+import {useEffect, useEffectEvent} from 'react';
+
+const LONG_PASTE = 5000;
+
+// A browser's own insertion takes seconds for many lines, and minutes for piled
+// accents, before the app can refuse them. So a long paste bypasses the field.
+export function useLongPaste(input, onChangeText) {
+  const take = useEffectEvent(event => {
+    const {data, target} = event;
+    if (data?.length > LONG_PASTE && event.cancelable) {
+      event.preventDefault();
+      const {value, selectionStart, selectionEnd} = target;
+      const pasted = data.replace(
+        /\r\n?|\n/g,
+        target.type === 'textarea' ? '\n' : ' ',
+      );
+      onChangeText(
+        value.slice(0, selectionStart ?? value.length) +
+          pasted +
+          value.slice(selectionEnd ?? value.length),
+      );
+    }
+  });
+  useEffect(() => {
+    const field = input.current;
+    field.addEventListener('beforeinput', take);
+    return () => field.removeEventListener('beforeinput', take);
+  }, [input]);
+}

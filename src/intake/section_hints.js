@@ -1,0 +1,31 @@
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import maxBy from 'lodash/maxBy';
+import {createTermReader} from './suggestions/terms';
+
+const COUNTING_NUMBER = /^\d{1,3}$/;
+
+// Makes a function from a text to the id of a section whose whole title it
+// mentions, or to null. That is only a hint: a title may be a character's name.
+export function createSectionHinter(sections) {
+  const termsOf = createTermReader();
+  const named = sections.map(({id, name}) => ({
+    id,
+    words: [...termsOf(name).words].filter(word => !COUNTING_NUMBER.test(word)),
+  }));
+  // A word that most of the names have, such as "Chapter", is no title.
+  const uses = countBy(named.flatMap(({words}) => words));
+  const isLabel = word => uses[word] > Math.max(1, sections.length / 2);
+  const titles = named
+    .map(({id, words}) => ({id, words: words.filter(word => !isLabel(word))}))
+    .filter(({words}) => words.length > 0);
+  const byFirstWord = new Map(Object.entries(groupBy(titles, 'words.0')));
+
+  return function hintFor(text) {
+    const {words} = termsOf(text);
+    const mentioned = [...words]
+      .flatMap(word => byFirstWord.get(word) ?? [])
+      .filter(title => title.words.every(word => words.has(word)));
+    return maxBy(mentioned, 'words.length')?.id ?? null;
+  };
+}
