@@ -129,3 +129,13 @@ describe('chips', () => {
     ).toMatchObject({own: ['b'], suggested: ['c', 'd', 'a']});
   });
 });
+
+test('a text with no telling word gets the tag that its section has', () => {
+  const {suggest} = createSuggester({tags: [], examples: []})([
+    {text: 'Gulls', sectionId: 'one', tags: ['birds']},
+    {text: 'Terns', sectionId: 'one', tags: ['birds']},
+    {text: 'Lanterns', sectionId: 'two', tags: ['motif']},
+  ]);
+  expect(suggest('Hmm')[0]).toBe('birds');
+  expect(suggest('Hmm', [], 'two')[0]).toBe('motif');
+});

@@ -6,7 +6,7 @@ import {LIST} from './core/rows';
 const MOST_EXAMPLES = 1000;
 const MOST_FOR_A_TAG = 100;
 
-// The project's tags, and the notes that were last given each, as `{text, tags}`.
+// The project's tags, and the notes that were last given each.
 export async function readTagExamples(tx, scope) {
   const tags = await readTags(tx, scope);
   const rowIds = tags
@@ -15,7 +15,7 @@ export async function readTagExamples(tx, scope) {
     .slice(0, MOST_EXAMPLES);
   const each = clamp(Math.floor(MOST_EXAMPLES / rowIds.length), MOST_FOR_A_TAG);
   const rows = await tx.all(
-    `SELECT n.summary, json_group_array(DISTINCT t.key) AS keys FROM tags t
+    `SELECT n.summary, n.sectionId, json_group_array(DISTINCT t.key) AS keys FROM tags t
     CROSS JOIN noteTags l ON l.num IN (
       SELECT k.num FROM noteTags k CROSS JOIN notes m ON m.id = k.noteId
       WHERE k.tagId = t.id AND k.deletedAt IS NULL AND m.deletedAt IS NULL
@@ -28,6 +28,7 @@ export async function readTagExamples(tx, scope) {
     tags,
     examples: rows.map(row => ({
       text: row.summary,
+      sectionId: row.sectionId,
       tags: JSON.parse(row.keys),
     })),
   };

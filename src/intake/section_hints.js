@@ -1,12 +1,13 @@
 import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
-import {createTermReader} from './suggestions/terms';
+import {createTermReader, CUE_WEIGHTS} from './suggestions/terms';
 
 const COUNTING_NUMBER = /^\d{1,3}$/;
 
-// Makes a function from a text to the id of a section whose whole title it
-// mentions, or to null. That is only a hint: a title may be a character's name.
+// Makes a function from a text to the id of a section, or to null: the first if
+// it speaks of the opening, or else one whose whole title it mentions. That is
+// only a hint, since a title may be a character's name.
 export function createSectionHinter(sections) {
   const termsOf = createTermReader();
   const named = sections.map(({id, name}) => ({
@@ -22,10 +23,12 @@ export function createSectionHinter(sections) {
   const byFirstWord = new Map(Object.entries(groupBy(titles, 'words.0')));
 
   return function hintFor(text) {
-    const {words} = termsOf(text);
+    const {words, topics} = termsOf(text);
     const mentioned = [...words]
       .flatMap(word => byFirstWord.get(word) ?? [])
       .filter(title => title.words.every(word => words.has(word)));
-    return maxBy(mentioned, 'words.length')?.id ?? null;
+    const first =
+      topics.get('opening') >= CUE_WEIGHTS.name ? sections[0] : null;
+    return (first ?? maxBy(mentioned, 'words.length'))?.id ?? null;
   };
 }

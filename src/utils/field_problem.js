@@ -19,10 +19,6 @@ export function fieldProblem(table, field, typed) {
   return problem ? {...problem, length: textLength(typed)} : null;
 }
 
-// A tag field left blank adds no tag, which is no problem.
-export const typedTagProblem = text =>
-  cleanText(text) === '' ? null : fieldProblem('tags', 'name', text);
-
 // Nobody is told off for a field that they have yet to finish.
 export const problemToShow = (problem, hasTriedSaving) =>
   hasTriedSaving || problem?.reason === 'too_long' ? problem : null;

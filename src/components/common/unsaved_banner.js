@@ -26,12 +26,12 @@ function statusOf(form, message = t('unsaved.kept')) {
 }
 
 // Goes at the foot of a form, where it moves nothing when it appears.
-export default observer(function UnsavedBanner({form, message}) {
+export default observer(function UnsavedBanner({form, message, onDiscarded}) {
   const navigation = useNavigation();
 
   async function discard() {
     if (await askToDiscard(form)) {
-      navigation.goBack();
+      (onDiscarded ?? navigation.goBack)();
     }
   }
 

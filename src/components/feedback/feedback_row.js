@@ -13,7 +13,9 @@ import {feedbackActions} from './feedback_actions';
 export default function FeedbackRow({feedback}) {
   const {id, projectId, reader, draft, receivedOn} = feedback;
   const actions = feedbackActions(useNavigation(), {projectId, sessionId: id});
-  const day = [formatDay(receivedOn), draft?.name].filter(Boolean).join(' · ');
+  const day = [formatDay(receivedOn), draft && entryName('draft', draft)]
+    .filter(Boolean)
+    .join(' · ');
   const label = t('feedback.rowLabel', {
     reader: entryName('reader', reader),
     day,

@@ -6,7 +6,7 @@ import Banner from '../common/banner';
 import UnsavedBanner from '../common/unsaved_banner';
 
 // Why Save did nothing, for as long as that holds; or else that the text is kept.
-export default observer(function FormStatus({form}) {
+export default observer(function FormStatus({form, onDiscarded}) {
   const waiting = useWaitingCount(useRoute().params);
   const faulty = form.has_tried_saving ? form.faulty_lines : [];
   if (faulty.length > 0) {
@@ -22,12 +22,13 @@ export default observer(function FormStatus({form}) {
     );
   }
   const next =
-    waiting > 0 && !form.original
+    waiting > 0 && form.leads_on
       ? t('feedback.waiting', {count: waiting})
       : undefined;
   return (
     <UnsavedBanner
       form={form}
+      onDiscarded={onDiscarded}
       message={form.file_copy ? t('feedback.copying') : next}
     />
   );

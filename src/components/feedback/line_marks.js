@@ -20,6 +20,7 @@ const Chips = observer(function LineChips({form, line, number}) {
         suggester={suggester}
         label={t('feedback.line.suggested', {number})}
         text={line.summary}
+        sectionId={line.sectionId}
         chosen={line.tags}
         onChange={(name, isOn) => form.tapTag(line, name, isOn)}
       />

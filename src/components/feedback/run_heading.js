@@ -19,10 +19,10 @@ export async function askToMoveLines(form, first, count) {
   }
 }
 
-function HeadingButton({title, tone, icon, ...props}) {
+function HeadingButton({title, type, tone, icon, style, ...props}) {
   return (
-    <Touchable style={styles.button} {...props}>
-      <AppText type="label" tone={tone} style={styles.name}>
+    <Touchable style={[styles.button, style]} {...props}>
+      <AppText type={type} tone={tone} style={styles.name}>
         {title}
       </AppText>
       {icon && <Icon name={icon} tone="muted" size={14} />}
@@ -53,6 +53,7 @@ export default observer(function RunHeading({
         {length > 0 && (
           <HeadingButton
             title={name}
+            type="label"
             tone={section ? 'text' : 'muted'}
             icon="down"
             label={`${t('feedback.line.section', {number})}, ${name}`}
@@ -62,7 +63,9 @@ export default observer(function RunHeading({
         {hinted && (
           <HeadingButton
             title={t('feedback.line.hinted', {section: hinted})}
+            type="detail"
             tone="accentText"
+            style={styles.hint}
             label={t('feedback.line.hintedLabel', {section: hinted, number})}
             onPress={() => form.moveLines(line, 1, line.hinted_id)}
           />
@@ -76,7 +79,6 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: 12,
     marginTop: -7,
   },
@@ -88,5 +90,6 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingHorizontal: 2,
   },
+  hint: {marginLeft: 'auto'},
   name: {flexShrink: 1},
 });

@@ -9,13 +9,14 @@ export default function SuggestedTags({
   suggester,
   label,
   text,
+  sectionId,
   chosen,
   onChange,
   isOneRow,
   style,
 }) {
   const [shown, setShown] = useState(null);
-  const chips = arrangeChips(shown, {suggester, text, chosen});
+  const chips = arrangeChips(shown, {suggester, text, sectionId, chosen});
   if (chips !== shown) {
     setShown(chips);
   }

@@ -15,7 +15,7 @@ function inPlaceOf(before, names) {
 // The chips to show for a text, as `{own, suggested}`, given those `shown` so
 // far; the same object if nothing changes. Until the text changes, a chip that
 // is tapped on or off stays where it is, and so do its neighbors.
-export function arrangeChips(shown, {suggester, text, chosen}) {
+export function arrangeChips(shown, {suggester, text, sectionId, chosen}) {
   const isSameText = shown?.text === text && Boolean(shown.suggester);
   if (isSameText && (shown.isHeld || chosen.length > 0)) {
     const listed = [...shown.own, ...shown.suggested];
@@ -31,7 +31,7 @@ export function arrangeChips(shown, {suggester, text, chosen}) {
   if (isUnchanged) {
     return shown;
   }
-  const names = suggester?.suggest(text, chosen) ?? [];
+  const names = suggester?.suggest(text, chosen, sectionId) ?? [];
   return {
     text,
     suggester,

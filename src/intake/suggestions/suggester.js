@@ -16,6 +16,12 @@ const LEAST_FIT = 0.05;
 // A tag that leans this much on a topic stands for it, whatever it is called.
 const STANDS_FOR_TOPIC = 0.45;
 
+// Readers often fault the same thing in a section, so it counts as a word.
+const inSection = (terms, sectionId) =>
+  sectionId
+    ? {...terms, words: new Set([...terms.words, `§${sectionId}`])}
+    : terms;
+
 // The tags as they would be once `unsaved` is saved, the most used first.
 function countIn(tags, unsaved) {
   const counted = new Map(tags.map(tag => [tag.id, tag]));
@@ -44,8 +50,8 @@ function suggestFrom(tags, examples, termsOf) {
     !named.has(topic) &&
     weightOf(topic) < STANDS_FOR_TOPIC;
 
-  return function suggest(text, except = []) {
-    const terms = termsOf(text);
+  return function suggest(text, except = [], sectionId) {
+    const terms = inSection(termsOf(text), sectionId);
     const skipped = except.map(nameKey);
     const enough = SUGGESTIONS + skipped.length;
     const ranked = rank(terms).slice(0, enough);
@@ -64,22 +70,25 @@ function suggestFrom(tags, examples, termsOf) {
 }
 
 // `tags` are a project's, with their counts of `notes`, and each example is a
-// tagged note as `{text, tags}`. The result takes the examples of a form that is
-// not yet saved, and gives `{tags, suggest(text, except)}`.
+// tagged note as `{text, sectionId, tags}`. The result takes the examples of a
+// form that is not yet saved, and gives `{tags, suggest(text, except, sectionId)}`.
 export function createSuggester({tags, examples}) {
   const termsOf = createTermReader();
   const withTerms = tag => ({...tag, terms: termsOf(tag.name)});
   const read = example => ({
-    terms: termsOf(example.text),
+    terms: inSection(termsOf(example.text), example.sectionId),
     keys: example.tags.map(nameKey),
   });
   const stored = examples.map(read);
-  return (unsaved = []) => ({
-    tags,
-    suggest: suggestFrom(
-      countIn(tags, unsaved).map(withTerms),
-      [...stored, ...unsaved.map(read)],
-      termsOf,
-    ),
-  });
+  return (unsaved = []) => {
+    const counted = countIn(tags, unsaved);
+    return {
+      tags: counted,
+      suggest: suggestFrom(
+        counted.map(withTerms),
+        [...stored, ...unsaved.map(read)],
+        termsOf,
+      ),
+    };
+  };
 }

@@ -24,11 +24,8 @@ export default function FeedbackForm({navigation, route}) {
     [form],
   );
 
-  async function save() {
-    if (!form || !(await saveFeedbackForm(form))) {
-      return;
-    }
-    const next = !sessionId && (await nextWaitingForm(projectId));
+  async function goOnOr(leave) {
+    const next = form.leads_on && (await nextWaitingForm(projectId));
     // Save may have waited for a file, and the writer gone elsewhere.
     if (form.is_left) {
       return;
@@ -36,7 +33,15 @@ export default function FeedbackForm({navigation, route}) {
     if (next) {
       navigation.replace('FeedbackForm', next);
     } else {
-      navigation.popTo('Project', {screen: 'Notes'}, {merge: true});
+      leave();
+    }
+  }
+
+  async function save() {
+    if (form && (await saveFeedbackForm(form))) {
+      await goOnOr(() =>
+        navigation.popTo('Project', {screen: 'Notes'}, {merge: true}),
+      );
     }
   }
 
@@ -62,7 +67,10 @@ export default function FeedbackForm({navigation, route}) {
           <FormSuggester form={form}>
             <LineList form={form} catalog={catalog} />
           </FormSuggester>
-          <FormStatus form={form} />
+          <FormStatus
+            form={form}
+            onDiscarded={() => goOnOr(navigation.goBack)}
+          />
         </>
       )}
     </>

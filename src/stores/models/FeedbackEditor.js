@@ -28,7 +28,11 @@ export const FeedbackEditor = FeedbackPasting.named('FeedbackEditor')
     // Lines hold tags by name. These tell what each name stood for.
     tag_ids: types.frozen([]),
   })
-  .volatile(() => ({file_copy: null, shows_source: false}))
+  .volatile(() => ({
+    file_copy: null,
+    shows_source: false,
+    has_made_others: false,
+  }))
   .views(self => ({
     get values() {
       return {
@@ -46,6 +50,10 @@ export const FeedbackEditor = FeedbackPasting.named('FeedbackEditor')
         : self.has_details ||
             self.has_words ||
             self.lines.some(line => line.is_marked);
+    },
+    // Whether the forms that wait their turn open after this one.
+    get leads_on() {
+      return !self.original || self.has_made_others;
     },
     get source_problem() {
       return fieldProblem('sessions', 'sourceText', self.sourceText);

@@ -59,7 +59,11 @@ export const FeedbackLines = KeptForm.named('FeedbackLines')
     get examples() {
       return self.shown
         .filter(line => line.tags.length > 0)
-        .map(line => ({text: untracked(() => line.summary), tags: line.tags}));
+        .map(line => ({
+          text: untracked(() => line.summary),
+          sectionId: line.sectionId,
+          tags: line.tags,
+        }));
     },
     neighbourOf: (line, step) => self.shown[self.shown.indexOf(line) + step],
     hasRoomFor: count => self.shown.length + count <= LIMITS.feedbackLines,

@@ -5,6 +5,7 @@ import {
   isEditOf,
   isPaste,
 } from '../../intake/paste/edit';
+import {hasTooManyRows} from '../../intake/paste/read_paste';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {textLength} from '../../rules/text';
@@ -109,6 +110,10 @@ export const FeedbackPasting = FeedbackLines.named('FeedbackPasting')
       {pasted = text, fieldText, side, takesAll},
     ) {
       if (!holdsText(pasted)) {
+        return null;
+      }
+      if (hasTooManyRows(text)) {
+        refuseLines();
         return null;
       }
       const options = {sections, sectionId: line.sectionId};

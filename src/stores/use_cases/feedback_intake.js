@@ -99,10 +99,16 @@ export async function takeFromAuthors(form, authors, {fileId, chapters} = {}) {
   }
   const message = [
     own && describeAdded(own.lines),
-    others.length > 0 && t('feedback.paste.waiting', {count: others.length}),
+    others.length > 0 &&
+      t(own ? 'feedback.paste.waiting' : 'feedback.paste.later', {
+        count: others.length,
+      }),
   ];
   if (!form.is_left) {
     Notices.clearFailure();
+    if (others.length > 0) {
+      form.update({has_made_others: true});
+    }
     form.undoably(
       message.filter(Boolean).join('. '),
       () =>

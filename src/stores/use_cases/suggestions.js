@@ -3,8 +3,8 @@ import {readTagExamples} from '../../db/tag_examples';
 import {createSuggester} from '../../intake/suggestions/suggester';
 import {useRead} from '../use_read';
 
-// `{tags, suggest(text, except)}` for a project, or undefined while it loads.
-// It also learns from `unsaved`, a list of `{text, tags}`, whenever that changes.
+// A project's suggester, or undefined while it loads. It also learns from
+// the `unsaved` examples, whenever they change.
 export function useSuggester(scope, unsaved, options) {
   const stored = useRead(readTagExamples, scope, options);
   const including = useMemo(() => stored && createSuggester(stored), [stored]);
