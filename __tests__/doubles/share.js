@@ -5,9 +5,9 @@ import {Platform} from 'react-native';
 import {phone, phoneFolder} from './phone';
 
 export default {
-  async open({url, type, failOnCancel = true}) {
-    const file = fileURLToPath(url);
-    if (Platform.OS === 'android' && !file.startsWith(phoneFolder('Caches'))) {
+  async open({url, type, subject, message, failOnCancel = true}) {
+    const file = url && fileURLToPath(url);
+    if (file && Platform.OS === 'android' && !file.startsWith(phoneFolder('Caches'))) {
       throw new Error('Failed to find configured root');
     }
     if (phone.cancelsShare) {
@@ -16,8 +16,11 @@ export default {
       }
       return {success: false, dismissedAction: true};
     }
-    const text = fs.readFileSync(file, 'utf8');
-    phone.shared.push({name: path.basename(file), type, text});
+    phone.shared.push(
+      file
+        ? {name: path.basename(file), type, text: fs.readFileSync(file, 'utf8')}
+        : {subject, text: message},
+    );
     return {success: true};
   },
 };

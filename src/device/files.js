@@ -4,6 +4,7 @@ import {Platform} from 'react-native';
 import FileViewer from 'react-native-file-viewer';
 import RNFS from 'react-native-fs';
 import {codedError} from '../utils/errors';
+import {partPath} from './caches';
 import {
   asFileError,
   checkDownloadedSize,
@@ -40,7 +41,7 @@ export async function requireFile(localPath) {
 
 // Bytes arrive in the caches folder, and move here only once they are whole.
 // A file's bytes never change, so a copy that is here already stays.
-async function moveIn(path, localPath) {
+export async function moveIn(path, localPath) {
   await RNFS.mkdir(keptFolder());
   if (!(await hasFile(localPath))) {
     await RNFS.moveFile(path, keptPath(localPath));
@@ -150,7 +151,7 @@ function fetchTo(toFile, {url, headers, sizeBytes}) {
 
 export async function downloadFile(file) {
   const localPath = keptName(file.id, file);
-  const part = `${RNFS.CachesDirectoryPath}/${file.id}-${uniqueId()}.part`;
+  const part = partPath(`${file.id}-${uniqueId()}`);
   try {
     const {statusCode, bytesWritten} = await fetchTo(part, file);
     checkStatus(statusCode);

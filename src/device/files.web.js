@@ -7,6 +7,8 @@ import {
   downloadDeadlineMs,
 } from './file_checks';
 import {describePicked, keptName} from './file_names';
+import {keepBytes} from './keep_bytes';
+import {findFile, keptFolder} from './kept_folder';
 import {saveDownload} from './save_download';
 
 // The types that cannot run a script as the app, and how each is shown.
@@ -19,23 +21,6 @@ const SHOWN_IN_TAB = new Map([
   ]),
 ]);
 
-async function keptFolder() {
-  const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle('files', {create: true});
-}
-
-async function findFile(localPath) {
-  try {
-    const folder = await keptFolder();
-    return localPath ? await folder.getFileHandle(localPath) : null;
-  } catch (error) {
-    if (error.name === 'NotFoundError') {
-      return null;
-    }
-    throw error;
-  }
-}
-
 export const hasFile = async localPath => Boolean(await findFile(localPath));
 
 export async function removeFile(localPath) {
@@ -44,11 +29,8 @@ export async function removeFile(localPath) {
   }
 }
 
-export async function listKeptFiles() {
-  const names = await Array.fromAsync((await keptFolder()).keys());
-  // Chrome writes to a swap file beside the real one.
-  return names.filter(name => !name.endsWith('.crswap'));
-}
+export const listKeptFiles = async () =>
+  Array.fromAsync((await keptFolder()).keys());
 
 export async function readFile(localPath) {
   const handle = await findFile(localPath);
@@ -58,29 +40,21 @@ export async function readFile(localPath) {
   return handle.getFile();
 }
 
-// A writable stream changes its file only when it closes without an error.
-async function store(stream, localPath, {onBytes, onEnd}) {
-  const folder = await keptFolder();
-  const handle = await folder.getFileHandle(localPath, {create: true});
-  let bytes = 0;
-  const counter = new TransformStream({
-    transform(chunk, controller) {
-      bytes += chunk.byteLength;
-      onBytes(bytes);
-      controller.enqueue(chunk);
-    },
-    flush: () => onEnd?.(bytes),
+// `onBytes` and `onEnd` get the count so far. If one throws, nothing is kept.
+const store = (stream, localPath, {onBytes, onEnd}) =>
+  keepBytes(localPath, async write => {
+    let count = 0;
+    await stream.pipeTo(
+      new WritableStream({
+        write(bytes) {
+          count += bytes.length;
+          onBytes(count);
+          return write(bytes);
+        },
+      }),
+    );
+    onEnd?.(count);
   });
-  try {
-    await stream.pipeThrough(counter).pipeTo(await handle.createWritable());
-  } catch (error) {
-    // If it has bytes, they are an earlier, whole copy.
-    if ((await handle.getFile()).size === 0) {
-      await folder.removeEntry(localPath);
-    }
-    throw error;
-  }
-}
 
 export function pickFile() {
   const input = document.createElement('input');

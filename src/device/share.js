@@ -1,5 +1,6 @@
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
+import {sharedFolder} from './caches';
 import {asFileError} from './file_checks';
 import {safeFileName} from './file_names';
 import {removeIfThere, toFileUrl} from './file_paths';
@@ -8,7 +9,7 @@ import {removeIfThere, toFileUrl} from './file_paths';
 export async function shareTextFile({name, mimeType, produce}) {
   // Android shares only from the caches folder. The other app may read the
   // file after the sheet has closed, so it stays until the next export.
-  const folder = `${RNFS.CachesDirectoryPath}/shared`;
+  const folder = sharedFolder();
   const path = `${folder}/${safeFileName(name, mimeType)}`;
   try {
     await removeIfThere(folder);

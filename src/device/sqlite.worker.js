@@ -50,7 +50,7 @@ const isOutOfRoom = error =>
 self.onmessage = async ({data: {name, sql, params}}) => {
   storageError = undefined;
   try {
-    postMessage({rows: name ? await open(name) : execute(sql, params)});
+    postMessage({result: name ? await open(name) : execute(sql, params)});
   } catch (error) {
     const isFull = isOutOfRoom(error) || isOutOfRoom(storageError);
     postMessage({

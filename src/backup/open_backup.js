@@ -1,0 +1,94 @@
+import sumBy from 'lodash/sumBy';
+import {LIMITS} from '../rules/limits';
+import {STUB, TABLES} from '../rules/tables';
+import {codedError} from '../utils/errors';
+import {damaged, listEntries, orDamaged} from '../utils/zip/directory';
+import {unpackText} from '../utils/zip/unpack';
+import {fileIdOf, FORMAT, MANIFEST, rowsEntry, VERSION} from './format';
+
+// Longer than any row that the rules allow.
+const LONGEST_LINE = 2 ** 25;
+const LONGEST_MANIFEST = 2 ** 16;
+// How much text is parsed and stored at once.
+const PART_LENGTH = 2 ** 18;
+
+async function readManifest(source, entry) {
+  if (!entry || entry.size > LONGEST_MANIFEST) {
+    return null;
+  }
+  let text = '';
+  await unpackText(source, entry, piece => (text += piece));
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+async function checkManifest(source, entry) {
+  const {format, version} = (await readManifest(source, entry)) ?? {};
+  if (format !== FORMAT) {
+    throw codedError('not_backup');
+  }
+  if (version > VERSION) {
+    throw codedError('newer_backup');
+  }
+  if (version !== VERSION) {
+    throw damaged();
+  }
+}
+
+// Hands over whole lines, a part at a time, with the bytes read since the last.
+async function readLines(source, entry, onLines) {
+  let text = '';
+  let size = 0;
+  await unpackText(source, entry, async (piece, bytes) => {
+    const end = piece.lastIndexOf('\n');
+    size += bytes;
+    if (end >= 0 && text.length >= PART_LENGTH) {
+      await onLines((text + piece.slice(0, end)).split('\n'), size);
+      [text, size] = [piece.slice(end + 1), 0];
+    } else if ((text += piece).length > LONGEST_LINE) {
+      throw damaged();
+    }
+  });
+  await onLines(text.split('\n'), size);
+}
+
+// A backup may have been written by anyone, so each row is held to the rules
+// that the backend holds it to.
+const parseRow = (table, line) =>
+  orDamaged(() => {
+    const row = JSON.parse(line);
+    return (row.deletedAt ? STUB : TABLES[table]).parse(row);
+  });
+
+// Opens `source`, which is `{size, read(position, length)}`. Rejects, now or as
+// rows are read, with `not_zip`, `not_backup`, `newer_backup`, `too_large`,
+// `zip_encrypted` or `zip_damaged`.
+export async function openBackup(source) {
+  const entries = await listEntries(source);
+  const named = new Map(entries.map(entry => [entry.name, entry]));
+  await checkManifest(source, named.get(MANIFEST));
+  const sizes = ['size', 'packedSize'].map(field => sumBy(entries, field));
+  if (Math.max(...sizes) > LIMITS.backupBytes) {
+    throw codedError('too_large');
+  }
+  const ofTable = table => named.get(rowsEntry(table));
+  if (!Object.keys(TABLES).every(ofTable)) {
+    throw damaged();
+  }
+  return {
+    rowBytes: sumBy(Object.keys(TABLES), table => ofTable(table).size),
+    fileEntries: new Map(entries.map(entry => [fileIdOf(entry.name), entry])),
+
+    // Calls `onRows(rows, bytes)` for each part of a table.
+    readRows: (table, onRows) =>
+      readLines(source, ofTable(table), (lines, bytes) =>
+        onRows(
+          lines.filter(Boolean).map(line => parseRow(table, line)),
+          bytes,
+        ),
+      ),
+  };
+}

@@ -1,0 +1,103 @@
+import {strToU8} from 'fflate';
+import sumBy from 'lodash/sumBy';
+import {
+  countBackedUp,
+  readBackedUp,
+  readShownFiles,
+} from '../db/backup/contents';
+import {keepingExtension, safeFileName} from '../device/file_names';
+import {LIMITS} from '../rules/limits';
+import {TABLES} from '../rules/tables';
+import {codedError} from '../utils/errors';
+import {readExactly} from '../utils/zip/directory';
+import {createZip} from '../utils/zip/pack';
+import {fileEntry, FORMAT, MANIFEST, rowsEntry, VERSION} from './format';
+import {createProgress} from './progress';
+
+const PIECE_BYTES = 512 * 1024;
+// A row takes about as long to write as this much of a file.
+const ROW_WEIGHT = 4000;
+// More than the zip's own records take for one entry.
+const ENTRY_BYTES = 1000;
+
+// Resolves to the size of what it wrote, unpacked.
+async function writeRows(tx, zip, manifest, advance) {
+  let size = 0;
+  const add = (name, produce) =>
+    zip.addPacked(name, push =>
+      produce(values => {
+        const lines = values.map(value => `${JSON.stringify(value)}\n`);
+        const bytes = strToU8(lines.join(''));
+        size += bytes.length;
+        advance(values.length * ROW_WEIGHT);
+        return push(bytes);
+      }),
+    );
+  await add(MANIFEST, push => push([manifest]));
+  for (const table of Object.keys(TABLES)) {
+    await add(rowsEntry(table), push => readBackedUp(tx, table, push));
+  }
+  return size + (1 + Object.keys(TABLES).length) * ENTRY_BYTES;
+}
+
+// Null if this device lacks the file's bytes, or some of them.
+async function bytesOf(files, {localPath, sizeBytes}) {
+  const source =
+    (await files.hasFile(localPath)) && (await files.keptBytes(localPath));
+  return source.size === sizeBytes ? source : null;
+}
+
+function writeFile(zip, file, source, advance) {
+  const name = safeFileName(keepingExtension(file, file.name), file.mimeType);
+  return zip.addAsIs(fileEntry(file.id, name), async push => {
+    for (let at = 0; at < source.size; at += PIECE_BYTES) {
+      const length = Math.min(PIECE_BYTES, source.size - at);
+      await push(await readExactly(source, at, length));
+      advance(length);
+    }
+  });
+}
+
+// Writes a backup of the device through `write(bytes)`. Resolves to when it was
+// made, and to how many files it lacks: those that are `absent` from this
+// device, and those `overLimit`, which would make it too large to restore.
+export async function writeBackup({db, files}, write, onProgress) {
+  const zip = createZip(write);
+  // One read, so that the rows are those of one moment.
+  const {madeAt, listed, advance, rowBytes} = await db.read(async tx => {
+    const start = {
+      madeAt: new Date(tx.now()).toISOString(),
+      listed: await readShownFiles(tx),
+    };
+    const weight =
+      (await countBackedUp(tx)) * ROW_WEIGHT +
+      sumBy(start.listed, file => (file.localPath ? file.sizeBytes : 0));
+    start.advance = createProgress(weight, onProgress);
+    const manifest = {format: FORMAT, version: VERSION, madeAt: start.madeAt};
+    return {
+      ...start,
+      rowBytes: await writeRows(tx, zip, manifest, start.advance),
+    };
+  });
+
+  let room = LIMITS.backupBytes - rowBytes;
+  if (room < 0) {
+    throw codedError('too_large');
+  }
+  const counts = {written: 0, absent: 0, overLimit: 0};
+  for (const file of listed) {
+    const source = await bytesOf(files, file);
+    const size = file.sizeBytes + ENTRY_BYTES;
+    if (!source) {
+      counts.absent += 1;
+    } else if (size > room || counts.written === LIMITS.backupFiles) {
+      counts.overLimit += 1;
+    } else {
+      await writeFile(zip, file, source, advance);
+      counts.written += 1;
+      room -= size;
+    }
+  }
+  await zip.finish();
+  return {madeAt, absent: counts.absent, overLimit: counts.overLimit};
+}
