@@ -7,14 +7,28 @@ import {STATE} from '../rules/note_states';
 import {cardMaker, withQuotes} from './agreement_cards';
 import {readCatalog} from './catalog';
 import {readCoverage} from './coverage';
-import {countInScope, isPraise, readTaggedNotes, survey} from './tally';
+import {
+  countInScope,
+  isPraise,
+  readersOf,
+  readTaggedNotes,
+  tally,
+} from './tally';
 
 // The map's rows. "No section" is one only while it has notes, or is asked for.
-function rowsOf(catalog, filters, noted, coverage) {
+function rowsOf(catalog, filters, {byTag}, coverage) {
+  const inSection = new Map([
+    [0, []],
+    ...catalog.section.map(({num}) => [num, []]),
+  ]);
+  for (const bySection of byTag.values()) {
+    bySection.forEach((notes, num) => inSection.get(num).push(notes));
+  }
   return [...catalog.section, null]
     .filter(section => allows(filters.section, section?.id))
     .map(section => {
-      const wrote = [...(noted.bySection.get(section?.num ?? 0) ?? [])];
+      const {raisers, likers} = tally(inSection.get(section?.num ?? 0));
+      const wrote = [...new Set([...raisers, ...likers])];
       const inPart = wrote.filter(reader => !coverage.covers(reader, section));
       return {
         section,
@@ -28,9 +42,10 @@ function rowsOf(catalog, filters, noted, coverage) {
 
 // Set when several drafts of one project are counted together. `latest` has the
 // last of each project.
-function poolOf(catalog, inScope, coverage) {
+function poolOf(catalog, {distinct}, coverage) {
+  const noted = new Set(distinct.map(note => note.draft));
   const drafts = catalog.draft.filter(
-    draft => inScope.drafts.has(draft.num) || coverage.isReadWhole(draft),
+    draft => noted.has(draft.num) || coverage.isReadWhole(draft),
   );
   const latest = Object.values(groupBy(drafts, 'projectId')).map(own =>
     own.at(-1),
@@ -61,9 +76,9 @@ export async function readAgreement(tx, view) {
     ? inScope
     : await readTaggedNotes(tx, catalog, filters);
 
-  const noted = survey(inScope.byTag);
-  const readers = countInScope(noted, coverage, filters.section);
-  const rows = rowsOf(catalog, filters, noted, coverage);
+  const writers = readersOf(inScope.distinct);
+  const readers = countInScope(writers, coverage, filters.section);
+  const rows = rowsOf(catalog, filters, inScope, coverage);
   const cardFor = cardMaker(catalog, rows, readers);
   const unquoted = [...catalog.tag, {id: NONE}]
     .filter(tag => shown.byTag.has(tag.id))
@@ -82,7 +97,7 @@ export async function readAgreement(tx, view) {
     hasSections: catalog.section.length > 0,
     sectionsChosen: filters.section.length,
     readers,
-    silent: readers - noted.readers.size,
+    silent: readers - writers.size,
     pool: poolOf(catalog, inScope, coverage),
     // The catalog is in order of name, and these sorts keep that for ties.
     cards: orderBy(cards, ['readers', 'open'], ['desc', 'desc']),

@@ -2,20 +2,26 @@ import minBy from 'lodash/minBy';
 import {RANKS} from '../rules/note_states';
 import {percentOf} from '../rules/percent';
 import {noteConditions} from './conditions';
-import {isPraise, tally} from './tally';
+import {isPraise, tally, tallyCell} from './tally';
 
 // That of an open note with High priority.
 const MOST_URGENT = 0;
 
+// In place of a reader, and so unlike each of them.
+const SEVERAL = -1;
+
 // Whether one reader praises what another faults, on one draft.
 function areAtOdds(notes) {
-  const drafts = new Set(notes.filter(isPraise).map(note => note.draft));
-  return [...drafts].some(draft => {
-    const own = notes.filter(note => note.draft === draft);
-    return (
-      !own.every(isPraise) && own.some(note => note.reader !== own[0].reader)
-    );
-  });
+  const likerOn = new Map();
+  for (const {draft, reader} of notes.filter(isPraise)) {
+    const isAlone = (likerOn.get(draft) ?? reader) === reader;
+    likerOn.set(draft, isAlone ? reader : SEVERAL);
+  }
+  return notes.some(
+    note =>
+      !isPraise(note) &&
+      (likerOn.get(note.draft) ?? note.reader) !== note.reader,
+  );
 }
 
 // Returns `cardFor(tag, bySection)`, which counts one tag's notes. A card's `cells`
@@ -38,17 +44,11 @@ export function cardMaker(catalog, rows, readersInScope) {
     const cells = [];
     const disputed = [];
     bySection.forEach((notes, section) => {
-      const here = tally([notes]);
-      const row = rowOf.get(section);
-      if (here.praise > 0 && here.problems > 0 && areAtOdds(notes)) {
-        disputed.push(row);
+      const cell = tallyCell(rowOf.get(section), notes);
+      cells.push(cell);
+      if (cell.readers > 0 && cell.liked > 0 && areAtOdds(notes)) {
+        disputed.push(cell.row);
       }
-      cells.push({
-        row,
-        readers: here.raisers.length,
-        liked: here.likers.length,
-        urgency: here.urgency,
-      });
     });
     cells.sort(
       (a, b) => b.readers - a.readers || b.liked - a.liked || a.row - b.row,
@@ -67,7 +67,7 @@ export function cardMaker(catalog, rows, readersInScope) {
       complete: counts.complete,
       declined: counts.declined,
       disputed: disputed.sort((a, b) => a - b),
-      isHigh: counts.urgency === MOST_URGENT,
+      isHigh: cells.some(cell => cell.urgency === MOST_URGENT),
       raisers: entriesOf(raisers),
       likers: entriesOf(likers),
       cells,

@@ -1,17 +1,11 @@
+import intersection from 'lodash/intersection';
+import once from 'lodash/once';
 import orderBy from 'lodash/orderBy';
-import sumBy from 'lodash/sumBy';
 import {allows, hasFilters, homeOf, liveFilters, NONE} from '../rules/filters';
 import {percentOf} from '../rules/percent';
 import {readCatalog} from './catalog';
 import {readCoverage, readRespondents} from './coverage';
-import {
-  countInScope,
-  isPraise,
-  onDraft,
-  readTaggedNotes,
-  survey,
-  tally,
-} from './tally';
+import {countInScope, readersOf, readTaggedNotes, tally} from './tally';
 
 // In the order shown: what still needs work comes first.
 const VERDICTS = [
@@ -47,27 +41,39 @@ async function choosePair(tx, catalog, draftIds) {
 }
 
 // What one draft's feedback says, and what it covers.
-async function readRound(tx, catalog, draft, byTag, shared) {
+async function readRound(tx, catalog, draft, {byTag, distinct}, shared) {
   const filters = {...shared, draft: [draft.id]};
-  const own = onDraft(byTag, draft);
-  const noted = survey(own);
+  const isOwn = note => note.draft === draft.num;
+  const writers = readersOf(distinct.filter(isOwn));
   const coverage = await readCoverage(tx, catalog, filters);
   const readers = new Set([
-    ...noted.readers,
+    ...writers,
     ...coverage.wholeReaders(filters.section),
     ...(await readRespondents(tx, catalog, filters)),
   ]);
-  const hasSections = catalog.section.length > 0;
+  const notedSections = once(
+    () =>
+      new Set(
+        [...byTag.values()].flatMap(bySection =>
+          [...bySection.keys()].filter(num => bySection.get(num).some(isOwn)),
+        ),
+      ),
+  );
   return {
-    notesOf: key => own.get(key) ?? new Map(),
-    inScope: countInScope(noted, coverage, filters.section),
+    tallyOf: key => tally(byTag.get(key)?.values() ?? [], draft.num),
+    // The sections where a tag has `problems`, or `praise`.
+    sectionsWith: (key, kind) =>
+      [...byTag.get(key)]
+        .filter(([, notes]) => tally([notes], draft.num)[kind] > 0)
+        .map(([section]) => section),
+    inScope: countInScope(writers, coverage, filters.section),
     readers,
     // Where there are sections, only a reading of the whole re-reads a remark
     // that is on none of them.
     hasRead: section =>
-      hasSections
-        ? (section && noted.bySection.has(section.num)) ||
-          coverage.isRead(section)
+      catalog.section.length > 0
+        ? coverage.isRead(section) ||
+          (section && notedSections().has(section.num))
         : readers.size > 0,
   };
 }
@@ -80,17 +86,17 @@ const shareOf = ({raisers}, {inScope}) => ({
 
 // The verdict on a tag whose later notes, if any, are all praise. `places` maps a
 // section's `num` to its entry and its place in the manuscript.
-function explainSilence(earlierNotes, laterNotes, after, places) {
-  const raisedIn = [...earlierNotes.keys()].filter(
-    num => !earlierNotes.get(num).every(isPraise),
-  );
+function explainSilence(key, before, after, places) {
+  const raisedIn = before.sectionsWith(key, 'problems');
   const unread = orderBy(
     raisedIn.map(num => places.get(num)),
     'place',
   )
     .map(({section}) => section)
     .filter(section => !after.hasRead(section));
-  const isPraised = [0, ...raisedIn].some(num => laterNotes.has(num));
+  const isPraised =
+    intersection(after.sectionsWith(key, 'praise'), [0, ...raisedIn]).length >
+    0;
   const ifRead = isPraised ? 'now_praised' : 'not_raised_again';
   return {verdict: unread.length > 0 ? 'not_reread' : ifRead, unread};
 }
@@ -110,8 +116,8 @@ function evidenceOf({raisers, problems, complete, declined}, other) {
 
 // Null for a tag that has no problem in either draft.
 function rowFor(tag, before, after, places) {
-  const notes = [before.notesOf(tag.id), after.notesOf(tag.id)];
-  const [was, is] = notes.map(bySection => tally(bySection.values()));
+  const was = before.tallyOf(tag.id);
+  const is = after.tallyOf(tag.id);
   if (was.problems + is.problems === 0) {
     return null;
   }
@@ -119,7 +125,7 @@ function rowFor(tag, before, after, places) {
   const {verdict, unread} =
     is.problems > 0
       ? {verdict: isNew ? 'new' : 'still_raised', unread: []}
-      : explainSilence(...notes, after, places);
+      : explainSilence(tag.id, before, after, places);
   return {
     tag,
     earlier: shareOf(was, before),
@@ -148,9 +154,9 @@ export async function readComparison(tx, {draftIds = [], ...view}) {
     return null;
   }
   const filters = {section, reader, draft: [earlier.id, later.id]};
-  const {byTag} = await readTaggedNotes(tx, catalog, filters);
-  const before = await readRound(tx, catalog, earlier, byTag, filters);
-  const after = await readRound(tx, catalog, later, byTag, filters);
+  const notes = await readTaggedNotes(tx, catalog, filters);
+  const before = await readRound(tx, catalog, earlier, notes, filters);
+  const after = await readRound(tx, catalog, later, notes, filters);
   const places = new Map(
     [...catalog.section, null].map((entry, place) => [
       entry?.num ?? 0,
@@ -165,12 +171,13 @@ export async function readComparison(tx, {draftIds = [], ...view}) {
     .map(entry => rowFor(entry, before, after, places))
     .filter(Boolean);
 
+  const untagged = after.tallyOf(NONE);
   return {
     drafts: catalog.draft,
     earlier,
     later,
     isFiltered: hasFilters({section, reader, tag, draft: []}),
-    untagged: sumBy([...after.notesOf(NONE).values()], 'length'),
+    untagged: untagged.problems + untagged.praise,
     rows: orderBy(
       rows,
       [

@@ -74,7 +74,7 @@ function sectionsLine(card, rows) {
     .map(({section, readers}) =>
       t('sharedPlan.place', {
         name: quoted(entryName('section', section)),
-        readers: t('count.readers', {count: readers}),
+        count: readers,
       }),
     )
     .join(', ');

@@ -48,7 +48,9 @@ function DraftBar({draft, share, tone}) {
         <AppText type="detail" style={styles.shrinking}>
           {entryName('draft', draft)}
         </AppText>
-        <AppText type="label">{shareText(share)}</AppText>
+        <AppText type="label" style={styles.rigid}>
+          {shareText(share)}
+        </AppText>
       </View>
       <Meter percent={share.percent} tone={tone} />
     </View>
@@ -125,6 +127,7 @@ export default function ComparisonRow({row, earlier, later, onPress}) {
 const useStyles = themedStyles(colors => ({
   card: {paddingTop: 2},
   title: {flexGrow: 1, maxWidth: '100%'},
+  rigid: {flexShrink: 0},
   shrinking: {flexShrink: 1},
   verdict: {
     flexDirection: 'row',

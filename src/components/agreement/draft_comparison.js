@@ -124,7 +124,7 @@ export default observer(function DraftComparison({view}) {
 });
 
 const styles = StyleSheet.create({
-  header: {paddingBottom: 12},
+  header: {paddingBottom: 6},
   pair: {
     flexWrap: 'wrap',
     flexDirection: 'row',

@@ -69,7 +69,7 @@ export default memo(function MapCell({column, row, most, onOpen}) {
 const useStyles = themedStyles(colors => ({
   // The border is the gap between cells, and still part of the target.
   cell: {
-    height: '100%',
+    flex: 1,
     borderWidth: 2,
     borderRadius: 9,
     borderColor: colors.page,
@@ -81,8 +81,8 @@ const useStyles = themedStyles(colors => ({
     position: 'absolute',
     top: 0,
     right: 0,
+    bottom: 0,
     width: '100%',
-    height: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',

@@ -1,6 +1,5 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {COLUMN, GUTTER} from '../../theme/metrics';
 import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
@@ -31,12 +30,9 @@ export default function PooledDrafts({pool: {drafts, latest}, view}) {
 
 const styles = StyleSheet.create({
   line: {
-    ...COLUMN,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    marginTop: -8,
-    paddingHorizontal: GUTTER,
   },
   text: {flex: 1},
   button: {maxWidth: '45%'},

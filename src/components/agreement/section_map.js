@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
-import {COLUMN_WIDTH, GUTTER, TYPE} from '../../theme/metrics';
+import {COLUMN, COLUMN_WIDTH, GUTTER, TYPE} from '../../theme/metrics';
 import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
@@ -43,7 +43,7 @@ function SectionName({run, width, onOpen}) {
 // Sections down, tags across. The names scroll with the cells one way, and the
 // tags follow them the other, so both stay in view. Only cells near the screen
 // are drawn.
-export default memo(function SectionMap({agreement, onOpen}) {
+export default memo(function SectionMap({agreement, header, onOpen}) {
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(USUAL_LETTER_WIDTH * screen.fontScale);
   const [height, setHeight] = useState(
@@ -105,6 +105,7 @@ export default memo(function SectionMap({agreement, onOpen}) {
         onLayout={measureLetter}>
         {RULER}
       </AppText>
+      <View style={styles.header}>{header}</View>
       <MapHeader
         layout={layout}
         columns={columns}
@@ -146,6 +147,7 @@ export default memo(function SectionMap({agreement, onOpen}) {
 const styles = StyleSheet.create({
   map: {flex: 1, width: '100%', alignSelf: 'center'},
   ruler: {...TAG_NAME, position: 'absolute', opacity: 0},
+  header: {...COLUMN, paddingHorizontal: GUTTER},
   body: {paddingTop: 4, paddingBottom: GUTTER},
   name: {position: 'absolute', left: 0, paddingLeft: GUTTER, paddingRight: 4},
   cells: {position: 'absolute', flexDirection: 'row'},

@@ -10,7 +10,7 @@ const WORKS_HEADING = {};
 const keyOf = item => item.tag?.id ?? 'WORKS';
 const typeOf = item => (item.tag ? 'card' : 'heading');
 
-export default memo(function TagCards({agreement, onOpen}) {
+export default memo(function TagCards({agreement, header, onOpen}) {
   const {cards, untagged, works} = agreement;
   const items = [
     ...cards,
@@ -21,6 +21,7 @@ export default memo(function TagCards({agreement, onOpen}) {
   return (
     <List
       data={items}
+      ListHeaderComponent={header}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({item}) =>

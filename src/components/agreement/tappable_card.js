@@ -21,7 +21,7 @@ const useStyles = themedStyles(colors => ({
   card: {
     ...cardStyle(colors),
     gap: 2,
-    marginBottom: 10,
+    marginVertical: 4,
     paddingHorizontal: 12,
     paddingVertical: 10,
   },

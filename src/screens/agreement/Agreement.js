@@ -72,10 +72,11 @@ const CardsOrMap = observer(function Counts({view}) {
   }
   const Layout = isMap ? SectionMap : TagCards;
   return (
-    <>
-      {pool && <PooledDrafts pool={pool} view={view} />}
-      <Layout agreement={agreement} onOpen={openNotes} />
-    </>
+    <Layout
+      agreement={agreement}
+      header={pool && <PooledDrafts pool={pool} view={view} />}
+      onOpen={openNotes}
+    />
   );
 });
 
@@ -121,7 +122,8 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: GUTTER,
-    paddingVertical: 8,
+    paddingTop: 8,
+    paddingBottom: 4,
   },
   views: {flex: 1},
   add: {
