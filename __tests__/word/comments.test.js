@@ -194,7 +194,7 @@ test('a file without comments gives its text, with its lists', async () => {
 
 test('progress rises in steps to the end', async () => {
   const fractions = [];
-  const file = docx({body: Array(2000).fill(p('The rain kept on.'))});
+  const file = docx({body: Array(6000).fill(p('The rain kept on.'))});
   await readWord(sourceOf(file), {
     onProgress: fraction => fractions.push(fraction),
   });

@@ -26,6 +26,9 @@ const tagsOtherThan = names =>
     'g',
   );
 
+// What is then left between two runs of one paragraph.
+const TEXT_SEAM = /<\/(\w+):t><\1:t(?: xml:space="preserve")?>/g;
+
 // Passes text on in pieces that end with a whole tag.
 function atTagEnds(onXml) {
   let rest = '';
@@ -85,7 +88,7 @@ export async function parseEntry(source, entry, handlers, onBytes) {
     unread ??=
       root &&
       tagsOtherThan([root, ...open.keys(), ...close.keys(), ...skipped]);
-    parser.write(unread ? xml.replace(unread, '') : xml);
+    parser.write(unread ? xml.replace(unread, '').replace(TEXT_SEAM, '') : xml);
   });
   await unpackText(source, entry, (text, bytes) => {
     write(text);

@@ -10,7 +10,7 @@ const DEFLATED = 8;
 const READ_BYTES = 512 * 1024;
 // Deflate can grow a thousandfold, so this bounds what is in memory at once.
 const INFLATE_BYTES = 8 * 1024;
-const TEXT_BYTES = 16 * 1024;
+const PIECE_BYTES = 64 * 1024;
 // No block is this long. fflate would go on hoarding what follows the last one.
 const MOST_IDLE_BYTES = 128 * 1024;
 
@@ -54,9 +54,11 @@ export async function unpackBytes(source, entry, onBytes) {
     if (size > entry.size) {
       throw damaged();
     }
-    checksum.add(bytes);
-    await onBytes(bytes);
-    await pace();
+    await inPieces(bytes, PIECE_BYTES, async piece => {
+      checksum.add(piece);
+      await onBytes(piece);
+      await pace();
+    });
   }
 
   const takePacked = entry.method === STORED ? take : createInflater(take);
@@ -72,14 +74,10 @@ export async function unpackBytes(source, entry, onBytes) {
 
 // The same for UTF-8 text. `onText` also gets the number of bytes behind it.
 export function unpackText(source, entry, onText) {
-  const pace = createPace();
   let text;
   const decoder = new DecodeUTF8(decoded => (text = decoded));
-  return unpackBytes(source, entry, bytes =>
-    inPieces(bytes, TEXT_BYTES, async piece => {
-      decoder.push(piece);
-      await onText(text, piece.length);
-      await pace();
-    }),
-  );
+  return unpackBytes(source, entry, bytes => {
+    decoder.push(bytes);
+    return onText(text, bytes.length);
+  });
 }
