@@ -1,5 +1,4 @@
 import {t} from '../../locales/i18n';
-import {NAME_FIELDS} from '../../rules/tables';
 import Notices from '../../stores/Notices';
 import {
   addTags,
@@ -28,7 +27,6 @@ export async function askTag(ids, {projectId, withSubprojects}) {
     options: tags.map(tagOption),
     adding: {
       label: t('picker.find.tag'),
-      ...NAME_FIELDS.tag,
       problemOf: text => typedTagsProblem(text, tags),
       onAdd: text => ({result: text}),
     },

@@ -1,21 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {entryName} from '../../utils/entry_name';
+import {entryName, ownName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import TagChip from '../tags/tag_chip';
-
-// The subproject is named once, so its sections and drafts go without it.
-const ownName = (facet, entry) =>
-  entry && entryName(facet, {...entry, owner: null});
 
 // What the note's heading does not say already.
 const originOf = (note, groupBy) =>
   [
     note.subproject,
     groupBy !== 'reader' && entryName('reader', note.reader),
-    groupBy !== 'section' && ownName('section', note.section),
-    groupBy !== 'draft' && ownName('draft', note.draft),
+    groupBy !== 'section' && note.section && ownName(note.section),
+    groupBy !== 'draft' && note.draft && ownName(note.draft),
     note.location,
   ].filter(Boolean);
 

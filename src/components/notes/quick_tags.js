@@ -21,6 +21,7 @@ export default function QuickTags({note}) {
         suggester={suggester}
         label={t('tags.suggestedFor', {name: note.summary})}
         text={note.summary}
+        sectionId={note.section?.id}
         chosen={NO_TAGS}
         style={styles.chips}
         onChange={name => addTags([note.id], [name])}
