@@ -9,16 +9,12 @@ const REPORT = z.strictObject({
 });
 
 export async function crashRoutes(app, {backend: {db, now}, limits}) {
-  app.post(
-    '/crash',
-    {onRequest: limits.hourly.take},
-    async (request, reply) => {
-      const {stack, appVersion} = parseRequest(REPORT, request.body);
-      await db
-        .insertInto('crashes')
-        .values({stack, app_version: appVersion, received_at: now()})
-        .execute();
-      return reply.code(204).send();
-    },
-  );
+  app.post('/crash', {onRequest: limits.hourly}, async (request, reply) => {
+    const {stack, appVersion} = parseRequest(REPORT, request.body);
+    await db
+      .insertInto('crashes')
+      .values({stack, app_version: appVersion, received_at: now()})
+      .execute();
+    return reply.code(204).send();
+  });
 }

@@ -8,6 +8,7 @@ const ERRORS = {
   invalid_refresh_token: [401, 'The sign-in has ended'],
   invalid_identity_token: [401, 'The identity token is not valid'],
   premium_required: [402, 'This needs premium'],
+  wrong_password: [403, 'The current password is wrong'],
   not_found: [404, 'There is nothing here'],
   not_uploaded: [404, 'The file has not been uploaded yet'],
   email_taken: [409, 'This e-mail address already has an account'],

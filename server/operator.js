@@ -1,6 +1,10 @@
 import {day} from '../src/rules/fields.js';
 import {hashPassword} from './accounts/passwords.js';
-import {findPasswordUser, normalizeEmail} from './accounts/users.js';
+import {
+  findPasswordUser,
+  normalizeEmail,
+  replacePassword,
+} from './accounts/users.js';
 import {ownPurchase, recordPurchase} from './billing/purchases.js';
 import {replaceEveryEpoch} from './db/epoch.js';
 import {OperatorError} from './errors.js';
@@ -46,14 +50,7 @@ export async function resetPassword(db, email) {
   }
   const password = randomToken(12);
   const hash = await hashPassword(password);
-  await db.transaction().execute(async trx => {
-    await trx
-      .updateTable('users')
-      .set({password_hash: hash})
-      .where('id', '=', user.id)
-      .execute();
-    await trx.deleteFrom('sign_ins').where('user_id', '=', user.id).execute();
-  });
+  await db.transaction().execute(trx => replacePassword(trx, user.id, hash));
   return `The account is signed out everywhere. Its new password is ${password}`;
 }
 

@@ -2,8 +2,15 @@ import {callbackify} from 'node:util';
 import rateLimit from '@fastify/rate-limit';
 import {sql} from 'kysely';
 import {ApiError} from './errors.js';
+import {createFairQueue} from './fair_queue.js';
 import {derive} from './secret.js';
 import {HOUR, MINUTE} from './time.js';
+
+const LOGIN_WINDOW = 15 * MINUTE;
+// A client may fail as often as this many e-mail addresses would allow.
+const EMAILS_PER_CLIENT = 3;
+// Node has four worker threads, and tokens and files need them too.
+const HASHES_AT_ONCE = 2;
 
 // The counters are in the database, so that all instances share them.
 function counterStore({db, now}) {
@@ -39,18 +46,17 @@ function counterStore({db, now}) {
   };
 }
 
+const clientOf = request => rateLimit.normalizeIP(request.ip ?? '');
+
 export async function createRateLimits(app, backend) {
   const {config, secret} = backend;
   await app.register(rateLimit, {global: false, store: counterStore(backend)});
+  app.decorateRequest('triedEmail', null);
 
   function createLimit(max, timeWindow, subjectOf) {
     // Keys are hashed, so that the database holds no client's address.
     const keyGenerator = request =>
-      derive(
-        secret,
-        'limit',
-        `${rateLimit.normalizeIP(request.ip ?? '')} ${subjectOf(request)}`,
-      );
+      derive(secret, 'limit', `${clientOf(request)} ${subjectOf(request)}`);
     const limiter = app.createRateLimit({max, timeWindow, keyGenerator});
     return {
       async take(request, reply) {
@@ -64,16 +70,44 @@ export async function createRateLimits(app, backend) {
     };
   }
 
+  const hourly = createLimit(
+    config.hourlyLimit,
+    HOUR,
+    request => request.routeOptions.url,
+  );
+  const oneEmail = createLimit(
+    config.loginLimit,
+    LOGIN_WINDOW,
+    request => `login ${request.triedEmail}`,
+  );
+  const anyEmail = createLimit(
+    config.loginLimit * EMAILS_PER_CLIENT,
+    LOGIN_WINDOW,
+    () => 'logins',
+  );
+  const inTurn = createFairQueue(HASHES_AT_ONCE);
+  const hashInTurn = (request, work) => inTurn(clientOf(request), work);
+
   return {
-    hourly: createLimit(
-      config.hourlyLimit,
-      HOUR,
-      request => request.routeOptions.url,
-    ),
-    login: createLimit(
-      config.loginLimit,
-      15 * MINUTE,
-      request => `login ${request.body.email}`,
-    ),
+    hourly: hourly.take,
+    hashInTurn,
+
+    // `check` throws for a wrong password. A try is counted first and given
+    // back if it was right, so that guesses sent at once cannot outrun a limit.
+    async tryPassword(request, reply, email, check) {
+      request.triedEmail = email;
+      await anyEmail.take(request, reply);
+      try {
+        await oneEmail.take(request, reply);
+      } catch (refusal) {
+        // Someone who keeps trying must not lock out others on their network.
+        await anyEmail.giveBack(request);
+        throw refusal;
+      }
+      const result = await hashInTurn(request, check);
+      await oneEmail.giveBack(request);
+      await anyEmail.giveBack(request);
+      return result;
+    },
   };
 }

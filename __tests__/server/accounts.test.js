@@ -22,6 +22,7 @@ describe.each(DATABASES)('accounts on %s', database => {
       user: {
         id: expect.stringMatching(/^[0-9a-f-]{36}$/),
         email: 'writer@example.com',
+        hasPassword: true,
         isPremium: false,
         premiumUntil: null,
         createdAt: expect.stringMatching(/^.{23}Z$/),

@@ -1,9 +1,10 @@
 import * as z from 'zod';
-import {credentials} from '../../src/rules/fields.js';
+import {credentials, password as passwordRule} from '../../src/rules/fields.js';
 import {findFieldError, parseRequest} from '../errors.js';
 import {verifyIdentity} from './identity_tokens.js';
 import {providerName, requireProvider} from './providers.js';
 import {
+  changePassword,
   checkCredentials,
   createPasswordUser,
   deleteUser,
@@ -12,6 +13,11 @@ import {
 } from './users.js';
 
 const CREDENTIALS = z.object({email: z.string(), password: z.string()});
+const PASSWORD_CHANGE = z.object({
+  password: z.string(),
+  newPassword: z.string(),
+});
+const NEW_PASSWORD = z.object({newPassword: passwordRule});
 const REFRESH = z.object({refreshToken: z.string()});
 const IDENTITY = z.object({
   provider: providerName,
@@ -19,35 +25,38 @@ const IDENTITY = z.object({
   nonce: z.string(),
 });
 
+function requireValid(schema, value) {
+  const fieldError = findFieldError(schema, value);
+  if (fieldError) {
+    throw fieldError;
+  }
+}
+
 export async function accountRoutes(
   app,
   {backend, guards, limits, providers, signIns},
 ) {
-  const hourly = {onRequest: limits.hourly.take};
+  const hourly = {onRequest: limits.hourly};
+  const signedIn = {onRequest: guards.signedIn};
 
   app.post('/auth/register', hourly, async (request, reply) => {
     const {email, password} = parseRequest(CREDENTIALS, request.body);
-    const fieldError = findFieldError(credentials, {email, password});
-    if (fieldError) {
-      throw fieldError;
-    }
-    const userId = await createPasswordUser(backend, {
-      email: normalizeEmail(email),
-      password,
-    });
+    requireValid(credentials, {email, password});
+    const user = await limits.hashInTurn(request, () =>
+      createPasswordUser(backend, {email: normalizeEmail(email), password}),
+    );
     reply.code(201);
-    return signIns.begin(userId);
+    return signIns.begin(user);
   });
 
   app.post('/auth/login', async (request, reply) => {
-    const {email, password} = parseRequest(CREDENTIALS, request.body);
-    // The limit reads the address here, in its one spelling.
-    request.body = {email: normalizeEmail(email), password};
-    // Counted first, so that guesses sent at once cannot outrun the limit.
-    await limits.login.take(request, reply);
-    const userId = await checkCredentials(backend, request.body);
-    await limits.login.giveBack(request);
-    return signIns.begin(userId);
+    const {email: typed, password} = parseRequest(CREDENTIALS, request.body);
+    const email = normalizeEmail(typed);
+    return signIns.begin(
+      await limits.tryPassword(request, reply, email, () =>
+        checkCredentials(backend, {email, password}),
+      ),
+    );
   });
 
   app.post('/auth/refresh', async request =>
@@ -71,12 +80,17 @@ export async function accountRoutes(
     );
   });
 
-  app.delete(
-    '/account',
-    {onRequest: guards.signedIn},
-    async (request, reply) => {
-      await deleteUser(backend, request.user.id);
-      return reply.code(204).send();
-    },
-  );
+  app.post('/account/password', signedIn, async (request, reply) => {
+    const change = parseRequest(PASSWORD_CHANGE, request.body);
+    requireValid(NEW_PASSWORD, change);
+    await limits.tryPassword(request, reply, request.user.email, () =>
+      changePassword(backend, request.user, change),
+    );
+    return reply.code(204).send();
+  });
+
+  app.delete('/account', signedIn, async (request, reply) => {
+    await deleteUser(backend, request.user.id);
+    return reply.code(204).send();
+  });
 }

@@ -4,6 +4,7 @@ import {selectActivePurchases, summarizePremium} from '../billing/purchases.js';
 import {ApiError} from '../errors.js';
 import {derive, randomToken, sha256} from '../secret.js';
 import {DAY, MINUTE, toSeconds, toTimestamp} from '../time.js';
+import {withSamePassword} from './users.js';
 
 const ACCESS_SECONDS = toSeconds(15 * MINUTE);
 const REFRESH_LIFETIME = 180 * DAY;
@@ -28,13 +29,15 @@ export async function createSignIns(backend) {
         'active.user_id',
         'users.id',
       )
-      .select(['users.id', 'email', 'created_at', 'active.user_id', 'ends_at'])
+      .select(['users.id', 'email', 'password_hash', 'created_at'])
+      .select(['active.user_id', 'ends_at'])
       .where('sign_ins.id', '=', signInId)
       .execute();
     return (
       rows[0] && {
         id: rows[0].id,
         email: rows[0].email,
+        hasPassword: rows[0].password_hash !== null,
         ...summarizePremium(rows.filter(row => row.user_id)),
         createdAt: toTimestamp(rows[0].created_at),
       }
@@ -58,18 +61,21 @@ export async function createSignIns(backend) {
     eb('token_hash', '=', hash).or('previous_hash', '=', hash);
 
   return {
-    async begin(userId) {
+    // `user` is the record as it was when its owner proved who they are.
+    async begin(user) {
       const id = randomUUID();
       const refreshToken = randomToken();
-      await db
-        .insertInto('sign_ins')
-        .values({
-          id,
-          user_id: userId,
-          token_hash: sha256(refreshToken),
-          expires_at: now() + REFRESH_LIFETIME,
-        })
-        .execute();
+      await withSamePassword(db, user, 'invalid_credentials', trx =>
+        trx
+          .insertInto('sign_ins')
+          .values({
+            id,
+            user_id: user.id,
+            token_hash: sha256(refreshToken),
+            expires_at: now() + REFRESH_LIFETIME,
+          })
+          .execute(),
+      );
       return issue(id, refreshToken);
     },
 
@@ -107,7 +113,9 @@ export async function createSignIns(backend) {
         requiredClaims: ['sid', 'exp'],
         currentDate: new Date(now()),
       }).catch(() => null);
-      return verified && findUser(verified.payload.sid);
+      const signInId = verified?.payload.sid;
+      const user = signInId && (await findUser(signInId));
+      return user && {...user, signInId};
     },
   };
 }

@@ -14,16 +14,18 @@ export const normalizeEmail = email => cleanText(email.toLowerCase());
 
 const passwordAuthId = email => `password:${email}`;
 
+const USER_COLUMNS = ['id', 'password_hash'];
+
 const insertUser = ({db, now}, fields) =>
   db
     .insertInto('users')
     .values({id: randomUUID(), created_at: now(), ...fields})
-    .returning('id');
+    .returning(USER_COLUMNS);
 
 export const findPasswordUser = (db, email) =>
   db
     .selectFrom('users')
-    .select(['id', 'password_hash'])
+    .select(USER_COLUMNS)
     .where('auth_id', '=', passwordAuthId(email))
     .executeTakeFirst();
 
@@ -38,38 +40,86 @@ export async function createPasswordUser(backend, {email, password}) {
   if (!user) {
     throw new ApiError('email_taken', {field: 'email'});
   }
-  return user.id;
+  return user;
+}
+
+async function isPasswordOf(user, password, scryptCost) {
+  if (password.length > LONGEST_GUESS) {
+    return false;
+  }
+  if (!user?.password_hash) {
+    // An unknown address takes as long as a wrong password.
+    await hashPassword(password, scryptCost);
+    return false;
+  }
+  return matchesPassword(password, user.password_hash);
 }
 
 export async function checkCredentials({db, scryptCost}, {email, password}) {
-  if (password.length > LONGEST_GUESS) {
+  const user = await findPasswordUser(db, email);
+  if (!(await isPasswordOf(user, password, scryptCost))) {
     throw new ApiError('invalid_credentials');
   }
-  const user = await findPasswordUser(db, email);
-  if (!user) {
-    // An unknown address takes as long as a wrong password.
-    await hashPassword(password, scryptCost);
-  } else if (await matchesPassword(password, user.password_hash)) {
-    return user.id;
+  return user;
+}
+
+const readUser = (db, id) =>
+  db
+    .selectFrom('users')
+    .select(USER_COLUMNS)
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+// Checking a password is slow, and it may be replaced meanwhile. This runs
+// `work(trx)` only if it was not, and else refuses with `code`.
+export const withSamePassword = (db, user, code, work) =>
+  withOwnerLock(db, user.id, async trx => {
+    const {password_hash} = await readUser(trx, user.id);
+    if (password_hash !== user.password_hash) {
+      throw new ApiError(code);
+    }
+    await work(trx);
+  });
+
+// Ends the account's sign-ins, but for the one that is named.
+export async function replacePassword(trx, userId, hash, keptSignInId = '') {
+  await trx
+    .updateTable('users')
+    .set({password_hash: hash})
+    .where('id', '=', userId)
+    .execute();
+  await trx
+    .deleteFrom('sign_ins')
+    .where('user_id', '=', userId)
+    .where('id', '!=', keptSignInId)
+    .execute();
+}
+
+export async function changePassword(
+  {db, scryptCost},
+  {id, signInId},
+  {password, newPassword},
+) {
+  const user = await readUser(db, id);
+  if (!(await isPasswordOf(user, password, scryptCost))) {
+    throw new ApiError('wrong_password', {field: 'password'});
   }
-  throw new ApiError('invalid_credentials');
+  const hash = await hashPassword(newPassword, scryptCost);
+  await withSamePassword(db, user, 'wrong_password', trx =>
+    replacePassword(trx, id, hash, signInId),
+  );
 }
 
 // Never by e-mail: registering does not prove an address, so whoever had
 // registered a writer's address first would get to share their data.
-export async function findOrCreatePlatformUser(
-  backend,
-  {provider, sub, email},
-) {
-  const user = await insertUser(backend, {auth_id: `${provider}:${sub}`, email})
+export const findOrCreatePlatformUser = (backend, {provider, sub, email}) =>
+  insertUser(backend, {auth_id: `${provider}:${sub}`, email})
     .onConflict(conflict =>
       conflict.column('auth_id').doUpdateSet(eb => ({
         email: eb.fn.coalesce('excluded.email', 'users.email'),
       })),
     )
     .executeTakeFirst();
-  return user.id;
-}
 
 export async function deleteUser(backend, userId) {
   await withOwnerLock(backend.db, userId, async trx => {
