@@ -127,22 +127,39 @@ test('a sync leaves a form alone, and its save keeps the other edit', async ({
   expect(await account.rows('conflicts')).toEqual([]);
 });
 
-test('overwritten text is offered back', async ({page, other, request}) => {
+test('overwritten text can be kept too, restored, or all dismissed', async ({
+  page,
+  other,
+  request,
+}) => {
   const account = await shareNote({page, other, request});
+  async function typeEverywhere(device, words) {
+    await tap(device, 'Too slow');
+    for (const label of ['Summary', 'Comment', 'Location']) {
+      await field(device, label).fill(`${words} ${label}`);
+    }
+    await tap(device, 'Save');
+    await expect(tab(device, 'Notes')).toBeVisible();
+  }
   await page.context().setOffline(true);
-  await editNote(page, 'Comment', 'Cut the ferry scene');
-  await editNote(other, 'Location', 'p. 40');
-  await expectOnServer(account, 'notes', {location: 'p. 40'});
+  await typeEverywhere(page, 'First');
+  await typeEverywhere(other, 'Second');
+  await expectOnServer(account, 'notes', {location: 'Second Location'});
 
   await page.context().setOffline(false);
   await tap(page, 'Review');
-  const card = page.getByRole('group', {name: 'Note comment'});
-  await expect(card).toContainText('Cut the ferry scene');
-  await tap(card, 'Restore');
-  await expect(card).toBeHidden();
+  const card = name => page.getByRole('group', {name});
+  await expect(card('Note comment')).toContainText('First Comment');
+  await tap(page, 'Dismiss all');
+  await expect(card('Note comment')).toBeHidden();
+  await tap(page, 'Undo');
+  await tap(card('Note comment'), 'Keep both');
+  await tap(card('Note summary'), 'Restore');
+  await expect(card('Note summary')).toBeHidden();
   await expectOnServer(account, 'notes', {
-    location: 'p. 40',
-    comment: 'Cut the ferry scene',
+    summary: 'First Summary',
+    comment: 'Second Comment\n\nFirst Comment',
+    location: 'Second Location',
   });
 });
 

@@ -21,3 +21,8 @@ export const purgedRow = (row, time) =>
 // A merged tag stays live. Other merged rows are deleted, and never come back.
 export const isMergedAway = (table, row) =>
   table !== 'tags' && Boolean(row.deletedAt && row.mergedInto);
+
+// Only undoing a merge, which writes '' here, brings a merged row back. Another
+// version that was deleted or restored in ignorance of it gives way.
+export const outranksByMerge = (table, row, other) =>
+  isMergedAway(table, row) && (other.mergedInto ?? null) === null;

@@ -1,5 +1,5 @@
 import {startEpoch} from '../db/sync/epoch';
-import {clearCursor, readPosition} from '../db/sync/position';
+import {clearCursor, readPosition, writeIsMidPull} from '../db/sync/position';
 import {finishPull, storePage} from '../db/sync/pull';
 
 // The screens' reads wait while a page is stored, so pages are short.
@@ -41,5 +41,8 @@ export async function pullRows({transaction, api, signal, onReceived}) {
       coming = await ask();
     }
   }
-  await transaction(finishPull);
+  await transaction(async tx => {
+    await finishPull(tx);
+    await writeIsMidPull(tx, false);
+  });
 }

@@ -10,7 +10,7 @@ import {
   valueOf,
 } from '../../rules/history';
 import {findLostTexts} from '../../rules/lost_text';
-import {isMergedAway} from '../../rules/stubs';
+import {isMergedAway, outranksByMerge} from '../../rules/stubs';
 import {stampAfter} from '../core/edits';
 
 // Release 0.1.0 keeps no history. Its edits show only against the base, and
@@ -30,6 +30,18 @@ const isRepeatedDeletion = (group, {mine, theirs, base}) =>
   group[0] === 'deletedAt' &&
   Boolean(base && mine.deletedAt && theirs.deletedAt && !mine.mergedInto);
 
+function doesMineWin(table, field, {mine, theirs}, [myTime, theirTime]) {
+  if (field === 'deletedAt' && outranksByMerge(table, mine, theirs)) {
+    return true;
+  }
+  if (field === 'deletedAt' && outranksByMerge(table, theirs, mine)) {
+    return false;
+  }
+  return myTime === theirTime
+    ? mine.updatedAt > theirs.updatedAt
+    : myTime > theirTime;
+}
+
 // Each group of fields comes from the version that edited it last.
 function mergeFields(table, versions) {
   const {mine, theirs} = versions;
@@ -39,20 +51,22 @@ function mergeFields(table, versions) {
     if (isRepeatedDeletion(group, versions)) {
       continue;
     }
-    const myTime = editTime(mine, group[0]);
-    const theirTime = theirEditTime(table, group, versions);
-    const isMineLater =
-      myTime === theirTime
-        ? mine.updatedAt > theirs.updatedAt
-        : myTime > theirTime;
+    const [name] = group;
+    const edited = [
+      editTime(mine, name),
+      theirEditTime(table, group, versions),
+    ];
     // An optional field that this device never received says nothing.
     const known = group.filter(field => field in mine);
-    if (isMineLater && differIn(table, known, mine, theirs)) {
+    if (
+      doesMineWin(table, name, versions, edited) &&
+      differIn(table, known, mine, theirs)
+    ) {
       for (const field of group.filter(one => one in mine || one in theirs)) {
         row[field] = valueOf(table, mine, field);
       }
     }
-    times[group[0]] = max([myTime, theirTime]);
+    times[name] = max(edited);
   }
   return {row, times};
 }

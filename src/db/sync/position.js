@@ -25,6 +25,13 @@ export async function markCursorPartial(tx) {
   await writeDeviceValue(tx, 'cursor', cursor && {...cursor, fields: null});
 }
 
+// A pull that has stored some of its pages, and not yet the last.
+export const readIsMidPull = async tx =>
+  Boolean(await readDeviceValue(tx, 'midPull'));
+
+export const writeIsMidPull = (tx, isMidPull) =>
+  writeDeviceValue(tx, 'midPull', isMidPull || null);
+
 export const writeEpoch = (tx, epoch) => writeDeviceValue(tx, 'epoch', epoch);
 
 export const readSyncedAt = tx => readDeviceValue(tx, 'syncedAt');

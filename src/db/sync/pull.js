@@ -2,7 +2,7 @@ import groupBy from 'lodash/groupBy';
 import {TABLES} from '../../rules/tables';
 import {followMerges} from '../merges';
 import {clearArrivals} from './arrivals';
-import {moveCursor} from './position';
+import {moveCursor, writeIsMidPull} from './position';
 import {applyStubs} from './pulled_stubs';
 import {storeRemoteRows} from './remote_rows';
 import {reviveWhatWorkNeeds} from './unseen_deletions';
@@ -14,6 +14,7 @@ export async function storePage(tx, page) {
     await storeRemoteRows(tx, table, rows);
   }
   await moveCursor(tx, page);
+  await writeIsMidPull(tx, page.hasMore);
 }
 
 // What no single row decides. Stubs come last, since a revival needs the text.

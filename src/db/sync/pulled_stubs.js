@@ -4,7 +4,7 @@ import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import {editTime, hasHistory} from '../../rules/history';
 import {findLostTexts} from '../../rules/lost_text';
-import {isMergedAway, isSwept} from '../../rules/stubs';
+import {isMergedAway, isSwept, outranksByMerge} from '../../rules/stubs';
 import {TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {stampAfter} from '../core/edits';
 import {dequeue, enqueue} from '../core/queue_items';
@@ -17,6 +17,7 @@ import {keepLostTexts} from './conflicts';
 
 const wasBroughtBack = (table, {mine, theirs, item}) =>
   item &&
+  !outranksByMerge(table, theirs, mine) &&
   (hasHistory(table) ? editTime(mine, 'deletedAt') : mine.updatedAt) >
     theirs.updatedAt;
 

@@ -47,7 +47,7 @@ export const readUploads = tx =>
 
 export async function readTransfer(tx, id) {
   const [file] = await tx.all(
-    `SELECT id, name, mimeType, sizeBytes, localPath FROM files
+    `SELECT id, name, mimeType, sizeBytes, localPath, remotePath FROM files
     WHERE id = ? AND deletedAt IS NULL`,
     [id],
   );
