@@ -140,7 +140,7 @@ test('a whole revision: 30 chapters, 8 readers and 3 drafts', async ({
       'Chapter 300 of 1 done',
       'Chapter 30 of 4 done',
       'Chapter 60 of 2 done',
-      'Chapter 7No feedback yet',
+      'Chapter 7 – Chapter 29No feedback yet',
     ]);
   expect((await namesOf(button(page, /^About /))).slice(0, 4)).toEqual([
     'About voice, Reader C, Draft 2, voice',

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import {t} from '../locales/i18n';
 import {FACETS} from '../rules/filters';
 import {
@@ -21,14 +22,17 @@ const indented = (text, indent) => text.replace(/\s*\n\s*/g, `\n${indent}`);
 // Returns a function like `entryName`, which numbers the readers unless asked not to.
 function namer(readers, withNames) {
   const numbers = new Map(readers.map(({id}, index) => [id, index + 1]));
-  return (facet, entry) =>
+  const nameFor = (facet, entry) =>
     facet === 'reader' && entry && !withNames
       ? t('sharedPlan.reader', {number: numbers.get(entry.id)})
       : entryName(facet, entry);
+  // Looking text up for each of thousands of notes would take seconds.
+  return memoize(nameFor, (facet, entry) => `${facet} ${entry?.id}`);
 }
 
-const priorityName = priority =>
-  t('priority.named', {name: t(`priority.${priority}`)});
+const priorityName = memoize(priority =>
+  t('priority.named', {name: t(`priority.${priority}`)}),
+);
 
 function filtersLine(filters, nameOf) {
   const named = (name, values) => t(`sharedPlan.filter.${name}`, {values});

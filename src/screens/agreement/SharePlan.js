@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {observer} from 'mobx-react';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import SwitchRow from '../../components/cells/switch_row';
 import AppText from '../../components/common/app_text';
@@ -42,7 +42,10 @@ export default observer(function SharePlan({route}) {
   const sharing = useMutation({mutationFn: () => sharePlan(view, {withNames})});
   const plan = usePlanPreview(view);
   const title = t('sharedPlan.title');
-  const paragraphs = plan ? planParagraphs(plan, {withNames}) : [];
+  const paragraphs = useMemo(
+    () => (plan ? planParagraphs(plan, {withNames}) : []),
+    [plan, withNames],
+  );
   if (paragraphs.length <= 1) {
     return (
       <>

@@ -8,7 +8,7 @@ import {readOnce} from '../changes';
 import Notices from '../Notices';
 import {useRead} from '../use_read';
 
-const PREVIEWED_NOTES = 150;
+const PREVIEWED_NOTES = 100;
 
 // Android passes only so much text between apps. A longer plan goes as a file.
 const LONGEST_MESSAGE = 100_000;
