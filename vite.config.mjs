@@ -1,5 +1,9 @@
+import {constants} from 'node:zlib';
 import {defineConfig} from 'vite';
+import {compression, defineAlgorithm} from 'vite-plugin-compression2';
+import {VitePWA} from 'vite-plugin-pwa';
 import {rnw} from 'vite-plugin-rnw';
+import {OFFLINE} from './web/offline.mjs';
 
 // Babel is known to be the slow part; the build need not say so each time.
 const checks = {bundlerTimings: false};
@@ -15,11 +19,18 @@ const afterRnw = {
   }),
 };
 
+// Brotli's default quality takes seconds longer, to save a tenth.
+const brotli = defineAlgorithm('brotliCompress', {
+  params: {[constants.BROTLI_PARAM_QUALITY]: 9},
+});
+
 export default defineConfig({
   root: 'web',
   plugins: [
     rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
     afterRnw,
+    VitePWA(OFFLINE),
+    compression({include: /\.(js|css|wasm)$/, algorithms: ['gzip', brotli]}),
   ],
   worker: {format: 'es', rolldownOptions: {checks}},
   build: {

@@ -200,12 +200,11 @@ test('a slow import shows progress, and goes on when its tab is left', async ({
   await startInProject(page);
   await tab(page, 'Files').click();
   await page.evaluate(() => {
-    const {prototype} = FileSystemFileHandle;
-    const {createWritable} = prototype;
+    const {pipeTo} = ReadableStream.prototype;
     const diskIsReady = new Promise(resolve => (window.freeDisk = resolve));
-    prototype.createWritable = async function () {
+    ReadableStream.prototype.pipeTo = async function (sink) {
       await diskIsReady;
-      return createWritable.call(this);
+      return pipeTo.call(this, sink);
     };
   });
   await importFile(page, 'Import file', textFile('Draft.txt'));

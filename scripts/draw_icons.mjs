@@ -1,4 +1,4 @@
-// Draws the iOS and Android icons from web/public/icon.svg.
+// Draws the iOS, Android and browser icons from web/public/icon.svg.
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {chromium} from '@playwright/test';
@@ -48,5 +48,12 @@ for (const [density, scale] of Object.entries(DENSITIES)) {
       omitBackground: true,
     });
   }
+}
+// A system may crop an installed page's icon to a circle of 80% of its width.
+for (const size of [192, 512]) {
+  await draw(`web/public/icon-${size}.png`, {
+    size,
+    css: '#ground {rx: 0} #cards {scale: 0.9}',
+  });
 }
 await browser.close();

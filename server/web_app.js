@@ -2,20 +2,9 @@ import {existsSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import fastifyStatic from '@fastify/static';
+import {APP_PATHS} from './web_app_paths.js';
 import {ApiError} from './errors.js';
 import {escapeHtml} from './html.js';
-
-const APP_PATHS = [
-  '/',
-  '/index.html',
-  '/welcome',
-  '/sign-in',
-  '/premium',
-  '/settings',
-  '/settings/*',
-  '/projects',
-  '/projects/*',
-];
 
 export const SECURITY_HEADERS = {
   contentSecurityPolicy: {
@@ -69,5 +58,6 @@ export async function webAppRoutes(app, {backend, providers}) {
     root: webDir,
     index: false,
     dotfiles: 'ignore',
+    preCompressed: true,
   });
 }

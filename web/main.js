@@ -5,3 +5,6 @@ import '../src';
 AppRegistry.runApplication(app.name, {
   rootTag: document.getElementById('root'),
 });
+
+// Where this fails, the app only needs its server in order to open.
+navigator.serviceWorker?.register('/sw.js').catch(() => {});

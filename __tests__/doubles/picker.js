@@ -19,6 +19,27 @@ export async function pick() {
   return [{uri: pathToFileURL(file).href, name, type, size}];
 }
 
+// iOS moves the file to the place that was chosen, and Android copies it.
+export async function saveDocuments({sourceUris: [uri]}) {
+  if (phone.cancelsShare) {
+    throw nativeError(errorCodes.OPERATION_CANCELED, 'user canceled');
+  }
+  const file = fileURLToPath(uri);
+  const name = path.basename(file);
+  if (phone.failsCopy) {
+    const error = 'No output stream found for destination file';
+    if (Platform.OS === 'ios') {
+      throw new Error(error);
+    }
+    return [{uri, name, error}];
+  }
+  phone.shared.push({name, content: fs.readFileSync(file)});
+  if (Platform.OS === 'ios') {
+    fs.rmSync(file);
+  }
+  return [{uri, name, error: null}];
+}
+
 function copy(from, to) {
   assertRoom();
   if (phone.failsCopy) {

@@ -7,7 +7,11 @@ import {phone, phoneFolder} from './phone';
 export default {
   async open({url, type, subject, message, failOnCancel = true}) {
     const file = url && fileURLToPath(url);
-    if (file && Platform.OS === 'android' && !file.startsWith(phoneFolder('Caches'))) {
+    if (
+      file &&
+      Platform.OS === 'android' &&
+      !file.startsWith(phoneFolder('Caches'))
+    ) {
       throw new Error('Failed to find configured root');
     }
     if (phone.cancelsShare) {

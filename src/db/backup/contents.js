@@ -49,7 +49,7 @@ export const countBackedUp = async tx =>
 // Hands what a backup holds of a table to `onRows`, a page at a time.
 export async function readBackedUp(tx, table, onRows) {
   const limit = LONG_PAGE_ROWS[table] ?? PAGE_ROWS;
-  for (let after = ''; after !== undefined; ) {
+  for (let after = ''; after !== undefined;) {
     const rows = await selectRows(
       tx,
       table,

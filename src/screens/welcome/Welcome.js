@@ -7,6 +7,7 @@ import Page from '../../components/common/page';
 import {hasServer} from '../../device/settings';
 import {t} from '../../locales/i18n';
 import Preferences from '../../stores/Preferences';
+import {restoreFromFile} from '../../stores/use_cases/backup';
 
 export default function Welcome() {
   return (
@@ -31,9 +32,16 @@ export default function Welcome() {
         title={t('welcome.withoutAccount')}
         onPress={Preferences.leaveWelcome}
       />
+      <Button
+        actsOnce
+        kind="link"
+        title={t('backup.restore.action')}
+        style={styles.restore}
+        onPress={restoreFromFile}
+      />
       {hasServer && (
         <>
-          <AppText role="heading" aria-level={2} type="title" style={styles.or}>
+          <AppText role="heading" aria-level={2} type="title">
             {t('welcome.orSignIn')}
           </AppText>
           <SignInForm kind="secondary" onSignedIn={Preferences.leaveWelcome} />
@@ -45,5 +53,5 @@ export default function Welcome() {
 
 const styles = StyleSheet.create({
   top: {gap: 4, paddingTop: 20},
-  or: {paddingTop: 12},
+  restore: {marginTop: -8},
 });

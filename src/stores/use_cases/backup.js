@@ -114,6 +114,9 @@ function describeRestore({shown, supplied, isEmpty}) {
 
 // Call it straight from a tap, or a browser shows no picker.
 export async function restoreFromFile() {
+  if (isRunning) {
+    return;
+  }
   const picked = await pickFile().catch(error => {
     reportUnexpected(error);
     showFailure('restore', 'unknown');

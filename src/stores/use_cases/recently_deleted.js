@@ -1,0 +1,11 @@
+import {readRecentlyDeleted, restoreEntry} from '../../db/recently_deleted';
+import {t} from '../../locales/i18n';
+import {change} from '../changes';
+import {useRead} from '../use_read';
+
+export const useRecentlyDeleted = () => useRead(readRecentlyDeleted);
+
+export const restoreDeleted = entry =>
+  change(tx => restoreEntry(tx, entry), {
+    undo: t(`deleted.restored.${entry.table}`, {count: entry.together}),
+  });
