@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import AccountRows from '../../components/account/account_rows';
 import OverwrittenText from '../../components/account/overwritten_text';
 import SyncRows from '../../components/account/sync_rows';
+import BackupRows from '../../components/backup/backup_rows';
 import GroupHeading from '../../components/cells/group_heading';
 import SwitchRow from '../../components/cells/switch_row';
 import AppText from '../../components/common/app_text';
@@ -20,6 +21,7 @@ export default observer(function Settings() {
       <OverwrittenText />
       <AccountRows />
       <SyncRows />
+      <BackupRows />
       <ExportRows />
       <View>
         <GroupHeading title={t('settings.privacy')} />
