@@ -14,11 +14,13 @@ export function useReveal(input, onRevealed) {
   const getScroller = useContext(ScrollerContext) ?? list?.getScrollViewRef;
   useEffect(() => {
     if (onRevealed) {
-      const scroller = getScroller();
+      const scroller = getScroller?.();
       input.current.focus();
-      input.current.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
-        scroller.scrollTo({y: Math.max(0, y - MARGIN), animated: false}),
-      );
+      if (scroller) {
+        input.current.measureLayout(scroller.getInnerViewRef(), (_x, y) =>
+          scroller.scrollTo({y: Math.max(0, y - MARGIN), animated: false}),
+        );
+      }
       onRevealed();
     }
   }, [input, getScroller, onRevealed]);

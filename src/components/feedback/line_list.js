@@ -42,6 +42,7 @@ const Footer = observer(function ListFooter({form, nextStart}) {
           <Button
             kind="link"
             title={t('feedback.removeUntagged')}
+            style={styles.remove}
             onPress={form.removeUnmarked}
           />
         )}
@@ -129,6 +130,7 @@ export default observer(function LineList({form, catalog}) {
 
 const styles = StyleSheet.create({
   content: {...COLUMN, paddingHorizontal: GUTTER, paddingBottom: GUTTER},
+  remove: {maxWidth: '100%'},
   header: {marginBottom: 7},
   actions: {
     flexDirection: 'row',
