@@ -12,7 +12,6 @@ const {
   saveFeedback,
   sheet,
   startInProject,
-  tab,
   tap,
   text,
   typeNotes,

@@ -30,6 +30,14 @@ export async function readProjectsWithUnsavedFeedback(tx) {
   return rows.flatMap(row => [row.id, row.parentId]).filter(Boolean);
 }
 
+export async function readProjectsOfUnsaved(tx) {
+  const rows = await tx.all(
+    `SELECT json ->> '$.route.params.projectId' AS id FROM deviceValues
+    WHERE key GLOB '${PREFIX}*'`,
+  );
+  return rows.map(row => row.id);
+}
+
 // A purged project keeps only its id, so its unsaved text goes with the rest.
 export const dropPurgedForms = tx =>
   tx.all(

@@ -13,6 +13,9 @@ import LineControls, {LineComment} from './line_controls';
 import LineMarks from './line_marks';
 import RunHeading from './run_heading';
 
+// The card's border shows the focus. Inline, this outranks the page's own rule.
+const NO_FOCUS_RING = {outlineWidth: 0};
+
 // At rest a line is its text and one row. `runLength` is set on the first line
 // of a run, which has the section above it.
 export default observer(function LineCard({
@@ -68,7 +71,7 @@ export default observer(function LineCard({
           )}
           aria-invalid={problem !== null}
           value={line.summary}
-          style={styles.summary}
+          style={[styles.summary, NO_FOCUS_RING]}
           onFocus={() => {
             form.forgetPaste();
             form.activate(line);
@@ -116,13 +119,12 @@ const useStyles = themedStyles(colors => ({
   card: {...cardStyle(colors), marginBottom: 7},
   active: {borderColor: colors.accentText},
   invalid: {borderColor: colors.danger},
-  // The card's border shows the focus, and the row below starts in the padding.
+  // The row below starts in the padding.
   summary: {
     paddingHorizontal: 12,
     paddingTop: 12,
     paddingBottom: 10,
     marginBottom: -9,
-    outlineWidth: 0,
   },
   problem: {paddingHorizontal: 12, paddingTop: 6},
   comment: {paddingHorizontal: 12, paddingTop: 2},
