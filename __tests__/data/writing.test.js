@@ -1,5 +1,6 @@
 import {openDatabase} from '../../src/db/core/open';
 import {liveRow} from '../../src/db/core/rows';
+import {saveRows} from '../../src/db/core/write';
 import {
   createProject,
   readProjects,
@@ -68,6 +69,21 @@ test('a row has one queue item, which keeps only what its unsent edits replaced'
   expect(await db.transaction(tx => takeBatch(tx, 500))).toMatchObject([
     {op: 'upsert', payload: {title: 'Third', description: ''}},
   ]);
+});
+
+test('an edit with no text in it is checked too', async () => {
+  const novel = await openNovel();
+  await novel.add('Reader A', [{}]);
+  const [id] = await novel.noteIds();
+  for (const [fields, field] of [
+    [{status: 'complete'}, 'completedAt'],
+    [{priority: 'urgent'}, 'priority'],
+    [{mood: 'calm'}, 'mood'],
+  ]) {
+    await expect(
+      novel.run(tx => saveRows(tx, 'notes', [{id, ...fields}])),
+    ).rejects.toMatchObject({field});
+  }
 });
 
 test('a read never sees a change that goes on to fail', async () => {

@@ -6,6 +6,7 @@ import {addSections, deleteSection, moveSection} from '../../src/db/sections';
 import {readConflicts} from '../../src/db/sync/conflicts';
 import {recolorTag, renameTag} from '../../src/db/tags';
 import {stateOf} from '../../src/rules/note_states';
+import {serverWithCalendar} from './calendar';
 import {
   addNotes,
   addProject,
@@ -14,17 +15,10 @@ import {
   loseReply,
   openDevice,
   openDevices,
-  serverForTests,
   syncInTurn,
 } from './device';
 
-const DAY_MS = 86_400_000;
-let daysLater = 0;
-const now = () => Date.now() + daysLater * DAY_MS;
-const server = serverForTests({now});
-afterEach(() => {
-  daysLater = 0;
-});
+const {server, now, passDays} = serverWithCalendar();
 
 // Three devices that hold a project with three chapters and these notes in the last.
 async function share(lines = ['Too slow']) {
@@ -54,9 +48,7 @@ async function share(lines = ['Too slow']) {
 }
 
 const conflictsOn = device => device.db.read(readConflicts);
-const aMoment = () => {
-  daysLater += 0.001;
-};
+const aMoment = () => passDays(0.001);
 
 describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
   test('flagging all keeps the ticks, comments and deletions of the other', async () => {
@@ -86,7 +78,7 @@ describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
     if (days > 0) {
       await a.sync();
     }
-    daysLater += days;
+    passDays(days);
     await server.purge();
     await b.change(tx => setNotesStatus(tx, [id], 'complete'));
     await addNotes(b, projectId, [{summary: 'New', sectionId: chapters[2]}]);
@@ -245,7 +237,7 @@ test('an edit that lands between a pull and its push is merged too', async () =>
 test('an edit with the clock five years ahead does not outlast later ones', async () => {
   const {a, b, id, account} = await share();
   const wrong = await openDevice(server, account, {
-    now: () => now() + 5 * 365 * DAY_MS,
+    now: () => now() + 5 * 365 * 86_400_000,
   });
   await wrong.sync();
   await wrong.edit('notes', id, {summary: 'From the future'});

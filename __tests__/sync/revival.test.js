@@ -8,6 +8,7 @@ import {addSections, deleteSection} from '../../src/db/sections';
 import {dismissConflicts, readRevivals} from '../../src/db/sync/conflicts';
 import {tidyAtLaunch} from '../../src/sync/housekeeping';
 import {codedError} from '../../src/utils/errors';
+import {serverWithCalendar} from './calendar';
 import {
   addFile,
   addNotes,
@@ -17,18 +18,11 @@ import {
   loseReply,
   openDevice,
   openDevices,
-  serverForTests,
   shownNotes,
   syncInTurn,
 } from './device';
 
-const DAY_MS = 86_400_000;
-let daysLater = 0;
-const now = () => Date.now() + daysLater * DAY_MS;
-const server = serverForTests({now});
-afterEach(() => {
-  daysLater = 0;
-});
+const {server, now, passDays} = serverWithCalendar();
 
 const addFeedback = (device, fields, summaries) =>
   device.change(tx =>
@@ -139,7 +133,7 @@ test('a purged project is restored from the copy of the device that worked on it
   await a.change(tx => deleteNotes(tx, [ids[1]]));
   await a.change(tx => deleteProject(tx, parentId));
   await a.sync();
-  daysLater = 31;
+  passDays(31);
   await server.purge();
   await a.sync();
 
@@ -169,7 +163,7 @@ test('a deletion that was purged before it was sent still yields to new work', a
   await a.change(tx => deleteProject(tx, parentId));
   await addNotes(b, projectId, ['New']);
   await b.sync();
-  daysLater = 31;
+  passDays(31);
   await tidyAtLaunch(a, {isSyncOn: false});
   await syncInTurn(a, b);
   expect(await shownNotes(a)).toEqual(['One', 'Two', 'New']);
@@ -205,7 +199,7 @@ describe('a form that was open while a pull deleted its project', () => {
 
   test('is refused once the project is purged', async () => {
     const {b, place} = await deletedByPull();
-    daysLater = 31;
+    passDays(31);
     await server.purge();
     await b.sync();
     await expect(addFeedback(b, place, ['Three'])).rejects.toMatchObject({
@@ -218,7 +212,7 @@ test('a note is brought back with its feedback and projects, in its merged secti
   const {a, parentId, projectId, sectionId, sessionId, ids} = await share();
   const [home] = await a.change(tx => addSections(tx, projectId, ['2']));
   await a.change(tx => deleteNotes(tx, [ids[1]]));
-  daysLater = 1;
+  passDays(1);
   await a.change(tx => deleteFeedback(tx, sessionId));
   await a.change(tx => deleteSection(tx, projectId, sectionId, home));
   await a.change(tx => deleteProject(tx, parentId));

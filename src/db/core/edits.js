@@ -1,10 +1,12 @@
 import chunk from 'lodash/chunk';
 import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
+import * as z from 'zod';
 import {findProblems} from '../../rules/fields';
 import {hasHistory, historyAfterEdit} from '../../rules/history';
-import {OPTIONAL_FIELDS, TABLES} from '../../rules/tables';
+import {OPTIONAL_FIELDS, TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
 import {baseOf, enqueue, readItems} from './queue_items';
 import {isStub, rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
@@ -22,6 +24,24 @@ export const stampAfter = (version, time) =>
 // A patch may be a copy of a whole row, but it cannot set these.
 const BOOKKEEPING = ['updatedAt', 'history'];
 
+// Measuring text is most of the cost of a check, so a tick or a flag skips it.
+const WITHOUT_TEXT = mapValues(TABLES, (schema, table) =>
+  schema.safeExtend(
+    Object.fromEntries(
+      (TYPED_FIELDS[table] ?? []).map(field => [field, z.unknown().optional()]),
+    ),
+  ),
+);
+
+function check(table, row, changed, isNew) {
+  const hasText = changed.some(field => TYPED_FIELDS[table]?.includes(field));
+  const schemas = isNew || hasText ? TABLES : WITHOUT_TEXT;
+  const [problem] = findProblems(schemas[table], row);
+  if (problem) {
+    throw codedError('invalid_field', problem);
+  }
+}
+
 function applyPatch(tx, table, patch, previous, item) {
   const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
   const changed = Object.keys(patch).filter(
@@ -32,11 +52,10 @@ function applyPatch(tx, table, patch, previous, item) {
   if (changed.length === 0 || (isNew && patch.deletedAt)) {
     return [];
   }
-  const {history, ...fields} = patch;
   const row = {
     deletedAt: null,
     ...previous,
-    ...fields,
+    ...pick(patch, changed),
     // An edit must beat the version it was made on, whatever this clock says.
     updatedAt: previous ? stampAfter(previous, timestamp(tx)) : timestamp(tx),
   };
@@ -44,10 +63,7 @@ function applyPatch(tx, table, patch, previous, item) {
   if (previous && hasHistory(table)) {
     row.history = historyAfterEdit(table, previous, row, !item?.sent && base);
   }
-  const [problem] = findProblems(TABLES[table], row);
-  if (problem) {
-    throw codedError('invalid_field', problem);
-  }
+  check(table, row, changed, isNew);
   const reversal = isNew
     ? {id: row.id, deletedAt: row.updatedAt}
     : pick(before, ['id', ...changed]);

@@ -52,6 +52,7 @@ export default [
   FROM oldQueue q`,
   ...EDITED_TABLES.map(dateUnsentEdits),
   'DROP TABLE oldQueue',
+  `CREATE INDEX unsentDeletions ON syncQueue (op) WHERE op = 'delete'`,
 
   // What a pull has yet to act on: see sync/arrivals.js.
   `CREATE TABLE arrivals (

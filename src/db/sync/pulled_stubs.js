@@ -69,14 +69,14 @@ export async function holdStubs(tx, table, versions) {
 }
 
 async function applyToRows(tx, table, stubs) {
-  const stubOf = keyBy(stubs, 'id');
+  const stubsById = keyBy(stubs, 'id');
   const purged = await tx.all('SELECT id FROM projects WHERE title IS NULL');
   const purgedIds = new Set(purged.map(project => project.id));
   const [kept, gone] = partition(
-    await rowsById(tx, table, Object.keys(stubOf)),
+    await rowsById(tx, table, Object.keys(stubsById)),
     ({id, deletedAt, projectId, parentId}) => {
       const holder = projectId ?? parentId;
-      const isHeld = holder ? !purgedIds.has(holder) : !isSwept(stubOf[id]);
+      const isHeld = holder ? !purgedIds.has(holder) : !isSwept(stubsById[id]);
       return !deletedAt && isHeld;
     },
   );
@@ -85,13 +85,13 @@ async function applyToRows(tx, table, stubs) {
   await storeRows(
     tx,
     table,
-    ids.map(id => stubOf[id]),
+    ids.map(id => stubsById[id]),
   );
   await dequeue(tx, table, ids);
 
   const entries = kept.map(row => ({
-    row: {...row, updatedAt: stampAfter(stubOf[row.id], row.updatedAt)},
-    base: {...row, updatedAt: stubOf[row.id].updatedAt},
+    row: {...row, updatedAt: stampAfter(stubsById[row.id], row.updatedAt)},
+    base: {...row, updatedAt: stubsById[row.id].updatedAt},
     sent: true,
   }));
   await storeRows(
