@@ -100,7 +100,7 @@ test('a map of 60 sections and 80 tags shows four tags at 360 points, and keeps 
       nodes.map(node => ({
         name: node.ariaLabel,
         text: node.textContent,
-        ...node.firstChild.getBoundingClientRect().toJSON(),
+        ...(node.firstChild ?? node).getBoundingClientRect().toJSON(),
       })),
     );
 
