@@ -3,6 +3,7 @@ const {
   createAccount,
   expect,
   newEmail,
+  PASSWORD,
   pending,
   returnToApp,
   startSignedIn,
@@ -49,9 +50,9 @@ test('"Use without account" makes no calls', async ({page, baseURL}) => {
   await expect(toggle(page, 'Send crash reports')).toBeChecked();
 
   const paths = requests.map(url => url.replace(baseURL, ''));
-  expect(
-    paths.filter(path => !/^\/(assets\/.*|icon\..*|settings|)$/.test(path)),
-  ).toEqual([]);
+  const APP_ITSELF =
+    /^\/(assets\/.*|icon.*|manifest\.webmanifest|sw\.js|settings|)$/;
+  expect(paths.filter(path => !APP_ITSELF.test(path))).toEqual([]);
 });
 
 test('a fourth project asks for premium, which asks for an account', async ({
@@ -64,6 +65,7 @@ test('a fourth project asks for premium, which asks for an account', async ({
   }
   await tap(page, 'Create project');
   await expect(text(page, /Free use has room for 3 projects/)).toBeVisible();
+  await expect(text(page, /Archived projects count/)).toBeVisible();
 
   const email = newEmail();
   await tap(page, 'Buy premium');
@@ -72,9 +74,8 @@ test('a fourth project asks for premium, which asks for an account', async ({
     'sending starts once you have premium',
   );
   await tap(page, 'Upload');
-  await tap(page, 'Buy premium');
-  await tap(page, 'Done');
-  await createProject(page, 'Four');
+  await field(page, 'Title').fill('Four');
+  await tap(page, 'Save');
   await tap(page, 'Settings');
   await expect(pending(page)).toHaveText('Pending changes0');
 
@@ -126,27 +127,72 @@ test('platform sign-in leads from its button to Projects', async ({page}) => {
   }
 });
 
-test('another user’s work is sent nowhere after "Not now", and Erase names it', async ({
+async function signOutKeeping(page) {
+  await tap(page, 'Sign out');
+  await tap(page, 'Sign out and keep data');
+}
+
+test('on a shared device, a second user who doesn’t choose is not signed in', async ({
   page,
   request,
 }) => {
-  const first = await createAccount(request);
+  const first = await createAccount(request, 'premium');
   const second = await createAccount(request, 'premium');
   await startSignedIn(page, first);
   await createProject(page, 'Novel');
   await tap(page, 'Settings');
-  await tap(page, 'Sign out');
-  await tap(page, 'Sign out and keep data');
+  await expect(pending(page)).toHaveText('Pending changes0');
+  await signOutKeeping(page);
+
+  await signInFromSettings(page, second);
+  await expect(sheet(page)).toContainText('belong to another account');
+  await expect(button(page, 'Not now')).toBeHidden();
+  await tap(page, 'Erase');
+  await tap(sheet(page), 'Cancel');
+  await tap(page, 'Cancel sign-in');
+  await expect(page.getByLabel('Password')).toHaveValue('');
+  await tap(page, 'Back');
+  await expect(text(page, /an account that signed out/)).toBeVisible();
+
+  await signInFromSettings(page, second);
+  await expect(sheet(page)).toContainText('belong to another account');
+  await page.goto('/settings');
+  await expect(text(page, /an account that signed out/)).toBeVisible();
+  await expect(text(page, second.email)).toBeHidden();
+  expect(await second.rows('projects')).toEqual([]);
+
+  await signInFromSettings(page, second);
+  await tap(page, 'Erase');
+  await tap(page, 'Erase everything');
+  await expect(text(page, second.email)).toBeVisible();
+  await tap(page, 'Back');
+  await expect(text(page, 'No projects yet')).toBeVisible();
+  await createProject(page, 'Poems');
+  await expect
+    .poll(() => second.rows('projects'))
+    .toMatchObject([{title: 'Poems'}]);
+  expect(await first.rows('projects')).toMatchObject([
+    {title: 'Novel', deletedAt: null},
+  ]);
+});
+
+test('work that is in no account is sent nowhere after "Not now", and Erase names it', async ({
+  page,
+  request,
+}) => {
+  const account = await createAccount(request, 'premium');
+  await startWithoutAccount(page);
+  await createProject(page, 'Novel');
+  await tap(page, 'Settings');
 
   const syncCalls = [];
   page.on(
     'request',
     call => /\/sync\//.test(call.url()) && syncCalls.push(call),
   );
-  await signInFromSettings(page, second);
-  await expect(sheet(page)).toContainText('belong to another account');
+  await signInFromSettings(page, account);
   await tap(page, 'Not now');
-  await expect(text(page, second.email)).toBeVisible();
+  await expect(text(page, account.email)).toBeVisible();
   await page.reload();
   await tap(page, 'Upload or erase this device’s work');
   await tap(page, 'Erase');
@@ -157,7 +203,7 @@ test('another user’s work is sent nowhere after "Not now", and Erase names it'
   await expect(pending(page)).toHaveText('Pending changes0');
   await tap(page, 'Back');
   await expect(text(page, 'No projects yet')).toBeVisible();
-  expect(await second.rows('projects')).toEqual([]);
+  expect(await account.rows('projects')).toEqual([]);
 });
 
 // Whether the bytes of any file in the browser's storage have `words`.
@@ -246,4 +292,104 @@ test('a crash is reported only with the toggle on, and without its message', asy
   await expect
     .poll(() => reports)
     .toEqual([[204, {stack: 'TypeError', appVersion: expect.any(String)}]]);
+});
+
+test('a changed password works, and the other device must sign in again', async ({
+  page,
+  other,
+  request,
+}) => {
+  const account = await createAccount(request);
+  await startSignedIn(other, account);
+  await startSignedIn(page, account);
+  await tap(page, 'Settings');
+  await tap(page, 'Change password');
+  async function change(...passwords) {
+    const labels = ['Current password', 'New password', 'Repeat new password'];
+    for (const [index, label] of labels.entries()) {
+      await page.getByLabel(label, {exact: true}).fill(passwords[index]);
+    }
+    await tap(page, 'Change password');
+  }
+  await change(PASSWORD, 'a newer password', 'a newer passwort');
+  await expect(page.getByRole('alert')).toHaveText(/doesn’t match/);
+  await change('not the password', 'a newer password', 'a newer password');
+  await expect(page.getByRole('alert')).toHaveText(/isn’t your current/);
+  await change(PASSWORD, 'a newer password', 'a newer password');
+  await expect(text(page, account.email)).toBeVisible();
+
+  await returnToApp(other);
+  await tap(other, 'Sign in');
+  await expect(text(other, /Forgot your password\?/)).toBeVisible();
+  await other.getByLabel('Password').fill('a newer password');
+  await tap(other, 'Sign in');
+  await expect(button(other, 'Settings')).toBeVisible();
+  await expect(text(other, /Your sign-in has ended/)).toBeHidden();
+});
+
+test('the end of premium is told, also by Erase and on a new device', async ({
+  page,
+  other,
+  request,
+}) => {
+  const account = await createAccount(request, 'premium');
+  await startSignedIn(page, account);
+  await createProject(page, 'Novel');
+  await expect.poll(() => account.rows('projects')).toHaveLength(1);
+  await account.buy('expired');
+  await returnToApp(page);
+  const news = text(page, 'Premium has ended, so sync has stopped.');
+  await expect(news).toBeVisible();
+  await tap(page, 'Dismiss');
+  await expect(news).toBeHidden();
+  await page.reload();
+  await expect(button(page, 'Novel')).toBeVisible();
+  await expect(news).toBeHidden();
+
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
+  await tap(page, 'Sign out and erase data');
+  await expect(sheet(page)).toContainText('nothing can be fetched again');
+  await expect(button(sheet(page), 'Back up to file')).toBeVisible();
+
+  await startSignedIn(other, account);
+  await expect(text(other, /Fetching it needs premium/)).toBeVisible();
+});
+
+test('a first pull that fails, or is cut short, says so and why', async ({
+  page,
+  other,
+  request,
+}) => {
+  const account = await createAccount(request, 'premium');
+  await startSignedIn(other, account);
+  await createProject(other, 'Novel');
+  await createProject(other, 'Poems');
+  await expect.poll(() => account.rows('projects')).toHaveLength(2);
+
+  let answer = route => route.fulfill({status: 502, body: 'Bad Gateway'});
+  await page.route('**/sync/pull*', route => answer(route));
+  await startSignedIn(page, account);
+  await expect(text(page, /The server is having trouble/)).toBeVisible();
+  await expect(text(page, 'Your projects haven’t arrived')).toBeVisible();
+
+  // One row gets through, and then a Wi-Fi page answers.
+  answer = route => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('limit', '1');
+    return url.searchParams.has('since')
+      ? route.fulfill({contentType: 'text/html', body: '<h1>Welcome</h1>'})
+      : route.continue({url: url.href});
+  };
+  await tap(page, 'Try again');
+  await expect(text(page, /If this Wi-Fi has a sign-in page/)).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Novel')).toBeVisible();
+  await expect(text(page, /Only part of your work/)).toBeVisible();
+  await expect(text(page, /Sync failed/)).toBeVisible();
+
+  answer = route => route.continue();
+  await tap(page, 'Try again');
+  await expect(button(page, 'Poems')).toBeVisible();
+  await expect(text(page, /Only part of your work|Sync failed/)).toBeHidden();
 });

@@ -1,9 +1,13 @@
 import {network} from '../account/phone_network';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import fs from 'node:fs';
 import RNFS from 'react-native-fs';
 import {createProject, deleteProject} from '../../src/db/projects';
-import {listKeptFiles} from '../../src/device/files';
+import {sharedFolder} from '../../src/device/caches';
+import {listKeptFiles, removeFile} from '../../src/device/files';
 import {settings} from '../../src/device/settings';
+import {change as changeFromScreen} from '../../src/stores/changes';
+import Database from '../../src/stores/Database';
 import FileImports from '../../src/stores/FileImports';
 import {reportCrash, stopServices} from '../../src/stores/services';
 import Sync from '../../src/stores/Sync';
@@ -104,6 +108,7 @@ test('a file is uploaded from the disk, erased at sign-out, and downloaded again
   await press('Settings');
   await press('Sign out');
   await answer('Sign out and erase data');
+  await screen.findByText(/can’t tell whether the server still has/);
   await answer('Erase everything');
   await waitFor(async () => expect(await listKeptFiles()).toEqual([]));
   await waitFor(() => expect(databaseFilesWith('Novel')).toEqual([]));
@@ -165,4 +170,70 @@ test('a crash report that could not go out is sent at the next launch', async ()
     ),
   );
   expect(JSON.stringify(network.calls)).not.toMatch(/Too slow/);
+});
+
+const crashCalls = () => network.calls.filter(({path}) => path === '/crash');
+
+test('an error with no code is reported, and only with the toggle on', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const fail = error =>
+    act(() => changeFromScreen(() => Promise.reject(error)));
+  await launchSignedIn(await server.register());
+  await press('Settings');
+  await fail(new RangeError('Too slow'));
+  await press('Send crash reports', 'switch');
+  await fail(Object.assign(new EvalError(), {code: 'storage_full'}));
+  await fail(new SyntaxError('Too slow'));
+  await waitFor(() => expect(crashCalls()).not.toEqual([]));
+  expect(crashCalls().map(({body}) => JSON.parse(body).stack)).toEqual([
+    expect.stringMatching(/^SyntaxError\n/),
+  ]);
+
+  // A start that fails has loaded neither the toggle nor the sign-in.
+  stopServices();
+  jest.spyOn(Database, 'open').mockRejectedValue(new URIError('Too slow'));
+  restart();
+  await screen.findByText('Your notes can’t be opened');
+  await waitFor(() => expect(crashCalls().at(-1).body).toMatch(/URIError/));
+  expect(JSON.stringify(crashCalls())).not.toMatch(/Too slow/);
+});
+
+test('work kept at sign-out can be backed up and erased, exports too', async () => {
+  await launchSignedIn(await server.register());
+  await addProject('Novel');
+  await press('Settings');
+  await press('Sign out');
+  await answer('Sign out and keep data');
+  await screen.findByText(/belongs to an account that signed out/);
+
+  await press('Erase this device’s work');
+  await screen.findByText(/Never sent: 1 project\./);
+  const inSheet = screen
+    .getAllByRole('button', {name: /^Back up to file$/})
+    .at(-1);
+  await act(async () => fireEvent.press(inSheet));
+  await screen.findByText(/A backup was made/);
+  expect(fs.readdirSync(sharedFolder())).toHaveLength(1);
+
+  await answer('Erase everything');
+  await waitFor(() => expect(fs.existsSync(sharedFolder())).toBe(false));
+  expect(databaseFilesWith('Novel')).toEqual([]);
+  await waitFor(() =>
+    expect(queryControl('Erase this device’s work')).toBeNull(),
+  );
+});
+
+test('Upload names a file without bytes, and sync says why it is not sent', async () => {
+  const account = await server.registerPremium();
+  await launchWithoutAccount();
+  const id = await importFile(await addProject('Novel'), 'Dear writer');
+  await removeFile(`${id}.txt`);
+  await press('Settings');
+  await press('Sign in');
+  await signIn(account);
+  await screen.findByText(/Upload can’t carry “Letter\.txt”/);
+  await answer('Upload');
+  expect(
+    await screen.findByText(/contents are no longer on this device/),
+  ).toBeOnTheScreen();
 });

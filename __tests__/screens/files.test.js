@@ -151,11 +151,11 @@ test('a file that cannot be opened says why', async () => {
   const [{id, localPath}] = await files();
   fs.rmSync(path.join(phoneFolder('Documents', 'files'), localPath));
   await press('Open file');
-  await screen.findByText('File not available offline');
+  await screen.findByText(/An Android cloud backup/);
+  await answer('Cancel');
 
   await change(tx => setLocalPath(tx, id, null));
   await press('Open file');
-  expect(
-    await screen.findByText('File not available offline'),
-  ).toBeOnTheScreen();
+  await screen.findByText(/Only the file’s name came to this device/);
+  expect(await control('Restore from file')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {createAccountApi} from '../../src/api/AccountApi';
 import {createSender} from '../../src/api/http';
 import {createPublicApi} from '../../src/api/PublicApi';
-import {createSession} from '../../src/api/Session';
+import {keepTokens} from '../../src/api/Tokens';
 import {PROJECT_SHOWS} from '../../src/db/catalog';
 import {selectRows} from '../../src/db/core/rows';
 import {saveRows} from '../../src/db/core/write';
@@ -75,7 +75,7 @@ export async function openDevice(server, account, options = {}) {
 
     async signIn({email, password}) {
       const publicApi = createPublicApi(send);
-      const session = createSession({
+      const tokens = keepTokens({
         publicApi,
         signIn: await publicApi.login({email, password}),
         save() {},
@@ -83,7 +83,7 @@ export async function openDevice(server, account, options = {}) {
       });
       device.api = createAccountApi({
         send,
-        session,
+        tokens,
         files,
         baseURL: server.url,
       });

@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query';
 import {retryFailures} from '../../src/sync/cycle';
 import {codedError} from '../../src/utils/errors';
 import {
@@ -67,7 +68,7 @@ test('a cut-off upload waits, and the file is unavailable until it is through', 
 
   await b.sync();
   await expect(b.fetchFile(id)).rejects.toMatchObject({
-    code: 'file_unavailable',
+    code: 'file_not_uploaded',
   });
 
   a.network = plainNetwork;
@@ -96,8 +97,39 @@ test('a file still downloads after premium ends, but not when signed out', async
   const {api} = b;
   b.api = null;
   await expect(b.fetchFile(id)).rejects.toMatchObject({
-    code: 'file_unavailable',
+    code: 'file_needs_sign_in',
   });
   b.api = api;
   expect(await b.fetchFile(id)).toBe(id);
+});
+
+test.each([
+  ['file_unavailable', 'download_failed', undefined, false],
+  ['file_unreachable', 'download_failed', undefined, true],
+  ['file_server_failed', 'download_failed', 502, true],
+  ['file_bad_reply', 'size_mismatch', 200, true],
+  ['file_bad_reply', 'download_failed', 511, true],
+  ['storage_full', 'storage_full', undefined, true],
+])(
+  'a download fails as %s after %s %s',
+  async (reason, code, status, isOnline) => {
+    const {a, b, id} = await withFile();
+    await syncInTurn(a, b);
+    b.files.downloadFile = () => Promise.reject(codedError(code, {status}));
+    onlineManager.setOnline(isOnline);
+    const error = await b.fetchFile(id).catch(failure => failure);
+    onlineManager.setOnline(true);
+    expect(error.code).toBe(reason);
+  },
+);
+
+test('bytes that left the device are downloaded, or else called lost', async () => {
+  const {a, id, projectId} = await withFile();
+  await a.sync();
+  const unsentId = await addFile(a, projectId, 'Never uploaded');
+  a.files.bytes.clear();
+  expect(await a.fetchFile(id)).toBe(id);
+  await expect(a.fetchFile(unsentId)).rejects.toMatchObject({
+    code: 'file_lost',
+  });
 });

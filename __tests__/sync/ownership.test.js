@@ -1,19 +1,28 @@
+import {randomUUID} from 'node:crypto';
 import {writeDeviceValue} from '../../src/db/core/device_values';
+import {saveRows} from '../../src/db/core/write';
+import {readMerges, removeInto} from '../../src/db/merges';
 import {deleteNotes} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {createReader} from '../../src/db/readers';
 import {
   claimIfEmpty,
   countUnsent,
+  disown,
   handOver,
+  hasDeletedWork,
   readOwner,
 } from '../../src/db/sync/ownership';
+import {purgeDeletedRows} from '../../src/db/sync/purge';
+import {readSyncProgress} from '../../src/db/sync/status';
 import {eraseDevice} from '../../src/sync/housekeeping';
+import {codedError} from '../../src/utils/errors';
 import {
   addFile,
   addProject,
   openDevice,
   openDevices,
+  plainNetwork,
   serverForTests,
   syncInTurn,
 } from './device';
@@ -23,12 +32,18 @@ const server = serverForTests();
 const claim = (device, userId) =>
   device.db.transaction(tx => claimIfEmpty(tx, userId));
 
-test('only a device that shows nothing goes to a user without a question', async () => {
+test('only a device without work goes to a user without a question', async () => {
   const device = await openDevice(server);
   const {projectId} = await addProject(device, ['One']);
   expect(await claim(device, 'first')).toBeNull();
 
+  // It can still be restored from Recently deleted.
   await device.change(tx => deleteProject(tx, projectId));
+  expect(await claim(device, 'first')).toBeNull();
+
+  await device.db.transaction(tx =>
+    purgeDeletedRows({...tx, now: () => Date.now() + 31 * 86_400_000}),
+  );
   expect(await claim(device, 'first')).toBe('first');
   expect(await device.status()).toMatchObject({pending: 0});
 
@@ -93,11 +108,69 @@ test('Erase can name what was never sent, and leaves nothing', async () => {
 
   await eraseDevice(device, null);
   expect(Object.values(await device.dump()).flat()).toEqual([]);
-  for (const table of ['syncQueue', 'deviceValues', 'placements', 'taggings']) {
-    expect(await device.all(`SELECT * FROM ${table}`)).toEqual([]);
+  for (const {name} of await device.all(
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'",
+  )) {
+    expect([name, await device.all(`SELECT * FROM ${name}`)]).toEqual([
+      name,
+      [],
+    ]);
   }
   expect(device.files.bytes.size).toBe(0);
 
   await device.sync();
   expect(await device.rows('notes')).toMatchObject([{summary: 'Sent'}]);
+});
+
+test('Upload keeps the record of a merge, without the merged row’s text', async () => {
+  const device = await openDevice(server);
+  const {projectId} = await addProject(device);
+  const [merged, home] = [randomUUID(), randomUUID()];
+  await device.change(async tx => {
+    await saveRows(tx, 'sections', [
+      {id: merged, projectId, name: 'Secret', order: 0},
+      {id: home, projectId, name: 'Chapter 2', order: 1},
+    ]);
+    await removeInto(tx, 'sections', merged, home);
+  });
+  expect(await device.db.read(hasDeletedWork)).toBe(false);
+
+  const account = await server.registerPremium();
+  await device.signIn(account);
+  await device.db.transaction(tx => handOver(tx, account.user.id));
+  const other = await openDevice(server, account);
+  await syncInTurn(device, other);
+
+  expect(await device.status()).toMatchObject({pending: 0});
+  const homeOf = await other.db.read(tx => readMerges(tx, 'sections'));
+  expect(homeOf(merged)).toBe(home);
+  expect(JSON.stringify((await account.pullAll()).rows)).not.toMatch(/Secret/);
+});
+
+test('deleting the account leaves what can be restored', async () => {
+  const [device] = await openDevices(server, 1);
+  const {noteIds} = await addProject(device, ['One']);
+  await device.change(tx => deleteNotes(tx, noteIds));
+  await device.db.transaction(disown);
+  expect(await device.db.read(hasDeletedWork)).toBe(true);
+  expect(await device.rows('notes')).toMatchObject([{summary: 'One'}]);
+});
+
+test('a pull that is cut short is known to be a part until it ends', async () => {
+  const [a, b] = await openDevices(server, 2);
+  await addProject(a, ['One', 'Two', 'Three']);
+  await a.sync();
+  const progress = () => b.db.read(readSyncProgress);
+  expect(await progress()).toMatchObject({hasPulled: false});
+
+  b.network = (request, deliver) =>
+    request.params.since
+      ? Promise.reject(codedError('unavailable'))
+      : deliver({...request, params: {...request.params, limit: 2}});
+  await expect(b.sync()).rejects.toMatchObject({code: 'unavailable'});
+  expect(await progress()).toMatchObject({isMidPull: true});
+
+  b.network = plainNetwork;
+  await b.sync();
+  expect(await progress()).toMatchObject({hasPulled: true, isMidPull: false});
 });

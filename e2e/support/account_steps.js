@@ -78,6 +78,7 @@ module.exports = {
   createAccount,
   expect,
   newEmail,
+  PASSWORD,
   pending,
   returnToApp,
   startSignedIn,

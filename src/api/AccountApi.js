@@ -9,9 +9,9 @@ const SYNC_TIMEOUT_MS = 2 * 60_000;
 const UPLOAD_TIMEOUT_MS = 20 * 60_000;
 
 // The routes of one sign-in. `files` is the device's file store.
-export function createAccountApi({send, session, files, baseURL}) {
+export function createAccountApi({send, tokens, files, baseURL}) {
   const call = request =>
-    session.authorized(token =>
+    tokens.authorized(token =>
       send({...request, headers: {...request.headers, ...bearer(token)}}),
     );
 
@@ -57,7 +57,7 @@ export function createAccountApi({send, session, files, baseURL}) {
       }),
 
     download: file =>
-      session.authorized(token =>
+      tokens.authorized(token =>
         files.downloadFile({
           ...file,
           url: `${baseURL}/files/${file.id}`,
@@ -72,7 +72,10 @@ export function createAccountApi({send, session, files, baseURL}) {
         url: '/billing/verify',
         data,
         reply: PREMIUM,
-      }).finally(session.idle),
+      }).finally(tokens.idle),
+
+    changePassword: data =>
+      call({method: 'post', url: '/account/password', data}),
 
     deleteAccount: () => call({method: 'delete', url: '/account'}),
   };

@@ -3,8 +3,17 @@ import {codedError} from '../utils/errors';
 
 const TIMEOUT_MS = 30_000;
 
-// For a reply that a proxy wrote, which lacks the backend's own code.
-const CODES = {401: 'unauthorized', 413: 'too_large', 429: 'rate_limited'};
+const CODES = {
+  401: 'unauthorized',
+  413: 'too_large',
+  429: 'rate_limited',
+  // A network that wants its own sign-in first.
+  511: 'bad_reply',
+};
+
+// For a failure that lacks the backend's own code, as a proxy's does.
+export const codeOfStatus = status =>
+  CODES[status] ?? (status >= 500 ? 'unavailable' : 'bad_reply');
 
 // An axios error holds the request's tokens and body. This keeps none of it.
 function plainError(error) {
@@ -16,16 +25,17 @@ function plainError(error) {
   }
   const {status, data, headers} = error.response;
   const code = String(data?.error?.code ?? '');
-  return codedError(
-    /^[a-z_]{1,40}$/.test(code) ? code : (CODES[status] ?? 'unavailable'),
-    {status, retryAfter: Number(headers['retry-after']) || 0},
-  );
+  return codedError(/^[a-z_]{1,40}$/.test(code) ? code : codeOfStatus(status), {
+    status,
+    retryAfter: Number(headers['retry-after']) || 0,
+  });
 }
 
 export const bearer = token => ({Authorization: `Bearer ${token}`});
 
 // Returns `send(request)`, which takes axios' options and resolves to the body.
-// `reply` is the schema that the body must fit: a hotel's Wi-Fi answers 200 too.
+// A hotel's Wi-Fi answers 200 too, so the body must fit the schema `reply`, and
+// without one the status must be 204.
 export function createSender(baseURL) {
   const client = axios.create({
     baseURL,
@@ -33,10 +43,10 @@ export function createSender(baseURL) {
     transitional: {clarifyTimeoutError: true},
   });
   return async function send({reply, ...request}) {
-    const {data} = await client.request(request).catch(error => {
+    const {data, status} = await client.request(request).catch(error => {
       throw plainError(error);
     });
-    if (reply && !reply.safeParse(data).success) {
+    if (reply ? !reply.safeParse(data).success : status !== 204) {
       throw codedError('bad_reply');
     }
     return data;

@@ -1,10 +1,12 @@
 import {flow, types} from 'mobx-state-tree';
 import {createAccountApi} from '../api/AccountApi';
 import {baseURL, publicApi, send} from '../api/backend';
-import {createSession} from '../api/Session';
+import {keepTokens} from '../api/Tokens';
 import * as files from '../device/files';
 import {readSecret, removeSecret, writeSecret} from '../device/secrets';
+import {codedError} from '../utils/errors';
 import AccountData from './AccountData';
+import {reportUnexpected} from './unexpected_errors';
 
 // Holds a sign-in, or only its `user` once the backend has refused it.
 const SECRET = 'sign-in';
@@ -22,9 +24,12 @@ const Account = types
     get must_choose() {
       return self.user !== null && !self.owns_data;
     },
+    get faces_anothers_data() {
+      return self.must_choose && AccountData.owner_id !== null;
+    },
   }))
   .actions(self => {
-    let session = null;
+    let tokens = null;
     let stored = null;
 
     function store(signIn) {
@@ -34,27 +39,28 @@ const Account = types
 
     function open(signIn) {
       stored = signIn;
-      session = createSession({
+      tokens = keepTokens({
         publicApi,
         signIn,
         save: self.save,
         onRefused: self.expire,
       });
-      self.api = createAccountApi({send, session, files, baseURL});
+      self.api = createAccountApi({send, tokens, files, baseURL});
       self.user = signIn.user;
       self.expired_user = null;
     }
 
     function close() {
-      session?.end();
-      session = null;
+      tokens?.end();
+      tokens = null;
       Object.assign(self, SIGNED_OUT);
     }
 
     return {
       // A locked keychain must not keep anyone from their notes.
       load: flow(function* () {
-        const signIn = JSON.parse(yield readSecret(SECRET).catch(() => null));
+        const secret = yield readSecret(SECRET).catch(reportUnexpected);
+        const signIn = JSON.parse(secret ?? null);
         if (signIn?.refreshToken) {
           open(signIn);
         } else {
@@ -80,7 +86,7 @@ const Account = types
         self.save({...stored, user: {...self.user, ...changes}}),
 
       // The reply tells whether the account has premium by now.
-      refresh: () => session.refresh(),
+      refresh: () => tokens.refresh(),
 
       expire() {
         const {user} = self;
@@ -94,13 +100,29 @@ const Account = types
         return removeSecret(SECRET);
       },
 
+      // Nobody stays signed in over another account's work: whatever they
+      // changed would reach that account at its next sign-in.
+      async cancelIfUndecided() {
+        if (self.faces_anothers_data) {
+          await self.signOut();
+        }
+      },
+
+      // Its screen stays open when the sign-in ends.
+      async changePassword(passwords) {
+        if (!self.api) {
+          throw codedError('signed_out');
+        }
+        await self.api.changePassword(passwords);
+      },
+
       // What is on this device stays, and then belongs to nobody.
       deleteAccount: flow(function* () {
         const ownedData = self.owns_data;
         yield self.api.deleteAccount();
         yield self.signOut();
         if (ownedData) {
-          yield AccountData.handOver(null);
+          yield AccountData.disown();
         }
       }),
     };

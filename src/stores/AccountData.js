@@ -1,5 +1,6 @@
 import {flow, types} from 'mobx-state-tree';
-import {claimIfEmpty, handOver, readOwner} from '../db/sync/ownership';
+import {claimIfEmpty, disown, handOver, readOwner} from '../db/sync/ownership';
+import {clearCachedFiles} from '../device/caches';
 import * as files from '../device/files';
 import {eraseDevice} from '../sync/housekeeping';
 import Database from './Database';
@@ -27,9 +28,10 @@ const AccountData = types
       }),
       claimIfEmpty: changeOwner(claimIfEmpty),
       handOver: changeOwner(handOver),
+      disown: changeOwner(disown),
       async erase(userId) {
         await afterChanging(eraseDevice({db: Database.db, files}, userId));
-        await forgetProjectViews();
+        await Promise.all([forgetProjectViews(), clearCachedFiles()]);
       },
     };
   });

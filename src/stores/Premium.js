@@ -1,13 +1,17 @@
 import {types} from 'mobx-state-tree';
 import {billing} from '../device/billing';
 import Account from './Account';
+import {reportUnexpected} from './unexpected_errors';
 
 // The store sells premium, but only the backend can say that an account has it.
 const Premium = types
   .model('Premium')
-  .views(() => ({
+  .views(self => ({
     get is_unlocked() {
       return Account.user?.isPremium === true;
+    },
+    get has_ended() {
+      return Account.user?.hadPremium === true && !self.is_unlocked;
     },
   }))
   .actions(self => {
@@ -17,7 +21,8 @@ const Premium = types
       const {isPremium, premiumUntil, state} = await api.verifyPurchase(
         await getReceipt(),
       );
-      await Account.updateUser({isPremium, premiumUntil});
+      const hadPremium = isPremium || Account.user.hadPremium;
+      await Account.updateUser({isPremium, premiumUntil, hadPremium});
       return state;
     }
 
@@ -37,11 +42,15 @@ const Premium = types
           ) {
             await self.restore();
           }
-        } catch {}
+        } catch (error) {
+          reportUnexpected(error);
+        }
       },
 
       async lapse() {
-        await Account.updateUser({isPremium: false}).catch(() => {});
+        await Account.updateUser({isPremium: false, hadPremium: true}).catch(
+          reportUnexpected,
+        );
         await self.check();
       },
     };

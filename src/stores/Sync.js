@@ -7,6 +7,7 @@ import {startSchedule} from '../sync/schedule';
 import Account from './Account';
 import Database from './Database';
 import Premium from './Premium';
+import {reportUnexpected} from './unexpected_errors';
 
 const IDLE = {is_running: false, error_code: null, rows_received: 0};
 
@@ -20,6 +21,9 @@ const Sync = types
     get is_offline() {
       return !self.is_online || self.error_code === 'unreachable';
     },
+    get is_failing() {
+      return self.error_code !== null && !self.is_offline;
+    },
   }))
   .actions(self => {
     const downloads = memoize(db => createDownloads({db, files}));
@@ -32,6 +36,8 @@ const Sync = types
       }
       if (error?.code === 'premium_required') {
         Premium.lapse();
+      } else if (error) {
+        reportUnexpected(error);
       }
     }
 
@@ -63,7 +69,6 @@ const Sync = types
       },
 
       // Resolves to the file's `localPath`, after downloading it if need be.
-      // Rejects with 'file_unavailable', or 'storage_full'.
       fetchFile: fileId =>
         downloads(Database.db)(fileId, Account.owns_data ? Account.api : null),
     };

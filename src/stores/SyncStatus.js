@@ -1,15 +1,37 @@
 import throttle from 'lodash/throttle';
-import {readSyncStatus} from '../db/sync/status';
+import {
+  dismissPremiumEnd,
+  readSyncProgress,
+  readSyncStatus,
+} from '../db/sync/status';
+import {hasFile} from '../device/files';
+import {change} from './changes';
 import {queryClient} from './query_client';
 import {useRead} from './use_read';
 
 // Sync's bookkeeping touches no table that a list shows, so it has its own key.
-const queryKey = ['sync status'];
+const KEY = 'sync status';
 const REFRESH_MS = 250;
 
 export const refreshSyncStatus = throttle(
-  () => queryClient.invalidateQueries({queryKey}),
+  () => queryClient.invalidateQueries({queryKey: [KEY]}),
   REFRESH_MS,
 );
 
-export const useSyncStatus = () => useRead(readSyncStatus, {}, {queryKey});
+async function readStatusWithReasons(tx) {
+  const status = await readSyncStatus(tx);
+  for (const failure of status.failures) {
+    if (failure.localPath && !(await hasFile(failure.localPath))) {
+      failure.code = 'missing_file';
+    }
+  }
+  return status;
+}
+
+export const useSyncStatus = () =>
+  useRead(readStatusWithReasons, {}, {queryKey: [KEY, 'queue']});
+
+export const useSyncProgress = () =>
+  useRead(readSyncProgress, {}, {queryKey: [KEY, 'progress']});
+
+export const hidePremiumEnd = () => change(dismissPremiumEnd);

@@ -8,11 +8,12 @@ import {tidyAtLaunch} from '../sync/housekeeping';
 import Account from './Account';
 import AccountData from './AccountData';
 import {reportCrash, sendWaitingReport} from './CrashReports';
+import Eviction from './Eviction';
 import Preferences from './Preferences';
 import Premium from './Premium';
 import Sync from './Sync';
 import {refreshSyncStatus} from './SyncStatus';
-import {watchUnexpected} from './unexpected_errors';
+import {reportUnexpected, watchUnexpected} from './unexpected_errors';
 
 export {reportCrash};
 
@@ -35,7 +36,7 @@ function followDevice() {
 // With sync off, no other call would tell of premium bought on another device.
 function watchForPremium(isBack) {
   if (isBack && Account.user && !Sync.is_on) {
-    Account.refresh().catch(() => {});
+    Account.refresh().catch(reportUnexpected);
   }
 }
 
@@ -46,31 +47,45 @@ function afterCommit({byUser}) {
   }
 }
 
-let subscriptions = [];
+const subscriptions = [];
 
 export function stopServices() {
   subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
   Sync.connect(null);
 }
 
+// The reporter needs the toggle and the sign-in, and not the database.
+async function startCrashReports() {
+  stopServices();
+  await Promise.all([Preferences.load(), Account.load()]);
+  subscriptions.push(watchCrashes(reportCrash), watchUnexpected(reportCrash));
+}
+
+export async function reportFailedStart(error) {
+  await startCrashReports().catch(reportUnexpected);
+  reportUnexpected(error);
+}
+
 // Starts all that runs behind the screens. Without an account it makes no call.
 export async function startServices(db) {
-  stopServices();
-  await Promise.all([Preferences.load(), Account.load(), AccountData.load()]);
+  await Promise.all([startCrashReports(), AccountData.load()]);
+  // The app may have been closed at the question of whose the work is.
+  await Account.cancelIfUndecided().catch(reportUnexpected);
   // What it can't do now, as on a full disk, it does at a later launch.
-  await tidyAtLaunch({db, files}, {isSyncOn: Sync.is_on}).catch(() => {});
+  await tidyAtLaunch({db, files}, {isSyncOn: Sync.is_on}).catch(
+    reportUnexpected,
+  );
 
   followDevice();
-  subscriptions = [
+  subscriptions.push(
     focusManager.subscribe(watchForPremium),
     onlineManager.subscribe(watchForPremium),
-    watchCrashes(reportCrash),
-    watchUnexpected(reportCrash),
     db.subscribe(afterCommit),
+    Eviction.watch(),
     reaction(() => (Sync.is_on ? Account.api : null), Sync.connect, {
       fireImmediately: true,
     }),
-  ];
+  );
 
   sendWaitingReport();
   if (Account.user) {

@@ -4,15 +4,33 @@ import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import Account from '../../stores/Account';
+import AccountData from '../../stores/AccountData';
 import Premium from '../../stores/Premium';
+import {useHasWork} from '../../stores/use_cases/device_work';
 import GroupHeading from '../cells/group_heading';
 import LinkRow from '../cells/link_row';
 import Row from '../cells/row';
-import {askToDeleteAccount, askToSignOut} from './questions';
+import {askToDeleteAccount, askToErase, askToSignOut} from './questions';
 import {showProblem} from './request_problem';
+
+function describeSignedOut() {
+  if (Account.expired_user) {
+    return t('account.expired');
+  }
+  return t(AccountData.owner_id ? 'account.kept' : 'account.none');
+}
+
+function describePremium() {
+  const limit = LIMITS.freeProjects;
+  if (Premium.is_unlocked) {
+    return t('premium.on');
+  }
+  return t(Premium.has_ended ? 'premium.ended' : 'premium.off', {limit});
+}
 
 export default observer(function AccountRows() {
   const navigation = useNavigation();
+  const hasWork = useHasWork();
   const {user, expired_user: expired} = Account;
   return (
     <View>
@@ -23,18 +41,30 @@ export default observer(function AccountRows() {
         <LinkRow
           icon="reader"
           title={t('signIn.title')}
-          detail={t(expired ? 'account.expired' : 'account.none')}
+          detail={describeSignedOut()}
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
       <LinkRow
         icon="star"
         title={t('premium.title')}
-        detail={t(Premium.is_unlocked ? 'premium.on' : 'premium.off', {
-          limit: LIMITS.freeProjects,
-        })}
+        detail={describePremium()}
         onPress={() => navigation.navigate('Premium')}
       />
+      {user?.hasPassword && (
+        <LinkRow
+          icon="password"
+          title={t('password.change')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+      )}
+      {!user && !expired && hasWork && (
+        <Row
+          title={t('erase.row')}
+          tone="danger"
+          onPress={() => askToErase().catch(showProblem)}
+        />
+      )}
       {(user || expired) && (
         <Row
           title={t('signOut.action')}

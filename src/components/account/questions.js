@@ -1,47 +1,80 @@
-import {countUnsent} from '../../db/sync/ownership';
 import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
 import AccountData from '../../stores/AccountData';
-import {readOnce} from '../../stores/changes';
 import Premium from '../../stores/Premium';
+import Sync from '../../stores/Sync';
+import {reportUnexpected} from '../../stores/unexpected_errors';
+import {loadLeftBehind} from '../../stores/use_cases/device_work';
 import {ask, confirm} from '../sheets/prompts';
+import {confirmErase} from './confirm_erase';
 
-async function confirmErase() {
-  const unsent = Object.entries(await readOnce(countUnsent))
-    .filter(([, count]) => count > 0)
-    .map(([kind, count]) => t(`erase.kind.${kind}`, {count}))
-    .join(', ');
-  return confirm({
-    title: t('erase.title'),
-    message: t(unsent ? 'erase.onlyCopy' : 'erase.allSent', {unsent}),
-    action: t('erase.action'),
-  });
+// More would push the choices out of sight.
+const FILES_NAMED = 5;
+
+function listFiles(names) {
+  const named = names.slice(0, FILES_NAMED).map(name => `“${name}”`);
+  const count = names.length - named.length;
+  const list = named.join(', ');
+  return count > 0 ? t('owner.andMore', {list, count}) : list;
 }
 
-// For data that the signed-in user does not own. Closing it is "Not now".
-export async function askAboutData() {
-  const {id} = Account.user;
+async function describeUpload(isAnothers) {
+  const {fileNames, hasDeleted} = await loadLeftBehind();
+  const count = fileNames.length;
+  const paragraphs = [
+    [
+      t(isAnothers ? 'owner.anothers' : 'owner.nobodys'),
+      t(Premium.is_unlocked ? 'owner.sendsNow' : 'owner.sendsLater'),
+      hasDeleted && t('owner.dropsDeleted'),
+    ],
+    [
+      count > 0 && t('owner.cannotCarry', {count, list: listFiles(fileNames)}),
+      count > 0 && isAnothers && t('owner.openFirst', {count}),
+    ],
+  ];
+  return paragraphs
+    .map(sentences => sentences.filter(Boolean).join(' '))
+    .join('\n\n')
+    .trim();
+}
+
+async function chooseUploadOrErase(userId) {
+  const isAnothers = Account.faces_anothers_data;
   const answer = await ask({
     title: t('owner.title'),
-    message: [
-      t(AccountData.owner_id ? 'owner.anothers' : 'owner.nobodys'),
-      t(Premium.is_unlocked ? 'owner.sendsNow' : 'owner.sendsLater'),
-    ].join(' '),
+    message: await describeUpload(isAnothers),
     choices: [
       {id: 'upload', title: t('owner.upload')},
       {id: 'erase', title: t('owner.erase'), kind: 'dangerLink'},
     ],
-    closeTitle: t('owner.notNow'),
+    closeTitle: t(isAnothers ? 'owner.cancelSignIn' : 'owner.notNow'),
   });
   if (answer === 'upload') {
-    await AccountData.handOver(id);
-  } else if (answer === 'erase' && (await confirmErase())) {
-    await AccountData.erase(id);
+    await AccountData.handOver(userId);
+  } else if (answer === 'erase') {
+    await ((await confirmErase())
+      ? AccountData.erase(userId)
+      : chooseUploadOrErase(userId));
+  }
+}
+
+// For data that the signed-in user does not own. With no choice made, work that
+// is in no account waits, and another account's cancels the sign-in.
+export const askAboutData = () =>
+  chooseUploadOrErase(Account.user.id).finally(Account.cancelIfUndecided);
+
+export async function askToErase() {
+  if (await confirmErase()) {
+    await Account.signOut();
+    await AccountData.erase(null);
+    showToast(t('erase.done'));
   }
 }
 
 export async function askToSignOut() {
+  // A last sync sends what it can, and learns of a restore or of premium's end.
+  Sync.syncNow().catch(reportUnexpected);
   const answer = await ask({
     title: t('signOut.title'),
     message: t('signOut.message'),
@@ -52,9 +85,8 @@ export async function askToSignOut() {
   });
   if (answer === 'keep') {
     await Account.signOut();
-  } else if (answer === 'erase' && (await confirmErase())) {
-    await Account.signOut();
-    await AccountData.erase(null);
+  } else if (answer === 'erase') {
+    await askToErase();
   }
 }
 

@@ -1,51 +1,47 @@
-import {useMutation} from '@tanstack/react-query';
-import keyBy from 'lodash/keyBy';
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {settings} from '../../device/settings';
 import {requestIdentity} from '../../device/sign_in';
+import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
-import {credentials, findProblems} from '../../rules/fields';
+import {credentials} from '../../rules/fields';
 import Account from '../../stores/Account';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Field from '../common/field';
 import ProblemText from '../common/problem_text';
 import {askAboutData} from './questions';
-import {describeProblem, showProblem} from './request_problem';
+import {showProblem, useRequest} from './request_problem';
+import {useTypedFields} from './use_typed_fields';
 
 // `kind` is that of its main button.
 export default function SignInForm({kind, onSignedIn}) {
   const passwordInput = useRef(null);
-  const [email, setEmail] = useState(Account.expired_user?.email ?? '');
-  const [password, setPassword] = useState('');
-  const [hasTried, setHasTried] = useState(false);
-
-  const {mutate, isPending, error} = useMutation({
-    async mutationFn({route, body}) {
-      // A platform's sign-in gives no body if the user backs out of it.
-      if (await body) {
-        await Account.signIn(route, await body);
-        if (Account.must_choose) {
-          await askAboutData().catch(showProblem);
-        }
-        onSignedIn();
-      }
-    },
-    // The cache would hold on to the password.
-    gcTime: 0,
+  const fields = useTypedFields(credentials, {
+    email: Account.expired_user?.email ?? '',
+    password: '',
   });
 
-  const typed = {email, password};
-  const problems = keyBy(findProblems(credentials, typed), 'field');
-  const problemOf = field =>
-    hasTried && problems[field]
-      ? {...problems[field], length: Array.from(typed[field]).length}
-      : null;
+  const {send, isPending, problem} = useRequest(async ({route, body}) => {
+    // A platform's sign-in gives no body if the user backs out of it.
+    if (!(await body)) {
+      return;
+    }
+    await Account.signIn(route, await body);
+    if (Account.must_choose) {
+      await askAboutData().catch(showProblem);
+    }
+    if (Account.user) {
+      onSignedIn();
+    } else {
+      // The device is shared, so the password must not wait for the next user.
+      fields.reset();
+      showToast(t('owner.cancelled'));
+    }
+  });
 
   function submit(route) {
-    setHasTried(true);
-    if (!isPending && Object.keys(problems).length === 0) {
-      mutate({route, body: credentials.parse(typed)});
+    if (fields.check() && !isPending) {
+      send({route, body: credentials.parse(fields.typed)});
     }
   }
 
@@ -53,9 +49,7 @@ export default function SignInForm({kind, onSignedIn}) {
     <>
       <Field
         label={t('signIn.email')}
-        value={email}
-        onChangeText={setEmail}
-        problem={problemOf('email')}
+        {...fields.bind('email')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -66,16 +60,14 @@ export default function SignInForm({kind, onSignedIn}) {
       <Field
         ref={passwordInput}
         label={t('signIn.password')}
-        value={password}
-        onChangeText={setPassword}
-        problem={problemOf('password')}
+        {...fields.bind('password')}
         secureTextEntry
         autoComplete="current-password"
         autoCapitalize="none"
         enterKeyHint="go"
         onReturn={() => submit('login')}
       />
-      <ProblemText problem={error && {message: describeProblem(error.code)}} />
+      <ProblemText problem={problem} />
       <Button
         kind={kind}
         title={t('signIn.title')}
@@ -96,10 +88,13 @@ export default function SignInForm({kind, onSignedIn}) {
           disabled={isPending}
           // Asked for within the tap, or a browser would block the window.
           onPress={() =>
-            mutate({route: 'platform', body: requestIdentity(provider)})
+            send({route: 'platform', body: requestIdentity(provider)})
           }
         />
       ))}
+      <AppText type="detail" tone="muted">
+        {t('password.forgotten')}
+      </AppText>
       {settings.signInProviders.length > 0 && (
         <AppText type="detail" tone="muted">
           {t('signIn.sameMethod')}

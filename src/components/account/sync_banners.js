@@ -3,6 +3,9 @@ import uniqBy from 'lodash/uniqBy';
 import {observer} from 'mobx-react';
 import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
+import Premium from '../../stores/Premium';
+import Sync from '../../stores/Sync';
+import {hidePremiumEnd, useSyncProgress} from '../../stores/SyncStatus';
 import {
   dismissRevivals,
   useOverwrittenTexts,
@@ -11,6 +14,7 @@ import {
 import Banner from '../common/banner';
 import Button from '../common/button';
 import OfflineBanner from './offline_banner';
+import {describeProblem, showProblem} from './request_problem';
 
 // News that can wait is kept off the screens where people type.
 const OVERVIEWS = ['Projects', 'Project'];
@@ -34,6 +38,44 @@ const ExpiredBanner = observer(
       </Banner>
     ),
 );
+
+const PremiumEndedBanner = observer(function PremiumEnded() {
+  const progress = useSyncProgress();
+  return (
+    Premium.has_ended &&
+    progress?.isPremiumEndSeen === false && (
+      <Banner icon="alert" message={t('sync.premiumEndedNews')}>
+        <LinkTo screen="Premium" title={t('premium.renew')} />
+        <Button
+          kind="link"
+          title={t('action.dismiss')}
+          onPress={hidePremiumEnd}
+        />
+      </Banner>
+    )
+  );
+});
+
+const FailingBanner = observer(
+  () =>
+    Sync.is_failing && (
+      <Banner
+        icon="alert"
+        message={t('sync.failing', {reason: describeProblem(Sync.error_code)})}>
+        <Button
+          kind="link"
+          title={t('action.retry')}
+          disabled={Sync.is_running}
+          onPress={() => Sync.syncNow().catch(showProblem)}
+        />
+      </Banner>
+    ),
+);
+
+const PartialBanner = () =>
+  useSyncProgress()?.isMidPull && (
+    <Banner icon="sync" message={t('sync.partial')} />
+  );
 
 function OverwrittenBanner() {
   const count = useOverwrittenTexts().length;
@@ -75,6 +117,9 @@ export default function SyncBanners() {
       {OVERVIEWS.includes(name) && (
         <>
           <ExpiredBanner />
+          <PremiumEndedBanner />
+          <FailingBanner />
+          <PartialBanner />
           <OverwrittenBanner />
           <RevivedBanner />
         </>

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
+import Premium from '../../stores/Premium';
 import Sync from '../../stores/Sync';
 import {useSyncStatus} from '../../stores/SyncStatus';
 import {formatMoment} from '../../utils/dates';
@@ -23,6 +24,13 @@ function describeState({syncedAt}) {
   return Sync.error_code
     ? `${describeProblem(Sync.error_code)} ${t('sync.willRetry')}`
     : null;
+}
+
+function describeOff() {
+  if (Premium.has_ended) {
+    return t('sync.premiumEnded');
+  }
+  return t(Account.user ? 'sync.needsPremium' : 'sync.needsAccount');
 }
 
 function Failures({status: {failures, failed}}) {
@@ -89,11 +97,7 @@ export default observer(function SyncRows() {
         />
       )}
       {!Sync.is_on && !Account.must_choose && (
-        <Row
-          icon="offline"
-          title={t('sync.off')}
-          detail={t(Account.user ? 'sync.needsPremium' : 'sync.needsAccount')}
-        />
+        <Row icon="offline" title={t('sync.off')} detail={describeOff()} />
       )}
     </View>
   );

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {keepingExtension} from '../../device/file_names';
 import {openFile} from '../../device/files';
@@ -5,11 +6,44 @@ import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
 import Sync from '../../stores/Sync';
 import {reportUnexpected} from '../../stores/unexpected_errors';
+import {restoreFromFile} from '../../stores/use_cases/backup';
 import {useFile} from '../../stores/use_cases/files';
 import Button from '../common/button';
+import {confirm} from '../sheets/prompts';
+
+const RESTORE = {key: 'backup.restore.action', run: restoreFromFile};
+
+// The failures that the user can do something about from here.
+const REMEDIES = {
+  file_lost: RESTORE,
+  file_never_here: RESTORE,
+  file_needs_sign_in: {
+    key: 'signIn.title',
+    run: navigation => navigation.navigate('SignIn'),
+  },
+};
+
+async function explain({code}, navigation) {
+  const message = t([`files.openFailure.${code}`, 'files.openFailure.unknown']);
+  const remedy = REMEDIES[code];
+  if (!remedy) {
+    Notices.showFailure(message);
+    return;
+  }
+  const isWanted = await confirm({
+    title: t('files.notHere'),
+    message,
+    action: t(remedy.key),
+    kind: 'primary',
+  });
+  if (isWanted) {
+    await remedy.run(navigation);
+  }
+}
 
 // The file is read ahead of the tap: a browser opens a tab only during one.
 export default function OpenFileButton({fileId, title}) {
+  const navigation = useNavigation();
   const file = useFile(fileId);
   const [isDownloading, setIsDownloading] = useState(false);
 
@@ -38,9 +72,7 @@ export default function OpenFileButton({fileId, title}) {
       await (file.localPath ? openKept() : downloadAndOpen());
     } catch (error) {
       reportUnexpected(error);
-      Notices.showFailure(
-        t([`files.openFailure.${error.code}`, 'files.openFailure.unknown']),
-      );
+      await explain(error, navigation);
     }
   }
 

@@ -8,7 +8,7 @@ import FloatingButton from '../common/floating_button';
 import GroupedList from '../common/grouped_list';
 import ProjectCard from './project_card';
 
-// The top-level projects, or one project's subprojects.
+// The top-level projects, or one project's subprojects. `empty` may arrive late.
 export default function ProjectList({parentId = null, empty, create}) {
   const projects = useProjects(parentId);
   const unsavedIds = useProjectsWithUnsavedFeedback();
@@ -17,9 +17,11 @@ export default function ProjectList({parentId = null, empty, create}) {
   }
   if (projects.length === 0) {
     return (
-      <EmptyState {...empty}>
-        <Button icon="add" {...create} />
-      </EmptyState>
+      empty && (
+        <EmptyState {...empty}>
+          <Button icon="add" {...create} />
+        </EmptyState>
+      )
     );
   }
   const [archived, active] = partition(projects, 'archived');

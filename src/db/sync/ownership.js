@@ -1,27 +1,57 @@
+import {stubOf} from '../../rules/stubs';
 import {TABLES} from '../../rules/tables';
 import {PROJECT_SHOWS} from '../catalog';
 import {readDeviceValue, writeDeviceValue} from '../core/device_values';
+import {selectRows, storeRows} from '../core/rows';
 import {deletedWithContents} from './deleted_rows';
 import {startEpoch} from './epoch';
+import {writeIsMidPull} from './position';
 import {UNSENT_BYTES} from './transfers';
 
 export const readOwner = tx => readDeviceValue(tx, 'owner');
 
-// Gives the data to `userId`, or with null to nobody. What the user deleted is
-// dropped first, so that it reaches no account it was never in.
-export async function handOver(tx, userId) {
+// A deleted row of these kinds stays as a stub, which holds no text, so that
+// restoring an older backup can't undo a merge or an untagging.
+const KEPT_AS_STUBS = {
+  sections: 'true',
+  drafts: 'true',
+  tags: 'true',
+  noteTags: 'true',
+  readers: "mergedInto <> ''",
+};
+
+async function dropDeletedRows(tx) {
   for (const {table, where} of deletedWithContents('deletedAt IS NOT NULL')) {
+    const kept = await selectRows(
+      tx,
+      table,
+      `deletedAt <= updatedAt AND ${KEPT_AS_STUBS[table] ?? 'false'}`,
+    );
     await tx.all(
       `DELETE FROM syncQueue WHERE "table" = ?
       AND rowId IN (SELECT id FROM ${table} WHERE ${where})`,
       [table],
     );
     await tx.all(`DELETE FROM ${table} WHERE ${where}`);
+    await storeRows(tx, table, kept.map(stubOf));
     tx.touched.add(table);
   }
+}
+
+async function setOwner(tx, userId) {
   await writeDeviceValue(tx, 'owner', userId);
+  await writeIsMidPull(tx, false);
   await startEpoch(tx, null);
 }
+
+// Gives the data to `userId`. What was deleted is dropped first, so that it
+// reaches no account it was never in.
+export async function handOver(tx, userId) {
+  await dropDeletedRows(tx);
+  await setOwner(tx, userId);
+}
+
+export const disown = tx => setOwner(tx, null);
 
 // Leaves an empty database that belongs to `userId`, or with null to nobody.
 export async function eraseData(tx, userId) {
@@ -37,15 +67,20 @@ export async function eraseData(tx, userId) {
   await writeDeviceValue(tx, 'owner', userId);
 }
 
-// A device that shows nothing has nothing to ask about, and goes to whoever
-// signs in. Resolves to the owner.
-export async function claimIfEmpty(tx, userId) {
-  const [{hasData}] = await tx.all(
-    `SELECT EXISTS (SELECT 1 FROM projects p WHERE ${PROJECT_SHOWS})
-      OR EXISTS (SELECT 1 FROM readers WHERE deletedAt IS NULL) AS hasData`,
+// Deleted work counts for as long as it can be restored.
+export async function hasWork(tx) {
+  const [{found}] = await tx.all(
+    `SELECT EXISTS (SELECT 1 FROM projects WHERE title IS NOT NULL)
+      OR EXISTS (SELECT 1 FROM readers WHERE name IS NOT NULL) AS found`,
   );
+  return found === 1;
+}
+
+// A device without work has nothing to ask about, and goes to whoever signs in.
+// Resolves to the owner.
+export async function claimIfEmpty(tx, userId) {
   const owner = await readOwner(tx);
-  if (hasData || owner === userId) {
+  if (owner === userId || (await hasWork(tx))) {
     return owner;
   }
   // A sync cut short can leave another owner's rows without their project.
@@ -71,3 +106,27 @@ export async function countUnsent(tx) {
   );
   return counts;
 }
+
+const RESTORABLE = {
+  projects: 'title IS NOT NULL',
+  sessions: 'projectId IS NOT NULL',
+  notes: 'projectId IS NOT NULL',
+  files: 'projectId IS NOT NULL',
+  readers: "name IS NOT NULL AND coalesce(mergedInto, '') = ''",
+};
+
+// Whether a hand-over would drop anything that could still be restored.
+export async function hasDeletedWork(tx) {
+  const tests = Object.entries(RESTORABLE).map(
+    ([table, where]) =>
+      `EXISTS (SELECT 1 FROM ${table} WHERE deletedAt IS NOT NULL AND ${where})`,
+  );
+  const [{found}] = await tx.all(`SELECT ${tests.join(' OR ')} AS found`);
+  return found === 1;
+}
+
+export const readShownFiles = tx =>
+  tx.all(
+    `SELECT f.name, f.localPath FROM files f JOIN projects p ON p.id = f.projectId
+    WHERE f.deletedAt IS NULL AND ${PROJECT_SHOWS} ORDER BY f.id`,
+  );

@@ -1,5 +1,6 @@
 import {NAMED_BY} from '../../rules/tables';
-import {readSyncedAt} from './position';
+import {readDeviceValue, writeDeviceValue} from '../core/device_values';
+import {readIsMidPull, readPosition, readSyncedAt} from './position';
 import {UNSENT_BYTES} from './transfers';
 
 const FAILURES_LISTED = 20;
@@ -11,9 +12,9 @@ const nameOfRow = Object.entries(NAMED_BY).map(
 
 const FAILURES = `
   SELECT 'row ' || id AS key, "table", lastError AS code,
-    CASE "table" ${nameOfRow.join(' ')} END AS name
+    CASE "table" ${nameOfRow.join(' ')} END AS name, NULL AS localPath
   FROM syncQueue q WHERE failed
-  UNION ALL SELECT 'bytes ' || id, 'files', 'upload_failed', name
+  UNION ALL SELECT 'bytes ' || id, 'files', 'upload_failed', name, localPath
   FROM files WHERE ${UNSENT_BYTES} AND uploadState = 'failed'`;
 
 // `pending` counts rows and file uploads that have yet to go, failed ones too.
@@ -27,5 +28,24 @@ export async function readSyncStatus(tx) {
     ...counts,
     failures: await tx.all(`${FAILURES} LIMIT ${FAILURES_LISTED}`),
     syncedAt: await readSyncedAt(tx),
+  };
+}
+
+// The dismissal is kept with the time of the last sync, so that the news returns
+// if premium is renewed and ends again.
+export const dismissPremiumEnd = async tx =>
+  writeDeviceValue(tx, 'premiumEndSeen', {syncedAt: await readSyncedAt(tx)});
+
+// `hasPulled` is whether the account has ever answered a pull, and `isMidPull`
+// whether the latest one has pages left.
+export async function readSyncProgress(tx) {
+  const {since} = await readPosition(tx);
+  const syncedAt = await readSyncedAt(tx);
+  const seen = await readDeviceValue(tx, 'premiumEndSeen');
+  return {
+    syncedAt,
+    hasPulled: Boolean(since || syncedAt),
+    isMidPull: await readIsMidPull(tx),
+    isPremiumEndSeen: seen?.syncedAt === syncedAt,
   };
 }

@@ -1,7 +1,8 @@
-import {useMutation} from '@tanstack/react-query';
+import {useFocusEffect} from '@react-navigation/native';
 import {observer} from 'mobx-react';
+import {useCallback, useRef} from 'react';
 import PointCard from '../../components/account/point_card';
-import {describeProblem} from '../../components/account/request_problem';
+import {useRequest} from '../../components/account/request_problem';
 import AppText from '../../components/common/app_text';
 import Button from '../../components/common/button';
 import Page from '../../components/common/page';
@@ -9,25 +10,49 @@ import ProblemText from '../../components/common/problem_text';
 import HeaderOptions from '../../components/header/header_options';
 import {billing} from '../../device/billing';
 import {hasServer} from '../../device/settings';
+import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import Account from '../../stores/Account';
 import PremiumStore from '../../stores/Premium';
 
 const Offer = observer(function ({navigation}) {
-  const {mutate, isPending, error, data} = useMutation({
-    mutationFn: action => action(),
-  });
+  const {
+    send,
+    isPending,
+    problem,
+    data: state,
+  } = useRequest(action => action());
+  const afterSignIn = useRef(null);
+
   // A purchase belongs to an account.
-  const run = action => () =>
-    Account.user ? mutate(action) : navigation.navigate('SignIn');
-  const message =
-    (error && describeProblem(error.code)) ||
-    (data && t([`premium.state.${data}`, 'request.unknown']));
+  const run = action => () => {
+    if (Account.user) {
+      send(action);
+    } else {
+      afterSignIn.current = action;
+      navigation.navigate('SignIn');
+    }
+  };
+
+  // An account that has premium already is never asked to pay.
+  useFocusEffect(
+    useCallback(() => {
+      const action = afterSignIn.current;
+      afterSignIn.current = null;
+      if (action && Account.user && !PremiumStore.is_unlocked) {
+        send(action);
+      }
+    }, [send]),
+  );
+
+  const refusal = state && {
+    message: t([`premium.state.${state}`, 'request.unknown']),
+  };
   return (
     <>
       {!Account.user && <AppText>{t('premium.signInFirst')}</AppText>}
-      <ProblemText problem={message ? {message} : null} />
+      <ProblemText problem={problem ?? refusal} />
       <Button
         title={t('premium.buy')}
         disabled={isPending}
@@ -43,15 +68,26 @@ const Offer = observer(function ({navigation}) {
   );
 });
 
-export default observer(function Premium({navigation}) {
+export default observer(function Premium({navigation, route}) {
   const isPremium = PremiumStore.is_unlocked;
   const limit = LIMITS.freeProjects;
+  const opensForm = isPremium && Boolean(route.params?.forNewProject);
+  useFocusEffect(
+    useCallback(() => {
+      if (opensForm) {
+        showToast(t('premium.have'));
+        navigation.replace('ProjectForm');
+      }
+    }, [opensForm, navigation]),
+  );
+
   return (
     <Page>
       <HeaderOptions title={t('premium.title')} />
       <AppText role="status" type="heading">
         {t(isPremium ? 'premium.have' : 'premium.limit', {limit})}
       </AppText>
+      {!isPremium && <AppText>{t('premium.whatCounts')}</AppText>}
       <PointCard
         icon="project"
         title={t('premium.projects.title')}

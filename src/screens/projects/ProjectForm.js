@@ -20,7 +20,7 @@ export default observer(function ProjectForm({navigation, route}) {
     }
     // A browser can come here by its address, past the check on Projects.
     if (!form.original && !parentId && (await needsPremiumToCreate())) {
-      navigation.replace('Premium');
+      navigation.replace('Premium', {forNewProject: true});
     } else if (await saveProject(form, parentId)) {
       navigation.goBack();
     }

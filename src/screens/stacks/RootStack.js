@@ -14,6 +14,7 @@ import {rootNavigator} from '../../stores/root_navigator';
 import Notices from '../../stores/Notices';
 import Preferences from '../../stores/Preferences';
 import {useColors} from '../../theme/theme';
+import ChangePassword from '../account/ChangePassword';
 import Premium from '../account/Premium';
 import SignIn from '../account/SignIn';
 import SharePlan from '../agreement/SharePlan';
@@ -25,6 +26,7 @@ import Outline from '../outline/Outline';
 import ProjectForm from '../projects/ProjectForm';
 import Projects from '../projects/Projects';
 import ReaderProfile from '../readers/ReaderProfile';
+import RecentlyDeleted from '../settings/RecentlyDeleted';
 import Settings from '../settings/Settings';
 import Tags from '../tags/Tags';
 import Welcome from '../welcome/Welcome';
@@ -120,7 +122,12 @@ export default observer(function RootStack() {
               />
               <Stack.Screen name="SharePlan" component={SharePlan} />
               <Stack.Screen name="Settings" component={Settings} />
+              <Stack.Screen
+                name="RecentlyDeleted"
+                component={RecentlyDeleted}
+              />
               <Stack.Screen name="SignIn" component={SignIn} />
+              <Stack.Screen name="ChangePassword" component={ChangePassword} />
               <Stack.Screen name="Premium" component={Premium} />
             </>
           ) : (

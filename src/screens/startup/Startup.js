@@ -5,8 +5,7 @@ import EmptyState from '../../components/common/empty_state';
 import {t} from '../../locales/i18n';
 import Database from '../../stores/Database';
 import {loadProjectViews} from '../../stores/ProjectViews';
-import {startServices} from '../../stores/services';
-import {reportUnexpected} from '../../stores/unexpected_errors';
+import {reportFailedStart, startServices} from '../../stores/services';
 import {useColors} from '../../theme/theme';
 
 const EXPLAINED = ['insecure_context', 'newer_database', 'storage_full'];
@@ -24,7 +23,7 @@ export default function Startup({children}) {
       await startServices(Database.db);
       setState('open');
     } catch (error) {
-      reportUnexpected(error);
+      await reportFailedStart(error);
       setState(EXPLAINED.includes(error.code) ? error.code : 'unknown');
     }
   }, []);

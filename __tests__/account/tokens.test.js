@@ -3,32 +3,32 @@ import {inspect} from 'node:util';
 import {createAccountApi} from '../../src/api/AccountApi';
 import {createSender} from '../../src/api/http';
 import {createPublicApi} from '../../src/api/PublicApi';
-import {createSession} from '../../src/api/Session';
+import {keepTokens} from '../../src/api/Tokens';
 import {codedError} from '../../src/utils/errors';
 import {serverForTests} from '../sync/device';
 
 const server = serverForTests();
 
-// A session whose access token the backend no longer takes.
-async function expiredSession(network = (request, send) => send(request)) {
+// A sign-in whose access token the backend no longer takes.
+async function expiredSignIn(network = (request, send) => send(request)) {
   const account = await server.registerPremium();
   const deliver = createSender(server.url);
   const calls = [];
   const send = request => calls.push(request.url) && network(request, deliver);
   const onRefused = jest.fn();
-  const session = createSession({
+  const tokens = keepTokens({
     publicApi: createPublicApi(send),
     signIn: {...account, accessToken: 'expired'},
     save: () => calls.push('saved'),
     onRefused,
   });
-  const api = createAccountApi({send, session});
+  const api = createAccountApi({send, tokens});
   const pull = () => api.pull({limit: 1});
-  return {account, calls, onRefused, session, pull};
+  return {account, calls, onRefused, tokens, pull};
 }
 
 test('calls that meet a 401 share one refresh, saved before they retry', async () => {
-  const {calls, pull} = await expiredSession();
+  const {calls, pull} = await expiredSignIn();
   await Promise.all([pull(), pull()]);
   expect(calls).toEqual([
     '/sync/pull',
@@ -41,7 +41,7 @@ test('calls that meet a 401 share one refresh, saved before they retry', async (
 });
 
 test('a refused refresh asks for sign-in, and ends the calls', async () => {
-  const {account, calls, onRefused, pull} = await expiredSession();
+  const {account, calls, onRefused, pull} = await expiredSignIn();
   await server.post('/auth/logout', {refreshToken: account.refreshToken});
   await expect(pull()).rejects.toMatchObject({code: 'signed_out'});
   await expect(pull()).rejects.toMatchObject({code: 'cancelled'});
@@ -51,7 +51,7 @@ test('a refused refresh asks for sign-in, and ends the calls', async () => {
 
 test('a refresh whose reply is lost signs nobody out', async () => {
   let losses = 1;
-  const {onRefused, pull} = await expiredSession(async (request, send) => {
+  const {onRefused, pull} = await expiredSignIn(async (request, send) => {
     const reply = await send(request);
     if (request.url === '/auth/refresh' && losses-- > 0) {
       throw codedError('timeout');
@@ -64,10 +64,10 @@ test('a refresh whose reply is lost signs nobody out', async () => {
 });
 
 test('a refresh that is under way at sign-out is neither saved nor used', async () => {
-  const {calls, session, pull} = await expiredSession(async (request, send) => {
+  const {calls, tokens, pull} = await expiredSignIn(async (request, send) => {
     const reply = await send(request);
     if (request.url === '/auth/refresh') {
-      session.end();
+      tokens.end();
     }
     return reply;
   });
@@ -80,6 +80,8 @@ test.each([
   ['timeout', () => {}],
   ['bad_reply', response => response.end('<p>Hotel Wi-Fi: secret</p>')],
   ['unavailable', response => response.writeHead(502).end('secret')],
+  ['bad_reply', response => response.writeHead(511).end('secret')],
+  ['bad_reply', response => response.writeHead(403).end('secret')],
   ['too_large', response => response.writeHead(413).end('secret')],
   ['rate_limited', response => response.writeHead(429).end()],
 ])('the error "%s" holds no token and no text', async (code, answer) => {
@@ -95,4 +97,21 @@ test.each([
 
   expect(error.code).toBe(code);
   expect(inspect(error, {depth: null, showHidden: true})).not.toMatch(/secret/);
+});
+
+test('a Wi-Fi page’s 200 is not taken for a success that has no body', async () => {
+  const portal = http.createServer((_, response) => response.end('<p>Hotel'));
+  await new Promise(resolve => portal.listen(0, '127.0.0.1', resolve));
+  const api = createAccountApi({
+    send: createSender(`http://127.0.0.1:${portal.address().port}`),
+    tokens: {authorized: call => call('token')},
+  });
+  const errors = await Promise.all(
+    [api.deleteAccount(), api.changePassword({})].map(call =>
+      call.catch(error => error.code),
+    ),
+  );
+  portal.closeAllConnections();
+  portal.close();
+  expect(errors).toEqual(['bad_reply', 'bad_reply']);
 });

@@ -1,9 +1,9 @@
 import {codedError} from '../utils/errors';
 
-// One sign-in, from its first token pair until it ends. `save` stores a renewed
-// sign-in; `onRefused` is called when the backend no longer knows this one.
-export function createSession({publicApi, signIn, save, onRefused}) {
-  let tokens = signIn;
+// The tokens of one sign-in, from its first pair until it ends. `save` stores a
+// renewed sign-in; `onRefused` is called when the backend no longer knows this one.
+export function keepTokens({publicApi, signIn, save, onRefused}) {
+  let pair = signIn;
   let refreshing = null;
   let hasEnded = false;
 
@@ -21,10 +21,10 @@ export function createSession({publicApi, signIn, save, onRefused}) {
   async function renew() {
     try {
       const renewed = await whileOpen(() =>
-        publicApi.refresh(tokens.refreshToken),
+        publicApi.refresh(pair.refreshToken),
       );
       await save(renewed);
-      tokens = renewed;
+      pair = renewed;
     } catch (error) {
       if (error.status !== 401) {
         throw error;
@@ -46,8 +46,8 @@ export function createSession({publicApi, signIn, save, onRefused}) {
 
     // Runs `call(accessToken)`. After a 401 it refreshes once and runs it again.
     async authorized(call) {
-      const attempt = () => whileOpen(() => call(tokens.accessToken));
-      const used = tokens;
+      const attempt = () => whileOpen(() => call(pair.accessToken));
+      const used = pair;
       try {
         return await attempt();
       } catch (error) {
@@ -55,7 +55,7 @@ export function createSession({publicApi, signIn, save, onRefused}) {
           throw error;
         }
       }
-      if (used === tokens) {
+      if (used === pair) {
         await refresh();
       }
       return attempt();
@@ -64,7 +64,7 @@ export function createSession({publicApi, signIn, save, onRefused}) {
     // Signing out works offline too. The backend's record then expires unused.
     end() {
       hasEnded = true;
-      publicApi.logout(tokens.refreshToken).catch(() => {});
+      publicApi.logout(pair.refreshToken).catch(() => {});
     },
   };
 }

@@ -1,0 +1,55 @@
+import {t} from '../../locales/i18n';
+import Account from '../../stores/Account';
+import AccountData from '../../stores/AccountData';
+import Premium from '../../stores/Premium';
+import {backUp} from '../../stores/use_cases/backup';
+import {loadOtherCopy} from '../../stores/use_cases/device_work';
+import {formatMoment} from '../../utils/dates';
+import {ask} from '../sheets/prompts';
+
+// A server can lose what it was sent, so nothing here says that it has a copy.
+async function describeOtherCopy() {
+  const {unsent, isUnconfirmed, syncedAt} = await loadOtherCopy();
+  const list = Object.entries(unsent)
+    .filter(([, count]) => count > 0)
+    .map(([kind, count]) => t(`erase.kind.${kind}`, {count}))
+    .join(', ');
+  const hasEnded = Account.owns_data && Premium.has_ended;
+  return [
+    list && t(isUnconfirmed ? 'erase.unconfirmed' : 'erase.neverSent', {list}),
+    !AccountData.owner_id && t('erase.noAccount'),
+    syncedAt && t('erase.lastSynced', {when: formatMoment(syncedAt)}),
+    (syncedAt || isUnconfirmed) &&
+      t(hasEnded ? 'erase.premiumEnded' : 'erase.needsPremium'),
+  ];
+}
+
+function describeBackup(backup) {
+  if (!backup) {
+    return t('erase.backUpFirst');
+  }
+  return backup.leftOut > 0
+    ? t('erase.backedUpWithout', {count: backup.leftOut})
+    : t('erase.backedUp');
+}
+
+// Asks again after a backup, which a browser may still be downloading.
+export async function confirmErase(backup) {
+  const answer = await ask({
+    title: t('erase.title'),
+    message: [...(await describeOtherCopy()), describeBackup(backup)]
+      .filter(Boolean)
+      .join('\n\n'),
+    choices: [
+      {
+        id: 'backUp',
+        title: t('backup.make.action'),
+        kind: backup ? 'secondary' : 'primary',
+      },
+      {id: 'erase', title: t('erase.action'), kind: 'dangerLink'},
+    ],
+  });
+  return answer === 'backUp'
+    ? confirmErase(await backUp())
+    : answer === 'erase';
+}
