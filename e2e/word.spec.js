@@ -71,6 +71,7 @@ test('comments become filed notes, and a missing chapter takes its place', async
   await expect(button(page, 'Set aside, 1')).toBeVisible();
 
   await tap(page, 'Add chapter');
+  await expect(text(page, '1 section added')).toBeVisible();
   await tap(page, 'Undo');
   await tap(page, 'Add chapter');
   await expect(button(page, 'Add chapter')).toBeHidden();

@@ -15,6 +15,7 @@ import {change, readOnce} from '../changes';
 import Notices from '../Notices';
 import Sync from '../Sync';
 import {reportUnexpected} from '../unexpected_errors';
+import {loadCatalog} from './catalog';
 import {takeFromAuthors} from './feedback_intake';
 
 const STATED_LIMITS = {
@@ -71,7 +72,14 @@ export async function readForForm(form, {id, name, localPath}, onProgress) {
   } catch (error) {
     reportUnexpected(error);
     Notices.showFailure(
-      t([`word.failure.${error.code}`, 'word.failure.unknown'], STATED_LIMITS),
+      t(
+        [
+          `word.failure.${error.code}`,
+          `files.openFailure.${error.code}`,
+          'word.failure.unknown',
+        ],
+        STATED_LIMITS,
+      ),
     );
     return null;
   }
@@ -90,18 +98,26 @@ export async function takeIntoForm(form, taken, fileId) {
   return true;
 }
 
+// An earlier author's form may have added the chapters that this one waits for.
+async function fileUnderExisting(form) {
+  const {section: sections} = await loadCatalog({projectId: form.projectId});
+  const found = withSections(form.chapters, sections).filter(
+    chapter => chapter.sectionId,
+  );
+  form.fileUnder(
+    Object.fromEntries(found.map(({name, sectionId}) => [name, sectionId])),
+  );
+}
+
 // The runs of the imported file's chapters that are not sections, while a line
-// waits for one. A chapter that became a section meanwhile, as by an earlier
-// author's form, takes its lines.
+// waits for one.
 export function useMissingChapters(form, sections) {
+  // Only as the form opens: `sections` may still list what Undo is deleting.
   useEffect(() => {
-    const found = withSections(form.chapters, sections).filter(
-      chapter => chapter.sectionId,
-    );
-    form.fileUnder(
-      Object.fromEntries(found.map(({name, sectionId}) => [name, sectionId])),
-    );
-  }, [form, sections]);
+    if (form.missing_headings.length > 0) {
+      fileUnderExisting(form).catch(reportUnexpected);
+    }
+  }, [form]);
   return form.missing_headings.length > 0
     ? missingRuns(withSections(form.chapters, sections))
     : [];
