@@ -40,7 +40,9 @@ const Bar = observer(function ActiveBar({selection, query}) {
         <Button
           kind="link"
           title={t('notes.selectAll')}
-          onPress={async () => selection.start(await loadNoteIds(query))}
+          onPress={async () =>
+            selection.start(listed ?? (await loadNoteIds(query)))
+          }
         />
         <IconButton
           icon="more"
