@@ -7,17 +7,17 @@ import {accountRoutes} from './accounts/routes.js';
 import {createSignIns} from './accounts/sign_ins.js';
 import {billingRoutes} from './billing/routes.js';
 import {crashRoutes} from './crashes.js';
-import {readEpoch} from './db/epoch.js';
 import {errorReplier, replyToBrokenHttp} from './error_replies.js';
 import {ApiError} from './errors.js';
 import {fileRoutes} from './files/routes.js';
+import {healthRoutes} from './health.js';
 import {createRateLimits} from './rate_limits.js';
 import {syncRoutes} from './sync/routes.js';
 import {MINUTE} from './time.js';
 import {SECURITY_HEADERS, webAppRoutes} from './web_app.js';
 
 export async function buildApp(backend) {
-  const {config, db, log} = backend;
+  const {config, log} = backend;
   const replyWithError = errorReplier(log);
   const app = Fastify({
     bodyLimit: 64 * 1024,
@@ -49,11 +49,6 @@ export async function buildApp(backend) {
   });
   await app.register(helmet, SECURITY_HEADERS);
 
-  app.get('/health', async () => {
-    await readEpoch(db);
-    return {status: 'ok'};
-  });
-
   const signIns = await createSignIns(backend);
   const services = {
     backend,
@@ -63,6 +58,7 @@ export async function buildApp(backend) {
     providers: configuredProviders(config),
   };
   for (const routes of [
+    healthRoutes,
     accountRoutes,
     browserSignInRoutes,
     syncRoutes,

@@ -1,6 +1,7 @@
 import {existsSync} from 'node:fs';
 import {join, resolve} from 'node:path';
 import {Command} from 'commander';
+import {backUp} from './backup.js';
 import {readConfig} from './config.js';
 import {openDatabase} from './db/open.js';
 import {OperatorError} from './errors.js';
@@ -32,14 +33,18 @@ async function serve({billingLocal, webDir}) {
   }
 }
 
-async function operate(task) {
+function readExistingConfig() {
   const config = readConfig(process.env);
   if (!config.databaseUrl && !existsSync(config.databaseFile)) {
     throw new OperatorError(
       `There is no database in ${config.dataDir}. Set DATA_DIR or DATABASE_URL as the server has it.`,
     );
   }
-  const db = await openDatabase(config);
+  return config;
+}
+
+async function operate(task) {
+  const db = await openDatabase(readExistingConfig());
   try {
     console.log(await task(db));
   } finally {
@@ -73,8 +78,15 @@ export async function runCommandLine({manifest, webDir}) {
     .argument('<email>', 'its e-mail address')
     .action(email => operate(db => resetPassword(db, email)));
   program
+    .command('backup')
+    .description('copy the database and the files into a new folder')
+    .argument('<folder>', 'the folder to make')
+    .action(async folder =>
+      console.log(await backUp(readExistingConfig(), resolve(folder))),
+    );
+  program
     .command('after-restore')
-    .description('make devices sign in and send what a restored backup lacks')
+    .description('end all sign-ins, and make devices send their rows again')
     .action(() => operate(afterRestore));
 
   try {

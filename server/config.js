@@ -148,6 +148,8 @@ export function readConfig(environment) {
     host: env.HOST,
     dataDir,
     databaseFile: join(dataDir, 'backend.sqlite'),
+    filesDir: join(dataDir, 'files'),
+    secretFile: join(dataDir, 'secret'),
     databaseUrl: env.DATABASE_URL,
     tokenSecret: env.TOKEN_SECRET,
     trustProxy: env.TRUST_PROXY,

@@ -2,6 +2,9 @@ import * as z from 'zod';
 import {text} from '../src/rules/fields.js';
 import {LIMITS} from '../src/rules/limits.js';
 import {parseRequest} from './errors.js';
+import {DAY} from './time.js';
+
+const DAYS_KEPT = 90;
 
 const REPORT = z.strictObject({
   stack: text(1, LIMITS.crashStack),
@@ -18,3 +21,9 @@ export async function crashRoutes(app, {backend: {db, now}, limits}) {
     return reply.code(204).send();
   });
 }
+
+export const purgeOldCrashes = ({db, now}) =>
+  db
+    .deleteFrom('crashes')
+    .where('received_at', '<', now() - DAYS_KEPT * DAY)
+    .execute();

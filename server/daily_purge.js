@@ -1,3 +1,4 @@
+import {purgeOldCrashes} from './crashes.js';
 import {emptyLog} from './db/empty_log.js';
 import {forgetOldCursors} from './sync/cursors.js';
 import {purgeDeletedRows} from './sync/purge.js';
@@ -7,6 +8,7 @@ export async function runDailyPurge(backend) {
   for (const table of ['sign_ins', 'used_nonces', 'rate_counters']) {
     await db.deleteFrom(table).where('expires_at', '<=', now()).execute();
   }
+  await purgeOldCrashes(backend);
   await forgetOldCursors(backend);
   await purgeDeletedRows(backend);
   await emptyLog(backend);

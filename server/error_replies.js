@@ -7,9 +7,10 @@ const FRAMEWORK_CODES = {
   415: 'unsupported_media_type',
 };
 
-// Sockets, disks, SQLite, and PostgreSQL's classes 08, 53 and 57.
+// Sockets, disks, SQLite, and PostgreSQL's classes 08, 53 and 57 and its
+// read-only state.
 const OUTAGE_CODE =
-  /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|ENOSPC|SQLITE_(BUSY|FULL)|08|53|57)/;
+  /^(ECONN|ETIMEDOUT|EPIPE|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|ENOSPC|EDQUOT|EROFS|SQLITE_(BUSY|FULL|IOERR|READONLY)|08|25006|53|57)/;
 // pg gives its own connection errors no code.
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded)|not queryable$/;

@@ -1,6 +1,5 @@
 import {createHash, createHmac, randomBytes} from 'node:crypto';
 import {existsSync, readFileSync, renameSync, writeFileSync} from 'node:fs';
-import {join} from 'node:path';
 import {OperatorError} from './errors.js';
 
 export const randomToken = (bytes = 32) =>
@@ -12,8 +11,7 @@ export const sha256 = text => createHash('sha256').update(text).digest('hex');
 export const derive = (secret, purpose, text = '') =>
   createHmac('sha256', secret).update(`${purpose}:${text}`).digest('base64url');
 
-export function readOrMakeSecret(dataDir) {
-  const file = join(dataDir, 'secret');
+export function readOrMakeSecret(file) {
   if (!existsSync(file)) {
     writeFileSync(`${file}.new`, randomToken(), {mode: 0o600, flush: true});
     renameSync(`${file}.new`, file);

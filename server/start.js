@@ -1,7 +1,6 @@
-import {mkdirSync} from 'node:fs';
-import {join} from 'node:path';
 import {buildApp} from './app.js';
 import {runDailyPurge} from './daily_purge.js';
+import {prepareDataFolder} from './data_folder.js';
 import {openDatabase} from './db/open.js';
 import {describeFailure} from './error_replies.js';
 import {OperatorError} from './errors.js';
@@ -35,15 +34,15 @@ export async function startBackend({
   now = Date.now,
   scryptCost,
 }) {
-  mkdirSync(config.dataDir, {recursive: true, mode: 0o700});
+  prepareDataFolder(config, log);
   const backend = {
     config,
     webDir,
     log,
     now,
     scryptCost,
-    secret: config.tokenSecret ?? readOrMakeSecret(config.dataDir),
-    files: await openFileStore(join(config.dataDir, 'files')),
+    secret: config.tokenSecret ?? readOrMakeSecret(config.secretFile),
+    files: await openFileStore(config.filesDir),
     db: await openDatabase(config),
   };
   let app;

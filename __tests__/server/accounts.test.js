@@ -23,6 +23,7 @@ describe.each(DATABASES)('accounts on %s', database => {
         id: expect.stringMatching(/^[0-9a-f-]{36}$/),
         email: 'writer@example.com',
         hasPassword: true,
+        hadPremium: false,
         isPremium: false,
         premiumUntil: null,
         createdAt: expect.stringMatching(/^.{23}Z$/),

@@ -161,6 +161,19 @@ describe.each(DATABASES)('billing on %s', database => {
     await expectInvalid(playReceipt({productId: 'other'}));
   });
 
+  test('a sign-in tells premium that has ended from none at all', async () => {
+    const signIn = async () => (await backend.logIn(account)).user;
+    await verified(playReceipt({purchaseState: 4}));
+    expect(await signIn()).toMatchObject({isPremium: false, hadPremium: false});
+    for (const receipt of ['premium', 'expired', 'refunded']) {
+      await account.buy(receipt);
+      expect(await signIn()).toMatchObject({
+        isPremium: receipt === 'premium',
+        hadPremium: true,
+      });
+    }
+  });
+
   test('each local receipt replaces the last', async () => {
     await expectInvalid({store: 'local', receipt: 'gold'});
     expect((await account.buy('premium')).body).toEqual(ACTIVE);

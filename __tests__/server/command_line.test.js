@@ -25,7 +25,7 @@ async function expectRefusal(running, text) {
 test('has --version and --help', async () => {
   expect(await run(['--version'])).toEqual({code: 0, output: `${version}\n`});
   expect((await run(['--help'])).output).toMatch(
-    /grant-premium.*reset-password.*after-restore/s,
+    /grant-premium.*reset-password.*backup.*after-restore/s,
   );
 });
 

@@ -37,9 +37,28 @@ describe.each(DATABASES)('rate limits on %s', database => {
     expect((await logIn(email)).status).toBe(200);
   });
 
+  test('allows a client 30 failed logins, whichever addresses it tries', async () => {
+    const {email} = await backend.register();
+    const guesses = await Promise.all(
+      times(40, index => logIn(`writer${index}@example.com`, 'wrong')),
+    );
+    expect([countOf(401, guesses), countOf(429, guesses)]).toEqual([30, 10]);
+    expect(refusal(await logIn(email))).toBe('429 rate_limited');
+    backend.advance(15 * MINUTE);
+    expect((await logIn(email)).status).toBe(200);
+  });
+
+  test('does not lock out a network for one address that keeps trying', async () => {
+    const {email} = await backend.register();
+    for (let round = 0; round < 40; round++) {
+      await logIn('forgetful@example.com', 'wrong');
+    }
+    expect((await logIn(email)).status).toBe(200);
+  });
+
   test('does not count a login that succeeds', async () => {
     const {email} = await backend.register();
-    for (let round = 0; round < 15; round++) {
+    for (let round = 0; round < 35; round++) {
       expect((await logIn(email)).status).toBe(200);
     }
   });

@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {TEST_ENV} from './server.js';
 import {clientOf} from './server_client.js';
 
-const BIN = join(__dirname, '../../server/bin.js');
+export const BIN = join(__dirname, '../../server/bin.js');
 
 // Runs the command line. `exited` resolves to {code, output}.
 export function runBin(args, env) {

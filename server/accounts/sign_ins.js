@@ -1,6 +1,10 @@
 import {randomUUID, webcrypto} from 'node:crypto';
 import {SignJWT, jwtVerify} from 'jose';
-import {selectActivePurchases, summarizePremium} from '../billing/purchases.js';
+import {
+  everHadPremium,
+  selectActivePurchases,
+  summarizePremium,
+} from '../billing/purchases.js';
 import {ApiError} from '../errors.js';
 import {derive, randomToken, sha256} from '../secret.js';
 import {DAY, MINUTE, toSeconds, toTimestamp} from '../time.js';
@@ -54,7 +58,13 @@ export async function createSignIns(backend) {
       .setSubject(user.id)
       .setExpirationTime(toSeconds(now()) + ACCESS_SECONDS)
       .sign(key);
-    return {accessToken, refreshToken, expiresIn: ACCESS_SECONDS, user};
+    const hadPremium = await everHadPremium(backend, user.id);
+    return {
+      accessToken,
+      refreshToken,
+      expiresIn: ACCESS_SECONDS,
+      user: {...user, hadPremium},
+    };
   }
 
   const holds = hash => eb =>

@@ -64,8 +64,7 @@ export function describeState({state, ends_at}, time) {
   return ends_at === null || ends_at > time ? 'active' : 'expired';
 }
 
-// Asked on each request, so that expiry needs no job.
-export const selectActivePurchases = ({db, now, config}) =>
+const selectTransactions = ({db, config}) =>
   db
     .selectFrom('purchases')
     .innerJoin('store_transactions', join =>
@@ -74,12 +73,24 @@ export const selectActivePurchases = ({db, now, config}) =>
         .onRef('purchase_id', '=', 'purchases.id'),
     )
     .select(['user_id', 'ends_at'])
-    .where('state', '=', 'paid')
-    .where(eb => eb('ends_at', 'is', null).or('ends_at', '>', now()))
     // A copied development database unlocks nothing.
     .$if(!config.localBilling, query =>
       query.where('purchases.store', '!=', 'local'),
     );
+
+// Asked on each request, so that expiry needs no job.
+export const selectActivePurchases = backend =>
+  selectTransactions(backend)
+    .where('state', '=', 'paid')
+    .where(eb => eb('ends_at', 'is', null).or('ends_at', '>', backend.now()));
+
+// True also after it has expired or been refunded.
+export const everHadPremium = (backend, userId) =>
+  selectTransactions(backend)
+    .where('user_id', '=', userId)
+    .where('state', '!=', 'pending')
+    .executeTakeFirst()
+    .then(Boolean);
 
 export function summarizePremium(activePurchases) {
   const end = Math.max(

@@ -1,40 +1,14 @@
-import {setImmediate} from 'node:timers/promises';
-import Database from 'better-sqlite3';
-import {Kysely, Migrator, PostgresDialect, SqliteDialect} from 'kysely';
+import {
+  DEFAULT_MIGRATION_TABLE,
+  Kysely,
+  Migrator,
+  PostgresDialect,
+} from 'kysely';
 import pg from 'pg';
 import {OperatorError} from '../errors.js';
 import {SECOND} from '../time.js';
 import {MIGRATIONS} from './migrations.js';
-
-function sqliteDialect(file) {
-  const dialect = new SqliteDialect({
-    async database() {
-      const database = new Database(file);
-      database.pragma('journal_mode = WAL');
-      // An acknowledged row has left the device's queue, so it must be on disk.
-      database.pragma('synchronous = FULL');
-      database.pragma('secure_delete = ON');
-      // Ids are random, so in a large table one push rewrites hundreds of pages.
-      // A longer log, here 32 MB, copies each of them back less often.
-      database.pragma('wal_autocheckpoint = 8000');
-      return database;
-    },
-  });
-  // SQLite can roll a migration back, but Kysely does not ask it to.
-  const adapter = Object.create(dialect.createAdapter(), {
-    supportsTransactionalDdl: {value: true},
-  });
-  // Its calls are synchronous. Without a pause after each, connections that are
-  // open would keep the event loop from accepting new ones.
-  const driver = dialect.createDriver();
-  const release = driver.releaseConnection.bind(driver);
-  driver.releaseConnection = connection =>
-    setImmediate().then(() => release(connection));
-  return Object.assign(dialect, {
-    createAdapter: () => adapter,
-    createDriver: () => driver,
-  });
-}
+import {sqliteDialect} from './sqlite_dialect.js';
 
 function postgresDialect(connectionString) {
   const types = new pg.TypeOverrides();
@@ -50,6 +24,15 @@ function postgresDialect(connectionString) {
   return new PostgresDialect({pool});
 }
 
+// False if the list cannot be read, since that failure is then the one to tell.
+const hasUnknownMigration = db =>
+  db
+    .selectFrom(DEFAULT_MIGRATION_TABLE)
+    .select('name')
+    .where('name', 'not in', Object.keys(MIGRATIONS))
+    .executeTakeFirst()
+    .then(Boolean, () => false);
+
 export async function openDatabase({databaseUrl, databaseFile}) {
   const db = new Kysely({
     dialect: databaseUrl
@@ -59,10 +42,10 @@ export async function openDatabase({databaseUrl, databaseFile}) {
   const provider = {getMigrations: async () => MIGRATIONS};
   const {error} = await new Migrator({db, provider}).migrateToLatest();
   if (error) {
-    await db.destroy();
-    const cause = error.message.startsWith('corrupted migrations')
+    const cause = (await hasUnknownMigration(db))
       ? 'a newer release has upgraded it'
       : error.message || error.code;
+    await db.destroy();
     throw new OperatorError(
       `Cannot open the database at ${databaseUrl ? 'DATABASE_URL' : databaseFile}: ${cause}`,
     );
