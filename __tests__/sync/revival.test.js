@@ -6,6 +6,7 @@ import {deleteProject} from '../../src/db/projects';
 import {createReader, deleteReader} from '../../src/db/readers';
 import {addSections, deleteSection} from '../../src/db/sections';
 import {dismissConflicts, readRevivals} from '../../src/db/sync/conflicts';
+import {writeUnsaved} from '../../src/db/unsaved';
 import {tidyAtLaunch} from '../../src/sync/housekeeping';
 import {codedError} from '../../src/utils/errors';
 import {serverWithCalendar} from './calendar';
@@ -156,6 +157,18 @@ test('a purged project is restored from the copy of the device that worked on it
   expect(String(fresh.files.bytes.get(await fresh.fetchFile(fileId)))).toBe(
     'Dear writer',
   );
+});
+
+test('a purged project is kept for a form that has unsaved text in it', async () => {
+  const {a, b, parentId, projectId} = await share();
+  const route = {name: 'FeedbackForm', params: {projectId}};
+  await b.db.transaction(tx => writeUnsaved(tx, 'feedback', {route}));
+  await a.change(tx => deleteProject(tx, parentId));
+  await a.sync();
+  passDays(31);
+  await server.purge();
+  await syncInTurn(b, a);
+  expect(await shownNotes(a)).toEqual(['One', 'Two']);
 });
 
 test('a deletion that was purged before it was sent still yields to new work', async () => {

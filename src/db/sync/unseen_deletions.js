@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import {TYPED_FIELDS} from '../../rules/tables';
 import {createRevival} from '../core/revival';
+import {readProjectsOfUnsaved} from '../unsaved';
 import {readArrivals} from './arrivals';
 
 // One device deletes something while another works on it. Whichever syncs last
@@ -19,13 +20,22 @@ const typedIn = ([table, fields]) => `
     .map(field => `(q.base -> '${field}' IS NOT NULL AND t.${field} <> '')`)
     .join(' OR ')})`;
 
+// A form's unsaved text can wait for its Save, but not through a purge.
+async function readPurgedWithForms(tx) {
+  const ids = await readProjectsOfUnsaved(tx);
+  return (await readArrivals(tx, 'stub')).filter(({id}) => ids.includes(id));
+}
+
 const readUnsentWork = async tx => ({
   added: await tx.all(
     'SELECT "table", rowId AS id FROM syncQueue WHERE base IS NULL',
   ),
-  typed: await tx.all(
-    Object.entries(TYPED_FIELDS).map(typedIn).join(' UNION ALL '),
-  ),
+  typed: [
+    ...(await tx.all(
+      Object.entries(TYPED_FIELDS).map(typedIn).join(' UNION ALL '),
+    )),
+    ...(await readPurgedWithForms(tx)),
+  ],
 });
 
 const readPulledWork = async tx => ({
