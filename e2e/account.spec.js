@@ -85,6 +85,28 @@ test('a fourth project asks for premium, which asks for an account', async ({
   }
 });
 
+test('an account that has premium is not asked to pay on its way to a new project', async ({
+  page,
+  request,
+}) => {
+  const account = await createAccount(request, 'premium');
+  const purchases = [];
+  page.on(
+    'request',
+    call => call.url().endsWith('/billing/verify') && purchases.push(call),
+  );
+  await startWithoutAccount(page);
+  for (const title of ['One', 'Two', 'Three']) {
+    await createProject(page, title);
+  }
+  await tap(page, 'Create project');
+  await tap(page, 'Buy premium');
+  await submitSignIn(page, account.email);
+  await tap(page, 'Upload');
+  await expect(field(page, 'Title')).toBeVisible();
+  expect(purchases).toEqual([]);
+});
+
 test('signing in says what is wrong, and keeps what was typed', async ({
   page,
   request,
@@ -391,5 +413,5 @@ test('a first pull that fails, or is cut short, says so and why', async ({
   answer = route => route.continue();
   await tap(page, 'Try again');
   await expect(button(page, 'Poems')).toBeVisible();
-  await expect(text(page, /Only part of your work|Sync failed/)).toBeHidden();
+  await expect(text(page, /Only part of your work|Sync failed/)).toHaveCount(0);
 });

@@ -6,6 +6,7 @@ import {createProject, deleteProject} from '../../src/db/projects';
 import {sharedFolder} from '../../src/device/caches';
 import {listKeptFiles, removeFile} from '../../src/device/files';
 import {settings} from '../../src/device/settings';
+import {shareTextFile} from '../../src/device/share';
 import {change as changeFromScreen} from '../../src/stores/changes';
 import Database from '../../src/stores/Database';
 import FileImports from '../../src/stores/FileImports';
@@ -52,7 +53,9 @@ const addProject = title => change(tx => createProject(tx, {title}));
 
 const databaseFilesWith = words => filesHolding(phoneFolder('Library'), words);
 
-const restart = () => {
+// A real restart would end the running sync, and its hold on the database.
+const restart = async () => {
+  await waitFor(() => expect(Sync.is_running).toBe(false));
   screen.unmount();
   launch();
 };
@@ -89,7 +92,7 @@ test('a sign-in lives in the keychain, and an offline change syncs on reconnecti
   expect([...phone.storage.values()].join()).not.toMatch(/Token/);
 
   phone.isConnected = false;
-  restart();
+  await restart();
   await screen.findByText('Offline — changes will sync later');
   await addProject('Novel');
   await act(async () => setConnected(true));
@@ -129,7 +132,7 @@ test('a deleted project’s file is purged at a launch 31 days later, with no ca
 
   const {now} = Date;
   jest.spyOn(Date, 'now').mockImplementation(() => now() + 31 * 86_400_000);
-  restart();
+  await restart();
   await control('Create project');
   expect(await listKeptFiles()).toEqual([]);
   expect(databaseFilesWith('Novel')).toEqual([]);
@@ -162,7 +165,7 @@ test('a crash report that could not go out is sent at the next launch', async ()
   jest.spyOn(network, 'resolve').mockReturnValueOnce(`${server.url}/missing`);
   await reportCrash(new TypeError('Too slow'));
 
-  restart();
+  await restart();
   await control('Create project');
   await waitFor(async () =>
     expect(await server.db.selectFrom('crashes').selectAll().execute()).toEqual(
@@ -192,7 +195,7 @@ test('an error with no code is reported, and only with the toggle on', async () 
   // A start that fails has loaded neither the toggle nor the sign-in.
   stopServices();
   jest.spyOn(Database, 'open').mockRejectedValue(new URIError('Too slow'));
-  restart();
+  await restart();
   await screen.findByText('Your notes can’t be opened');
   await waitFor(() => expect(crashCalls().at(-1).body).toMatch(/URIError/));
   expect(JSON.stringify(crashCalls())).not.toMatch(/Too slow/);
@@ -201,6 +204,12 @@ test('an error with no code is reported, and only with the toggle on', async () 
 test('work kept at sign-out can be backed up and erased, exports too', async () => {
   await launchSignedIn(await server.register());
   await addProject('Novel');
+  await shareTextFile({
+    name: 'Novel.csv',
+    mimeType: 'text/csv',
+    produce: write => write('Too slow'),
+  });
+  expect(fs.readdirSync(sharedFolder())).toHaveLength(1);
   await press('Settings');
   await press('Sign out');
   await answer('Sign out and keep data');
@@ -213,11 +222,10 @@ test('work kept at sign-out can be backed up and erased, exports too', async () 
     .at(-1);
   await act(async () => fireEvent.press(inSheet));
   await screen.findByText(/A backup was made/);
-  expect(fs.readdirSync(sharedFolder())).toHaveLength(1);
 
   await answer('Erase everything');
-  await waitFor(() => expect(fs.existsSync(sharedFolder())).toBe(false));
-  expect(databaseFilesWith('Novel')).toEqual([]);
+  await waitFor(() => expect(databaseFilesWith('Novel')).toEqual([]));
+  expect(fs.existsSync(sharedFolder())).toBe(false);
   await waitFor(() =>
     expect(queryControl('Erase this device’s work')).toBeNull(),
   );

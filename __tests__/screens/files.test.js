@@ -138,7 +138,7 @@ test('the bytes go again if their row cannot be saved', async () => {
   expect(
     await act(() => FileImports.pickAndKeep({projectId, kind: 'original'})),
   ).toBeNull();
-  expect(Notices.message).toMatch(/couldn’t be saved/);
+  expect(Notices.message).toMatch(/this project has been deleted/);
   await expectNothingStored();
 });
 

@@ -30,8 +30,10 @@ const AccountData = types
       handOver: changeOwner(handOver),
       disown: changeOwner(disown),
       async erase(userId) {
+        // First, so that a failure here leaves the work whole.
+        await clearCachedFiles();
         await afterChanging(eraseDevice({db: Database.db, files}, userId));
-        await Promise.all([forgetProjectViews(), clearCachedFiles()]);
+        await forgetProjectViews();
       },
     };
   });

@@ -24,32 +24,26 @@ async function describeOtherCopy() {
   ];
 }
 
-function describeBackup(backup) {
-  if (!backup) {
-    return t('erase.backUpFirst');
-  }
-  return backup.leftOut > 0
-    ? t('erase.backedUpWithout', {count: backup.leftOut})
-    : t('erase.backedUp');
-}
-
 // Asks again after a backup, which a browser may still be downloading.
-export async function confirmErase(backup) {
+export async function confirmErase(isBackedUp = false) {
   const answer = await ask({
     title: t('erase.title'),
-    message: [...(await describeOtherCopy()), describeBackup(backup)]
+    message: [
+      ...(await describeOtherCopy()),
+      t(isBackedUp ? 'erase.backedUp' : 'erase.backUpFirst'),
+    ]
       .filter(Boolean)
       .join('\n\n'),
     choices: [
       {
         id: 'backUp',
         title: t('backup.make.action'),
-        kind: backup ? 'secondary' : 'primary',
+        kind: isBackedUp ? 'secondary' : 'primary',
       },
       {id: 'erase', title: t('erase.action'), kind: 'dangerLink'},
     ],
   });
   return answer === 'backUp'
-    ? confirmErase(await backUp())
+    ? confirmErase((await backUp()) !== null || isBackedUp)
     : answer === 'erase';
 }

@@ -1,9 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {countHiddenNotes} from '../../db/note_list';
 import {t} from '../../locales/i18n';
+import {useHiddenCount} from '../../stores/use_cases/notes';
 import {useUnsavedRoutes} from '../../stores/use_cases/unsaved';
-import {useRead} from '../../stores/use_read';
 import Banner from '../common/banner';
 import Button from '../common/button';
 
@@ -27,8 +26,7 @@ export function UnsavedForms({projectId}) {
 
 export const HiddenNotes = observer(function Hidden({view}) {
   const sessionId = view.saved_session_id;
-  const count = useRead(
-    countHiddenNotes,
+  const count = useHiddenCount(
     {...view.filtered, search: view.search, sessionId},
     {enabled: sessionId !== null},
   );
