@@ -325,11 +325,15 @@ test('no tag’s name breaks inside a word on the map, and a tag named Untagged 
   await page.setViewportSize({width: 320, height: 700});
   await startInProject(page);
   await tap(page, 'Sections & drafts');
-  await addChapters(page, 2);
+  await addChapters(page, 3);
   await tap(page, 'Back');
   await addFeedback(page, {
     reader: 'Reader A',
-    notes: [{summary: 'Thin', tags, section: 'Chapter 1'}, 'A stray thought'],
+    notes: [
+      {summary: 'Thin', tags: [tags[0], tags[1]], section: 'Chapter 1'},
+      {summary: 'No rules', tags: [tags[2]], section: 'Chapter 2'},
+      'A stray thought',
+    ],
   });
   await tab(page, 'Agreement').click();
   await tab(page, 'By section').click();
@@ -347,11 +351,38 @@ test('no tag’s name breaks inside a word on the map, and a tag named Untagged 
       ),
     );
   await expect.poll(linesOfEachWord).toEqual([1, 1, 1, 1]);
+  // Columns differ in width, and the empty cells on either side keep theirs.
+  const edgeOf = async name =>
+    Math.round((await button(page, name).boundingBox()).x);
+  expect(await edgeOf('“Untagged” in Chapter 2')).toBe(
+    await edgeOf('“Untagged”'),
+  );
 
   await page.setViewportSize({width: 390, height: 1200});
   await tab(page, 'By tag').click();
   await expectNames(button(page, /Untagged/), [
     '“Untagged”, 1 of 1 reader, 100%, 1 note, 1 open',
     'Untagged, 1 of 1 reader, 100%, 1 note, 1 open',
+  ]);
+});
+
+test('a parent whose notes are all in subprojects points to Include subprojects', async ({
+  page,
+}) => {
+  await startInProject(page);
+  await tab(page, 'Subprojects').click();
+  await tap(page, 'Create subproject');
+  await field(page, 'Title').fill('Book two');
+  await tap(page, 'Save');
+  await tap(page, 'Book two');
+  await addFeedback(page, {
+    reader: 'Reader A',
+    notes: [{summary: 'Slow', tags: ['pacing']}],
+  });
+  await tap(page, 'Back');
+  await tab(page, 'Agreement').click();
+  await tap(page, 'Include subprojects');
+  await expectNames(cards(page), [
+    'pacing, 1 of 1 reader, 100%, 1 note, 1 open',
   ]);
 });

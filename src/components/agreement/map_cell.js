@@ -35,7 +35,11 @@ export default memo(function MapCell({column, row, most, onOpen}) {
             ? `${label}, ${t('agreement.liked', {count: liked})}`
             : label
         }
-        style={[styles.cell, readers > 0 && {backgroundColor: heat[level]}]}
+        style={[
+          styles.cell,
+          styles.filling,
+          readers > 0 && {backgroundColor: heat[level]},
+        ]}
         onPress={() =>
           onOpen({tag: card.tag.id, section: row.section?.id ?? NONE})
         }>
@@ -69,12 +73,12 @@ export default memo(function MapCell({column, row, most, onOpen}) {
 const useStyles = themedStyles(colors => ({
   // The border is the gap between cells, and still part of the target.
   cell: {
-    flex: 1,
     borderWidth: 2,
     borderRadius: 9,
     borderColor: colors.page,
     backgroundColor: colors.strip,
   },
+  filling: {flex: 1},
   count: {textAlign: 'center'},
   left: {width: '44%'},
   over: {
