@@ -72,7 +72,8 @@ async function applyItems(trx, owner, items, {config, now}) {
   const records = await readColumns(trx, owner.id, ids, ['size', 'changed_at']);
   refuseIfHeavy(items, records);
 
-  const original = await readRows(trx, owner.id, ids);
+  const storedIds = [...records.values()].map(record => record.id);
+  const original = await readRows(trx, owner.id, storedIds);
   const held = new Map(
     [...original].map(([key, row]) => [
       key,
