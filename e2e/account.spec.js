@@ -31,6 +31,14 @@ const crash = (page, message) =>
     message,
   );
 
+async function startWithSyncedProject(page, request) {
+  const account = await createAccount(request, 'premium');
+  await startSignedIn(page, account);
+  await createProject(page, 'Novel');
+  await expect.poll(() => account.rows('projects')).toHaveLength(1);
+  return account;
+}
+
 async function signInFromSettings(page, {email}) {
   await tap(page, 'Sign in');
   await submitSignIn(page, email);
@@ -270,10 +278,7 @@ test('deleting the account keeps the work, and the other device asks for sign-in
   other,
   request,
 }) => {
-  const account = await createAccount(request, 'premium');
-  await startSignedIn(page, account);
-  await createProject(page, 'Novel');
-  await expect.poll(() => account.rows('projects')).toHaveLength(1);
+  const account = await startWithSyncedProject(page, request);
   await startSignedIn(other, account);
   await expect(button(other, 'Novel')).toBeVisible();
 
@@ -354,10 +359,7 @@ test('the end of premium is told, also by Erase and on a new device', async ({
   other,
   request,
 }) => {
-  const account = await createAccount(request, 'premium');
-  await startSignedIn(page, account);
-  await createProject(page, 'Novel');
-  await expect.poll(() => account.rows('projects')).toHaveLength(1);
+  const account = await startWithSyncedProject(page, request);
   await account.buy('expired');
   await returnToApp(page);
   const news = text(page, 'Premium has ended, so sync has stopped.');

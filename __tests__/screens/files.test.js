@@ -4,9 +4,11 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {readFiles} from '../../src/db/files';
 import {deleteProject} from '../../src/db/projects';
 import {setLocalPath} from '../../src/db/sync/transfers';
+import {listKeptFiles} from '../../src/device/files';
 import {LIMITS} from '../../src/rules/limits';
 import FileImports from '../../src/stores/FileImports';
 import Notices from '../../src/stores/Notices';
+import {backUp} from '../../src/stores/use_cases/backup';
 import {phone, phoneFolder} from '../doubles/phone';
 import {launchWithNote} from '../library/steps';
 import {answer, change, control, press, read, type} from '../support/app';
@@ -158,4 +160,17 @@ test('a file that cannot be opened says why', async () => {
   await press('Open file');
   await screen.findByText(/Only the file’s name came to this device/);
   expect(await control('Restore from file')).toBeOnTheScreen();
+});
+
+test('a file that a cloud restore left out comes back through Restore from file', async () => {
+  await importFromTab(LETTER);
+  await control('Open file');
+  await act(backUp);
+  phone.pick = phone.shared.pop();
+  fs.rmSync(phoneFolder('Documents', 'files'), {recursive: true});
+
+  await press('Open file');
+  await answer('Restore from file');
+  await waitFor(async () => expect(await listKeptFiles()).toHaveLength(1));
+  await openAndView('Open file');
 });
