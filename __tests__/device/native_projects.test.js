@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import snakeCase from 'lodash/snakeCase';
 import app from '../../app.json';
 import {devDependencies, version} from '../../package.json';
+import {MENU_SYMBOLS} from '../../src/components/cells/menu_symbols';
 
 const APP_ID = 'app.writerfeedback.organizer';
 
@@ -86,6 +88,15 @@ describe('the Android project', () => {
     expect(findAll(config, /"([\d.]+)-[\d.]+",/g)).toContain(kotlin);
   });
 
+  test('has a drawable for each icon that a menu has on iOS, and no other', () => {
+    const drawn = fs
+      .readdirSync(path.join(__dirname, '../..', main, 'res/drawable'))
+      .filter(name => name.startsWith('menu_'));
+    expect(drawn).toEqual(
+      Object.keys(MENU_SYMBOLS).map(icon => `menu_${snakeCase(icon)}.xml`),
+    );
+  });
+
   test('signs only debug builds with the debug key', () => {
     expect(findAll(gradle, /(\w+) \{[^{}]*signingConfigs\.debug/g)).toEqual([
       'debug',
@@ -140,11 +151,11 @@ describe('the iOS project', () => {
   });
 
   test('makes no exception in a way that only iOS 18 and later can load', () => {
-    expect(
-      read(
-        'node_modules/react-native-nitro-modules/ios/utils/RuntimeError.hpp',
-      ),
-    ).not.toContain('std::make_exception_ptr(');
+    for (const header of ['ios/utils/RuntimeError', 'cpp/core/Promise']) {
+      expect(
+        read(`node_modules/react-native-nitro-modules/${header}.hpp`),
+      ).not.toContain('std::make_exception_ptr(');
+    }
   });
 
   test('ships a privacy manifest with a reason for each API, and no tracking', () => {

@@ -1,0 +1,21 @@
+// The SF Symbol for each icon of a long-press menu. All are in iOS 15.
+export const MENU_SYMBOLS = {
+  archive: 'archivebox',
+  declined: 'slash.circle',
+  delete: 'trash',
+  edit: 'pencil',
+  flag: 'flag',
+  insert: 'text.badge.plus',
+  merge: 'arrow.triangle.merge',
+  moveDown: 'arrow.down',
+  moveTo: 'arrow.up.arrow.down',
+  moveUp: 'arrow.up',
+  open: 'circle',
+  palette: 'paintpalette',
+  praise: 'heart',
+  priority: 'exclamationmark.circle',
+  section: 'list.number',
+  select: 'checklist',
+  star: 'star',
+  tag: 'tag',
+};
