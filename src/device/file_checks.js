@@ -24,10 +24,12 @@ export function checkDownloadedSize(received, expected) {
 export const downloadDeadlineMs = sizeBytes =>
   60_000 + Math.ceil(sizeBytes / SLOWEST_BYTES_PER_MS);
 
-// How Android, iOS and browsers each say that there is no room.
-const isOutOfRoom = ({code, message, name}) =>
+// How Android, iOS (for a copy, then for an append) and browsers each say that
+// there is no room.
+const isOutOfRoom = ({code, message, name, userInfo}) =>
   /ENOSPC/.test(message) ||
   code === 'ENSCOCOAERRORDOMAIN640' ||
+  /No space left/.test(userInfo?.ExceptionReason) ||
   name === 'QuotaExceededError';
 
 // Gives a platform's error one of the app's codes, and keeps those it has.

@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef} from 'react';
+import {useEffect, useImperativeHandle, useRef} from 'react';
 import {Platform, TextInput} from 'react-native';
 import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
@@ -38,11 +38,20 @@ export default function Input({
   const colors = useColors();
   const input = useRef();
   const cursor = useRef();
+  const typed = useRef();
   useImperativeHandle(ref, () => input.current, []);
   useReveal(input, onRevealed);
   useLongPaste(input, change);
 
+  // iOS does not say where the cursor went when the app replaced the text.
+  useEffect(() => {
+    if (props.value !== typed.current) {
+      cursor.current = undefined;
+    }
+  }, [props.value]);
+
   function change(text) {
+    typed.current = text;
     if (MARK_PILE.test(text) && !MARK_PILE.test(props.value)) {
       Notices.showFailure(t('failure.piled_marks'));
     } else {

@@ -1,16 +1,30 @@
 import uniqueId from 'lodash/uniqueId';
+import {useEffect} from 'react';
 import {Keyboard, Platform} from 'react-native';
-import {SheetManager} from 'react-native-actions-sheet';
+import {SheetManager, SheetProvider} from 'react-native-actions-sheet';
 import {rootNavigator} from '../../stores/root_navigator';
 
 // iOS refuses to present anything until the sheet's modal has gone.
 const IOS_DISMISSAL_MS = 80;
 
+// Nor while a modal screen slides in, and a sheet that it refuses never shows.
+const IOS_PRESENTATION_MS = 700;
+let modalShownAt = 0;
+
 // A second tap before the sheet covers its button would act on one answer twice.
 const DOUBLE_TAP_MS = 500;
 let openedAt = 0;
 
-// iOS shows a sheet over a modal only from the provider inside that modal.
+const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+// iOS shows a sheet over a modal only from a provider inside that modal.
+export function SheetsOfModal({route}) {
+  useEffect(() => {
+    modalShownAt = Date.now();
+  }, []);
+  return <SheetProvider context={route.key} />;
+}
+
 const sheetContext = () =>
   Platform.OS === 'ios' && rootNavigator.getCurrentOptions()?.presentation
     ? rootNavigator.getCurrentRoute().key
@@ -23,13 +37,17 @@ export async function presentSheet(id, props) {
   }
   openedAt = Date.now();
   Keyboard.dismiss();
+  const slidesFor = modalShownAt + IOS_PRESENTATION_MS - openedAt;
+  if (Platform.OS === 'ios' && slidesFor > 0) {
+    await pause(slidesFor);
+  }
   const closed = await SheetManager.show(id, {
     context: sheetContext(),
     payload: {key: uniqueId(), props},
   });
   openedAt = 0;
   if (Platform.OS === 'ios') {
-    await new Promise(resolve => setTimeout(resolve, IOS_DISMISSAL_MS));
+    await pause(IOS_DISMISSAL_MS);
   }
   return closed?.answer;
 }

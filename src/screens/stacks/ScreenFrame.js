@@ -2,11 +2,11 @@ import {useHeaderHeight} from '@react-navigation/elements';
 import {useIsFocused} from '@react-navigation/native';
 import {ErrorBoundary} from 'react-error-boundary';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
-import {SheetProvider} from 'react-native-actions-sheet';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import SyncBanners from '../../components/account/sync_banners';
 import InertWhileCovered from '../../components/common/inert';
 import NoticeBar from '../../components/common/notice_bar';
+import {SheetsOfModal} from '../../components/sheets/prompts';
 import {reportCrash} from '../../stores/services';
 import Crashed from '../startup/Crashed';
 
@@ -41,8 +41,7 @@ export default function ScreenFrame({route, options, children}) {
           {!hasTabs && <NoticesWhileFocused />}
         </KeyboardAvoidingView>
       </SafeAreaView>
-      {/* iOS shows a sheet over a modal only from inside it. */}
-      {presentation && <SheetProvider context={route.key} />}
+      {presentation && <SheetsOfModal route={route} />}
     </InertWhileCovered>
   );
 }
