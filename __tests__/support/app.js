@@ -32,7 +32,12 @@ export async function press(name, role) {
   const target = await control(name, role);
   await act(async () => {
     if (role === 'switch') {
-      fireEvent(target, 'valueChange', !target.props.value);
+      // Android's switch calls its value `on`.
+      fireEvent(
+        target,
+        'valueChange',
+        !(target.props.value ?? target.props.on),
+      );
     } else {
       fireEvent.press(target);
     }

@@ -17,7 +17,11 @@ export default function SwitchRow({isOn, onChange, ...texts}) {
         onPress={() => onChange(!isOn)}
       />
       <Switch
-        aria-label={[texts.title, texts.detail].filter(Boolean).join(', ')}
+        accessible
+        // A phone's switch ignores `aria-label`.
+        accessibilityLabel={[texts.title, texts.detail]
+          .filter(Boolean)
+          .join(', ')}
         value={isOn}
         onValueChange={onChange}
         trackColor={{false: colors.outline, true: colors.accent}}
@@ -30,4 +34,7 @@ export default function SwitchRow({isOn, onChange, ...texts}) {
   );
 }
 
-const styles = StyleSheet.create({control: {marginLeft: 12}});
+// iOS would put it at the top of the row.
+const styles = StyleSheet.create({
+  control: {alignSelf: 'center', marginLeft: 12},
+});
