@@ -10,10 +10,9 @@ import {
 import ProjectDescription from '../../components/projects/project_description';
 import ProjectHeader from '../../components/projects/project_header';
 import {tabBarWithNotices, tabOptions} from '../../components/tabs/tab_bar';
-import {readCatalog} from '../../db/catalog';
 import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
-import {useRead} from '../../stores/use_read';
+import {useCatalog} from '../../stores/use_cases/catalog';
 import {useColors} from '../../theme/theme';
 import Agreement from '../agreement/Agreement';
 import Files from '../files/Files';
@@ -59,7 +58,7 @@ const TabScreens = memo(function Screens({view}) {
 export default observer(function ProjectTabs({route}) {
   const {projectId} = route.params;
   const view = viewOf(projectId);
-  const project = useRead(readCatalog, view.scope)?.project;
+  const project = useCatalog(view.scope)?.project;
 
   return project === null ? (
     <EmptyState
