@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {ownName} from '../../utils/entry_name';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
@@ -6,7 +7,7 @@ import Row from '../cells/row';
 import {fileActions} from './file_actions';
 import {describeFile, shortName} from './file_text';
 
-export default function FileRow({file}) {
+export default memo(function FileRow({file}) {
   const navigation = useNavigation();
   const {id: fileId, projectId} = file;
   const name = ownName(file);
@@ -22,4 +23,4 @@ export default function FileRow({file}) {
       </Row>
     </ActionRow>
   );
-}
+});

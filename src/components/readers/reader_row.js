@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {t} from '../../locales/i18n';
 import {ownName} from '../../utils/entry_name';
 import ActionRow from '../cells/action_row';
@@ -8,7 +9,7 @@ import Row from '../cells/row';
 import {askAndDeleteReader} from './reader_deletion';
 import {askAndMergeReader} from './reader_merging';
 
-export default function ReaderRow({projectId, reader, canMerge}) {
+export default memo(function ReaderRow({projectId, reader, canMerge}) {
   const navigation = useNavigation();
   const {id: readerId, email, phone, notes, isInProject} = reader;
   const name = ownName(reader);
@@ -34,4 +35,4 @@ export default function ReaderRow({projectId, reader, canMerge}) {
       </Row>
     </ActionRow>
   );
-}
+});

@@ -11,7 +11,8 @@ const PRAGMAS = [
   'synchronous = FULL',
   // Otherwise erased text stays in the file's free pages.
   'secure_delete = ON',
-  'cache_size = -8000',
+  // A search reads every note, and 20,000 of them take 9 MB.
+  'cache_size = -16000',
   'temp_store = MEMORY',
 ];
 
