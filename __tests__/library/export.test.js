@@ -103,6 +103,17 @@ test('a row holds every field, and a dead reference is empty', async () => {
   expect(await exported(novel)).toMatchObject([{File: '', Reader: ''}]);
 });
 
+test('names are as stored, also where two sections share one', async () => {
+  const novel = await openNovel({sections: ['One', 'Two']});
+  await novel.add('Reader A', [{summary: 'Slow', section: 'Two'}]);
+  await novel.run(tx =>
+    patchRows(tx, 'sections', [novel.ids.Two], {name: 'One'}),
+  );
+  expect(parse(await novel.read(readProjectCsv))).toMatchObject([
+    {Section: 'One'},
+  ]);
+});
+
 test('praise, a decision and a tag’s fix are in the last columns', async () => {
   const novel = await openNovel();
   await novel.add(null, [{tags: ['pacing', 'voice']}, {praise: true}]);

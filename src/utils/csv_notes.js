@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import {ownName} from './entry_name';
 
 // Without it Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -31,9 +30,9 @@ const fixesOf = tags =>
 // New columns go at the end, since people's sheets refer to them by place.
 const COLUMNS = {
   Project: note => note.projectTitle,
-  Section: note => note.section && ownName(note.section),
-  Draft: note => note.draft && ownName(note.draft),
-  Reader: note => note.reader && ownName(note.reader),
+  Section: note => note.section?.name,
+  Draft: note => note.draft?.name,
+  Reader: note => note.reader?.name,
   Summary: note => note.summary,
   Comment: note => note.comment,
   Tags: note => listOf(note.tags.map(tag => tag.name)),
