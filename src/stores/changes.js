@@ -57,4 +57,18 @@ export const change = (job, {undo} = {}) =>
     return done;
   });
 
+// Takes back these results of `change`, the last first.
+export const undoAll = changes =>
+  reportingFailure(async () => {
+    for (const done of [...changes].reverse()) {
+      await done.undo();
+    }
+  });
+
+// One Undo for several changes that were made one after another.
+export function offerUndoOfAll(message, changes) {
+  latest = {undo: () => undoAll(changes)};
+  offerUndo(message, latest);
+}
+
 export const readOnce = (read, args) => Database.db.read(tx => read(tx, args));

@@ -7,19 +7,17 @@ import {entryName} from '../../utils/entry_name';
 import LinkRow from '../cells/link_row';
 import AppText from '../common/app_text';
 import Segments from '../common/segments';
-import {pickEntry} from '../sheets/pickers';
+import {pickAndSave} from '../sheets/pickers';
 import WordOffer from '../word/word_offer';
 import {formatSize, whenAdded} from './file_text';
 import OpenFileButton from './open_file_button';
 
 // The top of a file's screen. Each choice is saved by its tap.
 export default function FileProperties({file}) {
-  async function pick(facet) {
-    const id = await pickEntry(facet, file.projectId, file[facet]?.id ?? null);
-    if (id !== undefined) {
-      await setFileFields(file.id, {[`${facet}Id`]: id});
-    }
-  }
+  const pick = facet =>
+    pickAndSave(facet, file.projectId, file[facet]?.id ?? null, id =>
+      setFileFields(file.id, {[`${facet}Id`]: id}),
+    );
 
   return (
     <View style={styles.column}>

@@ -3,6 +3,7 @@ import {sectionFinder} from '../../intake/paste/section_finder';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS, PRIORITIES} from '../../rules/tables';
+import {offerUndoOfAll, undoAll} from '../../stores/changes';
 import {loadCatalog} from '../../stores/use_cases/catalog';
 import {addEntry} from '../../stores/use_cases/outline';
 import {loadReaders} from '../../stores/use_cases/readers';
@@ -50,9 +51,10 @@ export const nameIn = (catalog, facet, id) =>
     catalog[facet].find(entry => entry.id === id),
   );
 
-// Picks a section, draft or reader, or adds one on the spot. Resolves to its id,
-// to null for none, and to undefined if the user backs out.
-export async function pickEntry(facet, projectId, chosenId) {
+// Asks for a section, draft or reader, which can be added on the spot. Resolves to
+// `{id, addition}`, where `id` is null for none, or to null if the user backs out.
+// An `addition` has what `change` gave, as `done`, and a `message` for Undo.
+async function askForEntry(facet, projectId, chosenId) {
   const {table, field} = NAME_FIELDS[facet];
   const isReader = facet === 'reader';
   const entries = (await loadCatalog({projectId}))[facet];
@@ -60,6 +62,14 @@ export async function pickEntry(facet, projectId, chosenId) {
     isReader && entries.some(entry => entry.hasNamesake)
       ? (await loadReaders(projectId)).map(readerOption)
       : entries.map(optionFor);
+  let addition = null;
+
+  async function onAdd(name) {
+    const done = await addEntry(facet, projectId, name);
+    addition = done && {done, message: t('outline.added', {count: 1, name})};
+    return done;
+  }
+
   const id = await choose({
     title: t(`picker.choose.${facet}`),
     options: [...options, {id: NONE, title: t(`none.${facet}`)}],
@@ -68,17 +78,45 @@ export async function pickEntry(facet, projectId, chosenId) {
     adding: {
       problemOf: name => fieldProblem(table, field, name),
       label: t(`picker.find.${facet}`),
-      onAdd: name => addEntry(facet, projectId, name),
+      onAdd,
     },
   });
-  if (id === NONE) {
+  if (id === undefined) {
     return null;
   }
-  if (facet === 'draft' && id && !entries.some(entry => entry.id === id)) {
-    await offerAsCurrent(projectId, id);
+  // Make current has an Undo of its own, as it does in the list of drafts.
+  if (facet === 'draft' && addition && (await offerAsCurrent(projectId, id))) {
+    addition = null;
   }
-  return id;
+  return {id: id === NONE ? null : id, addition};
 }
+
+// Stores the pick with `save(id)`. Both resolve as `change` does.
+export async function pickAndSave(facet, projectId, chosenId, save) {
+  const picked = await askForEntry(facet, projectId, chosenId);
+  const done = picked && (await save(picked.id));
+  if (done && picked.addition) {
+    offerUndoOfAll(picked.addition.message, [picked.addition.done, done]);
+  }
+  return done;
+}
+
+// Puts the pick into a feedback form with `edit(id)`.
+export async function pickForForm(form, facet, chosenId, edit) {
+  const picked = await askForEntry(facet, form.projectId, chosenId);
+  if (picked?.addition) {
+    const {message, done} = picked.addition;
+    form.undoably(
+      message,
+      () => edit(picked.id),
+      () => undoAll([done]),
+    );
+  } else if (picked) {
+    edit(picked.id);
+  }
+}
+
+export const pickEntry = async (...args) => (await askForEntry(...args))?.id;
 
 export const priorityOptions = () =>
   PRIORITIES.map(id => ({id, title: t(`priority.${id}`)}));

@@ -47,14 +47,10 @@ const ADD = {
 export const useOutline = (projectId, facet) =>
   useRead(readOutline, {projectId, facet});
 
-// Adds a section, draft or reader for a form to refer to, so it offers no Undo.
-// The result is its id.
+// Adds a section, draft or reader. The result is its id. Undo is left to the
+// picker, which also takes back what the entry was picked for.
 export const addEntry = (facet, projectId, name) =>
   change(tx => ADD[facet](tx, projectId, name));
-
-// Likewise for several sections, at `index` or last. The result is their ids.
-export const addMissingSections = (projectId, names, index) =>
-  change(tx => addSections(tx, projectId, names, index));
 
 // Each addition is `{name, index}`, and goes before the section now at `index`.
 export const placeSections = (projectId, additions) =>
