@@ -172,7 +172,7 @@ test('two rounds with praise, disagreement and silent readers', async ({
       'prose, 1 of 6 liked it, 1 note',
     ]);
     await expect(card(page, 'pacing')).toContainText(
-      'Readers disagree on “Chapter 1”“Too slow to start”Reader D, Reader EIn “Chapter 1”',
+      '“Too slow to start”Reader D, Reader EIn “Chapter 1”Readers disagree on “Chapter 1”',
     );
     await expect(page.getByRole('heading', {name: 'What works'})).toBeVisible();
   });
@@ -234,10 +234,10 @@ test('two rounds with praise, disagreement and silent readers', async ({
     await expectNames(verdicts(page), [
       'names, 3 of 6 to 1 of 4, Still raised',
       'pacing, 2 of 6 to 0 of 4, Not raised again',
+      'ending, 1 of 6 to 0 of 4, Now praised',
       'setting, 1 of 6 to 0 of 4, Not raised again',
       'twist, 1 of 6 to 0 of 4, Not raised again',
       'typos, 1 of 6 to 0 of 4, Not raised again',
-      'ending, 1 of 6 to 0 of 4, Now praised',
     ]);
     const isGreen = async tag =>
       (await colorOf(row(page, tag).getByText(/^(Not|Now) /))) === GREEN;

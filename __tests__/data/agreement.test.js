@@ -61,6 +61,7 @@ test('no reader, a deleted reader and lost feedback are one unknown reader', asy
 
 test.each([
   ['A', 'In “A”'],
+  ['A A ', '2 of them in “A”'],
   ['A B', 'In “A” and “B”'],
   ['A B C', 'Across 3 sections'],
   ['AAAB B', 'Most in “B”'],
@@ -75,7 +76,7 @@ test.each([
     );
   }
   const {cards, rows} = await novel.read(readAgreement);
-  expect(whereText(placesOf(cards[0], rows))).toBe(expected);
+  expect(whereText(placesOf(cards[0], rows), cards[0].readers)).toBe(expected);
 });
 
 test('the status filter neither moves a tag to What works nor finishes it', async () => {

@@ -7,14 +7,15 @@ import {readCatalog} from './catalog';
 import {readCoverage, readRespondents} from './coverage';
 import {countInScope, readersOf, readTaggedNotes, tally} from './tally';
 
-// In the order shown: what still needs work comes first.
-const VERDICTS = [
-  'still_raised',
-  'new',
-  'not_reread',
-  'not_raised_again',
-  'now_praised',
-];
+// What still needs work comes first. The last two share a place, so that praise
+// for a large problem is not buried under silence about small ones.
+const VERDICT_ORDER = {
+  still_raised: 0,
+  new: 1,
+  not_reread: 2,
+  not_raised_again: 3,
+  now_praised: 3,
+};
 
 async function draftsWithFeedback(tx, drafts) {
   const read = [];
@@ -180,11 +181,7 @@ export async function readComparison(tx, {draftIds = [], ...view}) {
     untagged: untagged.problems + untagged.praise,
     rows: orderBy(
       rows,
-      [
-        row => VERDICTS.indexOf(row.verdict),
-        'later.readers',
-        'earlier.readers',
-      ],
+      [row => VERDICT_ORDER[row.verdict], 'later.readers', 'earlier.readers'],
       ['asc', 'desc', 'desc'],
     ),
   };

@@ -25,9 +25,10 @@ export const placesOf = (card, rows) =>
     }))
     .filter(({section, readers}) => section && readers > 0);
 
-function whereKey([most, next, third]) {
+function whereKey([most, next, third], readers) {
   if (!next) {
-    return 'only';
+    // The other readers' notes are in no section.
+    return most < readers ? 'some' : 'only';
   }
   if (next > third) {
     return 'mostBoth';
@@ -39,12 +40,17 @@ function whereKey([most, next, third]) {
 }
 
 // Names the one or two sections that stand out, if any do.
-export function whereText(places) {
+export function whereText(places, readers) {
   const [first, second] = places
     .slice(0, 2)
     .map(({section}) => quoted(entryName('section', section)));
-  const key = whereKey(places.map(place => place.readers));
-  return t(`agreement.where.${key}`, {first, second, sections: places.length});
+  const counts = places.map(place => place.readers);
+  return t(`agreement.where.${whereKey(counts, readers)}`, {
+    first,
+    second,
+    readers: counts[0],
+    sections: places.length,
+  });
 }
 
 // Says where, since that is often not where the tag is raised most.

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {NONE} from '../../rules/filters';
+import {hasFilters, NO_FILTERS, NONE} from '../../rules/filters';
 import {useComparison} from '../../stores/use_cases/agreement';
 import {entryName} from '../../utils/entry_name';
 import LinkRow from '../cells/link_row';
@@ -18,6 +18,9 @@ import ComparisonRow from './comparison_row';
 import {useOpenNotes} from './use_open_notes';
 
 const keyOf = row => row.tag.id;
+
+const ignoresFilters = ({draft, status, priority, flagged}) =>
+  hasFilters({...NO_FILTERS, draft, status, priority, flagged});
 
 export default observer(function DraftComparison({view}) {
   const navigation = useNavigation();
@@ -68,6 +71,7 @@ export default observer(function DraftComparison({view}) {
       </View>
       <AppText type="small" tone="muted" style={styles.scope}>
         {t('comparison.scope')}
+        {ignoresFilters(view.filters) && ` ${t('comparison.ignored')}`}
         {view.with_subprojects && ` ${t('comparison.ownOnly')}`}
       </AppText>
       {untagged > 0 && (

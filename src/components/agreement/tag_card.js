@@ -28,13 +28,9 @@ function Evidence({card, agreement: {rows, silent, sectionsChosen}}) {
   const styles = useStyles();
   const {tag, quote, isHigh, raisers, likers} = card;
   const places = placesOf(card, rows);
+  const readers = raisers.length > 0 ? raisers : likers;
   return (
     <>
-      {card.disputed.length > 0 && (
-        <Fact icon="disagree" type="label" tone="text" numberOfLines={2}>
-          {disputeText(card, rows)}
-        </Fact>
-      )}
       <AppText
         tone={card.isFinished ? 'muted' : 'text'}
         numberOfLines={tag.fix ? 1 : 2}
@@ -47,15 +43,20 @@ function Evidence({card, agreement: {rows, silent, sectionsChosen}}) {
         {quoted(quote)}
       </AppText>
       <Fact icon="readers" numberOfLines={2}>
-        {someNames('reader', raisers.length > 0 ? raisers : likers, MOST_NAMES)}
+        {someNames('reader', readers, MOST_NAMES)}
       </Fact>
       {places.length > 0 && sectionsChosen !== 1 && (
         <Fact icon="location" numberOfLines={2}>
-          {whereText(places)}
+          {whereText(places, readers.length)}
         </Fact>
       )}
       {sectionsChosen > 0 && silent > 0 && (
         <Fact icon="project">{t('agreement.silent', {count: silent})}</Fact>
+      )}
+      {card.disputed.length > 0 && (
+        <Fact icon="disagree" type="label" tone="text" numberOfLines={2}>
+          {disputeText(card, rows)}
+        </Fact>
       )}
       {Boolean(tag.fix) && (
         <Fact icon="fix" type="label" tone="text" numberOfLines={2}>
