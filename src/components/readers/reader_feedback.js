@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
@@ -15,9 +16,11 @@ const OPENING_LINES = 6;
 const OPENING_LENGTH = 240;
 
 const openingOf = text =>
-  Array.from(text.slice(0, 2 * OPENING_LENGTH))
-    .slice(0, OPENING_LENGTH)
-    .join('')
+  truncate(text.slice(0, 4 * OPENING_LENGTH), {
+    length: OPENING_LENGTH,
+    separator: ' ',
+    omission: '',
+  })
     .split('\n', OPENING_LINES)
     .join('\n');
 

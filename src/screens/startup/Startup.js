@@ -38,7 +38,7 @@ export default function Startup({children}) {
   if (state === 'opening') {
     return (
       <ActivityIndicator
-        aria-label={t('startup.opening')}
+        accessibilityLabel={t('startup.opening')}
         color={colors.accent}
         style={styles.fill}
       />
