@@ -8,7 +8,7 @@ import {
 } from '../../stores/use_cases/notes';
 import {loadTags} from '../../stores/use_cases/tags';
 import {tagNamesIn, typedTagsProblem} from '../../utils/tag_names';
-import {pickEntry, pickPriority} from '../sheets/pickers';
+import {pickAndSave, pickPriority} from '../sheets/pickers';
 import {choose} from '../sheets/prompts';
 import {tagOption} from '../tags/tag_actions';
 
@@ -40,7 +40,8 @@ export async function askSection(ids, chosen) {
   if (others.length > 0) {
     return Notices.showFailure(t('notes.mixedProjects'));
   }
-  const sectionId =
-    projectId && (await pickEntry('section', projectId, chosen));
-  return sectionId === undefined ? undefined : moveToSection(ids, sectionId);
+  return (
+    projectId &&
+    pickAndSave('section', projectId, chosen, id => moveToSection(ids, id))
+  );
 }

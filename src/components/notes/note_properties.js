@@ -15,7 +15,7 @@ import SwitchRow from '../cells/switch_row';
 import AppText from '../common/app_text';
 import Segments from '../common/segments';
 import FileLinkRow from '../files/file_link_row';
-import {nameIn, pickEntry, priorityOptions} from '../sheets/pickers';
+import {nameIn, pickAndSave, priorityOptions} from '../sheets/pickers';
 
 const PLACES = ['section', 'draft', 'reader'];
 
@@ -27,14 +27,13 @@ export default function NoteProperties({note, catalog}) {
   const ids = [note.id];
   const isPraise = note.state === 'praise';
 
-  async function move(facet) {
+  function move(facet) {
     const field = `${facet}Id`;
-    const id = await pickEntry(facet, note.projectId, note[field]);
-    if (id !== undefined) {
-      await (facet === 'section'
+    return pickAndSave(facet, note.projectId, note[field], id =>
+      facet === 'section'
         ? moveToSection(ids, id)
-        : reassign(note.id, field, id));
-    }
+        : reassign(note.id, field, id),
+    );
   }
 
   return (

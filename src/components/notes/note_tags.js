@@ -29,6 +29,7 @@ export default observer(function NoteTags({note, form}) {
         suggester={suggester}
         label={t('tags.suggested')}
         text={form.textOf('summary')}
+        sectionId={note.sectionId}
         chosen={note.tags}
         onChange={(name, isOn) =>
           isOn

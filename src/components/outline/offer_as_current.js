@@ -16,7 +16,5 @@ export async function offerAsCurrent(projectId, draftId) {
       closeTitle: t('outline.notNow'),
       kind: 'primary',
     }));
-  if (isWanted) {
-    await setCurrentDraft(draft);
-  }
+  return isWanted && setCurrentDraft(draft);
 }
