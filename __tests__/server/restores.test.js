@@ -1,3 +1,4 @@
+import {sql} from 'kysely';
 import times from 'lodash/times';
 import {DAY} from '../../server/time.js';
 import {DATABASES, backendFor} from '../support/server_cluster.js';
@@ -31,19 +32,41 @@ describe.each(DATABASES)('noticing a restore on %s', database => {
     expect(await epochAt(account, lost, {epoch: lost.epoch})).toBe(epoch);
   });
 
-  test('takes no cursor of its own for a sign, however old or far into a push', async () => {
+  test('holds for a device that comes back after years', async () => {
     let account = await backend.registerPremium();
+    const restore = await backUp(backend, account);
+    await account.push(...notes(1));
+    const lost = await account.pullAll();
+    await restore();
+    backend.advance(DAY);
+    account = await backend.logIn(account);
+    await account.push(...notes(1));
+
+    backend.advance(800 * DAY);
+    await backend.purge();
+    account = await backend.logIn(account);
+    expect(await epochAt(account, lost)).not.toBe(lost.epoch);
+  });
+
+  test('takes no cursor of its own for a sign, however old or far into a push', async () => {
+    const account = await backend.registerPremium();
     await account.push(...notes(5));
     const page = (await account.pull({limit: 2})).body;
     await account.push(...notes(5));
     expect(await epochAt(account, page, {mark: page.mark})).toBe(page.epoch);
 
-    backend.advance(400 * DAY);
+    // As if it had pushed 100,000 times more.
+    const {id} = account.user;
+    const last = Date.parse((await account.pullAll()).next);
+    await sql`with recursive later (n) as (
+        select 1 union all select n + 1 from later where n < 100000)
+      insert into cursors select ${id}, ${sql.lit(last)} + n, 'mark' from later`.execute(
+      backend.db,
+    );
     await backend.purge();
-    account = await backend.logIn(account);
-    expect(
-      await backend.db.selectFrom('cursors').selectAll().execute(),
-    ).toEqual([]);
+    const {rows} = await sql`select count(*) as kept from cursors
+      where owner_id = ${id}`.execute(backend.db);
+    expect(rows).toEqual([{kept: 100_000}]);
     expect(await epochAt(account, page, {mark: page.mark})).toBe(page.epoch);
     expect(await account.pullAll({limit: 3})).toMatchObject({
       epoch: page.epoch,

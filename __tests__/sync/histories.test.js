@@ -17,6 +17,7 @@ import {createLedger, shownRows} from './history_ledger';
 
 // For a long run, give each of several shards a seed of its own:
 //   SYNC_HISTORIES=500 SYNC_SEED=1 npx jest __tests__/sync/histories
+// A failure prints its path. As SYNC_PATH, that plays it first.
 const HISTORIES = Number(process.env.SYNC_HISTORIES ?? 25);
 const SEED = Number(process.env.SYNC_SEED ?? 20270106);
 const HOUR_MS = 3_600_000;
@@ -215,7 +216,12 @@ test(
           .where('id', '=', world.account.user.id)
           .execute();
       }),
-      {seed: SEED, numRuns: HISTORIES, endOnFailure: !process.env.SYNC_SHRINK},
+      {
+        seed: SEED,
+        path: process.env.SYNC_PATH ?? '',
+        numRuns: HISTORIES,
+        endOnFailure: !process.env.SYNC_SHRINK,
+      },
     ),
   Math.max(HISTORIES * 5000, 600_000),
 );

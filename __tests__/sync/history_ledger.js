@@ -70,7 +70,7 @@ export function createLedger() {
     const feedback = tables.sessions.find(({id}) => id === row.sessionId);
     return (
       [row.id, row.sessionId, row.readerId, feedback?.readerId].some(id =>
-        announced.includes(id),
+        announced.some(back => leadsTo(back, id)),
       ) || merges.some(([id, home]) => id === row.id && leadsTo(home, id))
     );
   }

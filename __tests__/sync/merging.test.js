@@ -2,6 +2,7 @@ import {draftsOf} from '../../src/db/catalog';
 import {patchRows} from '../../src/db/core/write';
 import {addDraft, makeDraftCurrent} from '../../src/db/drafts';
 import {deleteNotes, setNotesStatus} from '../../src/db/notes';
+import {createReader, mergeReaders} from '../../src/db/readers';
 import {addSections, deleteSection, moveSection} from '../../src/db/sections';
 import {readConflicts} from '../../src/db/sync/conflicts';
 import {recolorTag, renameTag} from '../../src/db/tags';
@@ -155,6 +156,40 @@ describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
       'complete',
       completedAt,
     ]);
+  });
+
+  test.each([0, 31])(
+    'text typed into a reader who was merged %i days ago outlives the purge',
+    async days => {
+      const {a, b} = await share();
+      const add = name => a.change(tx => createReader(tx, {name}));
+      const [id, homeId] = [await add('Reader A'), await add('Reader B')];
+      await syncInTurn(a, b);
+      await a.change(tx => mergeReaders(tx, id, homeId));
+      await a.sync();
+      passDays(days);
+      await server.purge();
+      await b.edit('readers', id, {info: 'Reads on Sundays'});
+      await sync(a, b);
+      passDays(31);
+      await server.purge();
+      await a.sync();
+      expect(await conflictsOn(a)).toMatchObject([
+        {rowId: homeId, text: 'Reads on Sundays'},
+      ]);
+    },
+  );
+
+  test('a feedback remembers the Word comments that either device took', async () => {
+    const {a, b} = await share();
+    const {id} = (await a.rows('sessions')).at(-1);
+    await a.edit('sessions', id, {importedComments: 'x x'});
+    await syncInTurn(a, b);
+    await a.edit('sessions', id, {importedComments: 'x x y z'});
+    await b.edit('sessions', id, {importedComments: 'x x x z'});
+    await sync(a, b);
+    const {importedComments} = (await a.rows('sessions')).at(-1);
+    expect(importedComments.split(' ').sort().join('')).toBe('xxxyz');
   });
 
   test('a slip that was undone overrides nothing', async () => {

@@ -1,11 +1,20 @@
 import {saveFormEdits} from '../../src/db/core/form_edits';
-import {deleteFeedback, saveFeedback} from '../../src/db/feedback';
+import {
+  deleteFeedback,
+  readFeedback,
+  saveFeedback,
+} from '../../src/db/feedback';
 import {bringBack} from '../../src/db/merges';
-import {deleteNotes, setNotesStatus} from '../../src/db/notes';
+import {addTagToNotes, deleteNotes, setNotesStatus} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {createReader, deleteReader} from '../../src/db/readers';
 import {addSections, deleteSection} from '../../src/db/sections';
-import {dismissConflicts, readRevivals} from '../../src/db/sync/conflicts';
+import {
+  dismissConflicts,
+  readConflicts,
+  readRevivals,
+} from '../../src/db/sync/conflicts';
+import {deleteTag} from '../../src/db/tags';
 import {writeUnsaved} from '../../src/db/unsaved';
 import {tidyAtLaunch} from '../../src/sync/housekeeping';
 import {codedError} from '../../src/utils/errors';
@@ -86,6 +95,30 @@ describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
     await b.change(tx => setNotesStatus(tx, ids, 'complete'));
     await sync(a, b);
     expect(await shownNotes(b)).toEqual([]);
+  });
+
+  test('tagging brings back the tag, and no deleted note', async () => {
+    const {a, b, projectId, ids} = await share();
+    await a.change(tx => addTagToNotes(tx, [ids[0]], 'pacing'));
+    await syncInTurn(a, b);
+    await a.change(tx => deleteNotes(tx, [ids[0]]));
+    await a.change(tx => deleteTag(tx, {projectId}, 'pacing'));
+    await b.change(tx => addTagToNotes(tx, ids, 'voice'));
+    await b.change(tx => addTagToNotes(tx, ids, 'pacing'));
+    await sync(a, b);
+    expect(await shownNotes(a)).toEqual(['Two']);
+    expect(await news(a)).toEqual(['pacing']);
+  });
+
+  test('a tag on a deleted note needs nothing', async () => {
+    const {a, b, projectId, ids} = await share();
+    await a.change(tx => addTagToNotes(tx, [ids[0]], 'pacing'));
+    await syncInTurn(a, b);
+    await a.change(tx => deleteNotes(tx, [ids[1]]));
+    await a.change(tx => deleteTag(tx, {projectId}, 'pacing'));
+    await b.change(tx => addTagToNotes(tx, [ids[1]], 'pacing'));
+    await sync(a, b);
+    expect(await news(a)).toEqual([]);
   });
 
   test('a comment brings back its note with the feedback and reader that went with it', async () => {
@@ -169,6 +202,39 @@ test('a purged project is kept for a form that has unsaved text in it', async ()
   await server.purge();
   await syncInTurn(b, a);
   expect(await shownNotes(a)).toEqual(['One', 'Two']);
+});
+
+test('a purged feedback is kept for its own unsaved form', async () => {
+  const {a, b, projectId, sessionId} = await share();
+  const route = {name: 'FeedbackForm', params: {projectId, sessionId}};
+  await b.db.transaction(tx => writeUnsaved(tx, 'feedback', {route}));
+  await a.change(tx => deleteFeedback(tx, sessionId));
+  await a.sync();
+  passDays(31);
+  await server.purge();
+  await syncInTurn(b, a);
+  expect(await shownNotes(a)).toEqual(['One', 'Two']);
+});
+
+test('a form saves although a line’s note was purged, and that line’s text is kept', async () => {
+  const {a, b, sessionId, ids} = await share();
+  const original = await b.db.read(tx => readFeedback(tx, {sessionId}));
+  await a.change(tx => deleteNotes(tx, [ids[0]]));
+  await a.sync();
+  passDays(31);
+  await server.purge();
+  await b.sync();
+
+  const lines = original.lines.map(line => ({
+    ...line,
+    summary: `${line.summary} again`,
+  }));
+  await b.change(tx => saveFeedback(tx, {...original, lines}, original));
+  await syncInTurn(b, a);
+  expect(await shownNotes(a)).toEqual(['Two again']);
+  expect(await a.db.read(readConflicts)).toMatchObject([
+    {text: 'One again', canRestore: false},
+  ]);
 });
 
 test('a deletion that was purged before it was sent still yields to new work', async () => {

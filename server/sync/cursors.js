@@ -1,13 +1,14 @@
 import {randomBytes} from 'node:crypto';
 import {sql} from 'kysely';
-import {DAY, toTimestamp} from '../time.js';
+import {toTimestamp} from '../time.js';
 
 // Every cursor that is handed out is recorded, with a random mark. A restored
 // database lacks those of the history that it lost, so it knows them for
 // foreign whatever any clock says. An account's cursors up to `unmarked_until`
-// are from before the record began, and are taken on trust.
+// are from before the record begins, and are taken on trust.
 
-const DAYS_KEPT = 180;
+// Years of daily use. A limit in days would forget the device that stayed away.
+const MOST_KEPT = 100_000;
 
 async function readMark(db, ownerId, at) {
   const cursor = await db
@@ -57,12 +58,22 @@ export async function isOwnCursor(db, owner, {since, mark}) {
   return Boolean(recorded) && (!mark || mark === recorded);
 }
 
-// In this order, so that no cursor is unknown in between.
-export async function forgetOldCursors({db, now}) {
-  const limit = now() - DAYS_KEPT * DAY;
-  const old = sql`from cursors where owner_id = users.id
-    and changed_at > users.unmarked_until and changed_at < ${limit}`;
-  await sql`update users set unmarked_until = (select max(changed_at) ${old})
-    where exists (select 1 ${old})`.execute(db);
-  await db.deleteFrom('cursors').where('changed_at', '<', limit).execute();
+export async function forgetOldCursors({db}) {
+  const owners = await db
+    .selectFrom('cursors')
+    .select('owner_id')
+    .groupBy('owner_id')
+    .having(sql`count(*) > ${sql.lit(MOST_KEPT)}`)
+    .execute();
+  for (const {owner_id: id} of owners) {
+    // In this order, so that no cursor is unknown in between.
+    await sql`update users set unmarked_until = coalesce((
+        select changed_at from cursors where owner_id = ${id}
+        order by changed_at desc limit 1 offset ${MOST_KEPT}
+      ), unmarked_until) where id = ${id}`.execute(db);
+    await sql`delete from cursors where owner_id = ${id}
+      and changed_at <= (select unmarked_until from users where id = ${id})`.execute(
+      db,
+    );
+  }
 }

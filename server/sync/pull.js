@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import {API_VERSION} from '../../src/rules/tables.js';
 import {readEpoch, replaceOwnersEpoch} from '../db/epoch.js';
 import {readOwner} from '../db/owner_lock.js';
 import {handOutCursor, isOwnCursor} from './cursors.js';
@@ -46,6 +47,7 @@ export async function pull(db, ownerId, query) {
     row => `{"table":"${row.table_name}","row":${row.body}}`,
   );
   const rest = JSON.stringify({
+    ...(query.version && {version: API_VERSION}),
     epoch,
     ...(last
       ? await handOutCursor(db, owner, last.changed_at)

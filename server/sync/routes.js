@@ -16,6 +16,7 @@ const PULL = z.object({
   since: timestamp.default(toTimestamp(0)),
   mark: token,
   epoch: token,
+  version: token,
   limit: z.coerce.number().int().min(1).max(LIMITS.pullRows).default(500),
 });
 

@@ -16,10 +16,10 @@ export function createAccountApi({send, tokens, files, baseURL}) {
     );
 
   return {
-    pull: ({epoch, since, mark, limit}, signal) =>
+    pull: ({epoch, since, mark, limit, version}, signal) =>
       call({
         url: '/sync/pull',
-        params: {epoch, since, mark, limit},
+        params: {epoch, since, mark, limit, version},
         reply: PAGE,
         timeout: SYNC_TIMEOUT_MS,
         signal,

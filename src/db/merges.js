@@ -1,28 +1,13 @@
 import {reviveRows} from './core/revival';
-import {idsWhere, isStub, LIST, rowsById} from './core/rows';
+import {isStub, LIST, rowsById} from './core/rows';
 import {patchRows, saveRows, timestamp} from './core/write';
 
 // For each table whose rows can be merged, what refers to them.
-export const REFERENCES = {
+const REFERENCES = {
   sections: {column: 'sectionId', tables: ['notes', 'sessions']},
   drafts: {column: 'draftId', tables: ['sessions', 'files']},
   readers: {column: 'readerId', tables: ['sessions', 'files']},
 };
-
-// Deletes a row. With a `homeId` all that refers to it moves there, and the row
-// records that. Without, a reference to it reads as none.
-export async function removeInto(tx, table, id, homeId) {
-  const {column, tables} = REFERENCES[table];
-  for (const referring of homeId ? tables : []) {
-    await patchRows(tx, referring, await idsWhere(tx, referring, column, id), {
-      [column]: homeId,
-    });
-  }
-  await patchRows(tx, table, [id], {
-    deletedAt: timestamp(tx),
-    ...(homeId && {mergedInto: homeId}),
-  });
-}
 
 // Resolves to a map from each merged row's id to the row that it went into.
 async function readHomes(tx, table) {
@@ -62,24 +47,48 @@ async function breakCircles(tx, table, homes) {
   }
 }
 
+async function moveToHomes(tx, homes, table, column, condition = 'true') {
+  const rows = await tx.all(
+    `SELECT id, ${column} AS merged FROM ${table}
+    WHERE ${column} IN ${LIST} AND deletedAt IS NULL AND ${condition}`,
+    [JSON.stringify([...homes.keys()])],
+  );
+  await saveRows(
+    tx,
+    table,
+    rows.map(({id, merged}) => ({id, [column]: lastHome(homes, merged)})),
+  );
+}
+
 // Moves what still refers to a merged row, as work from another device may.
 export async function followMerges(tx) {
   for (const [table, {column, tables}] of Object.entries(REFERENCES)) {
     const homes = await readHomes(tx, table);
     await breakCircles(tx, table, homes);
     for (const referring of homes.size > 0 ? tables : []) {
-      const rows = await tx.all(
-        `SELECT id, ${column} AS merged FROM ${referring}
-        WHERE ${column} IN ${LIST} AND deletedAt IS NULL`,
-        [JSON.stringify([...homes.keys()])],
-      );
-      await saveRows(
+      await moveToHomes(tx, homes, referring, column);
+    }
+    // A reader's overwritten text would be purged with the merged row.
+    if (table === 'readers' && homes.size > 0) {
+      await moveToHomes(
         tx,
-        referring,
-        rows.map(({id, merged}) => ({id, [column]: lastHome(homes, merged)})),
+        homes,
+        'conflicts',
+        'rowId',
+        "field <> 'deletedAt'",
       );
     }
   }
+}
+
+// Deletes a row. With a `homeId` all that refers to it moves there, and the row
+// records that. Without, a reference to it reads as none.
+export async function removeInto(tx, table, id, homeId) {
+  await patchRows(tx, table, [id], {
+    deletedAt: timestamp(tx),
+    ...(homeId && {mergedInto: homeId}),
+  });
+  await followMerges(tx);
 }
 
 // Restores deleted rows with all that they need, as `reviveRows` does, and in

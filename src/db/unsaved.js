@@ -30,12 +30,13 @@ export async function readProjectsWithUnsavedFeedback(tx) {
   return rows.flatMap(row => [row.id, row.parentId]).filter(Boolean);
 }
 
-export async function readProjectsOfUnsaved(tx) {
+// Every id that an unsaved form was opened with: its project's, its note's.
+export async function readIdsOfUnsaved(tx) {
   const rows = await tx.all(
-    `SELECT json ->> '$.route.params.projectId' AS id FROM deviceValues
-    WHERE key GLOB '${PREFIX}*'`,
+    `SELECT param.value FROM deviceValues v, json_each(v.json, '$.route.params') param
+    WHERE v.key GLOB '${PREFIX}*'`,
   );
-  return rows.map(row => row.id);
+  return rows.map(row => row.value);
 }
 
 // A purged project keeps only its id, so its unsaved text goes with the rest.

@@ -33,6 +33,9 @@ export const FIELD_GROUPS = Object.fromEntries(
   Object.keys(TABLES).map(table => [table, groupFields(table)]),
 );
 
+export const groupOf = (table, field) =>
+  FIELD_GROUPS[table].find(group => group.includes(field));
+
 export const hasHistory = table => 'history' in TABLES[table].shape;
 
 export const valueOf = (table, row, field) =>

@@ -42,6 +42,9 @@ const row = fields => fixedRow({...fields, history});
 const mergedInto = rowId.or(z.literal('')).nullish();
 const onlyIfValid = {when: ({issues}) => issues.length === 0};
 
+// Raise this when the app can no longer sync with the last release's backend.
+export const API_VERSION = 2;
+
 // Every synced table, as the device stores it and the backend accepts it.
 export const TABLES = {
   projects: row({

@@ -7,12 +7,9 @@ import {pullRows} from './pull';
 import {pushRows} from './push';
 import {uploadFiles} from './uploads';
 
-// The backend takes a push only from a device that has pulled everything, so
-// each merge is made with all the facts.
 async function exchangeRows(parts) {
-  do {
-    await pullRows(parts);
-  } while (!(await pushRows(parts)));
+  await pullRows(parts);
+  await pushRows(parts);
 }
 
 // One round of sync: pull, push, upload. Once `signal` aborts it stores nothing

@@ -1,6 +1,8 @@
 import {startEpoch} from '../db/sync/epoch';
 import {clearCursor, readPosition, writeIsMidPull} from '../db/sync/position';
 import {finishPull, storePage} from '../db/sync/pull';
+import {API_VERSION} from '../rules/tables';
+import {codedError} from '../utils/errors';
 
 // The screens' reads wait while a page is stored, so pages are short.
 const PAGE_ROWS = 1000;
@@ -15,15 +17,19 @@ async function startOver(tx, position, epoch) {
 // Pulls to the end, and merges what it brings with what is unsent.
 export async function pullRows({transaction, api, signal, onReceived}) {
   let position = await transaction(readPosition);
-  // A page that is sure to be discarded may as well be short.
-  const ask = () =>
-    api.pull(
-      {
-        ...position,
-        limit: position.epoch && !position.isPartial ? PAGE_ROWS : 1,
-      },
+  async function ask() {
+    // A page that is sure to be discarded may as well be short.
+    const limit = position.epoch && !position.isPartial ? PAGE_ROWS : 1;
+    const page = await api.pull(
+      {...position, limit, version: API_VERSION},
       signal,
     );
+    // It would take some rows and refuse others, and merge none.
+    if ((page.version ?? 1) < API_VERSION) {
+      throw codedError('older_backend');
+    }
+    return page;
+  }
 
   let coming = await ask();
   while (coming) {

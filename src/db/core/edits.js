@@ -5,7 +5,12 @@ import pick from 'lodash/pick';
 import union from 'lodash/union';
 import * as z from 'zod';
 import {findProblems} from '../../rules/fields';
-import {hasHistory, historyAfterEdit} from '../../rules/history';
+import {
+  differIn,
+  groupOf,
+  hasHistory,
+  historyAfterEdit,
+} from '../../rules/history';
 import {OPTIONAL_FIELDS, TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
 import {baseOf, enqueue, readItems} from './queue_items';
@@ -21,8 +26,8 @@ export const stampAfter = (version, time) =>
     ? time
     : new Date(Date.parse(version.updatedAt) + 1).toISOString();
 
-// A patch may be a copy of a whole row, but it cannot set these.
-const BOOKKEEPING = ['updatedAt', 'history'];
+// A patch may be a copy of a whole row or a reversal, but it cannot set these.
+const BOOKKEEPING = ['updatedAt', 'history', 'written'];
 
 // Measuring text is most of the cost of a check, so a tick or a flag skips it.
 const WITHOUT_TEXT = mapValues(TABLES, (schema, table) =>
@@ -42,10 +47,30 @@ function check(table, row, changed, isNew) {
   }
 }
 
+// When a row was deleted says nothing, since a sync may adjust that.
+const telling = (table, field) =>
+  groupOf(table, field).filter(other => other !== 'deletedAt');
+
+// The patch that takes an edit back. `written` has what the edit left.
+const reversalOf = (table, before, row, changed) => ({
+  ...pick(before, ['id', ...changed]),
+  written: pick(
+    row,
+    changed.flatMap(field => telling(table, field)),
+  ),
+});
+
+// A reversal leaves alone what another device has changed since.
+const isOverwritten = (table, field, {written}, stored) =>
+  written && stored && differIn(table, telling(table, field), written, stored);
+
 function applyPatch(tx, table, patch, previous, item) {
   const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
   const changed = Object.keys(patch).filter(
-    field => patch[field] !== before?.[field] && !BOOKKEEPING.includes(field),
+    field =>
+      patch[field] !== before?.[field] &&
+      !BOOKKEEPING.includes(field) &&
+      !isOverwritten(table, field, patch, before),
   );
   // A row that is gone can be written again whole, but not patched.
   const isNew = !previous || isStub(table, previous);
@@ -66,7 +91,7 @@ function applyPatch(tx, table, patch, previous, item) {
   check(table, row, changed, isNew);
   const reversal = isNew
     ? {id: row.id, deletedAt: row.updatedAt}
-    : pick(before, ['id', ...changed]);
+    : reversalOf(table, before, row, changed);
   return [{row, base, sent: item?.sent, changed, isNew, reversal}];
 }
 

@@ -4,16 +4,24 @@ import {findLostTexts} from '../../rules/lost_text';
 import {isMergedAway} from '../../rules/stubs';
 import {NAME_FIELDS} from '../../rules/tables';
 import {changedFields} from '../../utils/changed_fields';
-import {rowsById} from './rows';
+import {FIELDS, isStub, rowsById} from './rows';
 import {saveRows} from './write';
 
+// Text about a purged project or reader would be purged in turn, so a Save into
+// one of those has to fail, and leave its text in the form.
+const hasNoPlace = (table, stored) =>
+  isMergedAway(table, stored) ||
+  (FIELDS[table].includes('projectId') &&
+    Boolean(stored.id) &&
+    isStub(table, stored));
+
 // A sync can bring in text while a form is open. The form's user never saw it,
-// so it is kept. If the row was merged meanwhile, it is the form's text that has
-// no place.
+// so it is kept. If the row was merged or purged meanwhile, it is the form's
+// text that has no place.
 function overwrittenTexts(table, {seen, changes, stored}) {
   const live = {...stored, deletedAt: null};
   const edited = {...live, ...changes};
-  const [winner, loser] = isMergedAway(table, stored)
+  const [winner, loser] = hasNoPlace(table, stored)
     ? [stored, edited]
     : [edited, live];
   return findLostTexts(table, {winner, loser, base: seen});
@@ -42,7 +50,7 @@ export async function saveFormEdits(tx, table, allEdits) {
     tx,
     table,
     edits
-      .filter(({stored}) => !isMergedAway(table, stored))
+      .filter(({stored}) => !hasNoPlace(table, stored))
       .map(({id, changes}) => ({id, ...changes, deletedAt: null})),
   );
 }

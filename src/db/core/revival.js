@@ -6,9 +6,9 @@ import {codedError} from '../../utils/errors';
 import {editRows} from './edits';
 import {FIELDS, isStub, LIST, rowsById} from './rows';
 
-// What a row cannot show without, by the column that names it.
+// What a row cannot show without, by the column that names it. A link's note is
+// not among them: tagging a note, like flagging it, does not bring it back.
 const HOLDERS = {
-  noteId: 'notes',
   tagId: 'tags',
   sessionId: 'sessions',
   projectId: 'projects',

@@ -13,6 +13,8 @@ const stripped = INVISIBLE.reduce(
 export default [
   // It held a second copy of each note's text; a search reads the notes' own.
   'DROP TABLE searchablePlacements',
+  // The purge at each launch would otherwise read every note.
+  'CREATE INDEX deletedNotes ON notes (deletedAt) WHERE deletedAt IS NOT NULL',
   `UPDATE notes SET searchText = ${stripped}
     WHERE searchText GLOB '*[' || char(${INVISIBLE}) || ']*'`,
 ];

@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
 import {
@@ -42,6 +43,13 @@ function doesMineWin(table, field, {mine, theirs}, [myTime, theirTime]) {
     : myTime > theirTime;
 }
 
+// The marks of Word comments are only ever added, and one may be there twice.
+function joinMarks(theirs, mine) {
+  const unpaired = countBy(theirs.split(' '));
+  const added = mine.split(' ').filter(mark => !(unpaired[mark]-- > 0));
+  return [theirs, ...added].join(' ');
+}
+
 // Each group of fields comes from the version that edited it last.
 function mergeFields(table, versions) {
   const {mine, theirs} = versions;
@@ -67,6 +75,12 @@ function mergeFields(table, versions) {
       }
     }
     times[name] = max(edited);
+  }
+  if (mine.importedComments && theirs.importedComments) {
+    row.importedComments = joinMarks(
+      theirs.importedComments,
+      mine.importedComments,
+    );
   }
   return {row, times};
 }

@@ -1,7 +1,9 @@
 import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import {TYPED_FIELDS} from '../../rules/tables';
 import {createRevival} from '../core/revival';
-import {readProjectsOfUnsaved} from '../unsaved';
+import {LIST} from '../core/rows';
+import {readIdsOfUnsaved} from '../unsaved';
 import {readArrivals} from './arrivals';
 
 // One device deletes something while another works on it. Whichever syncs last
@@ -22,7 +24,7 @@ const typedIn = ([table, fields]) => `
 
 // A form's unsaved text can wait for its Save, but not through a purge.
 async function readPurgedWithForms(tx) {
-  const ids = await readProjectsOfUnsaved(tx);
+  const ids = await readIdsOfUnsaved(tx);
   return (await readArrivals(tx, 'stub')).filter(({id}) => ids.includes(id));
 }
 
@@ -43,6 +45,14 @@ const readPulledWork = async tx => ({
   typed: await readArrivals(tx, 'typed'),
 });
 
+const onLiveNotes = (tx, links) =>
+  tx.all(
+    `SELECT 'noteTags' AS "table", l.id FROM noteTags l
+    CROSS JOIN notes n ON n.id = l.noteId AND n.deletedAt IS NULL
+    WHERE l.id IN ${LIST}`,
+    [JSON.stringify(links.map(link => link.id))],
+  );
+
 async function revive(tx, deletions, readWork) {
   if (deletions.length === 0) {
     return;
@@ -51,16 +61,17 @@ async function revive(tx, deletions, readWork) {
   const revival = createRevival(tx, (table, {id}) =>
     unseen.has(`${table}/${id}`),
   );
-  const {added, typed} = await readWork(tx);
-  for (const [entries, isNew] of [
-    [added, true],
-    [typed, false],
-  ]) {
+  async function reachAll(entries, options) {
     for (const [table, rows] of Object.entries(groupBy(entries, 'table'))) {
       const ids = rows.map(row => row.id);
-      await revival.reach(table, ids, {isNew});
+      await revival.reach(table, ids, options);
     }
   }
+  const {added, typed} = await readWork(tx);
+  const [links, others] = partition(added, {table: 'noteTags'});
+  await reachAll(others, {isNew: true});
+  await reachAll(typed);
+  await reachAll(await onLiveNotes(tx, links));
   await revival.announce();
 }
 
