@@ -75,6 +75,11 @@ module.exports = [
         {
           zones: [
             ...oneWayImports,
+            {
+              target: ['src/screens', 'src/components'],
+              from: 'src/db',
+              message: 'Reach the database through stores/use_cases.',
+            },
             {target: 'src', from: 'server'},
             {target: 'server', from: 'src', except: ['./rules']},
           ],
