@@ -88,7 +88,21 @@ export default {
     return bytes.toString(encoding);
   },
   writeFile: writingWith(fs.writeFileSync),
-  appendFile: writingWith(fs.appendFileSync),
+  async appendFile(...args) {
+    // iOS catches an exception here, and reports it in another form.
+    if (phone.isDiskFull && Platform.OS === 'ios') {
+      throw Object.assign(
+        nativeError('ERNFS0', 'The operation couldn’t be completed.'),
+        {
+          userInfo: {
+            ExceptionReason:
+              '*** -[NSConcreteFileHandle writeData:]: No space left on device',
+          },
+        },
+      );
+    }
+    return writingWith(fs.appendFileSync)(...args);
+  },
   downloadFile: options => ({jobId: 1, promise: download(options)}),
   stopDownload() {},
 };

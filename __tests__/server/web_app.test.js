@@ -1,5 +1,6 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
+import {brotliCompressSync, gzipSync} from 'node:zlib';
 import {makeTempDir, removeDir, startServer} from '../support/server.js';
 import {refusal} from '../support/server_cluster.js';
 
@@ -11,6 +12,9 @@ beforeAll(async () => {
   mkdirSync(join(webDir, 'assets'), {recursive: true});
   writeFileSync(join(webDir, 'index.html'), '<head></head><body></body>');
   writeFileSync(join(webDir, 'assets/sqlite.wasm'), 'wasm');
+  writeFileSync(join(webDir, 'assets/app.js'), 'script');
+  writeFileSync(join(webDir, 'assets/app.js.gz'), gzipSync('script'));
+  writeFileSync(join(webDir, 'assets/app.js.br'), brotliCompressSync('script'));
   writeFileSync(join(folder, 'outside.txt'), 'outside');
   server = await startServer({webDir, env: {GOOGLE_CLIENT_IDS: 'a'}});
 });
@@ -56,6 +60,19 @@ test('serves WebAssembly, under a policy that allows it and no foreign script', 
     ]),
   );
   expect(policy).not.toContain('upgrade-insecure-requests');
+});
+
+test.each([
+  ['gzip, br', 'br'],
+  ['gzip', 'gzip'],
+  ['identity', null],
+])('a client that accepts %s gets a script as %s', async (accepted, sent) => {
+  const response = await fetch(`${server.url}/assets/app.js`, {
+    headers: {'accept-encoding': accepted},
+  });
+  expect(response.headers.get('content-encoding')).toBe(sent);
+  expect(response.headers.get('content-type')).toMatch(/javascript/);
+  expect(await response.text()).toBe('script');
 });
 
 test('serves the API when the app is not built', async () => {

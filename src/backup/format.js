@@ -13,4 +13,6 @@ export const rowsEntry = table => `rows/${table}.jsonl`;
 // The name is for someone who unzips the backup. A restore goes by the id.
 export const fileEntry = (id, name) => `files/${id}/${name}`;
 
-export const fileIdOf = entryName => /^files\/([^/]+)\/./.exec(entryName)?.[1];
+// A system may add hidden files of its own to a folder.
+export const fileIdOf = entryName =>
+  /^files\/([^/]+)\/[^.]/.exec(entryName)?.[1];

@@ -25,8 +25,20 @@ async function readManifest(source, entry) {
   }
 }
 
-async function checkManifest(source, entry) {
-  const {format, version} = (await readManifest(source, entry)) ?? {};
+// Safari unzips what it downloads. Zipped again, the entries are in a folder.
+function entriesByName(entries) {
+  const {name = MANIFEST} =
+    entries.find(entry => entry.name.replace(/^[^/]+\//, '') === MANIFEST) ??
+    {};
+  const folder = name.slice(0, -MANIFEST.length);
+  return new Map(
+    entries
+      .filter(entry => entry.name.startsWith(folder))
+      .map(entry => [entry.name.slice(folder.length), entry]),
+  );
+}
+
+function checkVersion({format, version}) {
   if (format !== FORMAT) {
     throw codedError('not_backup');
   }
@@ -68,8 +80,9 @@ const parseRow = (table, line) =>
 // `zip_encrypted` or `zip_damaged`.
 export async function openBackup(source) {
   const entries = await listEntries(source);
-  const named = new Map(entries.map(entry => [entry.name, entry]));
-  await checkManifest(source, named.get(MANIFEST));
+  const named = entriesByName(entries);
+  const manifest = (await readManifest(source, named.get(MANIFEST))) ?? {};
+  checkVersion(manifest);
   const sizes = ['size', 'packedSize'].map(field => sumBy(entries, field));
   if (Math.max(...sizes) > LIMITS.backupBytes) {
     throw codedError('too_large');
@@ -80,7 +93,10 @@ export async function openBackup(source) {
   }
   return {
     rowBytes: sumBy(Object.keys(TABLES), table => ofTable(table).size),
-    fileEntries: new Map(entries.map(entry => [fileIdOf(entry.name), entry])),
+    fileCount: manifest.files,
+    fileEntries: new Map(
+      Array.from(named, ([name, entry]) => [fileIdOf(name), entry]),
+    ),
 
     // Calls `onRows(rows, bytes)` for each part of a table.
     readRows: (table, onRows) =>

@@ -15,6 +15,7 @@ const ROW_BYTE_WEIGHT = 30;
 // lacks them too. No path is made from a name in the zip.
 async function findLacking({db, files}, backup) {
   const lacking = new Map();
+  let found = 0;
   await backup.readRows('files', async rows => {
     const ids = rows.map(row => row.id);
     const stored = keyBy(await db.read(tx => readStoredFiles(tx, ids)), 'id');
@@ -25,6 +26,7 @@ async function findLacking({db, files}, backup) {
       if (entry && sizes.some(size => size !== entry.size)) {
         throw damaged();
       }
+      found += entry ? 1 : 0;
       if (!(await files.hasFile(localPath))) {
         lacking.set(row.id, {
           id: row.id,
@@ -34,6 +36,10 @@ async function findLacking({db, files}, backup) {
       }
     }
   });
+  // A zip has no checksum for its names, so only this shows a garbled one.
+  if (found !== backup.fileCount) {
+    throw damaged();
+  }
   return [...lacking.values()];
 }
 

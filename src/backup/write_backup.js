@@ -20,24 +20,24 @@ const ROW_WEIGHT = 4000;
 // More than the zip's own records take for one entry.
 const ENTRY_BYTES = 1000;
 
-// Resolves to the size of what it wrote, unpacked.
-async function writeRows(tx, zip, manifest, advance) {
+const linesOf = values =>
+  strToU8(values.map(value => `${JSON.stringify(value)}\n`).join(''));
+
+// Resolves to their size, unpacked.
+async function writeRows(tx, zip, advance) {
   let size = 0;
-  const add = (name, produce) =>
-    zip.addPacked(name, push =>
-      produce(values => {
-        const lines = values.map(value => `${JSON.stringify(value)}\n`);
-        const bytes = strToU8(lines.join(''));
+  for (const table of Object.keys(TABLES)) {
+    await zip.addPacked(rowsEntry(table), push =>
+      readBackedUp(tx, table, rows => {
+        const bytes = linesOf(rows);
         size += bytes.length;
-        advance(values.length * ROW_WEIGHT);
+        advance(rows.length * ROW_WEIGHT);
         return push(bytes);
       }),
     );
-  await add(MANIFEST, push => push([manifest]));
-  for (const table of Object.keys(TABLES)) {
-    await add(rowsEntry(table), push => readBackedUp(tx, table, push));
+    size += ENTRY_BYTES;
   }
-  return size + (1 + Object.keys(TABLES).length) * ENTRY_BYTES;
+  return size;
 }
 
 // Null if this device lacks the file's bytes, or some of them.
@@ -58,32 +58,7 @@ function writeFile(zip, file, source, advance) {
   });
 }
 
-// Writes a backup of the device through `write(bytes)`. Resolves to when it was
-// made, and to how many files it lacks: those that are `absent` from this
-// device, and those `overLimit`, which would make it too large to restore.
-export async function writeBackup({db, files}, write, onProgress) {
-  const zip = createZip(write);
-  // One read, so that the rows are those of one moment.
-  const {madeAt, listed, advance, rowBytes} = await db.read(async tx => {
-    const start = {
-      madeAt: new Date(tx.now()).toISOString(),
-      listed: await readShownFiles(tx),
-    };
-    const weight =
-      (await countBackedUp(tx)) * ROW_WEIGHT +
-      sumBy(start.listed, file => (file.localPath ? file.sizeBytes : 0));
-    start.advance = createProgress(weight, onProgress);
-    const manifest = {format: FORMAT, version: VERSION, madeAt: start.madeAt};
-    return {
-      ...start,
-      rowBytes: await writeRows(tx, zip, manifest, start.advance),
-    };
-  });
-
-  let room = LIMITS.backupBytes - rowBytes;
-  if (room < 0) {
-    throw codedError('too_large');
-  }
+async function writeFiles(files, listed, {zip, room, advance}) {
   const counts = {written: 0, absent: 0, overLimit: 0};
   for (const file of listed) {
     const source = await bytesOf(files, file);
@@ -98,6 +73,41 @@ export async function writeBackup({db, files}, write, onProgress) {
       room -= size;
     }
   }
+  return counts;
+}
+
+// All in one read, so that the rows are those of one moment.
+async function writeDatabase(tx, zip, onProgress) {
+  const listed = await readShownFiles(tx);
+  const advance = createProgress(
+    (await countBackedUp(tx)) * ROW_WEIGHT +
+      sumBy(listed, file => (file.localPath ? file.sizeBytes : 0)),
+    onProgress,
+  );
+  const madeAt = new Date(tx.now()).toISOString();
+  return {madeAt, listed, advance, size: await writeRows(tx, zip, advance)};
+}
+
+// Writes a backup of the device through `write(bytes)`. Resolves to when it was
+// made, and to how many files it lacks: those that are `absent` from this
+// device, and those `overLimit`, which would make it too large to restore.
+export async function writeBackup({db, files}, write, onProgress) {
+  const zip = createZip(write);
+  const {madeAt, listed, advance, size} = await db.read(tx =>
+    writeDatabase(tx, zip, onProgress),
+  );
+  // The manifest is one more entry.
+  const room = LIMITS.backupBytes - size - ENTRY_BYTES;
+  if (room < 0) {
+    throw codedError('too_large');
+  }
+  const {written, ...leftOut} = await writeFiles(files, listed, {
+    zip,
+    room,
+    advance,
+  });
+  const manifest = {format: FORMAT, version: VERSION, madeAt, files: written};
+  await zip.addPacked(MANIFEST, push => push(linesOf([manifest])));
   await zip.finish();
-  return {madeAt, absent: counts.absent, overLimit: counts.overLimit};
+  return {madeAt, ...leftOut};
 }

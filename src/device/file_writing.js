@@ -2,6 +2,7 @@ import {errorCodes, saveDocuments} from '@react-native-documents/picker';
 import {strFromU8} from 'fflate';
 import RNFS from 'react-native-fs';
 import {v4 as randomName} from 'uuid';
+import {gatherBytes} from '../utils/gather_bytes';
 import {partPath} from './caches';
 import {safeFileName} from './file_names';
 import {removeIfThere, toFileUrl} from './file_paths';
@@ -14,7 +15,7 @@ async function withWritten(name, produce, job) {
   try {
     await RNFS.mkdir(folder);
     await RNFS.writeFile(path, '', 'base64');
-    await produce(bytes =>
+    await gatherBytes(produce, bytes =>
       RNFS.appendFile(path, btoa(strFromU8(bytes, true)), 'base64'),
     );
     return await job(path);

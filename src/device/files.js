@@ -106,6 +106,8 @@ export async function keepFile(picked, id, {onProgress} = {}) {
       throw codedError('copy_failed');
     }
     await moveIn(copy, localPath);
+    // Emptied, the picker's folder can no longer be found by its file.
+    await RNFS.unlink(copy.slice(0, copy.lastIndexOf('/'))).catch(() => {});
     onProgress?.(1);
     return {localPath, sizeBytes};
   } catch (error) {

@@ -20,12 +20,12 @@ export function connectWorker(worker) {
 
   return {
     stop: () => worker.terminate(),
-    ask: request =>
+    ask: (request, transferred = []) =>
       new Promise((resolve, reject) => {
         if (failure) {
           throw failure;
         }
-        worker.postMessage(request);
+        worker.postMessage(request, transferred);
         pending.push({resolve, reject});
       }),
   };

@@ -1,0 +1,131 @@
+const {randomBytes} = require('node:crypto');
+const {readFileSync} = require('node:fs');
+const {test, expect} = require('./support/fixtures');
+const {
+  act,
+  addFeedback,
+  button,
+  createProject,
+  sheet,
+  startInProject,
+  startWithoutAccount,
+  tab,
+  tap,
+  text,
+} = require('./support/steps');
+
+async function chooseFile(page, opener, name, buffer) {
+  const choosing = page.waitForEvent('filechooser');
+  await tap(page, opener);
+  await (await choosing).setFiles({name, mimeType: '', buffer});
+}
+
+async function download(page, scope, opener) {
+  const downloading = page.waitForEvent('download');
+  await button(scope, opener).click();
+  return readFileSync(await (await downloading).path());
+}
+
+const answerPersist = (page, isKept) =>
+  page.addInitScript(answer => {
+    navigator.storage.persist = navigator.storage.persisted = async () =>
+      answer;
+  }, isKept);
+
+test('a backup moves notes and files to another browser, with no createWritable', async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  const other = await (await browser.newContext({baseURL})).newPage();
+  for (const one of [page, other]) {
+    await one.addInitScript(() => {
+      delete FileSystemFileHandle.prototype.createWritable;
+    });
+  }
+  const draft = randomBytes(3_000_000);
+  await startInProject(page);
+  await addFeedback(page, {
+    reader: 'Reader A',
+    notes: [{summary: 'Too slow', tags: ['pacing']}, 'Too long'],
+  });
+  await tab(page, 'Files').click();
+  await chooseFile(page, 'Import file', 'Draft.bin', draft);
+  await expect(button(page, 'Open file')).toBeVisible();
+  await page.goto('/settings');
+  const zip = await download(page, page, 'Back up to file, No backup yet');
+  await expect(button(page, /^Back up to file, Last backup: /)).toBeVisible();
+
+  await other.goto('/');
+  const restore = bytes =>
+    chooseFile(other, 'Restore from file', 'b.zip', bytes);
+  await restore(zip.subarray(0, -100));
+  await expect(text(other, /^This backup is damaged/)).toBeVisible();
+  await restore(zip);
+  await expect(
+    text(other, 'Restored 1 project, 2 notes, 1 reader, 1 file'),
+  ).toBeVisible();
+  await tap(other, 'Settings');
+  await restore(zip);
+  await expect(text(other, 'Nothing was missing')).toBeVisible();
+
+  await other.goto('/');
+  await tap(other, 'Novel');
+  await tab(other, 'Agreement').click();
+  await expect(button(other, 'pacing, 1 of 1 reader')).toBeVisible();
+  await tab(other, 'Files').click();
+  await tap(other, /^Draft.bin/);
+  expect((await download(other, other, 'Open file')).equals(draft)).toBe(true);
+  await other.context().close();
+});
+
+test('Recently deleted restores a project once its Undo has passed', async ({
+  page,
+}) => {
+  await startWithoutAccount(page);
+  for (const title of ['Novel', 'Story']) {
+    await createProject(page, title);
+    await act(page, title, 'Delete');
+    await button(sheet(page), /^Delete/).click();
+    await expect(button(page, title)).toBeHidden();
+  }
+  await page.goto('/settings');
+  await tap(page, 'Recently deleted');
+  await button(page, 'Restore Story').dblclick();
+  await expect(text(page, 'Project restored')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Restore Novel')).toBeVisible();
+  await page.goto('/');
+  await expect(button(page, 'Story')).toBeVisible();
+});
+
+test('a browser that refuses to keep storage is said to, with what to do', async ({
+  page,
+}) => {
+  await answerPersist(page, false);
+  await startWithoutAccount(page);
+  await createProject(page, 'Novel');
+  await page.evaluate(() => {
+    const prompt = () => (window.wasPrompted = true);
+    dispatchEvent(Object.assign(new Event('beforeinstallprompt'), {prompt}));
+  });
+  await tap(page, 'Protect it');
+  await tap(page, 'Install the app');
+  await expect.poll(() => page.evaluate('window.wasPrompted')).toBe(true);
+  await tap(page, 'Protect it');
+  const zip = await download(page, sheet(page), 'Back up to file');
+  expect(zip.subarray(0, 2).toString()).toBe('PK');
+  await tap(page, 'Protect it');
+  await tap(page, 'Don’t remind me');
+  await expect(button(page, 'Protect it')).toBeHidden();
+
+  await page.reload();
+  await expect(button(page, 'Novel')).toBeVisible();
+  await expect(button(page, 'Protect it')).toBeHidden();
+  await tap(page, 'Settings');
+  await expect(button(page, 'Protect your work')).toBeVisible();
+  await answerPersist(page, true);
+  await page.reload();
+  await expect(button(page, /^Back up to file, Last/)).toBeVisible();
+  await expect(button(page, 'Protect your work')).toBeHidden();
+});
