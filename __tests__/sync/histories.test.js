@@ -27,7 +27,7 @@ const FIVE_YEARS = 5 * 365 * 24;
 let clock = Date.now();
 const server = serverForTests({now: () => clock});
 
-async function edit({devices, ledger}, who, {kind, pick, isUndone}) {
+async function edit({devices, ledger, undos}, who, {kind, pick, undone}) {
   const device = devices[who];
   const before = await device.dump();
   const shown = shownRows(before);
@@ -42,11 +42,15 @@ async function edit({devices, ledger}, who, {kind, pick, isUndone}) {
     const {undo} = await device.db.change(tx =>
       job(tx, row, {pick, another, type: ledger.type}),
     );
-    const after = await device.dump();
-    ledger.noteAction(who, before, after);
-    if (isUndone) {
+    ledger.noteAction(who, before, await device.dump());
+    const takeBack = async () => {
+      const changed = await device.dump();
       await undo();
-      ledger.noteAction(who, after, await device.dump());
+      ledger.noteAction(who, changed, await device.dump());
+    };
+    undos[who] = undone === 'after the sync' ? takeBack : null;
+    if (undone === 'at once') {
+      await takeBack();
     }
   }
 }
@@ -66,6 +70,15 @@ const FATES = {
   restoredFirst: ({send, world}) => world.restore().then(send),
 };
 
+async function storedRows({user}) {
+  const records = await server.db
+    .selectFrom('synced_rows')
+    .select(['state', 'body'])
+    .where('owner_id', '=', user.id)
+    .execute();
+  return records.map(({state, body}) => ({state, ...JSON.parse(body)}));
+}
+
 // What happens to the backend between steps.
 const EVENTS = {
   async backUp(world) {
@@ -74,14 +87,9 @@ const EVENTS = {
   restore: world => world.restore(),
   async purge({account, ledger}) {
     clock += 31 * 24 * HOUR_MS;
+    const before = await storedRows(account);
     await server.purge();
-    const stubs = await server.db
-      .selectFrom('synced_rows')
-      .select('id')
-      .where('owner_id', '=', account.user.id)
-      .where('state', '=', 'stub')
-      .execute();
-    ledger.notePurged(stubs.map(stub => stub.id));
+    ledger.notePurge(before, await storedRows(account));
   },
 };
 
@@ -98,7 +106,7 @@ const anEdit = fc.record({
     ...['summary', 'comment', 'comment', 'tick', 'flag', 'tag', 'addFeedback'],
   ),
   pick: fc.nat(11),
-  isUndone: rarely(fc.constant(true), 6),
+  undone: rarely(fc.constantFrom('at once', 'after the sync'), 3),
 });
 const aFate = fc.constantFrom(...Object.keys(FATES), ...Array(6).fill('fine'));
 const aStep = fc.record({
@@ -120,7 +128,13 @@ const aHistory = fc.record({
 
 async function begin(skews) {
   const account = await server.registerPremium();
-  const world = {account, ledger: createLedger(), devices: [], late: []};
+  const world = {
+    account,
+    ledger: createLedger(),
+    devices: [],
+    late: [],
+    undos: [],
+  };
   for (const skew of skews) {
     const now = () => clock + skew * HOUR_MS;
     world.devices.push(await openDevice(server, account, {now}));
@@ -166,6 +180,8 @@ async function play({skews, steps}) {
         .sync()
         .catch(error => expect(error.code).toBe('unreachable'));
       device.network = plainNetwork;
+      await world.undos[who]?.();
+      world.undos[who] = null;
     } else {
       await world.late
         .shift()?.()

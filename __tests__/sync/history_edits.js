@@ -4,9 +4,10 @@ import {deleteFeedback, saveFeedback} from '../../src/db/feedback';
 import {removeInto} from '../../src/db/merges';
 import {addTagToNotes, setNotesStatus, updateNotes} from '../../src/db/notes';
 import {createReader, deleteReader} from '../../src/db/readers';
+import {readRecentlyDeleted, restoreEntry} from '../../src/db/recently_deleted';
 import {addSections, moveSection} from '../../src/db/sections';
 import {readConflicts, restoreConflict} from '../../src/db/sync/conflicts';
-import {deleteTag, untagNotes} from '../../src/db/tags';
+import {deleteTag, renameTag, untagNotes} from '../../src/db/tags';
 
 const TAGS = ['pacing', 'Pacing', 'ending'];
 
@@ -102,6 +103,11 @@ export const EDITS = {
     (tx, draft, {another}) =>
       deleteDraft(tx, draft.projectId, draft.id, another('drafts', draft)?.id),
   ],
+  mergeTag: [
+    'tags',
+    (tx, tag, {pick}) =>
+      renameTag(tx, tag, tag.name.toLowerCase(), choose(TAGS, pick)),
+  ],
   deleteNote: remove('notes'),
   deleteSection: remove('sections'),
   deleteProject: remove('projects'),
@@ -111,6 +117,17 @@ export const EDITS = {
     (tx, {id}, {pick}) => deleteReader(tx, id, {withNotes: pick % 2 === 0}),
   ],
   deleteTag: ['tags', (tx, tag) => deleteTag(tx, tag, tag.name.toLowerCase())],
+  restoreDeleted: [
+    'notes',
+    async (tx, _, {pick}) => {
+      const groups = await readRecentlyDeleted(tx);
+      const entry = choose(
+        groups.flatMap(group => group.entries),
+        pick,
+      );
+      return entry && restoreEntry(tx, entry);
+    },
+  ],
   restoreText: [
     'conflicts',
     async (tx, _, {pick}) => {

@@ -81,7 +81,23 @@ export function createLedger() {
       return typed.at(-1);
     },
 
-    notePurged: ids => ids.forEach(id => purged.add(id)),
+    // A deleted reader's overwritten text has to go with the reader.
+    notePurge(before, after) {
+      const stubs = keyBy(
+        after.filter(row => row.state === 'stub'),
+        'id',
+      );
+      Object.keys(stubs).forEach(id => purged.add(id));
+      for (const {tableName, rowId, text} of before) {
+        if (
+          tableName === 'readers' &&
+          stubs[rowId] &&
+          !stubs[rowId].mergedInto
+        ) {
+          givenUp.add(text);
+        }
+      }
+    },
 
     // Text may go only when a user replaces or deletes it with it in view.
     noteAction(who, before, after) {

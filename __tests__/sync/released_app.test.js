@@ -138,6 +138,23 @@ describe('an upgraded app', () => {
     expect(await device.rows('conflicts')).toEqual([]);
   });
 
+  test('lets a later edit by an app of 0.1.0 win over its unsent one', async () => {
+    const shared = await shareNote({});
+    const note = await shared.note();
+    const upgraded = await withUnsent(
+      shared,
+      editOf(note, {comment: 'Earlier'}),
+    );
+    const edit = editOf(note, {comment: 'Later'});
+    edit.payload.updatedAt = later(note, 2);
+    await shared.account.push(edit);
+    await syncInTurn(upgraded, shared.device);
+    expect(await shared.note()).toMatchObject({comment: 'Later'});
+    expect(await shared.device.rows('conflicts')).toMatchObject([
+      {text: 'Earlier'},
+    ]);
+  });
+
   test('sends a value that it changed back after a lost reply', async () => {
     const shared = await shareNote({});
     const sent = editOf(await shared.note(), {flagged: true});

@@ -46,9 +46,9 @@ export default [
   )`,
   `INSERT INTO syncQueue
   SELECT q.id, "table", q.rowId, op, attempts, lastError, failed, sent IS NOT NULL,
-    iif(base IS NULL, NULL, (
+    iif(base IS NULL, NULL, json_set((
       SELECT json_group_object(key, base -> key) FROM json_each(payload)
-      WHERE key = 'updatedAt' OR value IS NOT base ->> key))
+      WHERE key = 'updatedAt' OR value IS NOT base ->> key), '$.history', NULL))
   FROM oldQueue q`,
   ...EDITED_TABLES.map(dateUnsentEdits),
   'DROP TABLE oldQueue',
