@@ -121,6 +121,29 @@ test('authors are renamed, left out and reviewed in turn, over a reload', async 
   await expect(text(page, 'I know.')).toBeHidden();
 });
 
+test('Save and Discard each go on to the next author, even if tapped twice', async ({
+  page,
+}) => {
+  await startInProject(page);
+  await importComments(page, [
+    {author: 'Reader A', text: 'Too long.'},
+    {author: 'Reader B', text: 'Too short.'},
+    {author: 'Reader C', text: 'Just right.'},
+  ]);
+  await tap(page, 'Add as notes');
+  await expectLines(page, ['Too long.']);
+  await button(page, 'Save').dblclick({delay: 80});
+  await expectLines(page, ['Too short.']);
+  await tap(page, 'Discard');
+  await button(sheet(page), 'Discard').click();
+  await expectLines(page, ['Just right.']);
+  await saveFeedback(page);
+  await expect(button(page, /^Too long\..*Reader A/)).toBeVisible();
+  await expect(button(page, /^Just right\..*Reader C/)).toBeVisible();
+  await expect(text(page, 'Too short.')).toBeHidden();
+  await expect(button(page, 'Continue')).toBeHidden();
+});
+
 test('a later copy adds only new comments, though lines were reworded and removed', async ({
   page,
 }) => {

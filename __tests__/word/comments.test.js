@@ -82,6 +82,21 @@ test.each([true, false])(
   },
 );
 
+test('LibreOffice: a list of only the resolved comments hides no reply', async () => {
+  const parts = docxParts({
+    body: [p([marked(1, 'The storm'), reference(2), marked(3, ' passed.')])],
+    comments: [...THREAD, {id: 3, text: 'Mended.', done: true}],
+  });
+  parts['word/commentsExtended.xml'] = parts[
+    'word/commentsExtended.xml'
+  ].replace(/<w15:commentEx [^>]*done="0"[^>]*>/g, '');
+  expect((await readWord(sourceOf(zipOf(parts)))).comments).toMatchObject([
+    {isResolved: false},
+    {passage: 'The storm', follows: QUESTION},
+    {isResolved: true},
+  ]);
+});
+
 test('Pages: ranges between paragraphs, and indented XML', async () => {
   const parts = docxParts({
     body: [

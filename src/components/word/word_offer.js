@@ -17,6 +17,7 @@ export default function WordOffer({file}) {
     isWordFile(file) && (
       <Button
         actsOnce
+        kind={file.notes > 0 ? 'secondary' : 'primary'}
         icon="importFile"
         title={t('word.import')}
         onPress={open}

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import {nameKey} from '../../rules/text';
 import {linesOf} from './comment_lines';
 import {findKnown, markOf, splitMarks} from './marks';
@@ -34,7 +35,8 @@ export function sortByAuthor({comments, chapters, earlier, draftId}) {
   }));
   const marked = comments.map(comment => ({...comment, mark: markOf(comment)}));
   // The dot keeps an author called "1" in their turn.
-  const groups = groupBy(marked, ({author}) => `${nameKey(author)}.`);
+  const keyOf = memoize(author => `${nameKey(author)}.`);
+  const groups = groupBy(marked, ({author}) => keyOf(author));
   return Object.values(groups).map(own => {
     const {name, stored} = findEarlier(own[0].author, own, taken);
     const known = findKnown(own, stored);

@@ -34,6 +34,9 @@ export function findKnown(comments, stored) {
   const left = new Set(stored.map(parse));
   const known = new Set();
   for (const keyOf of LIKENESSES) {
+    if (left.size === 0) {
+      break;
+    }
     const byKey = new Map();
     for (const one of left) {
       const key = keyOf(one);

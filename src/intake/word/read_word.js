@@ -41,7 +41,11 @@ function findFollowed(comments, anchors) {
 }
 
 function describeComments(comments, threads, anchors) {
-  const followed = threads.size > 0 ? null : findFollowed(comments, anchors);
+  // LibreOffice may list only the resolved comments, and none as a reply.
+  const hasThreads =
+    threads.size >= comments.length ||
+    [...threads.values()].some(({parent}) => parent);
+  const followed = hasThreads ? null : findFollowed(comments, anchors);
   const quote = other =>
     other
       ? {

@@ -9,7 +9,8 @@ const DEFLATED = 8;
 
 const READ_BYTES = 512 * 1024;
 // Deflate can grow a thousandfold, so this bounds what is in memory at once.
-const INFLATE_BYTES = 8 * 1024;
+// Larger pieces are also slower, as fflate must keep growing its buffer.
+const INFLATE_BYTES = 2 * 1024;
 const PIECE_BYTES = 64 * 1024;
 // No block is this long. fflate would go on hoarding what follows the last one.
 const MOST_IDLE_BYTES = 128 * 1024;
