@@ -10,6 +10,27 @@ const inNewProject = createSuggester({tags: [], examples: []});
 const taught = (...pairs) =>
   inNewProject(pairs.map(([tag, text]) => ({text, tags: [tag]})));
 
+test('a project with well-used tags keeps all three places for them', () => {
+  const {suggest} = taught(
+    ...range(60).map(at => [`tag${at % 3}`, `word${at}`]),
+  );
+  expect(suggest('Stilted dialogue').sort()).toEqual(['tag0', 'tag1', 'tag2']);
+});
+
+test('a tag that a long line names is offered for it', () => {
+  const {suggest} = taught(
+    ['Odile', 'Love her'],
+    ['pacing', 'The middle drags and the start is slow'],
+    ['ending', 'The ending is abrupt'],
+    ['tension', 'No stakes and no threat'],
+  );
+  expect(
+    suggest(
+      'Odile can leave the valley whenever she likes and lose nothing by it, which explains the slack middle, the thin ending and the low stakes',
+    ),
+  ).toContain('Odile');
+});
+
 describe('a new project', () => {
   test.each([
     ['The middle drags', ['pacing']],

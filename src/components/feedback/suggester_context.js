@@ -7,6 +7,9 @@ export const SuggesterContext = createContext();
 // A tapped chip shows first; the other lines learn from it afterwards.
 export default observer(function FormSuggester({form, children}) {
   const examples = useDeferredValue(form.examples);
-  const suggester = useSuggester({projectId: form.projectId}, examples);
+  // Saving changes the examples, which a form that is closing need not learn.
+  const suggester = useSuggester({projectId: form.projectId}, examples, {
+    enabled: !form.is_closed,
+  });
   return <SuggesterContext value={suggester}>{children}</SuggesterContext>;
 });

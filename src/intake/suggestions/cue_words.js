@@ -11,7 +11,7 @@ export const CUE_WORDS = {
   plot: `storyline subplot twist plot_hole / coincidence contrived convenient
     implausible plausible reveal revelation reversal foreshadow telegraphed clue
     red_herring premise complication surprise unexpected foresee guessed far_fetched
-    of_nowhere from_nowhere it_coming why_don why_didn / turn discovery setup
+    of_nowhere from_nowhere it_coming why_don why_doesn why_didn / turn discovery setup
     event happens incident expect shock arbitrary random sudden why_not`,
   character: `characterization characterisation protagonist motivation / arc
     hero heroine villain antagonist motive backstory likable likeable

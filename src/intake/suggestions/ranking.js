@@ -1,10 +1,12 @@
 // A topic, beside a word that is as rare.
-const TOPIC_WEIGHT = 2;
+const TOPIC_WEIGHT = 1.7;
 // A tag's name, and its share of all uses, beside the centroid of its notes.
-const NAME_WEIGHT = 0.5;
-const USE_WEIGHT = 0.2;
-// With this many notes, a tag's centroid is half trusted.
-const HALF_TRUSTED = 2;
+const NAME_WEIGHT = 0.7;
+const USE_WEIGHT = 0.05;
+// A text that holds all of a tag's name, however long it is besides.
+const NAMED_FIT = 0.15;
+// A tag's centroid is trusted by `notes / (notes + DOUBT)`.
+const DOUBT = 0.5;
 
 const add = (map, key, amount) => map.set(key, (map.get(key) ?? 0) + amount);
 
@@ -23,15 +25,15 @@ const topicTerm = topic => `#${topic}`;
 // Makes a function from a text's terms to their tf-idf weights.
 function weighByRarity(examples) {
   const holders = new Map();
-  for (const {words, topics} of examples) {
-    words.forEach(word => add(holders, word, 1));
+  for (const {counts, topics} of examples) {
+    counts.forEach((_, word) => add(holders, word, 1));
     topics.forEach((_, topic) => add(holders, topicTerm(topic), 1));
   }
   const rarity = term =>
-    Math.log((examples.length + 2) / ((holders.get(term) ?? 0) + 1));
-  return ({words = [], topics = []}) => {
+    Math.log((examples.length + 1) / ((holders.get(term) ?? 0) + 0.5));
+  return ({counts = [], topics = []}) => {
     const vector = new Map();
-    words.forEach(word => vector.set(word, rarity(word)));
+    counts.forEach((count, word) => vector.set(word, count * rarity(word)));
     topics.forEach((weight, topic) => {
       const term = topicTerm(topic);
       vector.set(term, TOPIC_WEIGHT * Math.sqrt(weight) * rarity(term));
@@ -42,15 +44,18 @@ function weighByRarity(examples) {
 
 // What speaks for a tag: the centroid of its notes, trusted more as they grow in
 // number, the words of its name, and the topics that its name means.
-function profileOf({words, topics, plainWords}, vectors, vectorOf) {
+function profileOf({counts, topics, plainWords}, vectors, vectorOf) {
   const centroid = new Map();
   vectors.forEach(vector => addScaled(centroid, vector, 1));
-  const trust = vectors.length / (vectors.length + HALF_TRUSTED);
+  const trust = vectors.length / (vectors.length + DOUBT);
   const profile = addScaled(new Map(), centroid, trust);
-  addScaled(profile, vectorOf({words}), NAME_WEIGHT);
+  addScaled(profile, vectorOf({counts}), NAME_WEIGHT);
   const share = 1 / Math.sqrt(1 + plainWords);
   return addScaled(profile, vectorOf({topics}), NAME_WEIGHT * share);
 }
+
+const isNamedIn = ({words}, {terms: name}) =>
+  name.words.size > 0 && [...name.words].every(word => words.has(word));
 
 // Each tag is `{id, notes, terms}` and each example `{keys, terms}`. Gives
 // `rank(terms)`, which lists the tags that share a term with a text, the
@@ -82,11 +87,11 @@ export function learnRanking(tags, examples) {
           add(fits, tag, share * weight),
         ),
       );
-      return Array.from(fits, ([tag, fit]) => ({
-        tag,
-        fit,
-        score: fit + USE_WEIGHT * Math.sqrt(tag.notes / uses),
-      })).sort((a, b) => b.score - a.score);
+      return Array.from(fits, ([tag, shared]) => {
+        const fit = shared + (isNamedIn(terms, tag) ? NAMED_FIT : 0);
+        const score = fit + USE_WEIGHT * Math.sqrt(tag.notes / uses);
+        return {tag, fit, score};
+      }).sort((a, b) => b.score - a.score);
     },
     weightOf: topic =>
       Math.max(0, ...holdersOf(topicTerm(topic)).map(({weight}) => weight)),

@@ -11,7 +11,7 @@ const MOST_TOPICS = 2;
 const NEW_PROJECT_USES = 50;
 
 // In a new project, a tag that fits less than this shares a word by chance.
-const LEAST_FIT = 0.05;
+const LEAST_FIT = 0.03;
 
 // A tag that leans this much on a topic stands for it, whatever it is called.
 const STANDS_FOR_TOPIC = 0.45;
@@ -19,7 +19,7 @@ const STANDS_FOR_TOPIC = 0.45;
 // Readers often fault the same thing in a section, so it counts as a word.
 const inSection = (terms, sectionId) =>
   sectionId
-    ? {...terms, words: new Set([...terms.words, `§${sectionId}`])}
+    ? {...terms, counts: new Map(terms.counts).set(`§${sectionId}`, 1)}
     : terms;
 
 // The tags as they would be once `unsaved` is saved, the most used first.
@@ -33,11 +33,11 @@ function countIn(tags, unsaved) {
   return orderBy([...counted.values()], 'notes', 'desc');
 }
 
-// The project's own tags that fit come first, then common topics that it has no
-// tag for, then its other tags.
+// The project's own tags that fit come first. A new project is then offered
+// common topics that it has no tag for; any other, only where places are left.
 function suggestFrom(tags, examples, termsOf) {
   const {rank, weightOf} = learnRanking(tags, examples);
-  const leastFit = sumBy(tags, 'notes') < NEW_PROJECT_USES ? LEAST_FIT : 0;
+  const isNew = sumBy(tags, 'notes') < NEW_PROJECT_USES;
   const named = new Set(
     tags.flatMap(({terms}) =>
       [...terms.topics].flatMap(([topic, weight]) =>
@@ -56,11 +56,12 @@ function suggestFrom(tags, examples, termsOf) {
     const enough = SUGGESTIONS + skipped.length;
     const ranked = rank(terms).slice(0, enough);
     const topics = orderBy([...terms.topics].filter(isCalledFor), '1', 'desc');
+    const own = [...ranked.map(({tag}) => tag), ...tags.slice(0, enough)];
+    const fitting = ranked.filter(({fit}) => fit >= LEAST_FIT);
     const candidates = new Set([
-      ...ranked.filter(({fit}) => fit >= leastFit).map(({tag}) => tag),
+      ...(isNew ? fitting.map(({tag}) => tag) : own),
       ...topics.slice(0, MOST_TOPICS).map(([name]) => ({id: name, name})),
-      ...ranked.map(({tag}) => tag),
-      ...tags.slice(0, enough),
+      ...own,
     ]);
     return [...candidates]
       .filter(tag => !skipped.includes(tag.id))

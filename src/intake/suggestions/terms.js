@@ -22,6 +22,9 @@ const FILLERS = new Set(
     .map(stemOf),
 );
 
+// They still tell a question from a verdict.
+const FILLER_WEIGHT = 0.5;
+
 const LONGEST_CUE = 3;
 
 // From a cue's stems to the `[topic, weight]` pairs that it calls for.
@@ -55,8 +58,9 @@ function cueAt(stems, start) {
   return {length: 1, calls: CUES.get(stems[start]) ?? []};
 }
 
-// Makes a function from a text to its `words` (a set of stems), its `topics`
-// (a map to their weights) and its count of `plainWords`, which are no cues.
+// Makes a function from a text to its `words` (a set of stems, without fillers),
+// the `counts` of all its stems, its `topics` (a map to their weights) and its
+// number of `plainWords`, which are no cues.
 export function createTermReader() {
   const stemOnce = memoize(stemOf);
 
@@ -74,6 +78,11 @@ export function createTermReader() {
       start += length;
     }
     const words = new Set(stems.filter(stem => !FILLERS.has(stem)));
-    return {words, topics, plainWords};
+    const counts = new Map();
+    for (const stem of stems) {
+      const weight = FILLERS.has(stem) ? FILLER_WEIGHT : 1;
+      counts.set(stem, (counts.get(stem) ?? 0) + weight);
+    }
+    return {words, counts, topics, plainWords};
   };
 }
