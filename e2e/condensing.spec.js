@@ -206,12 +206,36 @@ test('a line that mentions a section’s title is a tap from it', async ({
   await field(page, 'Find or add section').fill('The Auction');
   await page.keyboard.press('Enter');
   await pick(page, 'Choose section, The Auction', 'No section');
-  await paste(page, 'Note 1', '- Good title\n- The auction drags');
-  await tap(page, 'Move to The Auction, note 2');
-  await expectNames(button(page, /^(Section for note|Move to)/), [
+  await paste(
+    page,
+    'Note 1',
+    '- Good title\n- The auction drags\n- Who bids at the auction?',
+  );
+  await tap(page, 'Move 2 lines to The Auction, from note 2');
+  await expectNames(button(page, /^(Section for note|Move)/), [
     'Section for note 1, No section',
     'Section for note 2, The Auction',
   ]);
+});
+
+test('whoever signed a message is a tap from being its reader', async ({
+  page,
+}) => {
+  await tap(page, 'Add feedback');
+  await paste(page, 'Note 1', MAIL);
+  await tap(page, 'From Reader A?');
+  await expect(button(page, 'Choose reader, Reader A')).toBeVisible();
+  await tap(page, 'Undo');
+  await tap(page, 'From Reader A?');
+  await expect(button(page, 'From Reader A?')).toBeHidden();
+  await saveFeedback(page);
+  await expect(button(page, /^The harbor scenes.*Reader A/)).toBeVisible();
+});
+
+test('an answer is offered the topic of its question', async ({page}) => {
+  await tap(page, 'Add feedback');
+  await paste(page, 'Note 1', '> Is the dialogue natural?\nNot really.');
+  await expect(checkbox(suggested(page, 1), 'dialogue')).toBeVisible();
 });
 
 test('piled accents are refused, and a flood of line breaks is read', async ({

@@ -4,9 +4,11 @@ import maxBy from 'lodash/maxBy';
 import {createTermReader, CUE_WEIGHTS} from './suggestions/terms';
 
 const COUNTING_NUMBER = /^\d{1,3}$/;
+// "This letter" is the feedback itself, whatever a chapter is called.
+const NOT_IN_THE_WORK = /\b(?:this|my) \w+/gi;
 
 // Makes a function from a text to the id of a section, or to null: the first if
-// it speaks of the opening, or else one whose whole title it mentions. That is
+// it speaks of the opening, or else the first whose whole title it mentions. That is
 // only a hint, since a title may be a character's name.
 export function createSectionHinter(sections) {
   const termsOf = createTermReader();
@@ -23,12 +25,16 @@ export function createSectionHinter(sections) {
   const byFirstWord = new Map(Object.entries(groupBy(titles, 'words.0')));
 
   return function hintFor(text) {
-    const {words, topics} = termsOf(text);
+    const {words, topics} = termsOf(text.replace(NOT_IN_THE_WORK, ''));
     const mentioned = [...words]
       .flatMap(word => byFirstWord.get(word) ?? [])
       .filter(title => title.words.every(word => words.has(word)));
+    // "The Second Well" is meant, rather than "The Well" within it.
+    const around = mentioned.filter(title =>
+      mentioned[0].words.every(word => title.words.includes(word)),
+    );
     const first =
       topics.get('opening') >= CUE_WEIGHTS.name ? sections[0] : null;
-    return (first ?? maxBy(mentioned, 'words.length'))?.id ?? null;
+    return (first ?? maxBy(around, 'words.length'))?.id ?? null;
   };
 }

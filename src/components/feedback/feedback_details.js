@@ -4,9 +4,10 @@ import {t} from '../../locales/i18n';
 import SwitchRow from '../cells/switch_row';
 import Pill from '../common/pill';
 import ImportProgress from '../files/import_progress';
-import {nameIn, pickEntry} from '../sheets/pickers';
+import {nameIn, pickForForm} from '../sheets/pickers';
 import WordImport from '../word/word_import';
 import DayPill from './day_pill';
+import SignedReaderPill from './signed_reader_pill';
 import SourceFilePill from './source_file_pill';
 
 // Whose feedback it is, and what it is on: the part of the form above its lines.
@@ -15,12 +16,10 @@ export default observer(function FeedbackDetails({form, catalog}) {
     const field = `${facet}Id`;
     const choose = t(`picker.choose.${facet}`);
     const value = nameIn(catalog, facet, form[field]);
-    async function pick() {
-      const id = await pickEntry(facet, form.projectId, form[field]);
-      if (id !== undefined) {
-        form.setDetails({[field]: id});
-      }
-    }
+    const pick = () =>
+      pickForForm(form, facet, form[field], id =>
+        form.setDetails({[field]: id}),
+      );
     // New feedback is from someone, so that pill asks instead of saying "Unknown".
     const texts =
       facet === 'reader' && !form.readerId && !form.original
@@ -33,6 +32,7 @@ export default observer(function FeedbackDetails({form, catalog}) {
     <View style={styles.details}>
       <View style={styles.pills}>
         {pickerFor('reader')}
+        <SignedReaderPill form={form} readers={catalog.reader} />
         {pickerFor('draft')}
         {pickerFor('section')}
         <DayPill

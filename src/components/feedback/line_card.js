@@ -17,12 +17,13 @@ import RunHeading from './run_heading';
 const NO_FOCUS_RING = {outlineWidth: 0};
 
 // At rest a line is its text and one row. `runLength` is set on the first line
-// of a run, which has the section above it.
+// of a run, which has the section above it, and `hintLength` likewise.
 export default observer(function LineCard({
   form,
   line,
   number,
   runLength,
+  hintLength,
   sections,
   onPasted,
 }) {
@@ -53,7 +54,12 @@ export default observer(function LineCard({
 
   return (
     <View>
-      <RunHeading {...parts} length={runLength} sections={sections} />
+      <RunHeading
+        {...parts}
+        length={runLength}
+        hintLength={hintLength}
+        sections={sections}
+      />
       <View
         style={[
           styles.card,

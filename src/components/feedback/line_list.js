@@ -56,7 +56,7 @@ const Footer = observer(function ListFooter({form, nextStart}) {
 export default observer(function LineList({form, catalog}) {
   const list = useRef();
   const getScroller = useCallback(() => list.current.getNativeScrollRef(), []);
-  const {shown, runs} = form;
+  const {shown, runs, hint_runs: hintRuns} = form;
   const count = shown.length;
   const shownCount = useRef(count);
   const index = Math.min(form.focus_index, count - 1);
@@ -104,6 +104,7 @@ export default observer(function LineList({form, catalog}) {
             line={item}
             number={start + at + 1}
             runLength={hasSections ? runs.get(item) : undefined}
+            hintLength={hintRuns.get(item)}
             sections={catalog.section}
             onPasted={showPaste}
           />

@@ -19,7 +19,7 @@ const Chips = observer(function LineChips({form, line, number}) {
         isOneRow
         suggester={suggester}
         label={t('feedback.line.suggested', {number})}
-        text={line.summary}
+        text={line.said}
         sectionId={line.sectionId}
         chosen={line.tags}
         onChange={(name, isOn) => form.tapTag(line, name, isOn)}

@@ -5,19 +5,17 @@ import {entryName} from '../../utils/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Touchable from '../common/touchable';
-import {pickEntry} from '../sheets/pickers';
+import {pickForForm} from '../sheets/pickers';
 
 export function sectionNameOf(line, sections) {
   const section = sections.find(({id}) => id === line.sectionId);
   return section && entryName('section', section);
 }
 
-export async function askToMoveLines(form, first, count) {
-  const sectionId = await pickEntry('section', form.projectId, first.sectionId);
-  if (sectionId !== undefined) {
-    form.moveLines(first, count, sectionId);
-  }
-}
+export const askToMoveLines = (form, first, count) =>
+  pickForForm(form, 'section', first.sectionId, id =>
+    form.moveLines(first, count, id),
+  );
 
 function HeadingButton({title, type, tone, icon, style, ...props}) {
   return (
@@ -31,12 +29,13 @@ function HeadingButton({title, type, tone, icon, style, ...props}) {
 }
 
 // Above a line: the section of the run that it starts, which moves all `length`
-// lines of it, and the section that its own words hint at.
+// lines of it, and the section that `hintLength` lines from it hint at.
 export default observer(function RunHeading({
   form,
   line,
   number,
   length,
+  hintLength,
   sections,
 }) {
   const section = sectionNameOf(line, sections);
@@ -46,7 +45,9 @@ export default observer(function RunHeading({
       ? t('feedback.line.notAdded', line.place)
       : t('none.section'));
   const hinted =
-    !section && sectionNameOf({sectionId: line.hinted_id}, sections);
+    !section &&
+    hintLength > 0 &&
+    sectionNameOf({sectionId: line.hinted_id}, sections);
   return (
     (length > 0 || hinted) && (
       <View style={styles.row}>
@@ -62,12 +63,19 @@ export default observer(function RunHeading({
         )}
         {hinted && (
           <HeadingButton
-            title={t('feedback.line.hinted', {section: hinted})}
+            title={t('feedback.line.hinted', {
+              section: hinted,
+              count: hintLength,
+            })}
             type="detail"
             tone="accentText"
             style={styles.hint}
-            label={t('feedback.line.hintedLabel', {section: hinted, number})}
-            onPress={() => form.moveLines(line, 1, line.hinted_id)}
+            label={t('feedback.line.hintedLabel', {
+              section: hinted,
+              number,
+              count: hintLength,
+            })}
+            onPress={() => form.moveLines(line, hintLength, line.hinted_id)}
           />
         )}
       </View>

@@ -1,4 +1,4 @@
-import {isBare, readHeading} from './headings';
+import {isBare, readHeading, readLeadIn} from './headings';
 import {hasWords, isDivider, squeezeSpaces} from './lines';
 import {
   isMarkedAsQuestion,
@@ -6,8 +6,8 @@ import {
   stripAnswerMarker,
   stripMarkers,
 } from './markers';
-import {isQuestion} from './sentences';
-import {continuesAbove, joinWrapped} from './wrapping';
+import {endsWithStop, isQuestion, startsWithCapital} from './sentences';
+import {continuesAbove, hasWrapWidth, joinWrapped} from './wrapping';
 
 const HASHES = /^#{1,6}(?= )/;
 const EMPHASIZED = /^(?:\*\*?|__?)[^*_]+(?:\*\*?|__?):?$/;
@@ -61,7 +61,16 @@ function readNumberedName({line, isNumbered, isItem}, finder) {
     .find(heading => heading?.form === 'name');
 }
 
-function readLayout(row, below, finder) {
+// A short line without a full stop, between sentences.
+const standsAmongProse = (row, above, below) =>
+  !row.isItem &&
+  !row.isMessage &&
+  (!above || !isPlain(above) || endsWithStop(above.line)) &&
+  Boolean(below) &&
+  startsWithCapital(below.line) &&
+  (endsWithStop(below.line) || hasWrapWidth(below.line));
+
+function readLayout(row, above, below, finder) {
   const isMarked =
     Boolean(row.level) ||
     row.text.endsWith(':') ||
@@ -74,7 +83,8 @@ function readLayout(row, below, finder) {
       (row.number !== undefined && below.number === undefined));
   const heading =
     readNumberedName(row, finder) ??
-    readHeading(row.text, finder, isMarked || leadsList);
+    readHeading(row.text, finder, isMarked || leadsList) ??
+    (standsAmongProse(row, above, below) ? readLeadIn(row.text, finder) : null);
   // In a list of names, one may also be a chapter's title.
   const isListed = heading?.isTitle && row.isItem && !leadsList;
   return {...row, isMarked, leadsList, heading: isListed ? null : heading};
@@ -94,7 +104,9 @@ const canJoin = (above, row) =>
 // read. What earlier steps noted on a block's first row stays on the block.
 export function readBlocks(sourceRows, finder) {
   const rows = readMarkers(sourceRows).map((row, index, all) =>
-    isPlain(row) ? readLayout(row, all[index + 1], finder) : row,
+    isPlain(row)
+      ? readLayout(row, all[index - 1], all[index + 1], finder)
+      : row,
   );
   const groups = [];
   rows.forEach((row, index) => {

@@ -83,6 +83,7 @@ class Filing {
       }
       this.add({
         text,
+        goesOn: index > 0 || undefined,
         comment: block.comment,
         location: block.location || findLocation(text) || this.page,
         sectionId: sets

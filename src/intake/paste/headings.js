@@ -69,7 +69,7 @@ function wordsAfter(rest, {name}, finder) {
 // "Chapter 6 sags" and "Cried at chapter 9" have a verb.
 const hasVerb = ([first = ''], [next = '']) =>
   (!isNeutral(first) && first.endsWith('ed')) ||
-  (!isNeutral(next) && /(?:ed|s)$/.test(next));
+  (!isNeutral(next) && /(?:ed|(?<!ing|ion)s)$/.test(next));
 
 // The form of a line with the words `before` and `after` a section's number,
 // and the text `rest` after it. Unless the words are all neutral or a title,
@@ -161,6 +161,13 @@ export function readHeading(line, finder, isLaidOut = false) {
     line.length <= LONGEST_HEADING &&
     (readName(line, finder) ?? readWorded(line, finder, isLaidOut));
   return whole || readLabel(line, finder);
+}
+
+// A line that would be a heading above a list. Above prose that is less sure,
+// so it sets the section but stays as a note.
+export function readLeadIn(line, finder) {
+  const heading = readHeading(line, finder, true);
+  return heading?.form === 'worded' ? {...heading, form: 'note'} : null;
 }
 
 export const isBare = heading => Boolean(heading) && heading.form !== 'note';

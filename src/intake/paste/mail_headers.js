@@ -33,6 +33,13 @@ function readField(row) {
 const isKnown = key =>
   FROM.has(key) || SUBJECT.has(key) || OTHER_FIELDS.has(key);
 
+// The name in a header's "From:" row, without the address, or ''.
+export function readSender(row) {
+  const {key, value} = readField(row);
+  const name = FROM.has(key) ? value.split(/[<[(]/, 1)[0] : '';
+  return ADDRESS.test(name) ? '' : name.replaceAll('"', '').trim();
+}
+
 // "From:", "To:" and so on. In a language that is not listed, they are known by
 // an address in the first and a time in another.
 function readFields(rows, start, isExpected) {

@@ -12,7 +12,7 @@ const BULLETS = [
 // A capital with a full stop is an initial.
 const LETTERS = [
   /\(?(?:[a-zA-Z]|[ivx]{2,4})\)(?=\s|\p{Lu}|\p{Lo})/uy,
-  /(?:[a-h]|[ivx]{2,4})\.(?=\s+\p{Lu})/uy,
+  /(?:[a-i]|[ivx]{2,4})\.(?=\s+\p{L}(?!\.))/uy,
 ];
 
 // Four digits are a year.

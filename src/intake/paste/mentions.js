@@ -1,4 +1,10 @@
-import {isKind, isUnnumbered, readNumber, spellOutKind} from './section_keys';
+import {
+  GROUP_KINDS,
+  isKind,
+  isUnnumbered,
+  readNumber,
+  spellOutKind,
+} from './section_keys';
 
 const WORD = /\p{L}+/gu;
 const DIGITS = /^ ?#?(\d{1,4}(?:\.\d{1,3})*[a-z]?)(?![\p{L}\d%])/u;
@@ -6,10 +12,12 @@ const SPELLED = /^ ([a-z]+)(?:[- ]([a-z]+))?/i;
 const MORE_NUMBERS = /^(?:(?: ?[-–—,&] ?|,? and | to | through )\d{1,4})+/;
 const SECOND_NUMBER = /^(?:[-–]| ?& ?| and | to )\d{1,4}(?![\d/])/;
 const BETWEEN_NAMES = /^[,:.]? ?[-–—]? ?$/;
+const BEFORE_GROUP = /^(?:, | of | in )$/;
 const REACH = 60;
 
 // "every chapter two people argue" and "the part I liked" count no chapter.
 const DETERMINER = /\b(?:each|every|a|per|this|next|last|one) $/i;
+const ARTICLE = /\b(?:the|that|which|what) (?:\w+ )?$/i;
 const PRONOUN = /^ I(?:['’]| (?!is |was |has )\p{Ll})|^ i\b./u;
 
 const ORDINALS = `first second third fourth fifth sixth seventh eighth ninth
@@ -52,7 +60,8 @@ function readMention(text, {0: written, index: start}, finder) {
   const hasDot = kind !== singular && text[wordEnd] === '.';
   const numberStart = wordEnd + (hasDot ? 1 : 0);
   const after = readNumberAfter(text.slice(numberStart, numberStart + REACH));
-  if (after && !DETERMINER.test(before)) {
+  const isPronoun = text.startsWith(' I ', numberStart) && ARTICLE.test(before);
+  if (after && !isPronoun && !DETERMINER.test(before)) {
     const name = `${kind} ${after.number}`;
     const end = numberStart + after.length;
     const [more = ''] =
@@ -72,24 +81,31 @@ function readMention(text, {0: written, index: start}, finder) {
   return {name, kind, start: start - ordinal[0].length, end: wordEnd};
 }
 
+// "Part 2, Chapter 1" and "Chapter 1 of Part 2" each name one section.
+function nest(first, second, text) {
+  if (first.isNested || first.kind === second.kind) {
+    return null;
+  }
+  const between = text.slice(first.end, second.start);
+  const isChapterFirst = first.kind === 'chapter';
+  const [outer, inner] = isChapterFirst ? [second, first] : [first, second];
+  const isOne = isChapterFirst
+    ? GROUP_KINDS.includes(second.kind) && BEFORE_GROUP.test(between)
+    : BETWEEN_NAMES.test(between);
+  return isOne ? {...inner, name: `${outer.name} ${inner.name}`} : null;
+}
+
 // Where a text names sections by number: `{name, kind, start, end, isSeveral}`.
-// "Chapters 11-13" is one mention, named after the first, and so is "Part 2,
-// Chapter 1".
+// "Chapters 11-13" is one mention, named after the first.
 export function findMentions(text, finder) {
   const mentions = [];
   for (const word of text.matchAll(WORD)) {
     const mention = readMention(text, word, finder);
     const last = mentions.at(-1);
-    const isWithinLast =
-      mention &&
-      last &&
-      !last.isNested &&
-      last.kind !== 'chapter' &&
-      last.kind !== mention.kind &&
-      BETWEEN_NAMES.test(text.slice(last.end, mention.start));
-    if (isWithinLast) {
-      const name = `${last.name} ${mention.name}`;
-      Object.assign(last, mention, {name, start: last.start, isNested: true});
+    const nested = mention && last && nest(last, mention, text);
+    if (nested) {
+      const {start} = last;
+      Object.assign(last, nested, {start, end: mention.end, isNested: true});
     } else if (mention) {
       mentions.push(mention);
     }

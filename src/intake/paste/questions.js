@@ -64,9 +64,10 @@ function isNamedInAnswer({question, answers, next}, index, isWriters) {
   }
   const isClose = question.isPrompt || (!block.afterGap && !question.isItem);
   const isListed = isFirst || answers[index - 1].ownName;
-  return (
-    isClose && isListed && !hasNotes && !block.isMarked && !block.leadsList
-  );
+  // In a numbered questionnaire, the list that it seems to lead is the questions.
+  const isPlaced =
+    (isClose && !block.leadsList) || (isWriters && !block.afterGap);
+  return isPlaced && isListed && !hasNotes && !block.isMarked;
 }
 
 const looksAsked = ({question, answers: [first]}) =>

@@ -1,4 +1,5 @@
 import {LIMITS} from '../../rules/limits';
+import {findAuthor} from './author';
 import {readBlocks} from './blocks';
 import {readChat} from './chat';
 import {fileBlocks} from './filing';
@@ -48,7 +49,8 @@ function collect(entries) {
     if (entry.heading) {
       headings.push(text);
     } else if (!reason) {
-      lines.push({summary: text, comment, location, sectionId});
+      const {goesOn} = entry;
+      lines.push({summary: text, comment, location, sectionId, goesOn});
     } else if (
       WHOLE_PIECES.includes(reason) &&
       entries[at - 1]?.aside === reason
@@ -64,15 +66,23 @@ function collect(entries) {
 // Headings, quotes and a chat's times make more rows than lines, but not this many.
 const MOST_ROWS = 5 * LIMITS.feedbackLines;
 
+// Very short sentences share a line, so there may be more of those.
+const MOST_SENTENCES = 2 * MOST_ROWS;
+
+const countIn = (text, pattern) => text.match(pattern)?.length ?? 0;
+
 // Whether a paste is too long to be worth reading: it would not fit a feedback.
 export const hasTooManyRows = text =>
-  (text.match(/\S.*/g)?.length ?? 0) > MOST_ROWS;
+  countIn(text, /\S.*/g) > MOST_ROWS ||
+  countIn(text, /\w[.!?] /g) > MOST_SENTENCES;
 
 // Reads a reader's pasted feedback. Each piece of it ends up in one of:
-// - `lines`: `{summary, comment, location, sectionId}`, one for each point;
+// - `lines`: `{summary, comment, location, sectionId, goesOn}`, one for each
+//   point, where `goesOn` says that it is in the paragraph of the line above;
 // - `setAside`: `{text, reason, index, sectionId}`, which stood before
 //   `lines[index]`;
 // - `headings`: the names of sections that the lines below them now have.
+// The `author` is whoever signed or sent it, if that shows.
 // Lines above the first heading get `sectionId`. For a chat, the result's
 // `senders` are all who wrote, and the option names those whose messages to take.
 export function readPaste(
@@ -88,5 +98,6 @@ export function readPaste(
     readBlocks(readTables(ownRows, finder), finder),
   );
   const entries = resolveHeadings(fileBlocks(blocks, finder, sectionId));
-  return {...collect(entries), senders: chat?.senders ?? []};
+  const author = chat ? (chat.senders[0] ?? '') : findAuthor(ownRows);
+  return {...collect(entries), senders: chat?.senders ?? [], author};
 }

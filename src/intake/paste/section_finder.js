@@ -1,9 +1,7 @@
 import uniq from 'lodash/uniq';
-import {keyWords, sectionKeys} from './section_keys';
+import {GROUP_KINDS, keyWords, sectionKeys} from './section_keys';
 
 const COMMON_KINDS = ['chapter', 'part', 'act', 'book'];
-// Chapters may start again at 1 in each of these.
-const GROUP_KINDS = ['part', 'act', 'book', 'volume', 'episode'];
 const NUMBER_THEN_REST = /^((\S+) \d\S*) (.+)$/;
 
 function describeSections(sections) {

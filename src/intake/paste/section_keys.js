@@ -12,12 +12,13 @@ const KINDS = new Map([
   ['ep', 'episode'],
 ]);
 const KIND_WORDS = [...KINDS.keys(), ...KINDS.values(), 'act', 'book'];
+// Chapters may start again at 1 in each of these.
+export const GROUP_KINDS = ['part', 'act', 'book', 'volume', 'episode'];
 const UNNUMBERED =
   /^(?:prologue|epilogue|interlude|afterword|foreword|preface)$/;
 
 const TOKEN = /\d+(?:\.\d+)*[a-z]?(?![a-z\d])|[\p{L}\p{M}]+|\p{N}+/gu;
-const TWO_WORD_NUMBER =
-  /\b((?:twen|thir|for|fif|six|seven|eigh|nine)ty)[- ](one|two|three|four|five|six|seven|eight|nine)\b/g;
+const AFTER_TENS = /\b([a-z]+ty)[- ]([a-z]+)\b/g;
 
 export const isKind = word => KIND_WORDS.includes(word.toLowerCase());
 
@@ -36,7 +37,9 @@ export function keyWords(name) {
   const tokens =
     normalize(name, 'NFKC')
       .toLowerCase()
-      .replace(TWO_WORD_NUMBER, '$1$2')
+      .replace(AFTER_TENS, (both, tens, units) =>
+        readNumeral(both) ? tens + units : both,
+      )
       .match(TOKEN) ?? [];
   return tokens.map((token, index) => {
     const isNumbered =

@@ -27,12 +27,14 @@ const ASKS_FOR_NAME = /^\W{0,3}(?:\d+\W+)?(?:who|which|favou?rite)\b/i;
 
 function closingOf(text) {
   const words = wordsOf(text);
-  const isClosing = words.every(word =>
+  const isKnown = words.every(word =>
     [CLOSING, MAYBE_CLOSING, AROUND_CLOSING].some(set => set.has(word)),
   );
-  const has = set => isClosing && words.some(word => set.has(word));
+  const has = set => isKnown && words.some(word => set.has(word));
   return {isSure: has(CLOSING), isPossible: has(CLOSING) || has(MAYBE_CLOSING)};
 }
+
+export const isClosing = text => closingOf(text).isPossible;
 
 export const endsMessage = row =>
   row.text.length <= LONGEST_CLOSING &&
@@ -41,7 +43,7 @@ export const endsMessage = row =>
 // "Thanks, Reader A" or "Love, Reader A x".
 function isClosingAndName(text) {
   const [, closing, name] = /^(.+?)[,!] (.+)$/.exec(text) ?? [];
-  return closing && closingOf(closing).isPossible && isName({text: name});
+  return closing && isClosing(closing) && isName({text: name});
 }
 
 function isLoneName(rows, index, isLetter) {

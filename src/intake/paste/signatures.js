@@ -9,6 +9,7 @@ const MOST_SIGNATURE_LINES = 15;
 export const NAME =
   /^([-–—~] ?)?\p{Lu}[\p{L}'’.-]*(?: (?:\p{Lu}[\p{L}'’.-]*|&|and|de|van|von)){0,3}( [xo]{1,5})?$/u;
 export const POSTSCRIPT = /^(?:p\.? ?){1,3}s\b/i;
+const PRONOUNS = /\b(?:s?he|they) ?\/ ?\w+/i;
 const DELIMITER = /^(?:--|—|__)$/;
 const FOOTER =
   /^(?:(?:sent|envoyé|enviado|inviato|verzonden|von meinem) .{0,30}(?:phone|ipad|android|samsung|galaxy|blackberry|mobile|tablet|outlook|mail|device)|(?:get|download) outlook for|sent from my )/i;
@@ -29,6 +30,8 @@ export const isName = row =>
   !/\p{L}{3}\.$/u.test(row.text) &&
   !namesTopic(wordsOf(row.text)) &&
   !makesRemark(wordsOf(row.text).filter(word => word.length > 1));
+
+export const nameIn = text => text.replace(/^[-–—~] ?| [xo]{1,5}$/g, '');
 
 const isContact = row =>
   Boolean(row) &&
@@ -77,7 +80,7 @@ export function countSignature(rows, start, isSignedOff) {
         (!row.afterGap &&
           startsWithCapital(row.text) &&
           !endsWithStop(row.text))) &&
-      !makesRemark(wordsOf(row.text));
+      !makesRemark(wordsOf(row.text.replace(PRONOUNS, '')));
     const isUnderDelimiter =
       isDelimited && (index < 2 || !row.afterGap || !endsWithStop(row.text));
     const belongs =

@@ -27,9 +27,12 @@ const COMPOUND = /\b(?:well|self|half|non|ill|(?:twen|thir|for|fif)ty)-$/i;
 // "chapter 7." with its full stop may be the tail of a sentence.
 const SENTENCE_TAIL = /^[^-:–—]*?[^.]{4}\.(?: |$)/;
 
+const opensWithPlace = text =>
+  /^(?:(?:ch(?:ap(?:ter)?)?|pp?|pg|page)\.? ?\d|\d{1,2}:\d\d)/i.test(text);
+
 const tailOf = text => text.slice(-12);
 
-const hasWrapWidth = text =>
+export const hasWrapWidth = text =>
   text.length >= SHORTEST_WRAPPED && text.length <= LONGEST_WRAPPED;
 
 const isCut = text => hasWrapWidth(text) && endsMidSentence(text);
@@ -64,6 +67,11 @@ export function continuesAbove(rows, index, isWrapped) {
   const {line, heading} = rows[index];
   const isCapital = startsWithCapital(line);
   const dangles = above.length >= SHORTEST_CUT && DANGLING.test(tailOf(above));
+  // The rows of a table and the messages of a chat all open in one way.
+  const both = opens => opens(above) && opens(line);
+  if (both(opensWithPlace) || (isCapital && both(opensWithLabel))) {
+    return false;
+  }
   if (heading) {
     const leadsOn = !isCapital || dangles || PREPOSITION.test(tailOf(above));
     return isCut(above) && leadsOn && SENTENCE_TAIL.test(line.slice(0, 100));

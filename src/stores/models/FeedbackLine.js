@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import {types} from 'mobx-state-tree';
 import {v4 as randomKey} from 'uuid';
 import {splitOverflow} from '../../intake/paste/overflow';
+import {isQuestion} from '../../intake/paste/sentences';
 import {PRIORITIES} from '../../rules/tables';
 import {cleanText, nameKey} from '../../rules/text';
 import {fieldProblem} from '../../utils/field_problem';
@@ -74,6 +75,12 @@ export const FeedbackLine = types
     },
     get faulty_field() {
       return CHECKED_FIELDS.find(field => self[`${field}_problem`]);
+    },
+    // What tags are suggested by. "Not really" means little without its question.
+    get said() {
+      return isQuestion(self.comment)
+        ? `${self.summary}\n${self.comment}`
+        : self.summary;
     },
     get place() {
       return {sectionId: self.sectionId, heading: self.heading};

@@ -17,6 +17,17 @@ export function refuse(message, limit) {
 export const refuseLines = () =>
   refuse('feedback.tooManyLines', LIMITS.feedbackLines);
 
+// The first line of each run, with the run's length.
+function findRuns(lines, belongsWith) {
+  const runs = new Map();
+  let first;
+  for (const line of lines) {
+    first = belongsWith(line, first) ? first : line;
+    runs.set(first, (runs.get(first) ?? 0) + 1);
+  }
+  return runs;
+}
+
 // The feedback form's list. A line that is set aside keeps its place in `lines`,
 // so that it comes back where it was.
 export const FeedbackLines = KeptForm.named('FeedbackLines')
@@ -42,15 +53,16 @@ export const FeedbackLines = KeptForm.named('FeedbackLines')
     get faulty_lines() {
       return self.shown.filter(line => line.faulty_field);
     },
-    // The first line of each run that shares a section, with the run's length.
     get runs() {
-      const runs = new Map();
-      let first;
-      for (const line of self.shown) {
-        first = line.isInRunWith(first) ? first : line;
-        runs.set(first, (runs.get(first) ?? 0) + 1);
-      }
-      return runs;
+      return findRuns(self.shown, (line, first) => line.isInRunWith(first));
+    },
+    // Neighbours that hint at one section are offered it once.
+    get hint_runs() {
+      return findRuns(
+        self.shown,
+        (line, first) =>
+          line.isInRunWith(first) && line.hinted_id === first.hinted_id,
+      );
     },
     get missing_headings() {
       return uniq(self.shown.map(line => line.heading)).filter(Boolean);
@@ -124,10 +136,11 @@ export const FeedbackLines = KeptForm.named('FeedbackLines')
           self.update(pick(before, changed));
           afterUndo?.();
         });
+        const watched = [...changed, 'lines'];
         offer.stopWatching = onSnapshot(
           self,
           now =>
-            isEqual(pick(now, changed), pick(after, changed)) ||
+            isEqual(pick(now, watched), pick(after, watched)) ||
             self.withdrawUndo(),
         );
       },

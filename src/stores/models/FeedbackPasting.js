@@ -55,7 +55,11 @@ export function canTake({lines, sourceText}, shown = 0) {
 // Typing and pasting in the feedback form. A phone reports a paste only as a
 // change of text, so every change comes through `typeSummary`.
 export const FeedbackPasting = FeedbackLines.named('FeedbackPasting')
-  .props({sourceText: ''})
+  .props({
+    sourceText: '',
+    // Who signed the first pasted message, to offer as the reader.
+    signed_by: '',
+  })
   .actions(self => {
     // `{key, text, lastKey}`: what a line's field held at the last paste. React
     // Native drops our replacement if a native edit came first, and the next
@@ -117,7 +121,7 @@ export const FeedbackPasting = FeedbackLines.named('FeedbackPasting')
         return null;
       }
       const options = {sections, sectionId: line.sectionId};
-      const {lines, senders} = pastedLines(text, options);
+      const {lines, senders, author} = pastedLines(text, options);
       if (senders.length > 1 && !takesAll) {
         if (senders.length > MOST_SENDERS) {
           refuse('feedback.tooManySenders', MOST_SENDERS);
@@ -160,6 +164,7 @@ export const FeedbackPasting = FeedbackLines.named('FeedbackPasting')
               ? {key: line.key, text: fieldText, lastKey}
               : null;
           self.sourceText = sourceText;
+          self.signed_by ||= author;
         },
         self.forgetPaste,
       );

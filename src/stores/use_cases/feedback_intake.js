@@ -7,9 +7,10 @@ import {addWaitingForm, dropWaitingForm} from '../../db/unsaved_feedback';
 import {t} from '../../locales/i18n';
 import {nameKey} from '../../rules/text';
 import {pastedLines} from '../../intake/pasted_lines';
-import {change, readOnce} from '../changes';
+import {change, readOnce, undoAll} from '../changes';
 import {canTake, describeAdded, withSource} from '../models/FeedbackPasting';
 import Notices from '../Notices';
+import {addEntry} from './outline';
 
 const withMarks = (...marks) => marks.filter(Boolean).join(' ');
 
@@ -125,6 +126,22 @@ export async function takeFromAuthors(form, authors, {fileId, chapters} = {}) {
     );
   }
   return true;
+}
+
+// `reader` is `{id, name}`, and is added if it has no id.
+export async function takeSignedReader(form, {id, name}) {
+  if (id) {
+    form.setDetails({readerId: id});
+    return;
+  }
+  const done = await addEntry('reader', form.projectId, name);
+  if (done) {
+    form.undoably(
+      t('outline.added', {count: 1, name}),
+      () => form.setDetails({readerId: done.result}),
+      () => undoAll([done]),
+    );
+  }
 }
 
 // `chat` is what `typeSummary` returned. Each of `chosen` is `{sender, name}`.
