@@ -237,6 +237,52 @@ test('a form saves although a line’s note was purged, and that line’s text i
   ]);
 });
 
+describe('a form that was left until after the purge', () => {
+  async function purgedWithForms() {
+    const shared = await share();
+    const {a, b, readerId, sessionId} = shared;
+    const [reader] = await b.rows('readers');
+    const original = await b.db.read(tx => readFeedback(tx, {sessionId}));
+    const purge = async job => {
+      await a.change(job);
+      await syncInTurn(a, b);
+      passDays(31);
+      await server.purge();
+      await b.sync();
+    };
+    return {a, b, readerId, sessionId, reader, original, purge};
+  }
+
+  test('brings back its reader', async () => {
+    const {a, b, readerId: id, reader: seen, purge} = await purgedWithForms();
+    await purge(tx => deleteReader(tx, id));
+    await b.change(tx =>
+      saveFormEdits(tx, 'readers', [{id, seen, changes: {info: 'Poet'}}]),
+    );
+    await syncInTurn(b, a);
+    expect(await a.rows('readers')).toMatchObject([
+      {name: 'Reader A', info: 'Poet', deletedAt: null},
+    ]);
+  });
+
+  test('saves its feedback anew, under its reader', async () => {
+    const {a, b, readerId, sessionId, original, purge} =
+      await purgedWithForms();
+    await purge(tx => deleteFeedback(tx, sessionId));
+    const lines = [...original.lines, {summary: 'Three'}];
+    const id = await b.change(tx =>
+      saveFeedback(tx, {...original, lines}, original),
+    );
+    await syncInTurn(b, a);
+    expect(
+      await a.db.read(tx => readFeedback(tx, {sessionId: id})),
+    ).toMatchObject({
+      readerId,
+      lines: [{summary: 'One'}, {summary: 'Two'}, {summary: 'Three'}],
+    });
+  });
+});
+
 test('a deletion that was purged before it was sent still yields to new work', async () => {
   const {a, b, parentId, projectId} = await share();
   await a.change(tx => deleteProject(tx, parentId));

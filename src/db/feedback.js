@@ -7,7 +7,7 @@ import {changedFields} from '../utils/changed_fields';
 import {readCatalog, withReaderAndDraft} from './catalog';
 import {saveFormEdits} from './core/form_edits';
 import {reviveForWork} from './core/revival';
-import {idsWhere, LIST, liveRow} from './core/rows';
+import {idsWhere, isStub, LIST, liveRow, rowsById} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
 import {describeNotes} from './note_details';
 import {retagNotes} from './tags';
@@ -163,8 +163,15 @@ export async function correctFile(tx, form, original) {
   }
 }
 
-// `original` is what `readFeedback` gave when the form opened, if it edits.
-export async function saveFeedback(tx, form, original = null) {
+// A feedback that was purged since its form opened is saved as a new one.
+async function unlessPurged(tx, feedback) {
+  const [row] = await rowsById(tx, 'sessions', [feedback.id]);
+  return row && isStub('sessions', row) ? null : feedback;
+}
+
+// `opened` is what `readFeedback` gave when the form opened, if it edits.
+export async function saveFeedback(tx, form, opened) {
+  const original = opened ? await unlessPurged(tx, opened) : null;
   const {projectId, fileId = null} = form;
   const sessionId = original?.id ?? newId();
   const before = keyBy(original?.lines, 'noteId');

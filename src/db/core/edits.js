@@ -78,8 +78,8 @@ function applyPatch(tx, table, patch, previous, item) {
     return [];
   }
   const row = {
-    deletedAt: null,
     ...previous,
+    ...(isNew && {deletedAt: null}),
     ...pick(patch, changed),
     // An edit must beat the version it was made on, whatever this clock says.
     updatedAt: previous ? stampAfter(previous, timestamp(tx)) : timestamp(tx),

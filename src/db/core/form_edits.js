@@ -7,13 +7,13 @@ import {changedFields} from '../../utils/changed_fields';
 import {FIELDS, isStub, rowsById} from './rows';
 import {saveRows} from './write';
 
-// Text about a purged project or reader would be purged in turn, so a Save into
-// one of those has to fail, and leave its text in the form.
+const isPurged = (table, stored) => Boolean(stored.id) && isStub(table, stored);
+
+// A project's or reader's form has the whole row, and can bring it back from a
+// purge. The others have only a part.
 const hasNoPlace = (table, stored) =>
   isMergedAway(table, stored) ||
-  (FIELDS[table].includes('projectId') &&
-    Boolean(stored.id) &&
-    isStub(table, stored));
+  (isPurged(table, stored) && FIELDS[table].includes('projectId'));
 
 // A sync can bring in text while a form is open. The form's user never saw it,
 // so it is kept. If the row was merged or purged meanwhile, it is the form's
@@ -51,7 +51,12 @@ export async function saveFormEdits(tx, table, allEdits) {
     table,
     edits
       .filter(({stored}) => !hasNoPlace(table, stored))
-      .map(({id, changes}) => ({id, ...changes, deletedAt: null})),
+      .map(({id, seen, changes, stored}) => ({
+        ...(isPurged(table, stored) && seen),
+        id,
+        ...changes,
+        deletedAt: null,
+      })),
   );
 }
 
