@@ -1,6 +1,7 @@
 import {t} from '../../locales/i18n';
 import {NAME_FIELDS} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
+import {loadFixes} from '../../stores/use_cases/tag_fixes';
 import {
   deleteTag,
   mergeTag,
@@ -72,11 +73,27 @@ async function recolor(scope, tag) {
   }
 }
 
+// A fix is the writer's own text, and goes with its tag.
+async function remove(scope, tag) {
+  const fixes = await loadFixes(scope, tag.id);
+  const fix = fixes.map(one => one.fix).join('\n\n');
+  const isSure =
+    fix === '' ||
+    (await confirm({
+      title: t('tags.deleteTitle', {name: tag.name}),
+      message: t('tags.deleteMessage', {fix}),
+      action: t('action.delete'),
+    }));
+  if (isSure) {
+    await deleteTag(scope, tag);
+  }
+}
+
 export const tagActions = ({scope}, tag, tags) =>
   [
     menuAction('action.rename', 'edit', () => rename(scope, tag, tags)),
     menuAction('tags.recolor', 'palette', () => recolor(scope, tag)),
     tags.length > 1 &&
       menuAction('tags.merge', 'merge', () => pickAndMerge(scope, tag, tags)),
-    menuAction('action.delete', 'delete', () => deleteTag(scope, tag)),
+    menuAction('action.delete', 'delete', () => remove(scope, tag)),
   ].filter(Boolean);
