@@ -12,7 +12,7 @@ const PRAGMAS = [
   // Otherwise erased text stays in the file's free pages.
   'secure_delete = ON',
   // A search reads every note, and 20,000 of them take 9 MB.
-  'cache_size = -16000',
+  'cache_size = -10000',
   'temp_store = MEMORY',
 ];
 
