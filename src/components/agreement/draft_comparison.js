@@ -130,7 +130,6 @@ export default observer(function DraftComparison({view}) {
 const styles = StyleSheet.create({
   header: {paddingBottom: 6},
   pair: {
-    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

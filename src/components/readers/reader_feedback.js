@@ -32,7 +32,7 @@ function OriginalText({text}) {
   return (
     <View style={styles.card}>
       <AppText selectable>
-        {isLong && !isWhole ? `${opening.trimEnd()}…` : text}
+        {isLong && !isWhole ? `${opening.trimEnd()} …` : text}
       </AppText>
       {isLong && (
         <Button

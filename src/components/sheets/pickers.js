@@ -116,8 +116,6 @@ export async function pickForForm(form, facet, chosenId, edit) {
   }
 }
 
-export const pickEntry = async (...args) => (await askForEntry(...args))?.id;
-
 export const priorityOptions = () =>
   PRIORITIES.map(id => ({id, title: t(`priority.${id}`)}));
 
