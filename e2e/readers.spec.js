@@ -96,6 +96,7 @@ test('a second reader of one name is warned about, told apart, and can be merged
     'Reader A, 2 notes, a@example.com',
   ]);
   await tap(page, 'Undo');
+  await expect(button(page, 'Reader A (2)')).toBeVisible();
   await act(page, 'Reader A', 'Merge into');
   await radio(page, 'Reader A (2)').click();
   await expectNames(button(page, /^Reader /), [

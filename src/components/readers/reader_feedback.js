@@ -2,7 +2,6 @@ import truncate from 'lodash/truncate';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {useFeedbackOfReader} from '../../stores/use_cases/readers';
 import {cardStyle} from '../../theme/card';
 import {GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -11,7 +10,6 @@ import AppText from '../common/app_text';
 import Button from '../common/button';
 import FeedbackRow from '../feedback/feedback_row';
 
-const AT_A_TIME = 3;
 const OPENING_LINES = 6;
 const OPENING_LENGTH = 240;
 
@@ -46,11 +44,10 @@ function OriginalText({text}) {
   );
 }
 
-// What a reader sent, in their own words, the latest first.
-export default function ReaderFeedback({projectId, readerId}) {
+// What a reader sent, in their own words, the latest first. `found` has
+// more than the `count` to show if there are earlier ones.
+export default function ReaderFeedback({found, count, onEarlier}) {
   const styles = useStyles();
-  const [count, setCount] = useState(AT_A_TIME);
-  const found = useFeedbackOfReader(projectId, readerId, count + 1) ?? [];
   return (
     found.length > 0 && (
       <View style={styles.all}>
@@ -67,7 +64,7 @@ export default function ReaderFeedback({projectId, readerId}) {
           <Button
             kind="link"
             title={t('readers.earlier')}
-            onPress={() => setCount(2 * count)}
+            onPress={onEarlier}
           />
         )}
       </View>

@@ -5,7 +5,6 @@ import Page from '../../components/common/page';
 import UnsavedBanner from '../../components/common/unsaved_banner';
 import FormHeader from '../../components/header/form_header';
 import {askAndDeleteReader} from '../../components/readers/reader_deletion';
-import ReaderFeedback from '../../components/readers/reader_feedback';
 import ReaderFields from '../../components/readers/reader_fields';
 import {askAndSaveReader} from '../../components/readers/reader_merging';
 import ReaderNotes from '../../components/readers/reader_notes';
@@ -54,7 +53,6 @@ export default observer(function ReaderProfile({navigation, route}) {
       {header}
       {readerId ? (
         <ReaderNotes projectId={projectId} readerId={readerId}>
-          <ReaderFeedback projectId={projectId} readerId={readerId} />
           {fields}
           <Row
             icon="delete"
