@@ -1,4 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
+import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import {observer} from 'mobx-react';
 import {t} from '../../locales/i18n';
@@ -18,6 +19,9 @@ import {describeProblem, showProblem} from './request_problem';
 
 // News that can wait is kept off the screens where people type.
 const OVERVIEWS = ['Projects', 'Project'];
+
+// A banner doesn't scroll, and a long name would push its button off the screen.
+const SHORT_NAME = {length: 40, omission: '…'};
 
 function LinkTo({screen, title}) {
   const navigation = useNavigation();
@@ -96,7 +100,9 @@ function RevivedBanner() {
       <Banner
         icon="restore"
         message={t(others.length > 0 ? 'revived.several' : 'revived.one', {
-          what: t(`revived.what.${first.tableName}`, {name: first.name}),
+          what: t(`revived.what.${first.tableName}`, {
+            name: truncate(first.name, SHORT_NAME),
+          }),
           count: others.length,
         })}>
         <Button

@@ -58,7 +58,14 @@ export default observer(function DraftComparison({view}) {
       }
     }
     return (
-      <Pill opensSheet text={name} label={`${title}, ${name}`} onPress={pick} />
+      <View style={styles.side}>
+        <Pill
+          opensSheet
+          text={name}
+          label={`${title}, ${name}`}
+          onPress={pick}
+        />
+      </View>
     );
   }
 
@@ -135,6 +142,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: 8,
   },
+  side: {maxWidth: '44%'},
   empty: {alignItems: 'center', gap: 12, paddingTop: 24},
   scope: {textAlign: 'center'},
 });

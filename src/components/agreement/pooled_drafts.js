@@ -32,8 +32,10 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
   },
-  text: {flex: 1},
-  button: {maxWidth: '45%'},
+  text: {flexShrink: 1},
+  button: {maxWidth: '100%'},
 });

@@ -90,14 +90,17 @@ const useStyles = themedStyles(colors => ({
     borderTopRightRadius: 16,
     backgroundColor: colors.sheet,
   },
+  // With large text, Cancel goes above the title, which would break inside words.
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     padding: 7,
     paddingLeft: GUTTER,
   },
-  title: {flex: 1, paddingVertical: 4},
+  title: {flexGrow: 1, flexShrink: 1, flexBasis: 190, marginVertical: 4},
   body: {flexGrow: 0, flexShrink: 1},
   content: {
     flexShrink: 1,
