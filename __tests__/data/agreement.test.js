@@ -66,6 +66,7 @@ test.each([
   ['A B C', 'Across 3 sections'],
   ['AAAB B', 'Most in “B”'],
   ['ABCD C', 'Most in “C”'],
+  ['ABC AB A A', 'Most in “A”'],
   ['ABCD CD', 'Most in “C” and “D”'],
 ])('a tag that readers raise in %s is "%s"', async (raised, expected) => {
   const novel = await openNovel({sections: ['A', 'B', 'C', 'D']});

@@ -30,7 +30,8 @@ function whereKey([most, next, third], readers) {
     // The other readers' notes are in no section.
     return most < readers ? 'some' : 'only';
   }
-  if (next > third) {
+  // The second is named only if it is also near the first.
+  if (next > third && 2 * next > most) {
     return 'mostBoth';
   }
   if (most > next) {
