@@ -2,7 +2,9 @@ const axeSource = require('axe-core').source;
 
 // Serious and critical faults, as "rule: element".
 async function axeFaults(page) {
-  await page.evaluate(axeSource);
+  if (await page.evaluate(() => !window.axe)) {
+    await page.evaluate(axeSource);
+  }
   const {violations} = await page.evaluate(() =>
     window.axe.run({resultTypes: ['violations']}),
   );
