@@ -10,14 +10,14 @@ import {control, launch, press} from '../support/app';
 
 const NAME = 'feedback.sqlite';
 
-beforeEach(() =>
+const install = release =>
   fs.copyFileSync(
-    path.join(__dirname, '..', 'fixtures', 'device_0.1.0', NAME),
+    path.join(__dirname, '..', 'fixtures', `device_${release}`, NAME),
     path.join(phoneFolder('Library'), NAME),
-  ),
-);
+  );
 
 test('a database from 0.1.0 opens with every row and its queue', async () => {
+  install('0.1.0');
   const db = await openDatabase(await openSqlite(NAME));
   for (const [table, rows] of Object.entries(expected.rows)) {
     expect(
@@ -33,6 +33,7 @@ test('a database from 0.1.0 opens with every row and its queue', async () => {
 });
 
 test('its notes, agreement and unsaved forms show as they were', async () => {
+  install('0.1.0');
   launch();
   await press('Use without account');
   await press('Novel, 3 notes, 2 open, 1 complete');
@@ -50,4 +51,26 @@ test('its notes, agreement and unsaved forms show as they were', async () => {
   expect(await screen.findByLabelText('Note 1')).toHaveDisplayValue(
     'Never saved',
   );
+});
+
+test('the unsaved forms of a database from 0.2.0 show as they were', async () => {
+  install('0.2.0');
+  launch();
+  await press('Use without account');
+  await press('Novel, 4 notes, 2 open');
+  await press('Drags, Reader B, Draft 1, pacing');
+  expect(await screen.findByLabelText('Summary')).toHaveDisplayValue(
+    'Drags, half a thought',
+  );
+  await press('Back');
+  await press('Add feedback');
+  expect(await screen.findByLabelText('Note 1')).toHaveDisplayValue(
+    'Never saved, the ending is rushed',
+  );
+  expect(await control('Note 2 is praise', 'checkbox')).toBeChecked();
+  await control('Set aside, 2');
+  await press('Close');
+  await press('Agreement', 'tab');
+  await press('pacing, 2 of 2 readers, 100%');
+  await screen.findByDisplayValue('Start with the storm, then');
 });
