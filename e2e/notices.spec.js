@@ -42,6 +42,7 @@ test('Undo stays on its own screen, and outlasts an export', async ({page}) => {
   await tap(page, 'Back');
   await expect(button(page, 'Undo')).toBeHidden();
   await act(page, 'Novel', 'Archive');
+  await expect(button(page, 'Undo')).toBeVisible();
   await tap(page, 'Settings');
   const download = page.waitForEvent('download');
   await tap(page, 'Export CSV');
