@@ -85,7 +85,9 @@ const EVENTS = {
     world.restore = await backUp(server, world.account);
   },
   restore: world => world.restore(),
-  async purge({account, ledger}) {
+  async purge({account, ledger, undos}) {
+    // Undo cannot bring back what was purged, and is refused whole.
+    undos.fill(null);
     clock += 31 * 24 * HOUR_MS;
     const before = await storedRows(account);
     await server.purge();
