@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {percentOf} from '../../rules/percent';
@@ -15,7 +14,7 @@ import Meter from '../common/meter';
 import Touchable from '../common/touchable';
 import {projectActions} from './project_actions';
 
-export default memo(function ProjectCard({project, hasUnsaved}) {
+export default function ProjectCard({project, hasUnsaved}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {id, title, description, notes, open, complete, declined, praise} =
@@ -72,7 +71,7 @@ export default memo(function ProjectCard({project, hasUnsaved}) {
       </ActionRow>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(colors => ({
   spacing: {paddingTop: GUTTER},
