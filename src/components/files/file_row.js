@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
 import {ownName} from '../../utils/entry_name';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
@@ -7,7 +6,7 @@ import Row from '../cells/row';
 import {fileActions} from './file_actions';
 import {describeFile, shortName} from './file_text';
 
-export default memo(function FileRow({file}) {
+export default function FileRow({file}) {
   const navigation = useNavigation();
   const {id: fileId, projectId} = file;
   const name = ownName(file);
@@ -23,4 +22,4 @@ export default memo(function FileRow({file}) {
       </Row>
     </ActionRow>
   );
-});
+}
