@@ -12,7 +12,7 @@ import {readerOption} from '../sheets/pickers';
 import {ask, choose} from '../sheets/prompts';
 
 // The other readers who have this name.
-export function namesakesOf(readers, {id, name}) {
+function namesakesOf(readers, {id, name}) {
   const key = nameKey(name);
   return readers.filter(
     other => other.id !== id && nameKey(other.name) === key,

@@ -21,7 +21,7 @@ const lettersOf = text => text.replace(/[^\p{L}\p{N}]+/gu, '');
 export const withSource = (sourceText, added) =>
   [sourceText, added].filter(Boolean).join('\n\n');
 
-export function countLines(lines) {
+function countLines(lines) {
   const {shown = 0, aside = 0} = countBy(lines, line =>
     line.aside ? 'aside' : 'shown',
   );

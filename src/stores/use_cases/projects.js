@@ -19,9 +19,6 @@ const Form = textForm('projects', ['title', 'description']);
 export const useProjects = (parentId = null) =>
   useRead(readProjects, {parentId});
 
-export const loadProjects = (parentId = null) =>
-  readOnce(readProjects, {parentId});
-
 export const needsPremiumToCreate = async () =>
   !Premium.is_unlocked && (await readOnce(isAtFreeLimit));
 
