@@ -81,6 +81,8 @@ export function createLedger() {
       return typed.at(-1);
     },
 
+    hasPurged: () => purged.size > 0,
+
     // A deleted reader's overwritten text has to go with the reader.
     notePurge(before, after) {
       const stubs = keyBy(

@@ -1,5 +1,6 @@
 import {deleteNotes} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
+import {addSections, deleteSection} from '../../src/db/sections';
 import {tidyAtLaunch} from '../../src/sync/housekeeping';
 import {backUp} from './backup';
 import {
@@ -112,4 +113,40 @@ test('is noticed by a device that has purged meanwhile', async () => {
   await tidyAtLaunch(a, {isSyncOn: false});
   await a.sync();
   expect(await shownNotes(await onBackend())).toEqual(['Two', 'Lost']);
+});
+
+test('keeps text that was typed before a deletion which has since been purged', async () => {
+  const {a, b, account, onBackend, noteIds} = await share();
+  const restore = await backUp(server, account);
+  await b.edit('notes', noteIds[0], {summary: 'Typed offline'});
+  clock += 1000;
+  await a.change(tx => deleteNotes(tx, [noteIds[0]]));
+  await a.sync();
+  clock += 31 * DAY_MS;
+  await server.purge();
+  await a.sync();
+  await restore();
+  await syncInTurn(b, a);
+  expect(await shownNotes(await onBackend())).toEqual(['Typed offline', 'Two']);
+});
+
+test('does not redo a merge that was undone', async () => {
+  const {a, b, account, projectId} = await share();
+  const [home, id] = await a.change(tx =>
+    addSections(tx, projectId, ['1', '2']),
+  );
+  await a.sync();
+  const restore = await backUp(server, account);
+  const {undo} = await a.db.change(tx =>
+    deleteSection(tx, projectId, id, home),
+  );
+  await syncInTurn(a, b);
+  await undo();
+  await a.sync();
+  await restore();
+  await syncInTurn(a, b, a);
+  expect(await a.rows('sections')).toMatchObject([
+    {deletedAt: null},
+    {deletedAt: null},
+  ]);
 });

@@ -76,6 +76,10 @@ function mergeFields(table, versions) {
     }
     times[name] = max(edited);
   }
+  // An undone merge has to stay on record, or a stale copy would redo it.
+  if (mine.mergedInto === '') {
+    row.mergedInto ??= '';
+  }
   if (mine.importedComments && theirs.importedComments) {
     row.importedComments = joinMarks(
       theirs.importedComments,

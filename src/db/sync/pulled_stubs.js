@@ -23,7 +23,7 @@ const wasBroughtBack = (table, {mine, theirs, item}) =>
 
 // After a restore there is no base, and a stub does not tell which edits its
 // deleter had seen. Any text that was ever retyped then counts as unseen.
-const retypedFields = (table, row) =>
+export const retypedFields = (table, row) =>
   (TYPED_FIELDS[table] ?? []).filter(field => editTime(row, field));
 
 const textsWithoutPlace = (table, {mine, theirs, base}) =>

@@ -14,7 +14,7 @@ import {FIELDS, isStub, rowsById, storeRows} from '../core/rows';
 import {forgetStubs, noteArrivals} from './arrivals';
 import {keepLostTexts} from './conflicts';
 import {mergeVersions} from './merge_versions';
-import {holdStubs} from './pulled_stubs';
+import {holdStubs, retypedFields} from './pulled_stubs';
 import {storeRemotePaths} from './transfers';
 import {hasUnsentDeletions} from './unseen_deletions';
 
@@ -44,7 +44,8 @@ function outcomeOf(table, {mine, theirs, item, base}) {
 // With only a stub here, any change may have been typing.
 const hasNewText = (table, {mine, theirs, base}) =>
   isStub(table, mine)
-    ? theirs.updatedAt > (base ?? mine).updatedAt
+    ? theirs.updatedAt > (base ?? mine).updatedAt ||
+      (!base && retypedFields(table, theirs).length > 0)
     : lostFields(table, {winner: mine, loser: theirs, base}).length > 0;
 
 async function noteWork(tx, table, versions) {
