@@ -71,6 +71,17 @@ describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
     expect(await a.rows('conflicts')).toEqual([]);
   });
 
+  test('a note that was refiled stays there through a later merge', async () => {
+    const {a, b, projectId, chapters, id} = await share();
+    await b.edit('notes', id, {sectionId: chapters[0]});
+    aMoment();
+    await a.change(tx =>
+      deleteSection(tx, projectId, chapters[2], chapters[1]),
+    );
+    await sync(a, b);
+    expect(await a.rows('notes')).toMatchObject([{sectionId: chapters[0]}]);
+  });
+
   test.each([0, 31])('notes follow a merge that is %i days old', async days => {
     const {a, b, projectId, chapters, id} = await share();
     await a.change(tx =>

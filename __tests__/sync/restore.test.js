@@ -150,3 +150,21 @@ test('does not redo a merge that was undone', async () => {
     {deletedAt: null},
   ]);
 });
+
+test('an edit from a clock years ahead still beats the lost version that it replaced', async () => {
+  const {account, onBackend} = await share(['One']);
+  const aheadBy = days =>
+    openDevice(server, account, {now: () => clock + days * DAY_MS});
+  const [fast, wrong] = [await aheadBy(0.25), await aheadBy(5 * 365)];
+  const restore = await backUp(server, account);
+  await fast.sync();
+  const [{id}] = await fast.rows('notes');
+  await fast.edit('notes', id, {priority: 'low'});
+  await syncInTurn(fast, wrong);
+  await wrong.edit('notes', id, {priority: 'high'});
+  await restore();
+  await syncInTurn(wrong, fast, wrong);
+  expect(await (await onBackend()).rows('notes')).toMatchObject([
+    {priority: 'high'},
+  ]);
+});

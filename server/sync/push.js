@@ -7,7 +7,7 @@ import {checkItem} from './items.js';
 import {overwrite} from './overwrite.js';
 import {growthOf, roomOf} from './quota.js';
 import {changeRows, entryKey, isStub, readColumns, readRows} from './rows.js';
-import {lowerStamps} from './stamps.js';
+import {earliestStamp, lowerStamps} from './stamps.js';
 
 // Each item is compared with, and answered by, a whole row. This bounds those.
 const MOST_ROW_BYTES = 8 * 1024 * 1024;
@@ -57,8 +57,11 @@ function lostTextsOf({table, base}, winner, loser) {
 
 // What one item does to the stored row: `row` is set if the item wins.
 function decide(item, stored, now) {
-  const afterStored = stored ? Date.parse(stored.updatedAt) + 1 : 0;
-  const pushed = lowerStamps(item.row, now, Math.max(now, afterStored));
+  const pushed = lowerStamps(
+    item.row,
+    now,
+    earliestStamp(item.row, stored, now),
+  );
   if (!beats(pushed, stored)) {
     return {lost: lostTextsOf(item, stored, item.row)};
   }

@@ -56,7 +56,11 @@ async function moveToHomes(tx, homes, table, column, condition = 'true') {
   await saveRows(
     tx,
     table,
-    rows.map(({id, merged}) => ({id, [column]: lastHome(homes, merged)})),
+    rows.map(({id, merged}) => ({
+      id,
+      [column]: lastHome(homes, merged),
+      followsMerge: true,
+    })),
   );
 }
 

@@ -58,10 +58,26 @@ export const makeHistory = (times, replaced) => ({
   replaced: [...new Set(replaced)].slice(0, HISTORY_LENGTH),
 });
 
+// The backend takes a stamp that is further ahead than this for a wrong clock's.
+export const MOST_AHEAD_MS = 24 * 60 * 60 * 1000;
+
+// A stamp long after the version that `row` was made on may be lowered, and has
+// to stay above that version even if a restore took it from the backend. So
+// such a row records the version's stamp, as `times.madeOn`.
+export function madeOn(row, version) {
+  const isLongAfter =
+    version &&
+    Date.parse(row.updatedAt) - Date.parse(version.updatedAt) > MOST_AHEAD_MS;
+  return [row.history?.times.madeOn, isLongAfter && version.updatedAt]
+    .filter(Boolean)
+    .sort()
+    .at(-1);
+}
+
 // The history of `row`, which is an edit of `previous`. A field that goes back
 // to its value in `unedited`, as after Undo, counts as not having been edited.
 export function historyAfterEdit(table, previous, row, unedited) {
-  const times = {...previous.history?.times};
+  const times = {...previous.history?.times, madeOn: madeOn(row, previous)};
   let replaced = previous.history?.replaced ?? [];
   for (const group of FIELD_GROUPS[table]) {
     if (differIn(table, group, previous, row)) {

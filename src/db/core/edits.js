@@ -27,7 +27,7 @@ export const stampAfter = (version, time) =>
     : new Date(Date.parse(version.updatedAt) + 1).toISOString();
 
 // A patch may be a copy of a whole row or a reversal, but it cannot set these.
-const BOOKKEEPING = ['updatedAt', 'history', 'written'];
+const BOOKKEEPING = ['updatedAt', 'history', 'written', 'followsMerge'];
 
 // Measuring text is most of the cost of a check, so a tick or a flag skips it.
 const WITHOUT_TEXT = mapValues(TABLES, (schema, table) =>
@@ -85,7 +85,8 @@ function applyPatch(tx, table, patch, previous, item) {
     updatedAt: previous ? stampAfter(previous, timestamp(tx)) : timestamp(tx),
   };
   const base = baseOf(previous, item);
-  if (previous && hasHistory(table)) {
+  // Following a merge is nobody's edit, so any refiling elsewhere beats it.
+  if (previous && hasHistory(table) && !patch.followsMerge) {
     row.history = historyAfterEdit(table, previous, row, !item?.sent && base);
   }
   check(table, row, changed, isNew);

@@ -7,6 +7,7 @@ import {
   FIELD_GROUPS,
   fingerprint,
   hasHistory,
+  madeOn,
   makeHistory,
   valueOf,
 } from '../../rules/history';
@@ -14,12 +15,16 @@ import {findLostTexts} from '../../rules/lost_text';
 import {isMergedAway, outranksByMerge} from '../../rules/stubs';
 import {stampAfter} from '../core/edits';
 
+// These also change, with no new time, when they follow a merge.
+const MOVED_BY_MERGES = ['sectionId', 'draftId', 'readerId'];
+
 // Release 0.1.0 keeps no history. Its edits show only against the base, and
 // are dated by their row.
 function theirEditTime(table, group, {theirs, base}) {
   const time = editTime(theirs, group[0]);
   const isUndated =
     base &&
+    !MOVED_BY_MERGES.includes(group[0]) &&
     theirs.updatedAt > base.updatedAt &&
     time === editTime(base, group[0]) &&
     differIn(table, group, base, theirs);
@@ -31,16 +36,22 @@ const isRepeatedDeletion = (group, {mine, theirs, base}) =>
   group[0] === 'deletedAt' &&
   Boolean(base && mine.deletedAt && theirs.deletedAt && !mine.mergedInto);
 
-function doesMineWin(table, field, {mine, theirs}, [myTime, theirTime]) {
+function doesMineWin(table, group, {mine, theirs, base}, [myTime, theirTime]) {
+  const [field] = group;
   if (field === 'deletedAt' && outranksByMerge(table, mine, theirs)) {
     return true;
   }
   if (field === 'deletedAt' && outranksByMerge(table, theirs, mine)) {
     return false;
   }
-  return myTime === theirTime
-    ? mine.updatedAt > theirs.updatedAt
-    : myTime > theirTime;
+  if (myTime !== theirTime) {
+    return myTime > theirTime;
+  }
+  const isUntouched =
+    base &&
+    myTime === editTime(base, field) &&
+    !differIn(table, group, base, mine);
+  return !isUntouched && mine.updatedAt > theirs.updatedAt;
 }
 
 // The marks of Word comments are only ever added, and one may be there twice.
@@ -67,7 +78,7 @@ function mergeFields(table, versions) {
     // An optional field that this device never received says nothing.
     const known = group.filter(field => field in mine);
     if (
-      doesMineWin(table, name, versions, edited) &&
+      doesMineWin(table, group, versions, edited) &&
       differIn(table, known, mine, theirs)
     ) {
       for (const field of group.filter(one => one in mine || one in theirs)) {
@@ -75,6 +86,9 @@ function mergeFields(table, versions) {
       }
     }
     times[name] = max(edited);
+  }
+  if (mine.updatedAt > theirs.updatedAt) {
+    times.madeOn = madeOn(mine, theirs) ?? times.madeOn;
   }
   // An undone merge has to stay on record, or a stale copy would redo it.
   if (mine.mergedInto === '') {
