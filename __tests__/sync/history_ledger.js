@@ -141,7 +141,11 @@ export function createLedger() {
       return [...changes.values()].filter(({table, id, field, values}) => {
         const row = rows[table][id];
         const value = valueOf(row, field);
-        const isKept = Object.values(values).some(left => leadsTo(left, value));
+        // A deleted row follows a merge only once it is back.
+        const isKept = Object.values(values).some(
+          left =>
+            leadsTo(left, value) || (row.deletedAt && leadsTo(value, left)),
+        );
         const isBack =
           field === 'deletedAt' && !value && mayBeBack(tables, row);
         return !isKept && !isBack && !purged.has(id);

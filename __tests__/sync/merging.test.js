@@ -280,6 +280,21 @@ test('an edit that lands between a pull and its push is merged too', async () =>
   ]);
 });
 
+test('a merge holds although its section was deleted elsewhere and purged', async () => {
+  const {a, b, c, projectId, chapters} = await share();
+  await a.change(tx => deleteSection(tx, projectId, chapters[2], chapters[1]));
+  await b.change(tx => deleteSection(tx, projectId, chapters[2]));
+  await addNotes(c, projectId, [{summary: 'New', sectionId: chapters[2]}]);
+  await b.sync();
+  passDays(31);
+  await server.purge();
+  await syncInTurn(a, c, b);
+  expect(await b.rows('notes')).toMatchObject([
+    {sectionId: chapters[1]},
+    {sectionId: chapters[1], summary: 'New'},
+  ]);
+});
+
 test('an edit with the clock five years ahead does not outlast later ones', async () => {
   const {a, b, id, account} = await share();
   const wrong = await openDevice(server, account, {

@@ -47,11 +47,10 @@ function doesMineWin(table, group, {mine, theirs, base}, [myTime, theirTime]) {
   if (myTime !== theirTime) {
     return myTime > theirTime;
   }
-  const isUntouched =
-    base &&
-    myTime === editTime(base, field) &&
-    !differIn(table, group, base, mine);
-  return !isUntouched && mine.updatedAt > theirs.updatedAt;
+  const hasMoved = row => base && differIn(table, group, base, row);
+  return hasMoved(mine) === hasMoved(theirs)
+    ? mine.updatedAt > theirs.updatedAt
+    : hasMoved(mine);
 }
 
 // The marks of Word comments are only ever added, and one may be there twice.

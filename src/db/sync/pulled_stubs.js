@@ -81,7 +81,12 @@ async function applyToRows(tx, table, stubs) {
     },
   );
 
-  const ids = gone.map(row => row.id);
+  const [merged, erased] = partition(gone, row => {
+    const stub = stubsById[row.id];
+    return !isSwept(stub) && outranksByMerge(table, row, stub);
+  });
+
+  const ids = erased.map(row => row.id);
   await storeRows(
     tx,
     table,
@@ -89,11 +94,21 @@ async function applyToRows(tx, table, stubs) {
   );
   await dequeue(tx, table, ids);
 
-  const entries = kept.map(row => ({
+  // A merge that the backend never heard of goes to it in the stub.
+  const records = merged.map(({id, mergedInto, updatedAt}) => ({
+    row: {
+      ...stubsById[id],
+      mergedInto,
+      updatedAt: stampAfter(stubsById[id], updatedAt),
+    },
+    sent: true,
+  }));
+  const returns = kept.map(row => ({
     row: {...row, updatedAt: stampAfter(stubsById[row.id], row.updatedAt)},
     base: {...row, updatedAt: stubsById[row.id].updatedAt},
     sent: true,
   }));
+  const entries = [...records, ...returns];
   await storeRows(
     tx,
     table,
