@@ -26,8 +26,12 @@ function check({text, sections: names = CHAPTERS, lines: wanted, notInALine}) {
   expect((notInALine ?? []).filter(words => said.includes(words))).toEqual([]);
 }
 
-if (cases.length > 0) {
-  test.each(cases)('$name', check);
-} else {
-  test.todo('the pastes of ../shared/pastes.json, when it is there');
-}
+(cases.length > 0 ? describe : describe.skip)('shared pastes', () => {
+  test('each names a result to check', () => {
+    expect(cases.filter(({lines}) => lines.length === 0)).toEqual([]);
+  });
+
+  for (const paste of cases) {
+    test(paste.name, () => check(paste));
+  }
+});
