@@ -1,5 +1,5 @@
 import {v4 as randomName} from 'uuid';
-import {gatherBytes} from '../utils/gather_bytes';
+import {BLOCK_BYTES, gatherBytes} from '../utils/gather_bytes';
 import {connectWorker} from './worker_calls';
 
 // Started at launch, since a new build takes this one's script off the server.
@@ -12,12 +12,14 @@ const {ask} = connectWorker(
 // Makes a kept file of what `produce(write)` writes, whole or not at all.
 export async function keepBytes(localPath, produce) {
   const part = `${randomName()}.part`;
+  // One buffer goes to and fro. Spent ones would pile up in the worker.
+  let carrier = new ArrayBuffer(BLOCK_BYTES);
   try {
     await ask({step: 'open', part});
-    await gatherBytes(produce, block => {
-      // Handed over, so that the message holds no further copy.
-      const bytes = block.slice();
-      return ask({step: 'write', part, bytes}, [bytes.buffer]);
+    await gatherBytes(produce, async block => {
+      const bytes = new Uint8Array(carrier, 0, block.length);
+      bytes.set(block);
+      carrier = await ask({step: 'write', part, bytes}, [carrier]);
     });
     await ask({step: 'keep', part, localPath});
   } catch (error) {

@@ -18,6 +18,7 @@ const STEPS = {
       throw new DOMException('The write was cut short', 'QuotaExceededError');
     }
     open.at += bytes.length;
+    return bytes.buffer;
   },
 
   // A file's bytes never change, so a copy that is here already stays.
@@ -44,8 +45,8 @@ const inTurn = createQueue();
 self.onmessage = ({data}) =>
   inTurn(async () => {
     try {
-      await STEPS[data.step](data);
-      postMessage({});
+      const buffer = await STEPS[data.step](data);
+      postMessage({result: buffer}, buffer ? [buffer] : []);
     } catch ({name, message}) {
       postMessage({error: {name, message}});
     }

@@ -1,4 +1,4 @@
-const BLOCK_BYTES = 512 * 1024;
+export const BLOCK_BYTES = 512 * 1024;
 
 // Passes what `produce(write)` writes on to `writeBlock` in large blocks, since
 // each call crosses to another thread. A block's memory is used again.
