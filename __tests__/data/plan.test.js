@@ -1,5 +1,5 @@
 import {readPlan} from '../../src/db/plan';
-import {planParagraphs} from '../../src/utils/plan_text';
+import {planText} from '../../src/utils/plan_text';
 import {openNovel} from '../support/novel';
 
 async function novelWithTwoReaders() {
@@ -12,7 +12,7 @@ async function novelWithTwoReaders() {
     {summary: 'Vivid', praise: true},
   ]);
   const text = async (view, withNames = false) =>
-    planParagraphs(await novel.read(readPlan, view), {withNames}).join('\n\n');
+    planText(await novel.read(readPlan, view), {withNames});
   return {...novel, text};
 }
 

@@ -23,7 +23,13 @@ export async function readPlan(tx, {limit = EVERY_NOTE, ...view}) {
       within: {status},
       count: limit,
     });
-  const readers = new Set(await readRespondents(tx, catalog, NO_FILTERS));
+  // Sent together, so that one is counted while the database reads the next.
+  const [agreement, open, declined, praise, respondents] = await Promise.all([
+    readAgreement(tx, view),
+    ...['open', 'declined', 'praise'].map(notesThatAre),
+    readRespondents(tx, catalog, NO_FILTERS),
+  ]);
+  const readers = new Set(respondents);
   return {
     title: catalog.project?.title ?? '',
     withSubprojects: catalog.projects.length > 1,
@@ -38,9 +44,9 @@ export async function readPlan(tx, {limit = EVERY_NOTE, ...view}) {
       ),
       'id',
     ),
-    agreement: await readAgreement(tx, view),
-    open: await notesThatAre('open'),
-    declined: await notesThatAre('declined'),
-    praise: await notesThatAre('praise'),
+    agreement,
+    open,
+    declined,
+    praise,
   };
 }

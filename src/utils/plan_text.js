@@ -114,6 +114,15 @@ function tagBlock(card, index, {readers, rows}) {
   );
 }
 
+const likedBlock = (card, {readers}) =>
+  withDetails(
+    t('sharedPlan.likedTag', {
+      name: entryName('tag', card.tag),
+      share: likedShare(card, readers),
+    }),
+    [fixLine(card.tag)],
+  );
+
 function noteLine(note, {pool}, nameOf) {
   const {summary, reader, draft, location, priority, state, tags} = note;
   const details = [
@@ -129,40 +138,43 @@ function noteLine(note, {pool}, nameOf) {
 }
 
 const noteBlocks = (notes, agreement, nameOf) =>
-  foldRuns(notes, note => note.section?.id ?? '').map(({items}) =>
-    linesOf([
-      agreement.hasSections && entryName('section', items[0].section),
-      ...items.map(note => noteLine(note, agreement, nameOf)),
-    ]),
+  foldRuns(notes, note => note.section?.id ?? '').map(
+    ({items}) =>
+      () =>
+        linesOf([
+          agreement.hasSections && entryName('section', items[0].section),
+          ...items.map(note => noteLine(note, agreement, nameOf)),
+        ]),
   );
 
-// What `readPlan` gives, as the paragraphs of an e-mail.
+// What `readPlan` gives, as the paragraphs of an e-mail. Each is a function that
+// words it, so that a preview pays only for those in view.
 export function planParagraphs(plan, {withNames}) {
   const {agreement} = plan;
   const nameOf = namer(plan.readers, withNames);
   const notesOf = list => noteBlocks(list.notes, agreement, nameOf);
   const part = (heading, blocks) =>
-    blocks.length > 0 ? [t(`sharedPlan.${heading}`), ...blocks] : [];
-  const likedTags = agreement.works.map(card =>
-    withDetails(
-      t('sharedPlan.likedTag', {
-        name: entryName('tag', card.tag),
-        share: likedShare(card, agreement.readers),
-      }),
-      [fixLine(card.tag)],
-    ),
-  );
+    blocks.length > 0 ? [() => t(`sharedPlan.${heading}`), ...blocks] : [];
+  const likedTags = () =>
+    linesOf(agreement.works.map(card => likedBlock(card, agreement)));
   return [
-    opening(plan, nameOf),
+    () => opening(plan, nameOf),
     ...part(
       'agreement',
-      agreement.cards.map((card, index) => tagBlock(card, index, agreement)),
+      agreement.cards.map(
+        (card, index) => () => tagBlock(card, index, agreement),
+      ),
     ),
     ...part('open', notesOf(plan.open)),
     ...part('declined', notesOf(plan.declined)),
-    ...part(
-      'works',
-      [linesOf(likedTags), ...notesOf(plan.praise)].filter(Boolean),
-    ),
+    ...part('works', [
+      ...(agreement.works.length > 0 ? [likedTags] : []),
+      ...notesOf(plan.praise),
+    ]),
   ];
 }
+
+export const planText = (plan, options) =>
+  planParagraphs(plan, options)
+    .map(word => word())
+    .join('\n\n');

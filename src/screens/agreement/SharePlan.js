@@ -1,12 +1,12 @@
 import {useMutation} from '@tanstack/react-query';
 import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import SwitchRow from '../../components/cells/switch_row';
 import AppText from '../../components/common/app_text';
 import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
-import Page from '../../components/common/page';
+import List from '../../components/common/list';
 import NoMatch from '../../components/filters/no_match';
 import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import HeaderOptions from '../../components/header/header_options';
@@ -14,9 +14,16 @@ import {hasShareSheet} from '../../device/share_text';
 import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
 import {sharePlan, usePlanPreview} from '../../stores/use_cases/plan';
-import {cardStyle} from '../../theme/card';
-import {themedStyles} from '../../theme/theme';
+import {GUTTER} from '../../theme/metrics';
 import {planParagraphs} from '../../utils/plan_text';
+
+const placeOf = (_, index) => String(index);
+
+const renderParagraph = ({item: word}) => (
+  <AppText selectable style={styles.paragraph}>
+    {word()}
+  </AppText>
+);
 
 function NoPlan({view, isFiltered}) {
   return (
@@ -35,7 +42,6 @@ function NoPlan({view, isFiltered}) {
 }
 
 export default observer(function SharePlan({route}) {
-  const styles = useStyles();
   const view = viewOf(route.params.projectId);
   // Never remembered: names go out only when the writer asks, each time.
   const [withNames, setWithNames] = useState(false);
@@ -68,34 +74,31 @@ export default observer(function SharePlan({route}) {
           onPress={sharing.mutate}
         />
       </HeaderOptions>
-      <Page>
-        <SwitchRow
-          icon="readers"
-          title={t('sharedPlan.names')}
-          detail={t('sharedPlan.namesDetail')}
-          isOn={withNames}
-          onChange={setWithNames}
-        />
-        {isShortened && (
-          <AppText type="detail" tone="muted">
-            {t('sharedPlan.shortened')}
-          </AppText>
-        )}
-        <View
-          role="region"
-          aria-label={t('sharedPlan.preview')}
-          style={styles.preview}>
-          {paragraphs.map((paragraph, index) => (
-            <AppText key={index} selectable>
-              {paragraph}
-            </AppText>
-          ))}
-        </View>
-      </Page>
+      <List
+        role="region"
+        aria-label={t('sharedPlan.preview')}
+        data={paragraphs}
+        keyExtractor={placeOf}
+        renderItem={renderParagraph}
+        ListHeaderComponent={
+          <>
+            <SwitchRow
+              icon="readers"
+              title={t('sharedPlan.names')}
+              detail={t('sharedPlan.namesDetail')}
+              isOn={withNames}
+              onChange={setWithNames}
+            />
+            {isShortened && (
+              <AppText type="detail" tone="muted" style={styles.paragraph}>
+                {t('sharedPlan.shortened')}
+              </AppText>
+            )}
+          </>
+        }
+      />
     </>
   );
 });
 
-const useStyles = themedStyles(colors => ({
-  preview: {...cardStyle(colors), gap: 14, padding: 12},
-}));
+const styles = StyleSheet.create({paragraph: {paddingTop: GUTTER}});

@@ -3,7 +3,7 @@ import {shareTextFile} from '../../device/share';
 import {hasShareSheet, shareText} from '../../device/share_text';
 import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
-import {planParagraphs} from '../../utils/plan_text';
+import {planText} from '../../utils/plan_text';
 import {readOnce} from '../changes';
 import Notices from '../Notices';
 import {useRead} from '../use_read';
@@ -34,7 +34,7 @@ export async function sharePlan(view, {withNames}) {
   try {
     await send(
       t('sharedPlan.heading', {title: plan.title}),
-      planParagraphs(plan, {withNames}).join('\n\n'),
+      planText(plan, {withNames}),
     );
     if (!hasShareSheet) {
       showToast(t('sharedPlan.copied'));
