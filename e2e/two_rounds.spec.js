@@ -281,6 +281,8 @@ test('two rounds with praise, disagreement and silent readers', async ({
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
       .toBe(PLAN);
     await toggle(page, /^Show readers’ names/).click();
+    // Only the paragraphs in view are drawn.
+    await page.setViewportSize({width: 390, height: 2000});
     await expect(page.getByRole('region', {name: 'Preview'})).toContainText(
       'Too slow to start (Reader D; pacing)',
     );
