@@ -6,6 +6,7 @@ import {
   control,
   launchWithoutAccount,
   press,
+  read,
   type,
 } from '../support/app';
 import {openNovel} from '../support/novel';
@@ -95,4 +96,38 @@ test('Renumber can keep or drop the number that a volume starts at', async () =>
   await control('Chapter II, No notes');
   await press('Undo');
   expect(await control('Chapter XIII, No notes')).toBeOnTheScreen();
+});
+
+// As in the moment between a change and the list's next read.
+async function openOutlineBehindDatabase() {
+  await launchWithoutAccount();
+  await openNovel({
+    db: Database.db,
+    sections: ['1. Sun', '2. Rain', '3. Snow'],
+  });
+  await press('Novel');
+  await press('Sections & drafts');
+  await control('3. Snow, No notes');
+  await Database.db.writeQuietly(tx =>
+    tx.all(`UPDATE sections SET "order" = 0 WHERE name = '3. Snow'`),
+  );
+}
+
+test('Renumber goes by the stored order, though the list has yet to show it', async () => {
+  await openOutlineBehindDatabase();
+  await press('Renumber');
+  await control('1. Snow, Was 3. Snow', 'checkbox');
+  await answer('Renumber 3 sections');
+  expect(await control('3. Rain, No notes')).toBeOnTheScreen();
+});
+
+test('a move starts from the stored place, though the list has yet to show it', async () => {
+  await openOutlineBehindDatabase();
+  await press('More for 2. Rain');
+  await answer('Move up');
+  await control('Undo');
+  const rows = await read(tx =>
+    tx.all('SELECT name FROM sections ORDER BY "order"'),
+  );
+  expect(rows.map(row => row.name)).toEqual(['3. Snow', '2. Rain', '1. Sun']);
 });

@@ -18,8 +18,12 @@ import {askForText, choose, presentSheet} from '../sheets/prompts';
 import {offerAsCurrent} from './offer_as_current';
 
 // `facet` is 'section' or 'draft', and `entry` a row of `useOutline`.
+// Each action reads the order afresh, since the list can be a change behind.
+const loadEntries = async (facet, projectId) =>
+  (await loadCatalog({projectId}))[facet];
+
 const othersOf = async (facet, {projectId, id}) =>
-  (await loadCatalog({projectId}))[facet].filter(other => other.id !== id);
+  (await loadEntries(facet, projectId)).filter(other => other.id !== id);
 
 const askForName = (facet, props) =>
   askForText({
@@ -39,7 +43,7 @@ function suggestDraftName(names) {
 
 // New sections go at `index`, or else last, as a new draft always does.
 export async function addEntries(facet, projectId, index) {
-  const existing = (await othersOf(facet, {projectId})).map(({name}) => name);
+  const existing = (await loadEntries(facet, projectId)).map(({name}) => name);
   if (facet === 'section') {
     return presentSheet('addSections', {projectId, index, existing});
   }
@@ -51,6 +55,12 @@ export async function addEntries(facet, projectId, index) {
   });
   return id && offerAsCurrent(projectId, id);
 }
+
+export const offerRenumbering = async (facet, projectId) =>
+  presentSheet('renumber', {
+    facet,
+    entries: await loadEntries(facet, projectId),
+  });
 
 async function askForPlace(facet, entry) {
   const others = await othersOf(facet, entry);
@@ -102,29 +112,34 @@ export function entryActions(facet, entry) {
   const {projectId, index, isLast} = entry;
   const isSection = facet === 'section';
   const hasOthers = index > 0 || !isLast;
+  const fromItsPlace = action => async () => {
+    const entries = await loadEntries(facet, projectId);
+    const at = entries.findIndex(({id}) => id === entry.id);
+    return at >= 0 && action({...entry, index: at}, entries);
+  };
+  const moveBy = step =>
+    fromItsPlace(
+      (placed, entries) =>
+        entries[placed.index + step] &&
+        moveEntry(facet, placed, placed.index + step),
+    );
+  const insertAt = step =>
+    fromItsPlace(placed => addEntries(facet, projectId, placed.index + step));
   return [
     !isSection &&
       !entry.isCurrent &&
       menuAction('outline.makeCurrent', 'star', () => setCurrentDraft(entry)),
     menuAction('action.rename', 'edit', () => rename(facet, entry)),
-    index > 0 &&
-      menuAction('outline.moveUp', 'moveUp', () =>
-        moveEntry(facet, entry, index - 1),
-      ),
-    !isLast &&
-      menuAction('outline.moveDown', 'moveDown', () =>
-        moveEntry(facet, entry, index + 1),
-      ),
+    index > 0 && menuAction('outline.moveUp', 'moveUp', moveBy(-1)),
+    !isLast && menuAction('outline.moveDown', 'moveDown', moveBy(1)),
     hasOthers &&
-      menuAction('outline.moveTo', 'moveTo', () => askForPlace(facet, entry)),
-    isSection &&
-      menuAction('outline.insertBefore', 'insert', () =>
-        addEntries(facet, projectId, index),
+      menuAction(
+        'outline.moveTo',
+        'moveTo',
+        fromItsPlace(placed => askForPlace(facet, placed)),
       ),
-    isSection &&
-      menuAction('outline.insertAfter', 'insert', () =>
-        addEntries(facet, projectId, index + 1),
-      ),
+    isSection && menuAction('outline.insertBefore', 'insert', insertAt(0)),
+    isSection && menuAction('outline.insertAfter', 'insert', insertAt(1)),
     isSection &&
       hasOthers &&
       menuAction('outline.merge', 'merge', () =>

@@ -5,11 +5,11 @@ import {t} from '../../locales/i18n';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import AppText from '../common/app_text';
 import Button from '../common/button';
-import {presentSheet} from '../sheets/prompts';
+import {offerRenumbering} from './outline_actions';
 import {STARTS_FROM_ONE} from './renumber_sheet';
 
 // Always there, so that the list does not jump as a dragged row is dropped.
-export default function RenumberBar({facet, entries}) {
+export default function RenumberBar({projectId, facet, entries}) {
   const names = entries.map(entry => entry.name);
   const isInOrder = isEqual(names, renumber(names, STARTS_FROM_ONE[facet]));
   return (
@@ -23,7 +23,7 @@ export default function RenumberBar({facet, entries}) {
         kind="link"
         icon="renumber"
         title={t('outline.renumber')}
-        onPress={() => presentSheet('renumber', {facet, entries})}
+        onPress={() => offerRenumbering(facet, projectId)}
       />
     </View>
   );

@@ -33,7 +33,7 @@ function Entries({projectId, facet}) {
   ) : (
     <>
       <FloatingButton {...add} />
-      <RenumberBar facet={facet} entries={entries} />
+      <RenumberBar projectId={projectId} facet={facet} entries={entries} />
       <OutlineList facet={facet} entries={entries} />
     </>
   );
