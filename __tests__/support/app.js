@@ -8,6 +8,8 @@ import {
 } from '@testing-library/react-native';
 import escapeRegExp from 'lodash/escapeRegExp';
 import {Platform} from 'react-native';
+import {SheetManager} from 'react-native-actions-sheet';
+import {DOUBLE_TAP_MS} from '../../src/components/sheets/prompts';
 import App from '../../src/screens/App';
 import Database from '../../src/stores/Database';
 import Notices from '../../src/stores/Notices';
@@ -87,3 +89,18 @@ export async function launchWithoutAccount() {
 }
 
 afterEach(() => queryClient.clear());
+
+// After a sheet that a test left open, the next test's first sheet would be
+// taken for a double tap.
+const {show} = SheetManager;
+const realTimeout = setTimeout;
+let sheetSettled;
+SheetManager.show = (...args) => {
+  const closed = show.apply(SheetManager, args);
+  sheetSettled = Promise.race([
+    closed,
+    new Promise(resolve => realTimeout(resolve, DOUBLE_TAP_MS)),
+  ]);
+  return closed;
+};
+afterEach(() => sheetSettled);

@@ -12,7 +12,7 @@ const IOS_PRESENTATION_MS = 700;
 let modalShownAt = 0;
 
 // A second tap before the sheet covers its button would act on one answer twice.
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 let openedAt = 0;
 
 const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
