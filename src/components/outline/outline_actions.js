@@ -22,8 +22,7 @@ import {offerAsCurrent} from './offer_as_current';
 const loadEntries = async (facet, projectId) =>
   (await loadCatalog({projectId}))[facet];
 
-const othersOf = async (facet, {projectId, id}) =>
-  (await loadEntries(facet, projectId)).filter(other => other.id !== id);
+const othersOf = ({id}, entries) => entries.filter(other => other.id !== id);
 
 const askForName = (facet, props) =>
   askForText({
@@ -41,16 +40,21 @@ function suggestDraftName(names) {
   return nameFrom(nextNumber(names));
 }
 
-// New sections go at `index`, or else last, as a new draft always does.
-export async function addEntries(facet, projectId, index) {
-  const existing = (await loadEntries(facet, projectId)).map(({name}) => name);
+const namesOf = entries => entries.map(({name}) => name);
+
+// They go at `index`, or else last.
+const askForSections = (projectId, entries, index) =>
+  presentSheet('addSections', {projectId, index, existing: namesOf(entries)});
+
+export async function addEntries(facet, projectId) {
+  const entries = await loadEntries(facet, projectId);
   if (facet === 'section') {
-    return presentSheet('addSections', {projectId, index, existing});
+    return askForSections(projectId, entries);
   }
   const id = await askForName(facet, {
     title: t('outline.draft.add'),
     action: t('action.add'),
-    initial: suggestDraftName(existing),
+    initial: suggestDraftName(namesOf(entries)),
     onSave: label => appendDraft(projectId, label),
   });
   return id && offerAsCurrent(projectId, id);
@@ -62,8 +66,8 @@ export const offerRenumbering = async (facet, projectId) =>
     entries: await loadEntries(facet, projectId),
   });
 
-async function askForPlace(facet, entry) {
-  const others = await othersOf(facet, entry);
+async function askForPlace(facet, entry, entries) {
+  const others = othersOf(entry, entries);
   const find = finderOf(others);
   const afterOthers = others.map((other, at) => ({
     id: at + 1,
@@ -93,7 +97,7 @@ const rename = (facet, entry) =>
 
 // A merge is a delete whose notes must go to another section.
 async function askForHome(facet, entry, verb) {
-  const others = await othersOf(facet, entry);
+  const others = othersOf(entry, await loadEntries(facet, entry.projectId));
   const nowhere =
     verb === 'delete' ? [{id: NONE, title: t(`none.${facet}`)}] : [];
   const homeId = await choose({
@@ -124,7 +128,9 @@ export function entryActions(facet, entry) {
         moveEntry(facet, placed, placed.index + step),
     );
   const insertAt = step =>
-    fromItsPlace(placed => addEntries(facet, projectId, placed.index + step));
+    fromItsPlace((placed, entries) =>
+      askForSections(projectId, entries, placed.index + step),
+    );
   return [
     !isSection &&
       !entry.isCurrent &&
@@ -136,7 +142,7 @@ export function entryActions(facet, entry) {
       menuAction(
         'outline.moveTo',
         'moveTo',
-        fromItsPlace(placed => askForPlace(facet, placed)),
+        fromItsPlace((placed, entries) => askForPlace(facet, placed, entries)),
       ),
     isSection && menuAction('outline.insertBefore', 'insert', insertAt(0)),
     isSection && menuAction('outline.insertAfter', 'insert', insertAt(1)),
