@@ -93,13 +93,12 @@ afterEach(() => queryClient.clear());
 // After a sheet that a test left open, the next test's first sheet would be
 // taken for a double tap.
 const {show} = SheetManager;
-const realTimeout = setTimeout;
 let sheetSettled;
 SheetManager.show = (...args) => {
   const closed = show.apply(SheetManager, args);
   sheetSettled = Promise.race([
     closed,
-    new Promise(resolve => realTimeout(resolve, DOUBLE_TAP_MS)),
+    new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS)),
   ]);
   return closed;
 };
