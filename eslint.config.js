@@ -10,6 +10,7 @@ const LAYERS = [
   ['sync', 'backup'],
   ['db', 'api'],
   ['device', 'intake'],
+  ['wording'],
   ['utils', 'theme', 'locales'],
   ['rules'],
 ];

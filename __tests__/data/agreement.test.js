@@ -6,7 +6,7 @@ import {addDraft} from '../../src/db/drafts';
 import {setNotesStatus} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {addSections} from '../../src/db/sections';
-import {placesOf, whereText} from '../../src/utils/agreement_text';
+import {placesOf, whereText} from '../../src/wording/agreement_text';
 import {openNovel} from '../support/novel';
 
 const tagged = (tag, section) => ({tags: [tag], section});

@@ -1,5 +1,5 @@
 import {readPlan} from '../../src/db/plan';
-import {planText} from '../../src/utils/plan_text';
+import {planText} from '../../src/wording/plan_text';
 import {openNovel} from '../support/novel';
 
 async function novelWithTwoReaders() {

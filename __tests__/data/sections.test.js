@@ -4,7 +4,7 @@ import {readOutline} from '../../src/db/outline';
 import {readProjects} from '../../src/db/projects';
 import {addSections, insertSections, moveSection} from '../../src/db/sections';
 import {SECTION_NAMES} from '../../src/intake/section_names';
-import {entryName} from '../../src/utils/entry_name';
+import {entryName} from '../../src/wording/entry_name';
 import {openNovel} from '../support/novel';
 
 const outlineOf = async novel =>

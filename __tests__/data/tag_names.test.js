@@ -11,7 +11,7 @@ import {
   tagNamesIn,
   typedTagsProblem,
   withoutLastName,
-} from '../../src/utils/tag_names';
+} from '../../src/intake/tag_names';
 import {nodeDriver} from '../support/database';
 import {openNovel} from '../support/novel';
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import {CSV_HEAD, csvLines} from '../../src/utils/csv_notes';
+import {CSV_HEAD, csvLines} from '../../src/wording/csv_notes';
 
 const FORMULA = /^\s*[-=+@＝＋－＠]/;
 

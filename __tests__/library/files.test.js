@@ -15,7 +15,7 @@ import {deleteNotes, readNote} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {deleteReader} from '../../src/db/readers';
 import {takeBatch} from '../../src/db/sync/queue';
-import {ownName} from '../../src/utils/entry_name';
+import {ownName} from '../../src/wording/entry_name';
 import {openNovel} from '../support/novel';
 
 async function keep({run, projectId}, name, fields) {

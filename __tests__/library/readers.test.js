@@ -12,7 +12,7 @@ import {
   readFeedbackOfReader,
   readReaders,
 } from '../../src/db/readers';
-import {ownName} from '../../src/utils/entry_name';
+import {ownName} from '../../src/wording/entry_name';
 import {openNovel} from '../support/novel';
 
 // Reader B has notes in a novel, its subproject and a second project.

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {sortByAuthor} from '../../src/intake/word/authors';
 import {linesOf} from '../../src/intake/word/comment_lines';
 import {markOf} from '../../src/intake/word/marks';
-import {fieldProblem} from '../../src/utils/field_problem';
+import {fieldProblem} from '../../src/wording/field_problem';
 
 const comment = (text, more) => ({
   author: 'Reader A',

@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import {nameKey, tidyName} from '../rules/text';
 import {joinFix} from '../utils/fix_pieces';
-import {tellApart, tellSectionsApart} from '../utils/namesakes';
+import {tellApart, tellSectionsApart} from '../wording/namesakes';
 import {byName} from '../utils/search_text';
 import {LIST} from './core/rows';
 

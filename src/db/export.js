@@ -1,4 +1,4 @@
-import {CSV_HEAD, csvLines} from '../utils/csv_notes';
+import {CSV_HEAD, csvLines} from '../wording/csv_notes';
 import {byName} from '../utils/search_text';
 import {readCatalog} from './catalog';
 import {describeNotes, ofFile} from './note_details';

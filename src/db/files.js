@@ -2,7 +2,7 @@ import {keepingExtension} from '../device/file_names';
 import {LIMITS} from '../rules/limits';
 import {cleanText, textLength} from '../rules/text';
 import {codedError} from '../utils/errors';
-import {tellApart} from '../utils/namesakes';
+import {tellApart} from '../wording/namesakes';
 import {byName} from '../utils/search_text';
 import {readCatalog, withReaderAndDraft} from './catalog';
 import {saveName} from './core/form_edits';

@@ -4,7 +4,7 @@ import {v7 as newId} from 'uuid';
 import {LIMITS} from '../rules/limits';
 import {cleanText, textLength} from '../rules/text';
 import {codedError} from '../utils/errors';
-import {tellApart} from '../utils/namesakes';
+import {tellApart} from '../wording/namesakes';
 import {byName} from '../utils/search_text';
 import {PROJECT_SHOWS, readCatalog, withReaderAndDraft} from './catalog';
 import {noteConditions} from './conditions';

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import {isPart} from '../utils/namesakes';
+import {isPart} from '../wording/namesakes';
 import {numberIn} from './name_numbers';
 import {keyWords} from './paste/section_keys';
 

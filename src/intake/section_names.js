@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import {LIMITS} from '../rules/limits';
-import {fieldProblem} from '../utils/field_problem';
+import {fieldProblem} from '../wording/field_problem';
 import {splitIntoNames} from './contents';
 
 const QUOTED_START = 20;

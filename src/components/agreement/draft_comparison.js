@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {hasFilters, NO_FILTERS, NONE} from '../../rules/filters';
 import {useComparison} from '../../stores/use_cases/agreement';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import LinkRow from '../cells/link_row';
 import AppText from '../common/app_text';
 import Button from '../common/button';

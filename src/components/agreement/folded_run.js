@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {CHIP_RADIUS, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 
 const GAP = 2;

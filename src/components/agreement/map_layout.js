@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import max from 'lodash/max';
 import sumBy from 'lodash/sumBy';
 import {GUTTER, TYPE} from '../../theme/metrics';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import {foldRuns} from '../../utils/fold_runs';
 
 const NAME_PADDING = 6;

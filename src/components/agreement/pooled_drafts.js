@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
 

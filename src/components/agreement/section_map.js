@@ -11,7 +11,7 @@ import {
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {COLUMN, COLUMN_WIDTH, GUTTER, TYPE} from '../../theme/metrics';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
 import FoldedRun from './folded_run';

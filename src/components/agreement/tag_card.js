@@ -11,8 +11,8 @@ import {
   raisedShare,
   someNames,
   whereText,
-} from '../../utils/agreement_text';
-import {entryName} from '../../utils/entry_name';
+} from '../../wording/agreement_text';
+import {entryName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Meter from '../common/meter';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {formatDay} from '../../utils/dates';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import MoreButton from '../cells/more_button';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';

@@ -1,7 +1,7 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Touchable from '../common/touchable';

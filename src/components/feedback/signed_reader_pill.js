@@ -2,7 +2,7 @@ import {observer} from 'mobx-react';
 import {signedReader} from '../../intake/signed_reader';
 import {t} from '../../locales/i18n';
 import {takeSignedReader} from '../../stores/use_cases/feedback_intake';
-import {fieldProblem} from '../../utils/field_problem';
+import {fieldProblem} from '../../wording/field_problem';
 import Pill from '../common/pill';
 
 // Until a reader is chosen, offers whoever signed the pasted message.

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {cleanText} from '../../rules/text';
-import {fieldProblem} from '../../utils/field_problem';
+import {fieldProblem} from '../../wording/field_problem';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
 import Button from '../common/button';

@@ -3,7 +3,7 @@ import {t} from '../../locales/i18n';
 import {FILE_KINDS} from '../../rules/tables';
 import {setFileFields} from '../../stores/use_cases/files';
 import {GUTTER} from '../../theme/metrics';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import LinkRow from '../cells/link_row';
 import AppText from '../common/app_text';
 import Segments from '../common/segments';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {ownName} from '../../utils/entry_name';
+import {ownName} from '../../wording/entry_name';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import Row from '../cells/row';

@@ -1,7 +1,7 @@
 import prettyBytes from 'pretty-bytes';
 import {t} from '../../locales/i18n';
 import {formatMoment} from '../../utils/dates';
-import {ownName} from '../../utils/entry_name';
+import {ownName} from '../../wording/entry_name';
 
 const HEAD = 45;
 const TAIL = 14;

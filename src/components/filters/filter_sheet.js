@@ -4,7 +4,7 @@ import {t} from '../../locales/i18n';
 import {FACETS, liveFilters} from '../../rules/filters';
 import {useCatalog} from '../../stores/use_cases/catalog';
 import {useFilterCounts} from '../../stores/use_cases/notes';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import Field from '../common/field';
 import OptionList, {LONG_LIST, matchingOptions} from '../sheets/option_list';
 import Sheet from '../sheets/sheet';

@@ -7,7 +7,7 @@ import {
   setPriority,
 } from '../../stores/use_cases/notes';
 import {loadTags} from '../../stores/use_cases/tags';
-import {tagNamesIn, typedTagsProblem} from '../../utils/tag_names';
+import {tagNamesIn, typedTagsProblem} from '../../intake/tag_names';
 import {pickAndSave, pickPriority} from '../sheets/pickers';
 import {choose} from '../sheets/prompts';
 import {tagOption} from '../tags/tag_actions';

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {entryName, ownName} from '../../utils/entry_name';
+import {entryName, ownName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import TagChip from '../tags/tag_chip';

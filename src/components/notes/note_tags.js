@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {useSuggester} from '../../stores/use_cases/suggestions';
 import {addNoteTag, removeNoteTag} from '../../stores/use_cases/tags';
-import {withoutLastName} from '../../utils/tag_names';
+import {withoutLastName} from '../../intake/tag_names';
 import AppText from '../common/app_text';
 import SuggestedTags from '../tags/suggested_tags';
 import TagFinder from '../tags/tag_finder';

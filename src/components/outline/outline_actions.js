@@ -11,7 +11,7 @@ import {
   renameEntry,
   setCurrentDraft,
 } from '../../stores/use_cases/outline';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import {menuAction} from '../cells/menu_action';
 import {finderOf, optionFor} from '../sheets/pickers';
 import {askForText, choose, presentSheet} from '../sheets/prompts';

@@ -4,7 +4,7 @@ import Sortable from 'react-native-sortables';
 import {t} from '../../locales/i18n';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import {useOpenNotes} from '../agreement/use_open_notes';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';

@@ -5,7 +5,7 @@ import {renumber} from '../../intake/renumber';
 import {t} from '../../locales/i18n';
 import {NAME_FIELDS} from '../../rules/tables';
 import {renameEntries} from '../../stores/use_cases/outline';
-import {fieldProblem} from '../../utils/field_problem';
+import {fieldProblem} from '../../wording/field_problem';
 import SwitchRow from '../cells/switch_row';
 import AppText from '../common/app_text';
 import Button from '../common/button';

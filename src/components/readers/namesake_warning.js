@@ -3,7 +3,7 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {saveReaderInto, useReaders} from '../../stores/use_cases/readers';
-import {ownName} from '../../utils/entry_name';
+import {ownName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import {namesakesInForm} from './reader_merging';

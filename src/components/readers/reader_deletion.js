@@ -1,6 +1,6 @@
 import {t} from '../../locales/i18n';
 import {loadNoteCounts, removeReader} from '../../stores/use_cases/readers';
-import {ownName} from '../../utils/entry_name';
+import {ownName} from '../../wording/entry_name';
 import {ask} from '../sheets/prompts';
 
 function askAboutNotes(name, {notes: count, projects}) {

@@ -7,7 +7,7 @@ import {
   saveReader,
   saveReaderInto,
 } from '../../stores/use_cases/readers';
-import {ownName} from '../../utils/entry_name';
+import {ownName} from '../../wording/entry_name';
 import {readerOption} from '../sheets/pickers';
 import {ask, choose} from '../sheets/prompts';
 

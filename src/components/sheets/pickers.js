@@ -7,8 +7,8 @@ import {offerUndoOfAll, undoAll} from '../../stores/changes';
 import {loadCatalog} from '../../stores/use_cases/catalog';
 import {addEntry} from '../../stores/use_cases/outline';
 import {loadReaders} from '../../stores/use_cases/readers';
-import {entryName, ownName} from '../../utils/entry_name';
-import {fieldProblem} from '../../utils/field_problem';
+import {entryName, ownName} from '../../wording/entry_name';
+import {fieldProblem} from '../../wording/field_problem';
 import {offerAsCurrent} from '../outline/offer_as_current';
 import {choose} from './prompts';
 

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {problemToShow} from '../../utils/field_problem';
+import {problemToShow} from '../../wording/field_problem';
 import {useCloseSheet} from './sheet';
 
 // Saves once, however often it is tapped, and closes the sheet with the result.

@@ -7,7 +7,7 @@ import {
   tagNamesIn,
   typedTagsProblem,
   withoutLastName,
-} from '../../utils/tag_names';
+} from '../../intake/tag_names';
 import Field from '../common/field';
 import TagToggles from './tag_toggles';
 

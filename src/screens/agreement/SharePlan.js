@@ -15,7 +15,7 @@ import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
 import {sharePlan, usePlanPreview} from '../../stores/use_cases/plan';
 import {GUTTER} from '../../theme/metrics';
-import {planParagraphs} from '../../utils/plan_text';
+import {planParagraphs} from '../../wording/plan_text';
 
 const placeOf = (_, index) => String(index);
 

@@ -2,8 +2,8 @@ import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import {types} from 'mobx-state-tree';
 import {FEEDBACK_FIELDS} from '../../db/feedback';
-import {fieldProblem} from '../../utils/field_problem';
-import {resumeFeedback} from '../../utils/resume_feedback';
+import {fieldProblem} from '../../wording/field_problem';
+import {resumeFeedback} from './resume_feedback';
 import {FeedbackPasting} from './FeedbackPasting';
 
 const FIELDS = ['projectId', 'sourceText', ...FEEDBACK_FIELDS];

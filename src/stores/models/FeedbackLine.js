@@ -5,12 +5,12 @@ import {splitOverflow} from '../../intake/paste/overflow';
 import {isQuestion} from '../../intake/paste/sentences';
 import {PRIORITIES} from '../../rules/tables';
 import {cleanText, nameKey} from '../../rules/text';
-import {fieldProblem} from '../../utils/field_problem';
+import {fieldProblem} from '../../wording/field_problem';
 import {
   tagNamesIn,
   typedTagsProblem,
   withoutLastName,
-} from '../../utils/tag_names';
+} from '../../intake/tag_names';
 
 const CHECKED_FIELDS = ['summary', 'comment', 'location', 'tag'];
 

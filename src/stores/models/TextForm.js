@@ -9,7 +9,7 @@ import {
   fieldProblem,
   problemToShow,
   storedText,
-} from '../../utils/field_problem';
+} from '../../wording/field_problem';
 import {KeptForm} from './KeptForm';
 
 // Kept text is laid over the row as it now stands. Where that field has been

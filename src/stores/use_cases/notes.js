@@ -15,7 +15,7 @@ import {
   updateNotes,
 } from '../../db/notes';
 import {t} from '../../locales/i18n';
-import {tagNamesIn, typedTagsProblem} from '../../utils/tag_names';
+import {tagNamesIn, typedTagsProblem} from '../../intake/tag_names';
 import {change, readOnce} from '../changes';
 import {textForm} from '../models/TextForm';
 import {useForm} from '../use_form';

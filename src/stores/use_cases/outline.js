@@ -17,7 +17,7 @@ import {
   renameSections,
 } from '../../db/sections';
 import {t} from '../../locales/i18n';
-import {entryName} from '../../utils/entry_name';
+import {entryName} from '../../wording/entry_name';
 import {change} from '../changes';
 import {useRead} from '../use_read';
 

@@ -3,7 +3,7 @@ import {shareTextFile} from '../../device/share';
 import {hasShareSheet, shareText} from '../../device/share_text';
 import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
-import {planText} from '../../utils/plan_text';
+import {planText} from '../../wording/plan_text';
 import {readOnce} from '../changes';
 import Notices from '../Notices';
 import {useRead} from '../use_read';

@@ -8,7 +8,7 @@ import {
   readReaders,
 } from '../../db/readers';
 import {t} from '../../locales/i18n';
-import {ownName} from '../../utils/entry_name';
+import {ownName} from '../../wording/entry_name';
 import {change, readOnce} from '../changes';
 import {textForm} from '../models/TextForm';
 import {useForm} from '../use_form';

@@ -1,6 +1,6 @@
 import uniqBy from 'lodash/uniqBy';
 import {nameKey, tidyName} from '../rules/text';
-import {fieldProblem} from './field_problem';
+import {fieldProblem} from '../wording/field_problem';
 
 // A comma that is not in a number, a line break, or the space before a hashtag.
 const SEPARATOR = /(,(?!\d{3})|[，、،\n]|\s(?=#[^\s#\d]))/;

@@ -10,7 +10,7 @@ import {
   raisedShare,
 } from './agreement_text';
 import {entryName} from './entry_name';
-import {foldRuns} from './fold_runs';
+import {foldRuns} from '../utils/fold_runs';
 
 const MOST_SECTIONS = 5;
 
