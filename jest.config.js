@@ -4,6 +4,7 @@ const TRANSPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
+  '@exodus',
   '@noble',
   'env-paths',
   'is-safe-filename',
