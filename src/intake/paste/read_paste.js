@@ -101,3 +101,42 @@ export function readPaste(
   const author = chat ? (chat.senders[0] ?? '') : findAuthor(ownRows);
   return {...collect(entries), senders: chat?.senders ?? [], author};
 }
+
+function toRemarks({lines, setAside}, sections, author) {
+  const asideAt = index =>
+    setAside
+      .filter(piece => piece.index === index && piece.reason !== 'sender')
+      .map(piece => ({summary: piece.text, aside: piece.reason}));
+  return [
+    ...lines.flatMap(({summary, comment, location, sectionId}, index) => {
+      const about = sections.find(({id}) => id === sectionId)?.name;
+      return [
+        ...asideAt(index),
+        {summary, comment, location, ...(about && {about}), ...author},
+      ];
+    }),
+    ...asideAt(lines.length),
+  ];
+}
+
+export function pasteRemarks(text, {sections = []} = {}) {
+  const read = readPaste(text, {sections});
+  const remarksOf = author =>
+    toRemarks(readPaste(text, {sections, senders: [author]}), sections, {
+      author,
+    });
+  return {
+    remarks:
+      read.senders.length > 0
+        ? read.senders.flatMap(remarksOf)
+        : toRemarks(read, sections),
+    speakers: read.senders,
+    mayBeCharacters: false,
+    signedBy: read.senders.length > 1 ? '' : read.author,
+  };
+}
+
+export const answerReader =
+  (sections = []) =>
+  text =>
+    toRemarks(readPaste(text, {sections}), sections);
