@@ -12,12 +12,22 @@ const STARTS_FORMULA = new RegExp(`^(?:[\\t\\r]|\\s*${SIGN})`);
 // A spreadsheet that splits at semicolons or tabs meets our quotes in mid-cell,
 // and ignores them. So a cell can start after either, or after a line break, and
 // may lose its leading spaces and quotes.
-const BEFORE_INNER_FORMULA = new RegExp(
-  `[;\\t\\r\\n](?:"|[^\\S\\t\\r\\n])*(?=${SIGN})`,
+const BEFORE_INNER = '[;\\t\\r\\n](?:"|[^\\S\\t\\r\\n])*';
+const BEFORE_INNER_FORMULA = new RegExp(`${BEFORE_INNER}(?=${SIGN})`, 'g');
+
+const GUARDED = new RegExp(
+  `^'(?=[\\t\\r]|\\s*'?${SIGN})|(${BEFORE_INNER})'(?=${SIGN})`,
   'g',
 );
 
-const listOf = names => Papa.unparse([names], {delimiter: '; '});
+// A cell's text without the apostrophes that `lineOf` puts before formulas.
+export const unguarded = cell => cell.replace(GUARDED, '$1');
+
+const LIST = {delimiter: '; '};
+
+const listOf = names => Papa.unparse([names], LIST);
+
+export const listIn = cell => Papa.parse(cell, LIST).data.flat();
 
 const yesOrNo = isSo => (isSo ? 'yes' : 'no');
 
@@ -26,6 +36,22 @@ const fixesOf = tags =>
     .filter(tag => tag.fix)
     .map(({name, fix}) => `${name}: ${fix}`)
     .join('\n');
+
+// A fix runs up to the line that starts with a later one of the note's tags.
+export function fixesIn(cell, tagNames) {
+  const fixes = [];
+  let later = tagNames;
+  for (const line of cell.split(/\r?\n/)) {
+    const tag = later.find(name => line.startsWith(`${name}: `));
+    if (tag) {
+      fixes.push({tag, text: line.slice(tag.length + 2)});
+      later = later.slice(later.indexOf(tag) + 1);
+    } else if (fixes.length > 0) {
+      fixes.at(-1).text += `\n${line}`;
+    }
+  }
+  return fixes;
+}
 
 // New columns go at the end, since people's sheets refer to them by place.
 const COLUMNS = {

@@ -1,117 +1,143 @@
+import partition from 'lodash/partition';
 import {observer} from 'mobx-react';
+import {memo, useEffect, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {
-  countFilters,
-  FACETS,
-  hasFilters,
-  liveFilters,
-} from '../../rules/filters';
+import {FACETS, liveFilters, NO_FILTERS} from '../../rules/filters';
 import {useCatalog} from '../../stores/use_cases/catalog';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Pill from '../common/pill';
-import {presentSheet} from '../sheets/prompts';
 import {nameIn} from '../sheets/pickers';
+import {presentSheet} from '../sheets/prompts';
 
-function FacetPill({facet, names, onPress}) {
-  const [name, ...others] = names;
-  const text =
-    others.length > 0
-      ? t('filters.several', {name, count: others.length})
-      : name;
-  return (
-    <Pill
-      opensSheet
-      text={text ?? t(`facet.${facet}`)}
-      label={[t(`filters.by.${facet}`), ...names].join(', ')}
-      isActive={names.length > 0}
-      onPress={onPress}
-    />
-  );
+const FILTERED_TABS = ['Notes', 'Agreement'];
+
+function namesChosen(catalog, filters, facet) {
+  const chosen = filters[facet];
+  if (FACETS.includes(facet)) {
+    return chosen.map(id => nameIn(catalog, facet, id));
+  }
+  return chosen ? [t(`${facet}.${chosen}`)] : [];
 }
 
-// `search` is for a screen that has one, so that the sheets count with it.
-export default observer(function FilterStrip({view, search}) {
-  const styles = useStyles();
-  const catalog = useCatalog(view.scope);
-  if (!catalog) {
-    return <View style={styles.strip} />;
+function pillOf(catalog, filters, facet) {
+  if (facet === 'flagged') {
+    const isActive = filters.flagged;
+    const text = t('filters.flagged');
+    return {
+      facet,
+      role: 'switch',
+      icon: 'flag',
+      text,
+      isActive,
+      checked: isActive,
+    };
   }
-  const filters = liveFilters(catalog, view.filters);
+  const names = namesChosen(catalog, filters, facet);
+  const [name = t(`facet.${facet}`), ...others] = names;
+  const count = others.length;
+  return {
+    facet,
+    opensSheet: true,
+    text: count > 0 ? t('filters.several', {name, count}) : name,
+    label: [t(`filters.by.${facet}`), ...names].join(', '),
+    isActive: names.length > 0,
+  };
+}
 
-  const pillFor = (facet, names) => (
-    <FacetPill
-      key={facet}
-      facet={facet}
-      names={names}
-      onPress={() => presentSheet('filter', {view, facet, search})}
+const FilterPill = memo(function FacetPill({view, tabRef, facet, ...pill}) {
+  // Only Notes has a search for the sheet to count with.
+  const press = () =>
+    facet === 'flagged'
+      ? view.setFilter(facet, !view.filters.flagged)
+      : presentSheet('filter', {
+          view,
+          facet,
+          search: tabRef.current === 'Notes' ? view.search : '',
+        });
+  return <Pill {...pill} onPress={press} />;
+});
+
+const Pills = observer(function FilterPills({view, tabRef}) {
+  const styles = useStyles();
+  const scrollRef = useRef();
+  const catalog = useCatalog(view.scope);
+  const filters = catalog && liveFilters(catalog, view.filters);
+  const pills = catalog
+    ? Object.keys(NO_FILTERS).map(facet => pillOf(catalog, filters, facet))
+    : [];
+  const [active, idle] = partition(pills, 'isActive');
+  const count = active.length;
+
+  // Set filters come first, so that none acts from off the screen.
+  useEffect(() => {
+    if (count > 0) {
+      scrollRef.current.scrollTo({x: 0});
+    }
+  }, [count]);
+
+  const subprojects = catalog?.hasSubprojects && (
+    <Pill
+      key="subprojects"
+      role="switch"
+      icon="subprojects"
+      text={t('filters.subprojects')}
+      checked={view.with_subprojects}
+      isActive={view.with_subprojects}
+      onPress={() => view.update({with_subprojects: !view.with_subprojects})}
     />
+  );
+  const draw = pill => (
+    <FilterPill key={pill.facet} view={view} tabRef={tabRef} {...pill} />
   );
 
   return (
-    <View style={styles.strip}>
-      <View style={styles.row}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.pills}>
-          {catalog.hasSubprojects && (
-            <Pill
-              role="switch"
-              icon="subprojects"
-              text={t('filters.subprojects')}
-              checked={view.with_subprojects}
-              isActive={view.with_subprojects}
-              onPress={() =>
-                view.update({with_subprojects: !view.with_subprojects})
-              }
-            />
-          )}
-          {FACETS.map(facet =>
-            pillFor(
-              facet,
-              filters[facet].map(id => nameIn(catalog, facet, id)),
-            ),
-          )}
-          {['status', 'priority'].map(facet =>
-            pillFor(
-              facet,
-              filters[facet] ? [t(`${facet}.${filters[facet]}`)] : [],
-            ),
-          )}
-          <Pill
-            role="switch"
-            icon="flag"
-            text={t('filters.flagged')}
-            checked={filters.flagged}
-            isActive={filters.flagged}
-            onPress={() => view.setFilter('flagged', !filters.flagged)}
+    <View style={styles.row}>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.pills}>
+        {[...active.map(draw), subprojects, ...idle.map(draw)]}
+      </ScrollView>
+      {count > 0 && (
+        <View style={styles.clear}>
+          <AppText
+            aria-hidden
+            type="label"
+            tone="onAccent"
+            style={styles.count}>
+            {count}
+          </AppText>
+          <Button
+            kind="link"
+            title={t('filters.clearShort')}
+            label={t('filters.clear')}
+            onPress={view.clearFilters}
           />
-        </ScrollView>
-        {hasFilters(filters) && (
-          <View style={styles.clear}>
-            {/* An active pill may have scrolled out of view. */}
-            <View aria-hidden style={styles.count}>
-              <AppText type="label" tone="onAccent">
-                {countFilters(filters)}
-              </AppText>
-            </View>
-            <Button
-              kind="link"
-              title={t('filters.clearShort')}
-              label={t('filters.clear')}
-              onPress={view.clearFilters}
-            />
-          </View>
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 });
+
+// One strip serves a project's tabs, and a change of `tab` draws no pill again.
+export default function FilterStrip({view, tab}) {
+  const styles = useStyles();
+  const tabRef = useRef();
+  useEffect(() => {
+    tabRef.current = tab;
+  });
+  return (
+    <View style={FILTERED_TABS.includes(tab) ? styles.strip : styles.hidden}>
+      <Pills view={view} tabRef={tabRef} />
+    </View>
+  );
+}
 
 const useStyles = themedStyles(colors => ({
   strip: {
@@ -119,11 +145,13 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     backgroundColor: colors.strip,
   },
+  hidden: {display: 'none'},
   row: {...COLUMN, flexDirection: 'row'},
   pills: {alignItems: 'center', gap: 6, paddingHorizontal: GUTTER},
   count: {
     paddingHorizontal: 6,
-    borderRadius: 99,
+    borderRadius: 9,
+    overflow: 'hidden',
     backgroundColor: colors.accent,
   },
   clear: {

@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import EmptyState from '../../components/common/empty_state';
 import AddFeedbackButton from '../../components/feedback/add_feedback_button';
-import FilterStrip from '../../components/filters/filter_strip';
 import NoMatch from '../../components/filters/no_match';
 import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import NoteList from '../../components/notes/note_list';
@@ -36,7 +35,6 @@ export default observer(function Notes({view}) {
 
   return (
     <>
-      <FilterStrip view={view} search={query.search} />
       <NotesToolbar view={view} selection={selection} />
       <View style={styles.list}>
         {/* Before the list, so that a keyboard reaches it without passing every note. */}

@@ -3,6 +3,7 @@ import {observer} from 'mobx-react';
 import {memo} from 'react';
 import EmptyState from '../../components/common/empty_state';
 import InertWhileCovered from '../../components/common/inert';
+import FilterStrip from '../../components/filters/filter_strip';
 import {
   HiddenNotes,
   UnsavedForms,
@@ -34,9 +35,16 @@ const cover = ({children}) => <InertWhileCovered>{children}</InertWhileCovered>;
 
 const TabScreens = memo(function Screens({view}) {
   const colors = useColors();
+  const underStrip = ({state, children}) => (
+    <>
+      <FilterStrip view={view} tab={state.routes[state.index].name} />
+      {children}
+    </>
+  );
   return (
     <Tabs.Navigator
       backBehavior="none"
+      layout={underStrip}
       tabBar={tabBarWithNotices}
       screenLayout={cover}
       screenOptions={{headerShown: false}}>
