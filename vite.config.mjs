@@ -30,7 +30,10 @@ export default defineConfig({
     rnw({babel: {plugins: ['react-native-worklets/plugin']}}),
     afterRnw,
     VitePWA(OFFLINE),
-    compression({include: /\.(js|css|wasm)$/, algorithms: ['gzip', brotli]}),
+    compression({
+      include: /\.(js|css|wasm|ttf)$/,
+      algorithms: ['gzip', brotli],
+    }),
   ],
   worker: {format: 'es', rolldownOptions: {checks}},
   build: {

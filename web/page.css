@@ -1,3 +1,15 @@
+@font-face {
+  font-family: Lucide;
+  font-display: block;
+  src: url('@react-native-vector-icons/lucide/fonts/Lucide.ttf');
+}
+
+@font-face {
+  font-family: Ionicons;
+  font-display: block;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
 html {
   color-scheme: light dark;
   background: light-dark(#ffffff, #1d2530);

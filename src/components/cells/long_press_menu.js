@@ -1,10 +1,9 @@
 import {MenuView} from '@react-native-menu/menu';
 import noop from 'lodash/noop';
 import snakeCase from 'lodash/snakeCase';
-import {useContext} from 'react';
 import {Platform} from 'react-native';
 import {useColors} from '../../theme/theme';
-import {GestureContext} from '../common/touchable';
+import {LongPressContext} from '../common/touchable';
 import {MENU_SYMBOLS} from './menu_symbols';
 
 // iOS colors its items itself. Android tints a drawable only when told, and
@@ -21,7 +20,6 @@ const lookOf = ({icon, isDestructive}, colors) =>
 // Each action is a `menuAction`.
 export default function LongPressMenu({actions, children}) {
   const colors = useColors();
-  const gestures = useContext(GestureContext);
   return (
     <MenuView
       shouldOpenOnLongPress
@@ -32,9 +30,7 @@ export default function LongPressMenu({actions, children}) {
       }))}
       onPressAction={({nativeEvent}) => actions[nativeEvent.event].onPress()}>
       {/* Without a handler of its own, a long press would end as a tap too. */}
-      <GestureContext value={{...gestures, onLongPress: noop}}>
-        {children}
-      </GestureContext>
+      <LongPressContext value={noop}>{children}</LongPressContext>
     </MenuView>
   );
 }

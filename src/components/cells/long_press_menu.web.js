@@ -1,5 +1,4 @@
-import {useContext} from 'react';
-import {GestureContext} from '../common/touchable';
+import {LongPressContext} from '../common/touchable';
 import {showActions} from '../sheets/prompts';
 
 // Lifting the finger would click whatever the sheet has put under it.
@@ -16,18 +15,9 @@ function ignoreRelease() {
 }
 
 export default function LongPressMenu({name, actions, children}) {
-  const gestures = useContext(GestureContext);
-
-  function onLongPress() {
-    if (!gestures.isSwiped?.()) {
-      ignoreRelease();
-      showActions(name, actions);
-    }
+  function open() {
+    ignoreRelease();
+    showActions(name, actions);
   }
-
-  return (
-    <GestureContext value={{...gestures, onLongPress}}>
-      {children}
-    </GestureContext>
-  );
+  return <LongPressContext value={open}>{children}</LongPressContext>;
 }

@@ -1,8 +1,10 @@
 // The SF Symbol for each icon of a long-press menu. All are in iOS 15.
 export const MENU_SYMBOLS = {
   archive: 'archivebox',
+  cut: 'scissors',
   declined: 'slash.circle',
   delete: 'trash',
+  draft: 'square.stack',
   edit: 'pencil',
   flag: 'flag',
   insert: 'text.badge.plus',

@@ -20,7 +20,7 @@ const TONES = [
 const types = StyleSheet.create(
   mapValues(TYPE, type => ({...type, minWidth: 0})),
 );
-const useTones = themedStyles(colors =>
+export const useTones = themedStyles(colors =>
   mapValues(pick(colors, TONES), color => ({color})),
 );
 

@@ -3,8 +3,8 @@ import {Platform, Pressable, StyleSheet} from 'react-native';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {isStrayTap} from './double_tap';
 
-// What a row's gestures ask of the controls in it: `{onLongPress, isSwiped()}`.
-export const GestureContext = createContext({});
+// What a long press does, on any control of a row.
+export const LongPressContext = createContext();
 
 // Sooner than Android opens its menu, so that the same press is no tap too.
 const LONG_PRESS_MS = Platform.OS === 'android' ? 350 : undefined;
@@ -20,7 +20,7 @@ export default function Touchable({
   onPress,
   ...props
 }) {
-  const {onLongPress, isSwiped} = useContext(GestureContext);
+  const onLongPress = useContext(LongPressContext);
   const id = useId();
 
   // In a browser, Space by itself presses only buttons.
@@ -41,9 +41,7 @@ export default function Touchable({
       onLongPress={onLongPress}
       delayLongPress={LONG_PRESS_MS}
       onPress={event =>
-        isSwiped?.() ||
-        isStrayTap(id, event?.nativeEvent, actsOnce) ||
-        onPress()
+        isStrayTap(id, event?.nativeEvent, actsOnce) || onPress()
       }
       style={({pressed}) => [
         styles.target,
