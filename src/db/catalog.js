@@ -1,11 +1,15 @@
 import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import {MERGED_TABLES} from '../rules/tables';
 import {nameKey, tidyName} from '../rules/text';
 import {joinFix} from '../utils/fix_pieces';
 import {tellApart, tellSectionsApart} from '../wording/namesakes';
 import {byName} from '../utils/search_text';
+import {homeSql, IS_LIVE} from './core/aliases';
 import {LIST} from './core/rows';
+
+export const CATALOG_TABLES = ['projects', ...MERGED_TABLES];
 
 // True of a project `p` whose contents show.
 export const PROJECT_SHOWS = `p.deletedAt IS NULL AND (p.parentId IS NULL OR EXISTS (
@@ -14,7 +18,7 @@ export const PROJECT_SHOWS = `p.deletedAt IS NULL AND (p.parentId IS NULL OR EXI
 export const sectionsOf = (tx, projectId) =>
   tx.all(
     `SELECT id, num, projectId, name, "order" FROM sections
-    WHERE projectId = ? AND deletedAt IS NULL ORDER BY "order", id`,
+    WHERE projectId = ? AND ${IS_LIVE} ORDER BY "order", id`,
     [projectId],
   );
 
@@ -24,7 +28,7 @@ export async function draftsOf(tx, projectId) {
   const drafts = await tx.all(
     `SELECT id, num, projectId, label AS name, isCurrent,
       iif(history IS NULL, updatedAt, coalesce(history ->> '$.times.isCurrent', '')) AS chosenAt
-    FROM drafts WHERE projectId = ? AND deletedAt IS NULL ORDER BY number, id`,
+    FROM drafts WHERE projectId = ? AND ${IS_LIVE} ORDER BY number, id`,
     [projectId],
   );
   const flagged = drafts.filter(draft => draft.isCurrent);
@@ -39,12 +43,15 @@ export async function draftsOf(tx, projectId) {
   }));
 }
 
-// Every live tag row of these projects. Those that were merged come last.
+// Every row of these projects' tags. A merged row comes last, and has the key,
+// name and color of its home.
 export const tagRowsOf = (tx, projectIds) =>
   tx.all(
-    `SELECT id, projectId, key, name, color, coalesce(fix, '') AS fix FROM tags
-    WHERE projectId IN ${LIST} AND deletedAt IS NULL
-    ORDER BY coalesce(mergedInto, '') <> '', id`,
+    `SELECT t.id, t.projectId, home.key, home.name, home.color,
+      coalesce(t.fix, '') AS fix, t.id <> home.id AS isMerged
+    FROM tags t CROSS JOIN tags home ON home.id = ${homeSql('t.id')}
+    WHERE t.projectId IN ${LIST} AND home.deletedAt IS NULL AND t.name IS NOT NULL
+    ORDER BY isMerged, t.id`,
     [JSON.stringify(projectIds)],
   );
 
@@ -68,14 +75,10 @@ function tagsOf(rows) {
   return byName(Array.from(byKey.values(), tagOf));
 }
 
-const MERGED_ROWS = ['sections', 'drafts', 'readers']
-  .map(table => `SELECT id, mergedInto FROM ${table} WHERE mergedInto <> ''`)
-  .join(' UNION ALL ');
-
 // The names that a project's notes can refer to, each list in the order shown.
 // A tag's `id` here is its key. `project` is null once the project is deleted.
 // A subproject's sections and drafts have its title as their `owner`.
-export async function readCatalog(tx, {projectId, withSubprojects = false}) {
+async function buildCatalog(tx, projectId, withSubprojects) {
   const family = await tx.all(
     `SELECT id, num, parentId, title, description FROM projects p
     WHERE ? IN (id, parentId) AND ${PROJECT_SHOWS} ORDER BY id <> ?, id`,
@@ -94,12 +97,12 @@ export async function readCatalog(tx, {projectId, withSubprojects = false}) {
   const [section, draft, readers, tagRows, merged] = await Promise.all([
     ofEach(sectionsOf, tellSectionsApart),
     ofEach(draftsOf, tellApart),
-    tx.all('SELECT id, num, name FROM readers WHERE deletedAt IS NULL'),
+    tx.all(`SELECT id, num, name, anonymous FROM readers WHERE ${IS_LIVE}`),
     tagRowsOf(
       tx,
       projects.map(project => project.id),
     ),
-    tx.all(MERGED_ROWS),
+    tx.all('SELECT id, home FROM aliases'),
   ]);
   return {
     project: family[0] ?? null,
@@ -107,15 +110,36 @@ export async function readCatalog(tx, {projectId, withSubprojects = false}) {
     projects,
     section: section.flat(),
     draft: draft.flat(),
-    reader: tellApart(byName(readers)),
+    reader: tellApart(
+      byName(readers).map(row => ({...row, anonymous: row.anonymous === 1})),
+    ),
     tag: tagsOf(tagRows),
-    // For `homeOf`: where a merged row went, and the key of each tag row.
+    // The home of each merged row, and the key of each tag row.
     homes: Object.fromEntries([
-      ...merged.map(row => [row.id, row.mergedInto]),
+      ...merged.map(row => [row.id, row.home]),
       ...tagRows.map(row => [row.id, row.key]),
     ]),
   };
 }
+
+// Reads share a catalog until its tables change, so nobody may alter one.
+export async function readCatalog(tx, {projectId, withSubprojects = false}) {
+  const key = `${projectId} ${withSubprojects}`;
+  const catalog =
+    tx.catalogs?.get(key) ??
+    (await buildCatalog(tx, projectId, withSubprojects));
+  tx.catalogs?.set(key, catalog);
+  return catalog;
+}
+
+// The id that now stands for a stored one. For a tag row, that is the tag's key.
+export const homeId = (catalog, id) => catalog.homes[id] ?? id;
+
+// Every stored id that stands for one of these entries' ids.
+export const storedIds = (catalog, ids) => [
+  ...ids,
+  ...Object.keys(catalog.homes).filter(id => ids.includes(catalog.homes[id])),
+];
 
 // Swaps each row's `readerId` and `draftId` for entries. A dead one is null.
 export function withReaderAndDraft(catalog, rows) {
@@ -123,7 +147,7 @@ export function withReaderAndDraft(catalog, rows) {
   const drafts = keyBy(catalog.draft, 'id');
   return rows.map(({readerId, draftId, ...row}) => ({
     ...row,
-    reader: readers[readerId] ?? null,
-    draft: drafts[draftId] ?? null,
+    reader: readers[homeId(catalog, readerId)] ?? null,
+    draft: drafts[homeId(catalog, draftId)] ?? null,
   }));
 }

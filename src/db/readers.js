@@ -8,6 +8,7 @@ import {tellApart} from '../wording/namesakes';
 import {byName} from '../utils/search_text';
 import {PROJECT_SHOWS, readCatalog, withReaderAndDraft} from './catalog';
 import {noteConditions} from './conditions';
+import {IS_LIVE} from './core/aliases';
 import {LIST, liveRow} from './core/rows';
 import {deleteRows, saveRows} from './core/write';
 import {removeInto} from './merges';
@@ -22,7 +23,7 @@ export async function readReaders(tx, {projectId}) {
   const readers = await tx.all(
     `SELECT id, num, name, email, phone,
       id IN (${namedIn('sessions')} UNION ${namedIn('files')}) AS isInProject
-    FROM readers WHERE deletedAt IS NULL`,
+    FROM readers WHERE ${IS_LIVE}`,
     [projectIds, projectIds],
   );
   const counts = keyBy(

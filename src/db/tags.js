@@ -10,8 +10,10 @@ import {nameKey, tidyName} from '../rules/text';
 import {TAG_COLORS} from '../theme/tag_colors';
 import {readCatalog, tagRowsOf} from './catalog';
 import {noteConditions} from './conditions';
+import {homeSql} from './core/aliases';
 import {LIST} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
+import {mergePatch} from './merges';
 
 // The project's tags with their note counts, the most used first.
 export async function readTags(tx, scope) {
@@ -71,7 +73,7 @@ export async function tagNotes(tx, wanted) {
 
 export async function untagNotes(tx, noteIds, key) {
   const links = await tx.all(
-    `SELECT l.id FROM noteTags l CROSS JOIN tags t ON t.id = l.tagId
+    `SELECT l.id FROM noteTags l CROSS JOIN tags t ON t.id = ${homeSql('l.tagId')}
     WHERE l.noteId IN ${LIST} AND l.deletedAt IS NULL AND t.key = ?`,
     [JSON.stringify(noteIds), key],
   );
@@ -114,7 +116,6 @@ async function rowsWithKeys(tx, scope, keys) {
 const idsOf = rows => rows.map(row => row.id);
 
 // Renaming onto another tag merges the two, under that one's spelling and color.
-// A merged row stays, with its links and its fix, and records where it went.
 export async function renameTag(tx, scope, key, name) {
   const newKey = nameKey(name);
   const {tag: tags} = await readCatalog(tx, scope);
@@ -123,10 +124,10 @@ export async function renameTag(tx, scope, key, name) {
   const homes = rows.filter(row => row.key !== key);
   const fields = other ? pick(other, 'name', 'color') : {name: tidyName(name)};
   const patches = rows
-    .filter(row => row.key === key)
+    .filter(row => row.key === key && !row.isMerged)
     .map(({id, projectId}) => {
       const home = homes.find(row => row.projectId === projectId);
-      return {id, ...fields, ...(home && {mergedInto: home.id})};
+      return {id, ...(home ? mergePatch(tx, home.id) : fields)};
     });
   await saveRows(tx, 'tags', patches);
 }

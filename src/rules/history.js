@@ -13,17 +13,17 @@ import {
 
 const TOGETHER = [
   ['status', 'completedAt', 'declined'],
-  ['deletedAt', 'mergedInto'],
+  ['sectionId', 'alsoIn'],
+  ['readAll', 'readSections'],
+  ['mergedInto', 'mergedAt'],
 ];
 
 function groupFields(table) {
   const fields = Object.keys(TABLES[table].shape).filter(
     field => !['id', 'updatedAt', 'history'].includes(field),
   );
-  // A merged tag is not deleted.
-  const together = table === 'tags' ? [] : TOGETHER;
   return fields
-    .map(field => together.find(group => group.includes(field)) ?? [field])
+    .map(field => TOGETHER.find(group => group.includes(field)) ?? [field])
     .filter((group, index) => group[0] === fields[index])
     .map(group => group.filter(field => fields.includes(field)));
 }
@@ -41,8 +41,14 @@ export const hasHistory = table => 'history' in TABLES[table].shape;
 export const valueOf = (table, row, field) =>
   row[field] ?? OPTIONAL_FIELDS[table]?.[field] ?? null;
 
+// Lists and maps are compared by what they hold.
+export const isSameValue = (a, b) =>
+  a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
+
 export const differIn = (table, fields, a, b) =>
-  fields.some(field => valueOf(table, a, field) !== valueOf(table, b, field));
+  fields.some(
+    field => !isSameValue(valueOf(table, a, field), valueOf(table, b, field)),
+  );
 
 // Sorts before every time if the field was never edited.
 export const editTime = (row, field) => row.history?.times[field] ?? '';

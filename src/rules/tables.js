@@ -39,11 +39,21 @@ const history = z
 // A row that is only ever made and deleted needs no history.
 const fixedRow = fields => z.strictObject({...times, ...fields});
 const row = fields => fixedRow({...fields, history});
-const mergedInto = rowId.or(z.literal('')).nullish();
+const optionalId = rowId.or(z.literal('')).nullish();
+const merge = {
+  mergedInto: optionalId,
+  mergedAt: timestamp.or(z.literal('')).nullish(),
+};
+const createdAt = timestamp.nullish();
+
+// The most sections that a note or a reading can list.
+export const MOST_LISTED_SECTIONS = 5000;
+
+const sectionIds = z.array(rowId).max(MOST_LISTED_SECTIONS).nullish();
 const onlyIfValid = {when: ({issues}) => issues.length === 0};
 
 // Raise this when the app can no longer sync with the last release's backend.
-export const API_VERSION = 2;
+export const API_VERSION = 3;
 
 // Every synced table, as the device stores it and the backend accepts it.
 export const TABLES = {
@@ -58,21 +68,28 @@ export const TABLES = {
     projectId: rowId,
     name: text(1, LIMITS.sectionName),
     order: z.int32(),
-    mergedInto,
+    addedIn: optionalId,
+    cutIn: optionalId,
+    earlierNames: z.record(rowId, text(1, LIMITS.sectionName)).nullish(),
+    createdAt,
+    ...merge,
   }),
   drafts: row({
     projectId: rowId,
     label: text(1, LIMITS.draftLabel),
     number: z.int().min(1).max(LIMITS.draftNumber),
     isCurrent: z.boolean(),
-    mergedInto,
+    createdAt,
+    ...merge,
   }),
   readers: row({
     name: text(1, LIMITS.readerName),
     email: email.nullable(),
     phone: phone.nullable(),
     info: text(0, LIMITS.readerInfo),
-    mergedInto,
+    anonymous: z.boolean().nullish(),
+    createdAt,
+    ...merge,
   }),
   files: row({
     projectId: rowId,
@@ -91,6 +108,7 @@ export const TABLES = {
     fileId: reference,
     receivedOn: day,
     readAll: z.boolean(),
+    readSections: sectionIds,
     sourceText: text(0, LIMITS.sourceText),
     importedComments: text(0, LIMITS.sourceText).nullish(),
   }),
@@ -102,12 +120,15 @@ export const TABLES = {
     fileId: reference,
     location: text(0, LIMITS.location),
     sectionId: reference,
+    alsoIn: sectionIds,
+    position: z.number().nullish(),
     flagged: z.boolean(),
     priority: z.enum(PRIORITIES),
     status: z.enum(['open', 'complete']),
     completedAt: timestamp.nullable(),
     praise: z.boolean().nullish(),
     declined: z.boolean().nullish(),
+    mergedInto: optionalId,
   }).refine(
     note => (note.status === 'complete') === (note.completedAt !== null),
     {path: ['completedAt'], ...onlyIfValid},
@@ -117,7 +138,14 @@ export const TABLES = {
     name: text(1, LIMITS.tagName),
     color: z.string().regex(/^#[0-9a-fA-F]{6}$/),
     fix: text(0, LIMITS.tagFix).nullish(),
-    mergedInto,
+    ...merge,
+  }),
+  fixes: row({
+    projectId: rowId,
+    tagId: rowId,
+    draftId: reference,
+    // The fixes of merged tags are edited as one text.
+    text: text(0, 10 * LIMITS.tagFix),
   }),
   noteTags: fixedRow({projectId: rowId, noteId: rowId, tagId: rowId}).refine(
     link => link.id === noteTagId(link.noteId, link.tagId),
@@ -132,23 +160,39 @@ export const TABLES = {
   }),
 };
 
+export const MERGED_TABLES = ['sections', 'drafts', 'readers', 'tags'];
+
+const unmerged = {mergedInto: '', mergedAt: ''};
+
 // Fields that a row may lack or hold as null, with what that stands for. A device
 // that has neither received nor set one leaves it out of its pushes, so clearing
-// one has to write this value.
+// one writes this value.
 export const OPTIONAL_FIELDS = {
-  sections: {mergedInto: ''},
-  drafts: {mergedInto: ''},
-  readers: {mergedInto: ''},
-  sessions: {importedComments: ''},
-  notes: {praise: false, declined: false},
-  tags: {fix: '', mergedInto: ''},
+  sections: {
+    addedIn: '',
+    cutIn: '',
+    earlierNames: {},
+    createdAt: null,
+    ...unmerged,
+  },
+  drafts: {createdAt: null, ...unmerged},
+  readers: {anonymous: false, createdAt: null, ...unmerged},
+  sessions: {readSections: [], importedComments: ''},
+  notes: {
+    alsoIn: [],
+    position: 0,
+    praise: false,
+    declined: false,
+    mergedInto: '',
+  },
+  tags: {fix: '', ...unmerged},
 };
 
 // What is left of a deleted row once its content is purged.
 export const STUB = z.strictObject({
   ...times,
   deletedAt: timestamp,
-  mergedInto,
+  mergedInto: optionalId,
 });
 
 // Typed text, which is kept and offered back when another device overwrites it.
@@ -161,6 +205,7 @@ export const TYPED_FIELDS = {
   sessions: ['sourceText'],
   notes: ['summary', 'comment', 'location'],
   tags: ['name', 'fix'],
+  fixes: ['text'],
 };
 
 // Where each thing that goes by a name stores it.
@@ -176,6 +221,7 @@ export const NAME_FIELDS = {
 export const NAMED_BY = {
   projects: 'title',
   notes: 'summary',
+  fixes: 'text',
   ...Object.fromEntries(
     Object.values(NAME_FIELDS).map(({table, field}) => [table, field]),
   ),

@@ -8,7 +8,6 @@ import {stampAfter, timestamp} from '../core/edits';
 import {baseOf, enqueue, readItems} from '../core/queue_items';
 import {reviveRows} from '../core/revival';
 import {isStub, LIST, rowsById, storeRows} from '../core/rows';
-import {followMerges} from '../merges';
 import {resetUploads, setLocalPath} from '../sync/transfers';
 import {countShown, RETURNING} from './contents';
 
@@ -23,6 +22,7 @@ const ORDER = [
   'notes',
   'sessions',
   'tags',
+  'fixes',
   'noteTags',
   'conflicts',
 ];
@@ -122,7 +122,6 @@ export async function restoreRows(tx, readRows, files) {
       );
     });
   }
-  await followMerges(tx);
   for (const {id, localPath} of files) {
     await setLocalPath(tx, id, localPath);
   }

@@ -1,18 +1,42 @@
 import {NONE} from '../../rules/filters';
 import {STATE} from '../../rules/note_states';
+import {homeSql} from './aliases';
 
-// `placements` has a row for each live note, and `taggings` one for each of its
-// visible tags. A reference to what is dead or missing is 0.
-// Lists and counts read only these two, so this is the one place that decides
-// what a note's reader, section, draft and tags are.
+// `placements` has a row for each live note, in its first live section, `spans`
+// one for each further section, and `taggings` one for each visible tag. They
+// follow merges, and a reference to what is dead or missing is 0.
+// Lists and counts read only these, so this is the one place that decides what
+// a note's reader, sections, draft and tags are.
 const OUTDATED = '(SELECT note FROM unsettledNotes)';
 
+const CHANGED = 'unsettledIds';
+
+const isHome = (row, column) =>
+  `${row}.id = ${homeSql(column)} AND ${row}.deletedAt IS NULL`;
+
+const FURTHER_SECTIONS = `json_each(n.alsoIn) e CROSS JOIN sections further
+  ON ${isHome('further', 'e.value')} AND further.projectId = n.projectId`;
+
 const STATEMENTS = [
-  `DELETE FROM placements WHERE note IN ${OUTDATED}`,
-  `DELETE FROM taggings WHERE note IN ${OUTDATED}`,
+  `INSERT INTO ${CHANGED} SELECT id FROM aliases WHERE home IN ${CHANGED}`,
+  `INSERT INTO unsettledNotes
+  SELECT num FROM notes WHERE sectionId IN ${CHANGED} AND deletedAt IS NULL
+  UNION ALL SELECT n.num FROM (SELECT 1 FROM ${CHANGED} LIMIT 1)
+    CROSS JOIN notes n INDEXED BY spanningNotes CROSS JOIN json_each(n.alsoIn)
+    WHERE n.alsoIn <> '[]' AND value IN ${CHANGED}
+  UNION ALL SELECT num FROM notes WHERE deletedAt IS NULL AND sessionId IN (
+    SELECT id FROM sessions WHERE readerId IN ${CHANGED} OR draftId IN ${CHANGED})
+  UNION ALL SELECT n.num FROM noteTags l CROSS JOIN notes n ON n.id = l.noteId
+    WHERE l.tagId IN ${CHANGED}`,
+  `DELETE FROM ${CHANGED}`,
+  ...['placements', 'spans', 'taggings'].map(
+    table => `DELETE FROM ${table} WHERE note IN ${OUTDATED}`,
+  ),
   `INSERT INTO placements
     (project, section, state, rank, id, note, draft, reader, flagged)
-  SELECT p.num, coalesce(c.num, 0),
+  SELECT p.num,
+    coalesce(c.num, (SELECT further.num FROM ${FURTHER_SECTIONS}
+      ORDER BY e.key LIMIT 1), 0),
     CASE WHEN n.praise THEN ${STATE.praise} WHEN n.status = 'open' THEN ${STATE.open}
       WHEN n.declined THEN ${STATE.declined} ELSE ${STATE.complete} END,
     CASE n.priority WHEN 'high' THEN 0 WHEN 'medium' THEN 1 WHEN 'low' THEN 2 ELSE 3 END,
@@ -20,20 +44,23 @@ const STATEMENTS = [
   FROM notes n
   CROSS JOIN projects p ON p.id = n.projectId
   LEFT JOIN sessions s ON s.id = n.sessionId AND s.deletedAt IS NULL
-  LEFT JOIN readers r ON r.id = s.readerId AND r.deletedAt IS NULL
-  LEFT JOIN drafts d
-    ON d.id = s.draftId AND d.deletedAt IS NULL AND d.projectId = p.id
-  LEFT JOIN sections c
-    ON c.id = n.sectionId AND c.deletedAt IS NULL AND c.projectId = p.id
+  LEFT JOIN readers r ON ${isHome('r', 's.readerId')}
+  LEFT JOIN drafts d ON ${isHome('d', 's.draftId')} AND d.projectId = p.id
+  LEFT JOIN sections c ON ${isHome('c', 'n.sectionId')} AND c.projectId = p.id
   WHERE n.num IN ${OUTDATED} AND n.deletedAt IS NULL`,
+  `INSERT OR IGNORE INTO spans (project, section, note)
+  SELECT p.project, further.num, p.note
+  FROM placements p CROSS JOIN notes n ON n.num = p.note AND n.alsoIn <> '[]'
+  CROSS JOIN ${FURTHER_SECTIONS}
+  WHERE p.note IN ${OUTDATED} AND further.num <> p.section`,
   `INSERT OR IGNORE INTO taggings
     (project, tag, section, note, draft, reader, state, flagged, rank)
   SELECT p.project, coalesce(t.key, '${NONE}'), p.section, p.note,
     p.draft, p.reader, p.state, p.flagged, p.rank
   FROM placements p
   LEFT JOIN noteTags l ON l.noteId = p.id AND l.deletedAt IS NULL
-    AND EXISTS (SELECT 1 FROM tags WHERE id = l.tagId AND deletedAt IS NULL)
-  LEFT JOIN tags t ON t.id = l.tagId
+    AND EXISTS (SELECT 1 FROM tags WHERE ${isHome('tags', 'l.tagId')})
+  LEFT JOIN tags t ON t.id = ${homeSql('l.tagId')}
   WHERE p.note IN ${OUTDATED}`,
   'DELETE FROM unsettledNotes',
 ];
@@ -48,6 +75,7 @@ export async function prepareDeriving(tx) {
   );
 }
 
-// Triggers list the notes that a transaction outdated; this runs as it commits.
+// Triggers list what a transaction outdated; this runs as it commits.
 export const deriveNotes = tx =>
-  tx.all('INSERT INTO deriving SELECT 1 FROM unsettledNotes LIMIT 1');
+  tx.all(`INSERT INTO deriving
+    SELECT 1 FROM unsettledNotes UNION ALL SELECT 1 FROM ${CHANGED} LIMIT 1`);

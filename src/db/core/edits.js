@@ -10,6 +10,8 @@ import {
   groupOf,
   hasHistory,
   historyAfterEdit,
+  isSameValue,
+  valueOf,
 } from '../../rules/history';
 import {OPTIONAL_FIELDS, TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
@@ -27,7 +29,7 @@ export const stampAfter = (version, time) =>
     : new Date(Date.parse(version.updatedAt) + 1).toISOString();
 
 // A patch may be a copy of a whole row or a reversal, but it cannot set these.
-const BOOKKEEPING = ['updatedAt', 'history', 'written', 'followsMerge'];
+const BOOKKEEPING = ['updatedAt', 'history', 'written'];
 
 // Measuring text is most of the cost of a check, so a tick or a flag skips it.
 const WITHOUT_TEXT = mapValues(TABLES, (schema, table) =>
@@ -65,28 +67,31 @@ const isOverwritten = (table, field, {written}, stored) =>
   written && stored && differIn(table, telling(table, field), written, stored);
 
 function applyPatch(tx, table, patch, previous, item) {
+  // A row that is gone can be written again whole, but not patched.
+  const isNew = !previous || isStub(table, previous);
   const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
   const changed = Object.keys(patch).filter(
     field =>
-      patch[field] !== before?.[field] &&
+      (isNew || !isSameValue(valueOf(table, patch, field), before[field])) &&
       !BOOKKEEPING.includes(field) &&
       !isOverwritten(table, field, patch, before),
   );
-  // A row that is gone can be written again whole, but not patched.
-  const isNew = !previous || isStub(table, previous);
   if (changed.length === 0 || (isNew && patch.deletedAt)) {
     return [];
   }
   const row = {
     ...previous,
     ...(isNew && {deletedAt: null}),
-    ...pick(patch, changed),
+    ...(!previous &&
+      'createdAt' in TABLES[table].shape && {createdAt: timestamp(tx)}),
+    ...Object.fromEntries(
+      changed.map(field => [field, valueOf(table, patch, field)]),
+    ),
     // An edit must beat the version it was made on, whatever this clock says.
     updatedAt: previous ? stampAfter(previous, timestamp(tx)) : timestamp(tx),
   };
   const base = baseOf(previous, item);
-  // Following a merge is nobody's edit, so any refiling elsewhere beats it.
-  if (previous && hasHistory(table) && !patch.followsMerge) {
+  if (previous && hasHistory(table)) {
     row.history = historyAfterEdit(table, previous, row, !item?.sent && base);
   }
   check(table, row, changed, isNew);

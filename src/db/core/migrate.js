@@ -2,6 +2,7 @@ import {codedError} from '../../utils/errors';
 import firstSchema from '../migrations/first_schema';
 import hebrewPoints from '../migrations/hebrew_points';
 import noteSearch from '../migrations/note_search';
+import outlinesAndAliases from '../migrations/outlines_and_aliases';
 import praiseAndMerges from '../migrations/praise_and_merges';
 import syncQueue from '../migrations/sync_queue';
 import tagKeys from '../migrations/tag_keys';
@@ -14,6 +15,7 @@ const MIGRATIONS = [
   noteSearch,
   tagKeys,
   syncQueue,
+  outlinesAndAliases,
 ];
 
 export async function pendingMigrations(execute) {

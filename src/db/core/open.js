@@ -1,7 +1,9 @@
+import {MERGED_TABLES} from '../../rules/tables';
 import {createQueue} from '../../utils/queue';
+import {CATALOG_TABLES} from '../catalog';
+import {deriveAliases} from './aliases';
 import {migrate, pendingMigrations} from './migrate';
 import {prepareDeriving, deriveNotes} from './derived';
-import {followMergedTags} from './tag_keys';
 import {reverseChange} from './write';
 
 const PRAGMAS = [
@@ -21,6 +23,8 @@ const PRAGMAS = [
 export async function openDatabase(driver, {now = Date.now} = {}) {
   const all = (sql, params = []) => driver.execute(sql, params);
   const listeners = new Set();
+  // Those that `readCatalog` has read since their tables last changed.
+  const catalogs = new Map();
 
   // One connection serves everyone, so a statement sent while a transaction is
   // open would become part of it.
@@ -33,7 +37,9 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
       await all('BEGIN IMMEDIATE');
       try {
         result = await job(tx);
-        await followMergedTags(tx);
+        if (MERGED_TABLES.some(table => tx.touched.has(table))) {
+          await deriveAliases(tx);
+        }
         await deriveNotes(tx);
         await all('COMMIT');
       } catch (error) {
@@ -41,12 +47,15 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
         await all('ROLLBACK').catch(() => {});
         throw error;
       }
+      if (CATALOG_TABLES.some(table => tx.touched.has(table))) {
+        catalogs.clear();
+      }
       listeners.forEach(listener => listener({byUser, touched: tx.touched}));
       return {result, reversals: tx.reversals, isEmpty: tx.touched.size === 0};
     });
 
   const db = {
-    read: job => inTurn(() => job({all, now})),
+    read: job => inTurn(() => job({all, now, catalogs})),
 
     // For a write that no list depends on, or that SQLite refuses to make in a
     // transaction. Nobody is told of it.
@@ -83,6 +92,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
   await db.transaction(async tx => {
     if (migrations.length > 0) {
       await migrate(tx, migrations);
+      await deriveAliases(tx);
     }
     await prepareDeriving(tx);
   });

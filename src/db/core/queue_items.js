@@ -1,12 +1,10 @@
-import isEqual from 'lodash/isEqual';
+import {isSameValue} from '../../rules/history';
 import {FIELDS, LIST} from './rows';
 
 // A row with unsent edits has one item in `syncQueue`. The item's payload is
 // the row as it stands, so no copy is stored.
 //   base  what differs in the backend's version; null if it is not known to have one
 //   sent  whether another device may have seen some of these edits
-
-export const isSameValue = (a, b) => a === b || isEqual(a ?? null, b ?? null);
 
 // Resolves to a map from row ids to their items.
 export async function readItems(tx, table, rowIds) {

@@ -20,6 +20,8 @@ const BOOLEANS = mapValues(TABLES, ({shape}) =>
   Object.keys(shape).filter(field => shape[field].safeParse(true).success),
 );
 
+const JSON_FIELDS = ['history', 'alsoIn', 'readSections', 'earlierNames'];
+
 // Columns that SQLite cannot compute, since it folds only ASCII.
 const COMPUTED = {
   tags: [{column: 'key', from: ['name'], compute: nameKey}],
@@ -53,10 +55,12 @@ function decode(table, row) {
       delete row[field];
     }
   }
-  if (row.history) {
-    row.history = JSON.parse(row.history);
-  } else {
-    delete row.history;
+  for (const field of JSON_FIELDS) {
+    if (row[field]) {
+      row[field] = JSON.parse(row[field]);
+    } else if (field in row) {
+      delete row[field];
+    }
   }
   return row;
 }

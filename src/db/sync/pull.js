@@ -1,6 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import {TABLES} from '../../rules/tables';
-import {followMerges} from '../merges';
+import {breakCircles} from '../merges';
 import {clearArrivals} from './arrivals';
 import {moveCursor, writeIsMidPull} from './position';
 import {applyStubs} from './pulled_stubs';
@@ -21,6 +21,6 @@ export async function storePage(tx, page) {
 export async function finishPull(tx) {
   await reviveWhatWorkNeeds(tx);
   await applyStubs(tx);
-  await followMerges(tx);
+  await breakCircles(tx);
   await clearArrivals(tx);
 }

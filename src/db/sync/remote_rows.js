@@ -1,15 +1,9 @@
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
-import {hasHistory, historyAfterEdit} from '../../rules/history';
+import {hasHistory, historyAfterEdit, isSameValue} from '../../rules/history';
 import {lostFields} from '../../rules/lost_text';
 import {isSwept} from '../../rules/stubs';
-import {
-  baseOf,
-  dequeue,
-  enqueue,
-  isSameValue,
-  readItems,
-} from '../core/queue_items';
+import {baseOf, dequeue, enqueue, readItems} from '../core/queue_items';
 import {FIELDS, isStub, rowsById, storeRows} from '../core/rows';
 import {forgetStubs, noteArrivals} from './arrivals';
 import {keepLostTexts} from './conflicts';
