@@ -2,7 +2,7 @@ import {existsSync} from 'node:fs';
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import fastifyStatic from '@fastify/static';
-import {APP_PATHS} from './web_app_paths.js';
+import {APP_PATHS} from '../src/rules/routes.js';
 import {ApiError} from './errors.js';
 import {escapeHtml} from './html.js';
 

@@ -1,7 +1,7 @@
 // The build's settings for installing the browser app and opening it offline.
 import escapeRegExp from 'lodash/escapeRegExp.js';
-import {APP_PATHS} from '../server/web_app_paths.js';
 import common from '../src/locales/en/common.json' with {type: 'json'};
+import {APP_PATHS} from '../src/rules/routes.js';
 
 const paths = APP_PATHS.map(path => escapeRegExp(path).replace('\\*', '.*'));
 

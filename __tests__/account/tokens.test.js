@@ -3,7 +3,7 @@ import {inspect} from 'node:util';
 import {createAccountApi} from '../../src/api/AccountApi';
 import {createSender} from '../../src/api/http';
 import {createPublicApi} from '../../src/api/PublicApi';
-import {keepTokens} from '../../src/api/Tokens';
+import {keepTokens} from '../../src/api/token_pair';
 import {codedError} from '../../src/utils/errors';
 import {serverForTests} from '../sync/device';
 

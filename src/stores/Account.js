@@ -1,7 +1,7 @@
 import {flow, types} from 'mobx-state-tree';
 import {createAccountApi} from '../api/AccountApi';
 import {baseURL, publicApi, send} from '../api/backend';
-import {keepTokens} from '../api/Tokens';
+import {keepTokens} from '../api/token_pair';
 import * as files from '../device/files';
 import {readSecret, removeSecret, writeSecret} from '../device/secrets';
 import {codedError} from '../utils/errors';

@@ -4,7 +4,7 @@ import Database from './Database';
 import Notices from './Notices';
 import {reportUnexpected} from './unexpected_errors';
 
-// The last change that altered a row. Only that one can be undone.
+// Takes back the last change that altered a row. Only that one can be undone.
 let latest = null;
 
 async function reportingFailure(attempt) {
@@ -22,36 +22,39 @@ async function reportingFailure(attempt) {
 // Resolves once the database has done all that it was asked so far.
 const afterQueuedWork = () => Database.db.read(noop);
 
-async function takeBack(done) {
+async function takeBack(undo) {
   await afterQueuedWork();
-  if (latest === done) {
+  if (latest === undo) {
     latest = null;
-    Notices.withdrawUndo();
-    await reportingFailure(done.undo);
+    await reportingFailure(undo);
   }
 }
 
-async function offerUndo(message, done) {
+async function offerLatest(message) {
+  const undo = latest;
   // A screen that closes with the change leaves its Undo to the one below.
   await new Promise(resolve => setTimeout(resolve));
   // The changed rows and the offer then show in one frame.
   await afterQueuedWork();
-  if (latest === done) {
-    Notices.offerUndo(message, () => takeBack(done));
+  if (latest === undo) {
+    Notices.offerUndo(message, () => takeBack(undo));
   }
 }
 
 // Runs `job(tx)` as one change. Resolves to `{result}`, or to null after telling
 // the user why it failed. With an `undo` message, or a function from the result
-// to one, it offers to take it back. A change that alters nothing, such as a
-// double tap's second, leaves Undo alone.
-export const change = (job, {undo} = {}) =>
+// to one, it offers to take it back, starting with `onUndo(result)`. A change
+// that alters nothing, such as a double tap's second, leaves Undo alone.
+export const change = (job, {undo, onUndo} = {}) =>
   reportingFailure(async () => {
     const done = await Database.db.change(job, Notices.showProgress);
     if (!done.isEmpty) {
-      latest = done;
+      latest = async () => {
+        await onUndo?.(done.result);
+        await done.undo();
+      };
       if (undo) {
-        offerUndo(typeof undo === 'function' ? undo(done.result) : undo, done);
+        offerLatest(typeof undo === 'function' ? undo(done.result) : undo);
       }
     }
     return done;
@@ -67,8 +70,11 @@ export const undoAll = changes =>
 
 // One Undo for several changes that were made one after another.
 export function offerUndoOfAll(message, changes) {
-  latest = {undo: () => undoAll(changes)};
-  offerUndo(message, latest);
+  latest = () => undoAll(changes);
+  offerLatest(message);
 }
+
+// For an edit that is not in the database yet, such as of a form's lines.
+export const {offerUndo} = Notices;
 
 export const readOnce = (read, args) => Database.db.read(tx => read(tx, args));

@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import {observer} from 'mobx-react';
@@ -115,12 +115,11 @@ function RevivedBanner() {
   );
 }
 
-export default function SyncBanners() {
-  const {name} = useRoute();
+export default function SyncBanners({screen}) {
   return (
     <>
       <OfflineBanner />
-      {OVERVIEWS.includes(name) && (
+      {OVERVIEWS.includes(screen) && (
         <>
           <ExpiredBanner />
           <PremiumEndedBanner />

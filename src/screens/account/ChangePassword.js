@@ -7,7 +7,6 @@ import Button from '../../components/common/button';
 import Field from '../../components/common/field';
 import Page from '../../components/common/page';
 import ProblemText from '../../components/common/problem_text';
-import HeaderOptions from '../../components/header/header_options';
 import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
 import {password as passwordRule} from '../../rules/fields';
@@ -49,7 +48,6 @@ export default function ChangePassword({navigation}) {
 
   return (
     <Page>
-      <HeaderOptions title={t('password.change')} />
       <Field
         label={t('password.current')}
         {...fields.bind('password')}

@@ -7,7 +7,6 @@ import AppText from '../../components/common/app_text';
 import Button from '../../components/common/button';
 import Page from '../../components/common/page';
 import ProblemText from '../../components/common/problem_text';
-import HeaderOptions from '../../components/header/header_options';
 import {billing} from '../../device/billing';
 import {hasServer} from '../../device/settings';
 import {showToast} from '../../device/toast';
@@ -83,7 +82,6 @@ export default observer(function Premium({navigation, route}) {
 
   return (
     <Page>
-      <HeaderOptions title={t('premium.title')} />
       <AppText role="status" type="heading">
         {t(isPremium ? 'premium.have' : 'premium.limit', {limit})}
       </AppText>

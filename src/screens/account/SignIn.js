@@ -1,7 +1,6 @@
 import SignInForm from '../../components/account/sign_in_form';
 import AppText from '../../components/common/app_text';
 import Page from '../../components/common/page';
-import HeaderOptions from '../../components/header/header_options';
 import {hasServer} from '../../device/settings';
 import {t} from '../../locales/i18n';
 
@@ -10,7 +9,6 @@ export default function SignIn({navigation}) {
   const leave = () => navigation.isFocused() && navigation.goBack();
   return (
     <Page>
-      <HeaderOptions title={t('signIn.title')} />
       <AppText>{t(hasServer ? 'signIn.why' : 'signIn.noServer')}</AppText>
       {hasServer && <SignInForm onSignedIn={leave} />}
     </Page>

@@ -1,7 +1,6 @@
 import DeletedRow from '../../components/backup/deleted_row';
 import EmptyState from '../../components/common/empty_state';
 import GroupedList from '../../components/common/grouped_list';
-import HeaderOptions from '../../components/header/header_options';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {useRecentlyDeleted} from '../../stores/use_cases/recently_deleted';
@@ -26,10 +25,5 @@ function Entries({kinds}) {
 
 export default function RecentlyDeleted() {
   const kinds = useRecentlyDeleted();
-  return (
-    <>
-      <HeaderOptions title={t('deleted.title')} />
-      {kinds && <Entries kinds={kinds} />}
-    </>
-  );
+  return kinds ? <Entries kinds={kinds} /> : null;
 }

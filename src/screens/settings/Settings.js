@@ -8,7 +8,6 @@ import GroupHeading from '../../components/cells/group_heading';
 import SwitchRow from '../../components/cells/switch_row';
 import AppText from '../../components/common/app_text';
 import Page from '../../components/common/page';
-import HeaderOptions from '../../components/header/header_options';
 import ExportRows from '../../components/settings/export_rows';
 import {settings} from '../../device/settings';
 import {t} from '../../locales/i18n';
@@ -17,7 +16,6 @@ import Preferences from '../../stores/Preferences';
 export default observer(function Settings() {
   return (
     <Page>
-      <HeaderOptions title={t('settings.title')} />
       <OverwrittenText />
       <AccountRows />
       <SyncRows />

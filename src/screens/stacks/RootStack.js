@@ -4,12 +4,13 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import without from 'lodash/without';
 import {observer} from 'mobx-react';
 import {useMemo} from 'react';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {useAnnouncement} from '../../components/common/use_announcement';
-import LeaveButton from '../../components/header/leave_button';
 import {t} from '../../locales/i18n';
+import {ROUTES} from '../../rules/routes';
 import {rootNavigator} from '../../stores/root_navigator';
 import Notices from '../../stores/Notices';
 import Preferences from '../../stores/Preferences';
@@ -34,25 +35,46 @@ import {linking} from './linking';
 import ProjectTabs from './ProjectTabs';
 import ScreenFrame from './ScreenFrame';
 
+const SCREENS = {
+  ChangePassword,
+  FeedbackForm,
+  FileDetail,
+  NoteDetail,
+  NoteGroup,
+  Outline,
+  Premium,
+  Project: ProjectTabs,
+  ProjectForm,
+  Projects,
+  ReaderProfile,
+  RecentlyDeleted,
+  Settings,
+  SharePlan,
+  SignIn,
+  Tags,
+  Welcome,
+};
+
 const Stack = createNativeStackNavigator();
 
-const PUSHED = {
-  title: '',
-  headerTitleAlign: 'center',
-  headerLeft: ({canGoBack}) => (canGoBack ? <LeaveButton /> : null),
-};
-const MODAL = {
-  presentation: 'fullScreenModal',
-  headerLeft: () => <LeaveButton isModal />,
-};
-
-// Creating opens a modal; editing pushes a screen.
-const modalUnless =
-  idParam =>
-  ({route}) =>
-    route.params?.[idParam] ? {} : MODAL;
+function screenOptions({route: {name, params}}) {
+  const {editedParam} = ROUTES[name];
+  const isModal = editedParam && !params?.[editedParam];
+  return {
+    headerShown: false,
+    ...(isModal && {presentation: 'fullScreenModal'}),
+  };
+}
 
 const frame = props => <ScreenFrame {...props} />;
+
+// A browser's history outlives a deletion, so it gets no name that was typed.
+const documentTitle = {
+  formatter: (options, route) =>
+    [route && t([`screen.${route.name}`, `tabs.${route.name}`]), t('app.name')]
+      .filter(Boolean)
+      .join(' · '),
+};
 
 function navigationTheme(colors) {
   const base = colors.isDark ? DarkTheme : DefaultTheme;
@@ -78,6 +100,9 @@ const SpokenNotices = observer(function Spoken() {
 export default observer(function RootStack() {
   const colors = useColors();
   const theme = useMemo(() => navigationTheme(colors), [colors]);
+  const names = Preferences.has_seen_welcome
+    ? without(Object.keys(ROUTES), 'Welcome')
+    : ['Welcome'];
   return (
     <NavigationContainer
       ref={rootNavigator}
@@ -85,58 +110,13 @@ export default observer(function RootStack() {
       linking={linking}
       onReady={Notices.followNavigation}
       onStateChange={Notices.followNavigation}
-      documentTitle={{
-        formatter: options =>
-          [options?.title, t('app.name')].filter(Boolean).join(' · '),
-      }}>
+      documentTitle={documentTitle}>
       <SpokenNotices />
       <SheetProvider>
-        <Stack.Navigator screenOptions={PUSHED} screenLayout={frame}>
-          {Preferences.has_seen_welcome ? (
-            <>
-              <Stack.Screen name="Projects" component={Projects} />
-              <Stack.Screen
-                name="ProjectForm"
-                component={ProjectForm}
-                options={modalUnless('editedId')}
-              />
-              <Stack.Screen
-                name="Project"
-                component={ProjectTabs}
-                options={{hasTabs: true}}
-              />
-              <Stack.Screen
-                name="FeedbackForm"
-                component={FeedbackForm}
-                options={modalUnless('sessionId')}
-              />
-              <Stack.Screen name="NoteDetail" component={NoteDetail} />
-              <Stack.Screen name="NoteGroup" component={NoteGroup} />
-              <Stack.Screen name="Outline" component={Outline} />
-              <Stack.Screen name="Tags" component={Tags} />
-              <Stack.Screen name="FileDetail" component={FileDetail} />
-              <Stack.Screen
-                name="ReaderProfile"
-                component={ReaderProfile}
-                options={modalUnless('readerId')}
-              />
-              <Stack.Screen name="SharePlan" component={SharePlan} />
-              <Stack.Screen name="Settings" component={Settings} />
-              <Stack.Screen
-                name="RecentlyDeleted"
-                component={RecentlyDeleted}
-              />
-              <Stack.Screen name="SignIn" component={SignIn} />
-              <Stack.Screen name="ChangePassword" component={ChangePassword} />
-              <Stack.Screen name="Premium" component={Premium} />
-            </>
-          ) : (
-            <Stack.Screen
-              name="Welcome"
-              component={Welcome}
-              options={{headerShown: false}}
-            />
-          )}
+        <Stack.Navigator screenOptions={screenOptions} screenLayout={frame}>
+          {names.map(name => (
+            <Stack.Screen key={name} name={name} component={SCREENS[name]} />
+          ))}
         </Stack.Navigator>
       </SheetProvider>
     </NavigationContainer>
