@@ -27,6 +27,8 @@ export const LIMITS = {
   location: 60,
   tagName: 40,
   tagFix: 1000,
+  // The fixes of merged tags are edited as one text.
+  fixRow: 10_000,
   sectionsAtOnce: 1000,
   draftNumber: 1_000_000,
   freeProjects: 3,
