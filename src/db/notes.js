@@ -1,6 +1,10 @@
+import groupBy from 'lodash/groupBy';
 import isMatch from 'lodash/isMatch';
+import keyBy from 'lodash/keyBy';
 import {v7 as newId} from 'uuid';
+import {BLANK_NOTE} from '../rules/note_fields';
 import {stateOf} from '../rules/note_states';
+import {nameKey} from '../rules/text';
 import {dayOf} from '../utils/dates';
 import {readCatalog} from './catalog';
 import {LIST, liveRow} from './core/rows';
@@ -12,7 +16,7 @@ import {
   feedbackOf,
 } from './feedback';
 import {describeNotes, ofFile} from './note_details';
-import {tagNotes} from './tags';
+import {tagNotes, untagNotes} from './tags';
 
 // A note as Note detail holds it.
 export async function readNote(tx, {noteId}) {
@@ -40,38 +44,55 @@ export async function readNote(tx, {noteId}) {
   };
 }
 
-const liveNotes = (tx, ids) =>
+const liveNotes = (tx, ids, columns = []) =>
   tx.all(
-    `SELECT id, projectId, status, praise, declined FROM notes
+    `SELECT ${['id', 'projectId', ...columns]} FROM notes
     WHERE id IN ${LIST} AND deletedAt IS NULL`,
     [JSON.stringify(ids)],
   );
 
 const idsOf = notes => notes.map(note => note.id);
 
-export const readProjectsOfNotes = async (tx, {ids}) => [
-  ...new Set((await liveNotes(tx, ids)).map(note => note.projectId)),
-];
+// Each `{projectId, draftId}` that some of these notes have.
+export const readOriginsOfNotes = (tx, {ids}) =>
+  tx.all(
+    `SELECT DISTINCT (SELECT id FROM projects WHERE num = p.project) AS projectId,
+      (SELECT id FROM drafts WHERE num = p.draft) AS draftId
+    FROM notes n CROSS JOIN placements p ON p.note = n.num WHERE n.id IN ${LIST}`,
+    [JSON.stringify(ids)],
+  );
 
-// The writes below resolve to how many notes they applied to.
+// The writes below resolve to how many notes they changed.
 
-// For `flagged`, `priority`, `praise`, `sectionId` and `fileId`.
+const asStored = value =>
+  Array.isArray(value)
+    ? JSON.stringify(value)
+    : typeof value === 'boolean'
+      ? Number(value)
+      : value;
+
 export async function updateNotes(tx, ids, fields) {
-  const notes = await liveNotes(tx, ids);
+  const names = Object.keys(fields);
+  const notes = (await liveNotes(tx, ids, names)).filter(note =>
+    names.some(
+      name =>
+        asStored(note[name] ?? BLANK_NOTE[name] ?? null) !==
+        asStored(fields[name]),
+    ),
+  );
   await patchRows(tx, 'notes', idsOf(notes), fields);
   return notes.length;
 }
 
 // `status` is open, complete or declined. Praise is no task, so it is passed
-// over. Closing a mix of open and closed notes leaves the closed ones as they
-// were, so that "Complete all" overrules no earlier decision.
-export async function setNotesStatus(tx, ids, status) {
-  const others = (await liveNotes(tx, ids)).filter(
-    note => ![status, 'praise'].includes(stateOf(note)),
-  );
-  const open = others.filter(note => note.status === 'open');
-  const notes = open.length > 0 ? open : others;
+// over, and a closed note changes how it was closed only with `overrules`.
+export async function setNotesStatus(tx, ids, status, {overrules} = {}) {
   const isOpen = status === 'open';
+  const from =
+    isOpen || overrules ? ['open', 'complete', 'declined'] : ['open'];
+  const notes = (
+    await liveNotes(tx, ids, ['status', 'praise', 'declined'])
+  ).filter(note => stateOf(note) !== status && from.includes(stateOf(note)));
   await patchRows(tx, 'notes', idsOf(notes), {
     status: isOpen ? 'open' : 'complete',
     completedAt: isOpen ? null : timestamp(tx),
@@ -80,66 +101,109 @@ export async function setNotesStatus(tx, ids, status) {
   return notes.length;
 }
 
-export async function addTagToNotes(tx, ids, name) {
+// The tags that these notes have, as `{id, notes}`.
+export const countTagsOfNotes = (tx, {ids}) =>
+  tx.all(
+    `SELECT tag AS id, count(*) AS notes FROM taggings
+    WHERE note IN (SELECT num FROM notes WHERE id IN ${LIST}) GROUP BY tag`,
+    [JSON.stringify(ids)],
+  );
+
+async function countHavingAll(tx, ids, keys) {
+  const [{notes}] = await tx.all(
+    `SELECT count(*) AS notes FROM notes n WHERE id IN ${LIST} AND ${keys.length} =
+      (SELECT count(*) FROM taggings WHERE note = n.num AND +tag IN ${LIST})`,
+    [ids, keys].map(list => JSON.stringify(list)),
+  );
+  return notes;
+}
+
+export async function addTagToNotes(tx, ids, ...names) {
   const notes = await liveNotes(tx, ids);
+  const had = await countHavingAll(tx, ids, names.map(nameKey));
   await tagNotes(
     tx,
-    notes.map(({id, projectId}) => ({noteId: id, projectId, name})),
+    notes.flatMap(({id, projectId}) =>
+      names.map(name => ({noteId: id, projectId, name})),
+    ),
   );
-  return notes.length;
+  return notes.length - had;
+}
+
+export async function removeTagFromNotes(tx, ids, name) {
+  const had = await countHavingAll(tx, ids, [nameKey(name)]);
+  await untagNotes(tx, ids, nameKey(name));
+  return had;
 }
 
 export const deleteNotes = (tx, ids) => deleteRows(tx, 'notes', ids);
 
-// Reader and draft belong to the feedback, so changing either moves the note to
-// the latest feedback that matches, or to a new one.
-async function matchingFeedback(
-  tx,
-  {projectId, sessionId},
-  {readerId, draftId},
-) {
-  const feedback = await feedbackOf(tx, await readCatalog(tx, {projectId}));
-  const match = feedback.findLast(
-    item =>
-      (item.reader?.id ?? null) === readerId &&
-      (item.draft?.id ?? null) === draftId,
-  );
-  if (match) {
-    return match.id;
+const originOf = feedback => ({
+  readerId: feedback?.reader?.id ?? null,
+  draftId: feedback?.draft?.id ?? null,
+});
+
+const keyOf = ({readerId, draftId}) => `${readerId} ${draftId}`;
+
+const holdsMoreThanNotes = row =>
+  row.sourceText ||
+  row.fileId ||
+  row.readAll ||
+  row.readSections?.length > 0 ||
+  row.importedComments;
+
+async function reassignInProject(tx, projectId, notes, changes) {
+  const all = await feedbackOf(tx, await readCatalog(tx, {projectId}));
+  const feedback = keyBy(all, 'id');
+  const latest = new Map(all.map(item => [keyOf(originOf(item)), item.id]));
+  let count = 0;
+
+  async function feedbackFor(origin, receivedOn = dayOf(new Date(tx.now()))) {
+    if (!latest.has(keyOf(origin))) {
+      const id = newId();
+      await saveRows(tx, 'sessions', [
+        {...BLANK_FEEDBACK, ...origin, id, projectId, receivedOn},
+      ]);
+      latest.set(keyOf(origin), id);
+    }
+    return latest.get(keyOf(origin));
   }
-  const id = newId();
-  const receivedOn =
-    feedback.find(item => item.id === sessionId)?.receivedOn ??
-    dayOf(new Date(tx.now()));
-  await saveRows(tx, 'sessions', [
-    {...BLANK_FEEDBACK, id, projectId, readerId, draftId, receivedOn},
-  ]);
-  return id;
+
+  for (const [sessionId, own] of Object.entries(groupBy(notes, 'sessionId'))) {
+    const from = originOf(feedback[sessionId]);
+    if (isMatch(from, changes)) {
+      continue;
+    }
+    count += own.length;
+    const emptied =
+      (await countNotesIn(tx, {sessionId})) === own.length &&
+      (await liveRow(tx, 'sessions', sessionId));
+    if (emptied && holdsMoreThanNotes(emptied)) {
+      await patchRows(tx, 'sessions', [sessionId], changes);
+      await correctFile(tx, {...emptied, ...changes}, emptied);
+    } else {
+      const {receivedOn} = feedback[sessionId] ?? {};
+      await patchRows(tx, 'notes', idsOf(own), {
+        sessionId: await feedbackFor({...from, ...changes}, receivedOn),
+      });
+      await deleteRows(tx, 'sessions', emptied ? [sessionId] : []);
+    }
+  }
+  return count;
 }
 
-// `changes` holds `readerId`, `draftId` or both. A feedback that loses its only
-// note is not left behind, where it would say "Read, no comments": it goes with
-// the note if it holds anything of its own, and is deleted otherwise.
-export async function reassignNote(tx, noteId, changes) {
-  const note = await readNote(tx, {noteId});
-  if (!note || isMatch(note, changes)) {
-    return;
+// `changes` holds `readerId`, `draftId` or both. Those belong to the feedback, so
+// a note moves to the latest feedback that has them, or to a new one. A feedback
+// that loses all its notes is not left to say "Read, no comments": it goes with
+// them if it holds anything more, and is deleted otherwise.
+export async function reassignNotes(tx, ids, changes) {
+  const notes = groupBy(await liveNotes(tx, ids, ['sessionId']), 'projectId');
+  let count = 0;
+  for (const [projectId, own] of Object.entries(notes)) {
+    count += await reassignInProject(tx, projectId, own, changes);
   }
-  const {sessionId} = note;
-  const feedback = await liveRow(tx, 'sessions', sessionId);
-  const isOnlyNote = feedback && (await countNotesIn(tx, {sessionId})) === 1;
-  if (
-    isOnlyNote &&
-    (feedback.sourceText || feedback.fileId || feedback.readAll)
-  ) {
-    await patchRows(tx, 'sessions', [sessionId], changes);
-    await correctFile(tx, {...feedback, ...changes}, feedback);
-    return;
-  }
-  await patchRows(tx, 'notes', [noteId], {
-    sessionId: await matchingFeedback(tx, note, {...note, ...changes}),
-  });
-  if (isOnlyNote) {
-    await deleteRows(tx, 'sessions', [sessionId]);
-  }
+  return count;
 }
+
+export const reassignNote = (tx, id, changes) =>
+  reassignNotes(tx, [id], changes);

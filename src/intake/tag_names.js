@@ -8,6 +8,8 @@ const SEPARATOR = /(,(?!\d{3})|[，、،\n]|\s(?=#[^\s#\d]))/;
 // How many pieces of typed text one stored name can span.
 const MOST_PIECES = 8;
 
+const MOST_NAMES = 50;
+
 const isBlank = name => /^[#＃\s\u200c\u200d]*$/.test(name);
 
 // The tag names in typed text. One of `tags` whose name has a comma stays whole.
@@ -37,11 +39,20 @@ export function tagNamesIn(text, tags = []) {
   );
 }
 
+export const newNamesOf = (names, tags) =>
+  names.filter(name => !tags.some(tag => tag.id === nameKey(name)));
+
 // A tag field left blank adds no tag, which is no problem.
-export const typedTagsProblem = (text, tags) =>
-  tagNamesIn(text, tags)
-    .map(name => fieldProblem('tags', 'name', name))
-    .find(Boolean) ?? null;
+export function typedTagsProblem(text, tags) {
+  if (text.split(SEPARATOR).length > 2 * MOST_NAMES) {
+    return {reason: 'too_many_tags', limit: MOST_NAMES};
+  }
+  return (
+    tagNamesIn(text, tags)
+      .map(name => fieldProblem('tags', 'name', name))
+      .find(Boolean) ?? null
+  );
+}
 
 // The name that is still being typed, which is what a tag field searches for.
 export const lastNameIn = text => tidyName(text.split(SEPARATOR).at(-1));

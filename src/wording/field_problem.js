@@ -21,4 +21,4 @@ export function fieldProblem(table, field, typed) {
 
 // Nobody is told off for a field that they have yet to finish.
 export const problemToShow = (problem, hasTriedSaving) =>
-  hasTriedSaving || problem?.reason === 'too_long' ? problem : null;
+  hasTriedSaving || problem?.reason.startsWith('too_') ? problem : null;

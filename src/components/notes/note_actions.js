@@ -5,7 +5,13 @@ import {
   setStatus,
 } from '../../stores/use_cases/notes';
 import {menuAction} from '../cells/menu_action';
-import {askPriority, askSection, askTag} from './note_prompts';
+import {
+  askPriority,
+  askReader,
+  askSection,
+  askTag,
+  askUntag,
+} from './note_prompts';
 
 const flag = ids => menuAction('notes.flag', 'flag', () => setFlag(ids, true));
 
@@ -18,8 +24,12 @@ const praise = ids =>
 const unpraise = ids =>
   menuAction('notes.unpraise', 'praise', () => setPraise(ids, false));
 
-const decline = ids =>
-  menuAction('status.declined', 'declined', () => setStatus(ids, 'declined'));
+const decline = (ids, options) =>
+  menuAction('status.declined', 'declined', () =>
+    setStatus(ids, 'declined', options),
+  );
+
+const overrule = ids => decline(ids, {overrules: true});
 
 const reopen = ids =>
   menuAction('notes.reopen', 'open', () => setStatus(ids, 'open'));
@@ -29,7 +39,7 @@ const remove = ids =>
 
 const ACTIONS_IN_STATE = {
   open: [praise, decline],
-  complete: [praise, decline],
+  complete: [praise, overrule],
   declined: [praise, reopen],
   praise: [unpraise],
 };
@@ -58,7 +68,8 @@ export const actionsForNotes = (ids, scope) => [
   menuAction('priority.title', 'priority', () => askPriority(ids)),
   praise(ids),
   menuAction('notes.complete', 'complete', () => setStatus(ids, 'complete')),
-  ...[remove, decline, reopen, flag, unflag, unpraise].map(action =>
-    action(ids),
-  ),
+  remove(ids),
+  menuAction('notes.changeReader', 'reader', () => askReader(ids, scope)),
+  menuAction('notes.removeTag', 'tag', () => askUntag(ids, scope)),
+  ...[decline, reopen, flag, unflag, unpraise].map(action => action(ids)),
 ];

@@ -30,9 +30,7 @@ export default function NoteProperties({note, catalog}) {
   function move(facet) {
     const field = `${facet}Id`;
     return pickAndSave(facet, note.projectId, note[field], id =>
-      facet === 'section'
-        ? moveToSection(ids, id)
-        : reassign(note.id, field, id),
+      facet === 'section' ? moveToSection(ids, id) : reassign(ids, field, id),
     );
   }
 
@@ -73,7 +71,9 @@ export default function NoteProperties({note, catalog}) {
                 : undefined
             }
             isOn={note.state === state}
-            onChange={isOn => setStatus(ids, isOn ? state : 'open')}
+            onChange={isOn =>
+              setStatus(ids, isOn ? state : 'open', {overrules: true})
+            }
           />
         ))}
       {PLACES.map(facet => (

@@ -1,9 +1,9 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import {t} from '../../locales/i18n';
-import {useSuggester} from '../../stores/use_cases/suggestions';
-import {addNoteTag, removeNoteTag} from '../../stores/use_cases/tags';
 import {withoutLastName} from '../../intake/tag_names';
+import {t} from '../../locales/i18n';
+import {addTags, removeTag} from '../../stores/use_cases/notes';
+import {useSuggester} from '../../stores/use_cases/suggestions';
 import AppText from '../common/app_text';
 import SuggestedTags from '../tags/suggested_tags';
 import TagFinder from '../tags/tag_finder';
@@ -15,7 +15,7 @@ export default observer(function NoteTags({note, form}) {
 
   async function add(name, stillTyped = '') {
     form.type('tag', stillTyped);
-    if (!(await addNoteTag(note.id, name))) {
+    if (!(await addTags([note.id], [name]))) {
       form.type('tag', typed);
     }
   }
@@ -32,9 +32,7 @@ export default observer(function NoteTags({note, form}) {
         sectionId={note.sectionId}
         chosen={note.tags}
         onChange={(name, isOn) =>
-          isOn
-            ? add(name, withoutLastName(typed))
-            : removeNoteTag(note.id, name)
+          isOn ? add(name, withoutLastName(typed)) : removeTag([note.id], name)
         }
       />
       <TagFinder

@@ -1,6 +1,7 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
+import Notices from '../../stores/Notices';
 import {loadNoteIds, useNoteIds} from '../../stores/use_cases/notes';
 import {COLUMN} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -23,7 +24,14 @@ const Bar = observer(function ActiveBar({selection, query}) {
   const title = t('notes.selected', {count});
   const actions = actionsForNotes(ids, query).map(action => ({
     ...action,
-    onPress: async () => (await action.onPress()) && selection.stop(),
+    async onPress() {
+      const done = await action.onPress();
+      if (done?.isEmpty) {
+        Notices.showFailure(t('notes.noneChanged'));
+      } else if (done) {
+        selection.stop();
+      }
+    },
   }));
 
   return (

@@ -1,17 +1,30 @@
+import union from 'lodash/union';
 import {View} from 'react-native';
-import {t} from '../../locales/i18n';
-import {nameKey} from '../../rules/text';
-import {foldForSearch} from '../../utils/search_text';
 import {
   lastNameIn,
+  newNamesOf,
   tagNamesIn,
   typedTagsProblem,
   withoutLastName,
 } from '../../intake/tag_names';
+import {t} from '../../locales/i18n';
+import {nameKey} from '../../rules/text';
+import {closeMatches} from '../../utils/close_names';
+import {foldForSearch} from '../../utils/search_text';
+import Row from '../cells/row';
 import Field from '../common/field';
 import TagToggles from './tag_toggles';
 
 const MOST_OFFERS = 12;
+
+// Close matches first, then the names that hold the typed one.
+function offersFor(sought, tags) {
+  const folded = foldForSearch(sought);
+  return union(
+    closeMatches(tags, sought),
+    tags.filter(tag => foldForSearch(tag.id).includes(folded)),
+  );
+}
 
 // A field that completes from the project's tags. Return takes the typed names,
 // or calls `onDone` if there are none. `listed` names are in view already.
@@ -25,38 +38,26 @@ export default function TagFinder({
   onDone,
   ...field
 }) {
-  const names = tagNamesIn(text, tags);
   const problem = typedTagsProblem(text, tags);
-  const sought = foldForSearch(lastNameIn(text).replace(/^#$/, ''));
-  const skipped = sought === '' ? listed.map(nameKey) : [];
-  const matches = tags
-    .filter(
-      tag =>
-        !skipped.includes(tag.id) && foldForSearch(tag.id).includes(sought),
-    )
-    .slice(0, MOST_OFFERS)
-    .map(tag => tag.name);
-  const typed = sought === '' || problem ? [] : names.slice(-1);
+  const names = problem ? [] : tagNamesIn(text, tags);
+  const sought = lastNameIn(text).replace(/^#$/, '');
+  const listedKeys = listed.map(nameKey);
+  const offers = problem
+    ? []
+    : sought
+      ? offersFor(sought, tags)
+      : tags.filter(tag => !listedKeys.includes(tag.id));
 
   const take = (taken, isChip) => taken.forEach(name => onPick(name, {isChip}));
 
-  function takeTyped() {
-    if (names.length === 0) {
-      onDone?.();
-    } else if (!problem) {
-      take(names, false);
-    }
-  }
-
   // The chip stands in for the name that was being typed.
-  function complete(name) {
-    const finished = withoutLastName(text);
-    if (typed.some(other => nameKey(other) === nameKey(name))) {
-      take(names, true);
-    } else if (!typedTagsProblem(finished, tags)) {
-      take([...tagNamesIn(finished, tags), name], true);
-    }
-  }
+  const complete = name =>
+    take(
+      names.some(other => nameKey(other) === nameKey(name))
+        ? names
+        : [...tagNamesIn(withoutLastName(text), tags), name],
+      true,
+    );
 
   return (
     <View>
@@ -67,14 +68,24 @@ export default function TagFinder({
         value={text}
         problem={problem}
         onChangeText={onChangeText}
-        onReturn={takeTyped}
+        onReturn={() =>
+          problem || (names.length > 0 ? take(names, false) : onDone?.())
+        }
         {...field}
       />
       <TagToggles
         tags={tags}
-        names={[...matches, ...typed]}
+        names={offers.slice(0, MOST_OFFERS).map(tag => tag.name)}
         onChange={complete}
       />
+      {newNamesOf(names, tags).length > 0 && (
+        <Row
+          icon="add"
+          tone="accentText"
+          title={t('action.addNamed', {name: names.join(', ')})}
+          onPress={() => take(names, true)}
+        />
+      )}
     </View>
   );
 }

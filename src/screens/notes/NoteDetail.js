@@ -1,4 +1,5 @@
 import {observer} from 'mobx-react';
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {menuAction} from '../../components/cells/menu_action';
 import Row from '../../components/cells/row';
@@ -9,13 +10,14 @@ import UnsavedBanner from '../../components/common/unsaved_banner';
 import {feedbackActions} from '../../components/feedback/feedback_actions';
 import OpenFileButton from '../../components/files/open_file_button';
 import FormHeader from '../../components/header/form_header';
+import {askAndSaveNote} from '../../components/notes/note_prompts';
 import NoteProperties from '../../components/notes/note_properties';
 import NoteTags from '../../components/notes/note_tags';
 import {t} from '../../locales/i18n';
+import {NOTE_FIELDS} from '../../rules/note_fields';
 import {useCatalog} from '../../stores/use_cases/catalog';
 import {
   removeOpenNote,
-  saveNote,
   useNote,
   useNoteForm,
 } from '../../stores/use_cases/notes';
@@ -26,9 +28,24 @@ export default observer(function NoteDetail({navigation, route}) {
   const note = useNote(noteId);
   const catalog = useCatalog({projectId});
   const form = useNoteForm(noteId);
+  const typing = field => ({
+    label: t(NOTE_FIELDS[field].label),
+    ...form.bind(field),
+  });
+
+  // Its feedback can be edited from here.
+  useEffect(() => {
+    if (note) {
+      form?.follow(note);
+    }
+  }, [form, note]);
 
   async function save() {
-    if (form?.original && catalog && (await saveNote(form, catalog.tag))) {
+    if (
+      form?.original &&
+      catalog &&
+      (await askAndSaveNote(form, catalog.tag))
+    ) {
       navigation.goBack();
     }
   }
@@ -62,15 +79,11 @@ export default observer(function NoteDetail({navigation, route}) {
     <>
       {header}
       <Page>
-        <Field multiline label={t('note.summary')} {...form.bind('summary')} />
+        <Field multiline {...typing('summary')} />
         {note && <NoteTags note={note} form={form} />}
-        <Field isTall label={t('note.comment')} {...form.bind('comment')} />
+        <Field isTall {...typing('comment')} />
         {note && <NoteProperties note={note} catalog={catalog} />}
-        <Field
-          label={t('note.location')}
-          placeholder={t('note.locationHint')}
-          {...form.bind('location')}
-        />
+        <Field placeholder={t('note.locationHint')} {...typing('location')} />
         {note?.fileId && <OpenFileButton fileId={note.fileId} />}
         <View>
           {actions.map(({isDestructive, ...action}) => (

@@ -1,4 +1,5 @@
 import isEmpty from 'lodash/isEmpty';
+import isMatch from 'lodash/isMatch';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
@@ -75,6 +76,13 @@ export const textForm = (table, fields) =>
           delete typed[field];
         }
         self.typed = typed;
+      },
+      // Takes the row's new text in the fields that the user has left alone.
+      follow(row) {
+        const texts = omit(pick(row, fields), Object.keys(self.typed));
+        if (self.original && !isMatch(self.original, texts)) {
+          self.original = {...self.original, ...texts};
+        }
       },
       takeEarlier(field) {
         self.type(field, self.earlier[field]);

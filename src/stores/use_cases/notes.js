@@ -7,15 +7,17 @@ import {
 } from '../../db/note_list';
 import {
   addTagToNotes,
+  countTagsOfNotes,
   deleteNotes,
   readNote,
-  readProjectsOfNotes,
-  reassignNote,
+  readOriginsOfNotes,
+  reassignNotes,
+  removeTagFromNotes,
   setNotesStatus,
   updateNotes,
 } from '../../db/notes';
 import {t} from '../../locales/i18n';
-import {tagNamesIn, typedTagsProblem} from '../../intake/tag_names';
+import {TYPED_NOTE_FIELDS} from '../../rules/note_fields';
 import {change, readOnce} from '../changes';
 import {textForm} from '../models/TextForm';
 import {useForm} from '../use_form';
@@ -38,7 +40,9 @@ export const useNote = noteId => useRead(readNote, {noteId});
 
 export const loadNoteIds = query => readOnce(readNoteIds, query);
 
-export const loadProjectsOfNotes = ids => readOnce(readProjectsOfNotes, {ids});
+export const loadOriginsOfNotes = ids => readOnce(readOriginsOfNotes, {ids});
+
+export const loadTagsOfNotes = ids => readOnce(countTagsOfNotes, {ids});
 
 // Each action resolves as `change` does, and offers Undo.
 const withUndo = (did, job, details) =>
@@ -47,9 +51,8 @@ const withUndo = (did, job, details) =>
 const update = (did, ids, fields) =>
   withUndo(did, tx => updateNotes(tx, ids, fields));
 
-// `status` is open, complete or declined.
-export const setStatus = (ids, status) =>
-  withUndo(status, tx => setNotesStatus(tx, ids, status));
+export const setStatus = (ids, status, options) =>
+  withUndo(status, tx => setNotesStatus(tx, ids, status, options));
 
 export const setPraise = (ids, praise) =>
   update(praise ? 'praise' : 'unpraise', ids, {praise});
@@ -65,44 +68,33 @@ export const moveToSection = (ids, sectionId) =>
 
 export const linkFile = (ids, fileId) => update('file', ids, {fileId});
 
-async function addTagsTo(tx, ids, names) {
-  let count = 0;
-  for (const name of names) {
-    count = await addTagToNotes(tx, ids, name);
-  }
-  return count;
-}
-
 export const addTags = (ids, names) =>
-  withUndo('tag', tx => addTagsTo(tx, ids, names), {name: names.join(', ')});
+  withUndo('tag', tx => addTagToNotes(tx, ids, ...names), {
+    name: names.join(', '),
+  });
+
+export const removeTag = (ids, name) =>
+  withUndo('untag', tx => removeTagFromNotes(tx, ids, name), {name});
 
 export const removeNotes = ids =>
   withUndo('delete', tx => deleteNotes(tx, ids), {count: ids.length});
 
 // `field` is `readerId` or `draftId`.
-export const reassign = (noteId, field, id) =>
-  withUndo(field, tx => reassignNote(tx, noteId, {[field]: id}));
+export const reassign = (ids, field, id) =>
+  withUndo(field, tx => reassignNotes(tx, ids, {[field]: id}));
 
-const Form = textForm('notes', ['summary', 'comment', 'location']);
+const Form = textForm('notes', TYPED_NOTE_FIELDS);
 
 export const useNoteForm = noteId =>
   useForm(Form, `note:${noteId}`, async tx => ({
     original: await readNote(tx, {noteId}),
   }));
 
-// Saves the form's text, and any tags left typed in its tag field. `tags` are
-// the project's.
-export async function saveNote(form, tags) {
-  const typed = form.textOf('tag');
-  if (!form.first_fault && typedTagsProblem(typed, tags)) {
-    form.showFault('tag');
-    return null;
-  }
-  return form.submit(async tx => {
+export const saveNote = (form, tagNames) =>
+  form.submit(async tx => {
     await form.saveEdits(tx);
-    await addTagsTo(tx, [form.original.id], tagNamesIn(typed, tags));
+    await addTagToNotes(tx, [form.original.id], ...tagNames);
   });
-}
 
 // The note's open form is closed by the same change.
 export const removeOpenNote = (form, noteId) =>

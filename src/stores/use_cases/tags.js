@@ -1,9 +1,8 @@
 import {readCatalog} from '../../db/catalog';
-import {addTagToNotes} from '../../db/notes';
 import * as tags from '../../db/tags';
 import {t} from '../../locales/i18n';
 import {homeOf} from '../../rules/filters';
-import {nameKey, tidyName} from '../../rules/text';
+import {tidyName} from '../../rules/text';
 import {change, readOnce} from '../changes';
 import {useRead} from '../use_read';
 
@@ -12,12 +11,6 @@ export const useTags = (scope, options) =>
   useRead(tags.readTags, scope, options);
 
 export const loadTags = scope => readOnce(tags.readTags, scope);
-
-export const addNoteTag = (noteId, name) =>
-  change(tx => addTagToNotes(tx, [noteId], name));
-
-export const removeNoteTag = (noteId, name) =>
-  change(tx => tags.untagNotes(tx, [noteId], nameKey(name)));
 
 // A sync can rename a tag while its sheet is open, so its key is looked up anew.
 const changeTag = (scope, tag, write, value, undo) =>
