@@ -19,6 +19,8 @@ export function fieldProblem(table, field, typed) {
   return problem ? {...problem, length: textLength(typed)} : null;
 }
 
+const TOO_MUCH = ['too_long', 'too_many_tags'];
+
 // Nobody is told off for a field that they have yet to finish.
 export const problemToShow = (problem, hasTriedSaving) =>
-  hasTriedSaving || problem?.reason.startsWith('too_') ? problem : null;
+  hasTriedSaving || TOO_MUCH.includes(problem?.reason) ? problem : null;
