@@ -13,7 +13,6 @@ const TRANSPILED = [
   'entities',
   'stemmer',
   'jose',
-  'lucide-react-native',
   'mime',
   'mobx[^/]*',
   'pretty-bytes',
