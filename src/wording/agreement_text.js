@@ -1,5 +1,5 @@
 import {t} from '../locales/i18n';
-import {entryName} from './entry_name';
+import {entryName, ownName} from './entry_name';
 
 export const quoted = text => t('agreement.quote', {text});
 
@@ -70,3 +70,11 @@ export const likedShare = ({liked}, readers) =>
 
 export const raisedShare = ({readers}, count) =>
   t('agreement.share', {readers, count});
+
+// "My fix" or "Your fix for Draft 1", with its subproject if it is in one.
+export function fixTitle({earlier, owner}) {
+  const title = earlier
+    ? t('fix.earlier', {draft: ownName(earlier)})
+    : t('fix.mine');
+  return owner ? t('fix.inProject', {title, owner}) : title;
+}

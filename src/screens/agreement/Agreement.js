@@ -10,7 +10,6 @@ import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
 import IconButton from '../../components/common/icon_button';
 import Segments from '../../components/common/segments';
-import FilterStrip from '../../components/filters/filter_strip';
 import NoMatch from '../../components/filters/no_match';
 import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import {t} from '../../locales/i18n';
@@ -86,7 +85,6 @@ export default observer(function Agreement({view}) {
   const by = view.agreement_by;
   return (
     <>
-      <FilterStrip view={view} />
       <View style={styles.toolbar}>
         <Segments
           label={t('agreement.views')}
