@@ -9,21 +9,17 @@ import uniqBy from 'lodash/uniqBy';
 import {v7 as newId} from 'uuid';
 import {nameKey} from '../rules/text';
 import {changedFields} from '../utils/changed_fields';
-import {homeId, readCatalog, tagRowsOf} from './catalog';
+import {homeId, readCatalog} from './catalog';
 import {saveFormEdits} from './core/form_edits';
 import {LIST} from './core/rows';
 import {saveRows} from './core/write';
 import {readDraftsWithFeedback} from './readings';
 
-const BREAK = '\n\n';
-
-// Ends a `tags.fix` that runs on in the tag's next row.
-const RUNS_ON = `\u2060${BREAK}`;
-
-const joined = rows =>
-  uniq(rows.map(row => row.text))
-    .join(BREAK)
-    .replaceAll(RUNS_ON, '');
+// A word joiner ends a `tags.fix` that runs on in the tag's next row.
+function joined(rows) {
+  const texts = rows.map(row => row.text).join('\0');
+  return uniq(texts.replaceAll('\u2060\0', '').split('\0')).join('\n\n');
+}
 
 // Maps a project's id to its latest draft with feedback.
 const readLatestDrafts = async (tx, catalog) =>
@@ -160,16 +156,20 @@ export async function addFixes(tx, projectId, wanted) {
   const catalog = await readCatalog(tx, {projectId});
   const fixes = await readFixes(tx, catalog);
   const latest = (await readLatestDrafts(tx, catalog))[projectId];
-  const tagRows = await tagRowsOf(tx, [projectId]);
-  const rows = uniqBy(wanted, ({tag, text}) => `${nameKey(tag)}\n${text}`)
-    .map(fix => ({...fix, key: nameKey(fix.tag)}))
-    .filter(({key, text}) => fixes.get(key)?.every(f => !f.text.includes(text)))
-    .map(({key, text, draftId}) => ({
-      id: newId(),
-      projectId,
-      tagId: tagRows.find(row => row.key === key).id,
-      draftId: draftId ?? latest?.id ?? null,
-      text,
-    }));
-  await saveRows(tx, 'fixes', rows);
+  const tags = keyBy(catalog.tag, 'id');
+  const isNew = ({tag, text}) =>
+    fixes
+      .get(nameKey(tag))
+      ?.every(fix => [fix, ...fix.rows].every(one => one.text !== text));
+  const rows = wanted.filter(isNew).map(({tag, text, draftId}) => ({
+    projectId,
+    tagId: tags[nameKey(tag)].rowIds[0],
+    draftId: draftId ?? latest?.id ?? null,
+    text,
+  }));
+  await saveRows(
+    tx,
+    'fixes',
+    uniqBy(rows, JSON.stringify).map(row => ({id: newId(), ...row})),
+  );
 }
