@@ -1,14 +1,27 @@
 import {STATE} from '../rules/note_states';
-import {readCatalog} from './catalog';
-import {noteConditions} from './conditions';
+import {hasSection} from '../rules/outline';
+import {outlineOf} from '../wording/outline';
+import {readCatalog, storedIds} from './catalog';
+import {LIST} from './core/rows';
+
+// A row for each note of a project; by section, one for each of its sections.
+function notesBy(facet, {project}) {
+  const own = `project = ${project?.num ?? 0}`;
+  const placed = `SELECT section, draft, reader, state FROM placements WHERE ${own}`;
+  return facet === 'draft'
+    ? placed
+    : `${placed} UNION ALL SELECT spans.section, draft, reader, state
+      FROM spans CROSS JOIN placements USING (note) WHERE spans.${own}`;
+}
 
 // A project's sections or drafts, each with its counts of notes and readers.
 export async function readOutline(tx, {projectId, facet}) {
   const catalog = await readCatalog(tx, {projectId});
   const rows = await tx.all(
     `SELECT ${facet} AS num, count(*) AS notes, sum(state = ${STATE.open}) AS open,
-      sum(state = ${STATE.praise}) AS praise, count(DISTINCT reader) AS readers
-    FROM placements WHERE ${noteConditions(catalog).where} GROUP BY ${facet}`,
+      sum(state = ${STATE.praise}) AS praise, count(DISTINCT reader) AS readers,
+      sum(draft > 0) AS fromDrafts
+    FROM (${notesBy(facet, catalog)}) GROUP BY ${facet}`,
   );
   const counts = new Map(rows.map(row => [row.num, row]));
   return catalog[facet].map((entry, index, entries) => ({
@@ -20,5 +33,37 @@ export async function readOutline(tx, {projectId, facet}) {
     ...counts.get(entry.num),
     index,
     isLast: index === entries.length - 1,
+    draftCount: catalog.draft.length,
   }));
+}
+
+// What a picker lists for a draft: its sections, those where it has notes, and
+// those that are chosen already.
+export async function readDraftOutline(tx, {projectId, draftId, chosenIds}) {
+  const catalog = await readCatalog(tx, {projectId});
+  const draft = catalog.draft.find(({id}) => id === draftId);
+  const absent = catalog.section.filter(entry => !hasSection(entry, draft));
+  const noted =
+    draft && absent.length > 0
+      ? await tx.all(
+          `SELECT DISTINCT section FROM (${notesBy('section', catalog)})
+          WHERE draft = ? AND section IN ${LIST}`,
+          [draft.num, JSON.stringify(absent.map(({num}) => num))],
+        )
+      : [];
+  const notedIds = absent
+    .filter(({num}) => noted.some(({section}) => section === num))
+    .map(({id}) => id);
+  return outlineOf(catalog, draftId, new Set(notedIds.concat(chosenIds)));
+}
+
+// The catalog, its current draft if any, and whether that has feedback.
+export async function readCurrentDraft(tx, {projectId}) {
+  const catalog = await readCatalog(tx, {projectId});
+  const current = catalog.draft.find(draft => draft.isCurrent);
+  const feedback = await tx.all(
+    `SELECT 1 FROM sessions WHERE draftId IN ${LIST} AND deletedAt IS NULL LIMIT 1`,
+    [JSON.stringify(current ? storedIds(catalog, [current.id]) : [])],
+  );
+  return {catalog, current, hasFeedback: feedback.length > 0};
 }

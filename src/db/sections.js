@@ -1,13 +1,20 @@
 import groupBy from 'lodash/groupBy';
+import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
+import pickBy from 'lodash/pickBy';
 import {v7 as newId} from 'uuid';
 import {LIMITS} from '../rules/limits';
 import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
-import {sectionsOf} from './catalog';
-import {saveFormEdits, saveName} from './core/form_edits';
+import {saveFormEdits} from './core/form_edits';
+import {rowsById} from './core/rows';
 import {saveRows} from './core/write';
+import {readDraftOrder} from './draft_order';
 import {removeInto} from './merges';
+import {readSectionRows} from './outline_entries';
 
 const SPACING = 1024;
 const LARGEST_ORDER = 2 ** 31 - 1;
@@ -46,49 +53,121 @@ function saveInPlace(tx, others, placed) {
   );
 }
 
+const draftOf = ({drafts}, id) => drafts.find(draft => draft.id === id);
+
+const currentOf = ({drafts}) => drafts.find(draft => draft.isCurrent);
+
 // Each addition is `{name, index}`, and goes before the section now at `index`.
-export async function insertSections(tx, projectId, additions) {
+// They are in the given draft, or else the current one, and in those after it.
+// A project's first sections are in every draft.
+export async function insertSections(tx, projectId, additions, draftId) {
   if (additions.length > LIMITS.sectionsAtOnce) {
     throw codedError('too_many_sections', {limit: LIMITS.sectionsAtOnce});
   }
+  const others = await readSectionRows(tx, projectId);
+  const order = await readDraftOrder(tx, projectId);
+  const addedIn = draftOf(order, draftId) ?? currentOf(order);
+  const bounds = others.length > 0 && pickBy(order.storedBounds({addedIn}));
   const placed = additions.map(({name, index = Infinity}) => ({
-    row: {id: newId(), projectId, name: cleanText(name)},
+    row: {id: newId(), projectId, name: cleanText(name), ...bounds},
     index,
   }));
-  await saveInPlace(tx, await sectionsOf(tx, projectId), placed);
+  await saveInPlace(tx, others, placed);
   return placed.map(({row}) => row.id);
 }
 
 // `index` is the place of the first new section; by default they go last.
-export const addSections = (tx, projectId, names, index) =>
+export const addSections = (tx, projectId, names, index, draftId) =>
   insertSections(
     tx,
     projectId,
     names.map(name => ({name, index})),
+    draftId,
   );
 
 export async function moveSection(tx, projectId, id, index) {
-  const sections = await sectionsOf(tx, projectId);
+  const sections = await readSectionRows(tx, projectId);
   if (sections[index]?.id !== id) {
     const others = sections.filter(section => section.id !== id);
     await saveInPlace(tx, others, [{row: {id}, index}]);
   }
 }
 
-// Each is `{entry, name}`: a section as it was seen, and its new name.
-export const renameSections = (tx, renames) =>
-  saveFormEdits(
+// `bounds` has the id, or null, of `addedIn`, `cutIn` or both.
+export async function setSectionDrafts(tx, projectId, id, bounds) {
+  const order = await readDraftOrder(tx, projectId);
+  const stored = order.storedBounds(
+    mapValues(bounds, draftId => draftOf(order, draftId)),
+  );
+  await saveRows(tx, 'sections', [
+    {id, ...pickBy(stored, (_, field) => field in bounds)},
+  ]);
+}
+
+export const cutSection = (tx, projectId, id, draftId) =>
+  setSectionDrafts(tx, projectId, id, {cutIn: draftId});
+
+// What a row stores to have these `names`, which are by draft id: `name` is the
+// last draft's. Merged and deleted drafts keep theirs, in case they come back.
+function storedNames(row, names) {
+  const name = Object.values(names).at(-1);
+  const before = row.earlierNames ?? {};
+  const earlierNames = {
+    ...omit(before, Object.keys(names)),
+    ...pickBy(names, other => other !== name),
+  };
+  return {
+    ...(name !== row.name && {name}),
+    ...(!isEqual(earlierNames, before) && {earlierNames}),
+  };
+}
+
+// Each is `{entry, name}`: a section as it was seen, and its new name in the
+// current draft. The other drafts keep the names that they have.
+export async function renameSections(tx, renames) {
+  const order = await readDraftOrder(tx, renames[0].entry.projectId);
+  const current = currentOf(order);
+  const ids = renames.map(({entry}) => entry.id);
+  const rows = keyBy(await rowsById(tx, 'sections', ids), 'id');
+  const edits = renames
+    .map(({entry, name}) => ({entry, name: cleanText(name)}))
+    .filter(({entry, name}) => name !== entry.name)
+    .map(({entry, name}) => {
+      const row = {name: entry.name, ...rows[entry.id]};
+      const names = order.namesOf(row);
+      return {
+        id: entry.id,
+        seen: {name: names[current?.id] === entry.name ? row.name : entry.name},
+        changes: current
+          ? storedNames(row, {...names, [current.id]: name})
+          : {name},
+      };
+    });
+  await saveFormEdits(tx, 'sections', edits);
+}
+
+export const renameSection = (tx, entry, name) =>
+  renameSections(tx, [{entry, name}]);
+
+// Makes a draft that is about to be added start as a copy of the last one, and
+// not take over what a deleted or merged draft after that one had changed.
+export async function carryOutlineOn(tx, projectId, order) {
+  const rows = await readSectionRows(tx, projectId);
+  const patches = rows.map(row => {
+    const bounds = order.boundsOf(row);
+    return {
+      ...(bounds.isPastEnd && order.storedBounds(bounds)),
+      ...(order.drafts.length > 0 && storedNames(row, order.namesOf(row))),
+    };
+  });
+  await saveRows(
     tx,
     'sections',
-    renames.map(({entry, name}) => ({
-      id: entry.id,
-      seen: {name: entry.name},
-      changes: {name},
-    })),
+    patches.flatMap((patch, at) =>
+      isEmpty(patch) ? [] : {id: rows[at].id, ...patch},
+    ),
   );
-
-export const renameSection = (tx, section, name) =>
-  saveName(tx, 'section', section, name);
+}
 
 // With a `homeId` this is a merge. Without, the notes read as having no section.
 export const deleteSection = (tx, projectId, id, homeId = null) =>

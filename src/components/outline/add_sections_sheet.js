@@ -14,10 +14,11 @@ import {useSheetSubmit} from '../sheets/use_sheet_submit';
 
 const USUAL_RUN = 30;
 
-// `existing` has the names of the sections so far. New ones go at `index`, or
-// else where a list has them among those.
-export default function AddSectionsSheet({projectId, index, existing}) {
-  const count = existing.length;
+// New sections go at `index`, or else where a list has them in `outline`. See
+// `placeSections` for `drafts`.
+export default function AddSectionsSheet({projectId, index, outline, drafts}) {
+  const count = outline.length;
+  const existing = outline.map(({name}) => name);
   const [way, setWay] = useState('one');
   const [typed, setTyped] = useState({
     name: '',
@@ -30,7 +31,7 @@ export default function AddSectionsSheet({projectId, index, existing}) {
   const all = names.map(name => ({name, index}));
   const missing = missingSections(names, existing).map(addition => ({
     ...addition,
-    index: index ?? addition.index,
+    index: index ?? outline[addition.index]?.index,
   }));
   const repeated = names.length - missing.length;
   // A second "Chapter 8" or "Interlude" is typed on purpose.
@@ -38,10 +39,10 @@ export default function AddSectionsSheet({projectId, index, existing}) {
   const additions = isOne ? all : missing;
   const {submit, shownProblem} = useSheetSubmit(
     problem ?? (additions.length === 0 ? {reason: 'all_exist'} : null),
-    () => placeSections(projectId, additions),
+    () => placeSections(projectId, additions, drafts),
   );
   const {submit: submitAll} = useSheetSubmit(problem, () =>
-    placeSections(projectId, all),
+    placeSections(projectId, all, drafts),
   );
 
   const fieldFor = (field, label, props) => (

@@ -1,8 +1,8 @@
-import {nextNumber} from '../../intake/renumber';
+import isEqual from 'lodash/isEqual';
+import {renumber} from '../../intake/renumber';
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {NAME_FIELDS} from '../../rules/tables';
-import {nameKey} from '../../rules/text';
 import {loadCatalog} from '../../stores/use_cases/catalog';
 import {
   appendDraft,
@@ -15,9 +15,15 @@ import {entryName} from '../../wording/entry_name';
 import {menuAction} from '../cells/menu_action';
 import {finderOf, optionFor} from '../sheets/pickers';
 import {askForText, choose, presentSheet} from '../sheets/prompts';
-import {offerAsCurrent} from './offer_as_current';
+import {
+  askToCut,
+  askWhichDraft,
+  offerAsCurrent,
+  suggestDraftName,
+} from './which_draft';
 
 // `facet` is 'section' or 'draft', and `entry` a row of `useOutline`.
+// `visit` holds what the writer has settled since they opened the list.
 // Each action reads the order afresh, since the list can be a change behind.
 const loadEntries = async (facet, projectId) =>
   (await loadCatalog({projectId}))[facet];
@@ -31,40 +37,52 @@ const askForName = (facet, props) =>
     ...props,
   });
 
-function suggestDraftName(names) {
-  const taken = new Set(names.map(nameKey));
-  const nameFrom = number => {
-    const name = t('outline.draft.suggested', {number});
-    return taken.has(nameKey(name)) ? nameFrom(number + 1) : name;
-  };
-  return nameFrom(nextNumber(names));
+// They go at `index`, or else last.
+async function askForSections(projectId, visit, index) {
+  const catalog = await loadCatalog({projectId});
+  visit.isSettingUp =
+    catalog.section.length === 0 || (visit.isSettingUp && index === undefined);
+  const {next, outline} = visit.isSettingUp
+    ? {outline: catalog.section}
+    : await askWhichDraft(projectId, visit);
+  const fromId = visit.isSettingUp ? catalog.draft[0]?.id : undefined;
+  return (
+    outline &&
+    presentSheet('addSections', {
+      projectId,
+      index,
+      outline,
+      drafts: {next, fromId},
+    })
+  );
 }
 
-const namesOf = entries => entries.map(({name}) => name);
-
-// They go at `index`, or else last.
-const askForSections = (projectId, entries, index) =>
-  presentSheet('addSections', {projectId, index, existing: namesOf(entries)});
-
-export async function addEntries(facet, projectId) {
-  const entries = await loadEntries(facet, projectId);
+export async function addEntries(facet, projectId, visit) {
   if (facet === 'section') {
-    return askForSections(projectId, entries);
+    return askForSections(projectId, visit);
   }
   const id = await askForName(facet, {
     title: t('outline.draft.add'),
     action: t('action.add'),
-    initial: suggestDraftName(namesOf(entries)),
+    initial: suggestDraftName(await loadEntries(facet, projectId)),
     onSave: label => appendDraft(projectId, label),
   });
   return id && offerAsCurrent(projectId, id);
 }
 
-export const offerRenumbering = async (facet, projectId) =>
-  presentSheet('renumber', {
-    facet,
-    entries: await loadEntries(facet, projectId),
-  });
+// Renumber skips the sections that today's outline lacks.
+export const countedOf = entries =>
+  entries.filter(({isToday = true}) => isToday);
+
+export async function offerRenumbering(facet, projectId, visit) {
+  const entries = countedOf(await loadEntries(facet, projectId));
+  const names = entries.map(({name}) => name);
+  const {next, outline} =
+    facet === 'section' && !isEqual(names, renumber(names, true))
+      ? await askWhichDraft(projectId, visit)
+      : {outline: entries};
+  return outline && presentSheet('renumber', {facet, entries: outline, next});
+}
 
 async function askForPlace(facet, entry, entries) {
   const others = othersOf(entry, entries);
@@ -95,24 +113,37 @@ const rename = (facet, entry) =>
     onSave: name => renameEntry(facet, entry, name),
   });
 
+const CUT = 'cut';
+
+const canCut = entry => entry.isToday && entry.draftCount > 0;
+
 // A merge is a delete whose notes must go to another section.
 async function askForHome(facet, entry, verb) {
   const others = othersOf(entry, await loadEntries(facet, entry.projectId));
-  const nowhere =
-    verb === 'delete' ? [{id: NONE, title: t(`none.${facet}`)}] : [];
+  const instead = [
+    canCut(entry) &&
+      entry.fromDrafts > 0 && {
+        id: CUT,
+        title: t('outline.cutInstead'),
+        detail: t('outline.cutInsteadDetail'),
+      },
+    {id: NONE, title: t(`none.${facet}`)},
+  ].filter(Boolean);
   const homeId = await choose({
     title: t(`outline.${verb}Title`, {name: entryName(facet, entry)}),
     message: t(`outline.${verb}Message`, {count: entry.notes}),
-    options: [...nowhere, ...others.map(optionFor)],
+    options: [...(verb === 'delete' ? instead : []), ...others.map(optionFor)],
     findIds: finderOf(others),
   });
-  if (homeId) {
+  if (homeId === CUT) {
+    await askToCut(entry);
+  } else if (homeId) {
     const home = others.find(other => other.id === homeId);
     await removeEntry(facet, entry, home, verb);
   }
 }
 
-export function entryActions(facet, entry) {
+export function entryActions(facet, entry, visit) {
   const {projectId, index, isLast} = entry;
   const isSection = facet === 'section';
   const hasOthers = index > 0 || !isLast;
@@ -128,8 +159,8 @@ export function entryActions(facet, entry) {
         moveEntry(facet, placed, placed.index + step),
     );
   const insertAt = step =>
-    fromItsPlace((placed, entries) =>
-      askForSections(projectId, entries, placed.index + step),
+    fromItsPlace(placed =>
+      askForSections(projectId, visit, placed.index + step),
     );
   return [
     !isSection &&
@@ -150,6 +181,15 @@ export function entryActions(facet, entry) {
       hasOthers &&
       menuAction('outline.merge', 'merge', () =>
         askForHome(facet, entry, 'merge'),
+      ),
+    canCut(entry) && menuAction('outline.cut', 'cut', () => askToCut(entry)),
+    isSection &&
+      entry.draftCount > 1 &&
+      menuAction('outline.whichDrafts', 'draft', async () =>
+        presentSheet('sectionDrafts', {
+          section: entry,
+          drafts: await loadEntries('draft', projectId),
+        }),
       ),
     menuAction('action.delete', 'delete', () =>
       askForHome(facet, entry, 'delete'),

@@ -13,7 +13,7 @@ import OutlineRow from './outline_row';
 const PAGE = 100;
 const FIRST_ROWS = 14;
 
-export default function OutlineList({facet, entries}) {
+export default function OutlineList({facet, entries, visit}) {
   const scroller = useAnimatedRef();
   const [page, setPage] = useState(0);
   // A move that fails has to put the dragged row back.
@@ -51,9 +51,14 @@ export default function OutlineList({facet, entries}) {
 
   const renderRow = useCallback(
     ({item}) => (
-      <OutlineRow facet={facet} entry={item} showsNumber={showsNumbers} />
+      <OutlineRow
+        facet={facet}
+        entry={item}
+        showsNumber={showsNumbers}
+        visit={visit}
+      />
     ),
-    [facet, showsNumbers],
+    [facet, showsNumbers, visit],
   );
 
   const drop = useCallback(

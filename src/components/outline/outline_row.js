@@ -5,6 +5,7 @@ import {t} from '../../locales/i18n';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import {entryName} from '../../wording/entry_name';
+import {draftMark} from '../../wording/outline';
 import {useOpenNotes} from '../agreement/use_open_notes';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
@@ -14,12 +15,14 @@ import Icon from '../common/icon';
 import {entryActions} from './outline_actions';
 
 // The handle is for a finger or a mouse; More moves the row for everyone else.
-export default memo(function OutlineRow({facet, entry, showsNumber}) {
+export default memo(function OutlineRow({facet, entry, showsNumber, visit}) {
   const openNotes = useOpenNotes(entry.projectId, 'outline');
-  const actions = entryActions(facet, entry);
+  const actions = entryActions(facet, entry, visit);
   const styles = useStyles();
   const {id, number, isCurrent, notes, open, praise, readers} = entry;
   const name = entryName(facet, entry);
+  const mark = isCurrent ? t('picker.current') : draftMark(entry);
+  const tone = entry.isToday === false ? 'muted' : undefined;
   const counts =
     notes > 0
       ? [
@@ -46,16 +49,17 @@ export default memo(function OutlineRow({facet, entry, showsNumber}) {
           <Row
             title={name}
             detail={counts.join(' · ')}
-            label={[name, isCurrent && t('picker.current'), ...counts]
-              .filter(Boolean)
-              .join(', ')}
+            label={[name, mark, ...counts].filter(Boolean).join(', ')}
             value={
-              isCurrent && (
-                <AppText type="strong" tone="accentText">
-                  {t('picker.current')}
+              mark && (
+                <AppText
+                  type={isCurrent ? 'strong' : 'detail'}
+                  tone={tone ?? 'accentText'}>
+                  {mark}
                 </AppText>
               )
             }
+            tone={tone}
             onPress={() => openNotes({[facet]: id})}>
             <MoreButton name={name} actions={actions} />
           </Row>

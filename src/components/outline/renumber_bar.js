@@ -5,25 +5,25 @@ import {t} from '../../locales/i18n';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import AppText from '../common/app_text';
 import Button from '../common/button';
-import {offerRenumbering} from './outline_actions';
+import {countedOf, offerRenumbering} from './outline_actions';
 import {STARTS_FROM_ONE} from './renumber_sheet';
 
 // Always there, so that the list does not jump as a dragged row is dropped.
-export default function RenumberBar({projectId, facet, entries}) {
-  const names = entries.map(entry => entry.name);
+export default function RenumberBar({projectId, facet, entries, visit}) {
+  const names = countedOf(entries).map(entry => entry.name);
   const isInOrder = isEqual(names, renumber(names, STARTS_FROM_ONE[facet]));
   return (
     <View style={styles.bar}>
       <AppText type="detail" tone="muted" style={styles.status}>
         {isInOrder
-          ? t(`outline.${facet}.count`, {count: entries.length})
+          ? t(`outline.${facet}.count`, {count: names.length})
           : t('outline.outOfOrder')}
       </AppText>
       <Button
         kind="link"
         icon="renumber"
         title={t('outline.renumber')}
-        onPress={() => offerRenumbering(facet, projectId)}
+        onPress={() => offerRenumbering(facet, projectId, visit)}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import xor from 'lodash/xor';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {renumber} from '../../intake/renumber';
 import {t} from '../../locales/i18n';
 import {NAME_FIELDS} from '../../rules/tables';
@@ -26,7 +26,7 @@ function findTooLong(facet, renames) {
 }
 
 // Shows each name that would change. One that is unticked is not counted.
-export default function RenumberSheet({facet, entries}) {
+export default function RenumberSheet({facet, entries, next}) {
   const [fromOne, setFromOne] = useState(STARTS_FROM_ONE[facet]);
   const [keptIds, setKeptIds] = useState([]);
   const names = entries.map(({id, name}) => (keptIds.includes(id) ? '' : name));
@@ -38,16 +38,9 @@ export default function RenumberSheet({facet, entries}) {
   const renames = rows.filter(({name}) => name !== '');
   const {submit, shownProblem} = useSheetSubmit(
     findTooLong(facet, renames),
-    () => renameEntries(facet, renames),
+    () => renameEntries(facet, renames, next),
   );
-  const chosenIds = useCallback(
-    () =>
-      xor(
-        entries.map(({id}) => id),
-        keptIds,
-      ),
-    [entries, keptIds],
-  );
+  const chosenIds = renames.map(({entry}) => entry.id);
 
   return (
     <Sheet title={t('outline.renumber')} hasList>
@@ -71,7 +64,7 @@ export default function RenumberSheet({facet, entries}) {
               name: entry.name,
             }),
           }))}
-          chosenIds={chosenIds}
+          chosenIds={() => chosenIds}
           onPress={id => setKeptIds(xor(keptIds, [id]))}
         />
       )}

@@ -1,17 +1,22 @@
 import union from 'lodash/union';
-import {useCallback, useState} from 'react';
+import xor from 'lodash/xor';
+import {useState} from 'react';
 import {Platform} from 'react-native';
 import {t} from '../../locales/i18n';
+import {NONE} from '../../rules/filters';
 import {cleanText, nameKey} from '../../rules/text';
+import {closeMatches} from '../../utils/close_names';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
+import Button from '../common/button';
 import Field from '../common/field';
 import OptionList, {LONG_LIST, matchingOptions} from './option_list';
 import Sheet, {useCloseSheet} from './sheet';
 import {useSheetSubmit} from './use_sheet_submit';
 
-// The options that the typed name means outright, then those that hold its words.
-function search({options, findIds, searchedText}, name) {
+// The options that the typed name means outright, then those that come close
+// to it, then those that hold its words.
+function search(options, name, {findIds, searchedText}) {
   if (name === '') {
     return {meant: [], matches: options};
   }
@@ -22,31 +27,66 @@ function search({options, findIds, searchedText}, name) {
     exact,
     options.filter(({id}) => foundIds.has(id)),
   );
-  const searched = options.map(option => ({
-    title: searchedText?.(option) ?? option.title,
-    option,
-  }));
-  const holding = matchingOptions(searched, name).map(({option}) => option);
-  return {isTaken: exact.length > 0, meant, matches: union(meant, holding)};
+  const textOf = option => searchedText?.(option) ?? option.title;
+  const named = options.filter(({id}) => id !== NONE);
+  return {
+    isTaken: exact.length > 0,
+    meant,
+    matches: union(
+      meant,
+      closeMatches(named, name, textOf),
+      matchingOptions(options, name, textOf),
+    ),
+  };
+}
+
+// Ends a choice of several, and offers to make a run of it.
+function SeveralButtons({options, ticked, onChange}) {
+  const close = useCloseSheet();
+  const ids = options.map(({id}) => id);
+  const isTicked = new Set(ticked);
+  const chosen = ids.filter(id => isTicked.has(id));
+  const run = ids.slice(ids.indexOf(chosen[0]), ids.indexOf(chosen.at(-1)) + 1);
+  return (
+    <>
+      {run.length > chosen.length && (
+        <Button
+          kind="secondary"
+          title={t('picker.between', {count: run.length - chosen.length})}
+          onPress={() => onChange(run)}
+        />
+      )}
+      <Button title={t('action.done')} onPress={() => close(chosen)} />
+    </>
+  );
 }
 
 // Picks one of `options`. With `adding: {label, problemOf(name), onAdd(name)}`, a
 // name that is not among them can be added, and `onAdd`'s result is the answer.
 // `findIds(typed)` gives the options that a name means besides its own title,
 // and `searchedText(option)` is what to search in place of the title.
-export default function ChoiceSheet({title, message, chosen, adding, ...list}) {
-  const {options} = list;
+// With `several: {ids, isOn}` the rows can be checkboxes, and the answer a list.
+export default function ChoiceSheet({
+  title,
+  message,
+  chosen,
+  several,
+  ...list
+}) {
   const close = useCloseSheet();
   const [query, setQuery] = useState('');
-  const chosenIds = useCallback(() => [chosen], [chosen]);
+  const [ticked, setTicked] = useState(several?.isOn ? several.ids : null);
+  const adding = ticked ? null : list.adding;
+  const options = list.options.filter(({id}) => !ticked || id !== NONE);
   const name = cleanText(query);
-  const {isTaken, meant, matches} = search(list, name);
+  const {isTaken, meant, matches} = search(options, name, list);
   const isNew = Boolean(adding) && name !== '' && !isTaken;
   const addsOnReturn = isNew && meant.length === 0;
   const {submit: add, shownProblem} = useSheetSubmit(
     isNew ? adding.problemOf(name) : null,
     () => adding.onAdd(name),
   );
+  const take = ticked ? id => setTicked(ids => xor(ids, [id])) : close;
 
   // Where the name could mean several, they stay listed for a tap.
   function takeTyped() {
@@ -54,23 +94,15 @@ export default function ChoiceSheet({title, message, chosen, adding, ...list}) {
     if (addsOnReturn) {
       add();
     } else if (name !== '' && (isTaken || candidates.length === 1)) {
-      close(candidates[0].id);
+      take(candidates[0].id);
+      setQuery('');
     }
   }
 
-  const addRow = (
-    <Row
-      icon="add"
-      tone="accentText"
-      title={t('action.addNamed', {name})}
-      onPress={add}
-    />
-  );
-
   return (
     <Sheet title={title} hasList holdsText={addsOnReturn}>
-      {message && <AppText>{message}</AppText>}
-      {(adding || options.length > LONG_LIST) && (
+      {message && !ticked && <AppText>{message}</AppText>}
+      {(list.adding || options.length > LONG_LIST) && (
         <Field
           hideLabel
           label={adding?.label ?? t('picker.search')}
@@ -83,13 +115,36 @@ export default function ChoiceSheet({title, message, chosen, adding, ...list}) {
           onReturn={takeTyped}
         />
       )}
-      <OptionList
-        options={matches}
-        chosenIds={chosenIds}
-        onPress={close}
-        header={addsOnReturn ? addRow : null}
-      />
-      {isNew && !addsOnReturn && addRow}
+      {(matches.length > 0 || !isNew) && (
+        <OptionList
+          options={matches}
+          isMultiple={Boolean(ticked)}
+          chosenIds={() => ticked ?? [chosen]}
+          onPress={take}
+        />
+      )}
+      {isNew && (
+        <Row
+          icon="add"
+          tone="accentText"
+          title={t('action.addNamed', {name})}
+          onPress={add}
+        />
+      )}
+      {ticked && (
+        <SeveralButtons
+          options={options}
+          ticked={ticked}
+          onChange={setTicked}
+        />
+      )}
+      {several && !ticked && !isNew && (
+        <Button
+          kind="secondary"
+          title={t('picker.several')}
+          onPress={() => setTicked(several.ids)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -12,14 +12,16 @@ import ColorDot from '../tags/color_dot';
 // With more options than this, a sheet offers to find one.
 export const LONG_LIST = 8;
 
-const FIRST_ROWS = 12;
-const SCREENFULS_MOUNTED = 5;
+const SHARE_OF_SCREEN = 0.6;
+const SHORTEST_ROW = 49;
+const SCREENFULS_MOUNTED = 3;
 
-export function matchingOptions(options, query) {
+export function matchingOptions(options, query, textOf = ({title}) => title) {
   const words = searchWords(query);
-  return options.filter(option =>
-    words.every(word => foldForSearch(option.title).includes(word)),
-  );
+  return options.filter(option => {
+    const text = foldForSearch(textOf(option));
+    return words.every(word => text.includes(word));
+  });
 }
 
 // Each row watches its own tick, so that a tap draws neither the list nor the rest.
@@ -63,14 +65,8 @@ const Option = observer(function OptionRow({
 
 // Each option is `{id, title, value, detail, color, group}`, and `chosenIds` is a
 // function. A sheet is as tall as its content, which a FlashList cannot tell it.
-export default function OptionList({
-  options,
-  chosenIds,
-  isMultiple,
-  onPress,
-  header,
-}) {
-  const {height} = useWindowDimensions();
+export default function OptionList({options, chosenIds, isMultiple, onPress}) {
+  const maxHeight = useWindowDimensions().height * SHARE_OF_SCREEN;
 
   const renderOption = ({item: {group, ...option}, index}) => (
     <Option
@@ -87,15 +83,11 @@ export default function OptionList({
       data={options}
       renderItem={renderOption}
       keyExtractor={option => String(option.id)}
-      initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={FIRST_ROWS}
+      initialNumToRender={Math.ceil(maxHeight / SHORTEST_ROW)}
       windowSize={SCREENFULS_MOUNTED}
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={header}
-      ListEmptyComponent={
-        header ? null : <AppText tone="muted">{t('picker.noMatch')}</AppText>
-      }
-      style={[styles.list, {maxHeight: height * 0.6}]}
+      ListEmptyComponent={<AppText tone="muted">{t('picker.noMatch')}</AppText>}
+      style={[styles.list, {maxHeight}]}
     />
   );
 }

@@ -1,3 +1,4 @@
+import xor from 'lodash/xor';
 import {numberIn} from '../../intake/name_numbers';
 import {sectionFinder} from '../../intake/paste/section_finder';
 import {t} from '../../locales/i18n';
@@ -5,11 +6,11 @@ import {NONE} from '../../rules/filters';
 import {NAME_FIELDS, PRIORITIES} from '../../rules/tables';
 import {offerUndoOfAll, undoAll} from '../../stores/changes';
 import {loadCatalog} from '../../stores/use_cases/catalog';
-import {addEntry} from '../../stores/use_cases/outline';
+import {addEntry, loadDraftOutline} from '../../stores/use_cases/outline';
 import {loadReaders} from '../../stores/use_cases/readers';
 import {entryName, ownName} from '../../wording/entry_name';
 import {fieldProblem} from '../../wording/field_problem';
-import {offerAsCurrent} from '../outline/offer_as_current';
+import {offerAsCurrent} from '../outline/which_draft';
 import {choose} from './prompts';
 
 export const optionFor = entry => ({
@@ -51,69 +52,130 @@ export const nameIn = (catalog, facet, id) =>
     catalog[facet].find(entry => entry.id === id),
   );
 
-// Asks for a section, draft or reader, which can be added on the spot. Resolves to
-// `{id, addition}`, where `id` is null for none, or to null if the user backs out.
-// An `addition` has what `change` gave, as `done`, and a `message` for Undo.
-async function askForEntry(facet, projectId, chosenId) {
-  const {table, field} = NAME_FIELDS[facet];
-  const isReader = facet === 'reader';
+async function loadChoices(facet, {projectId, draftId, chosenIds}) {
+  if (facet === 'section') {
+    const entries = await loadDraftOutline({projectId, draftId, chosenIds});
+    return {options: entries.map(optionFor), findIds: finderOf(entries)};
+  }
   const entries = (await loadCatalog({projectId}))[facet];
-  const options =
-    isReader && entries.some(entry => entry.hasNamesake)
+  if (facet === 'draft') {
+    return {options: entries.map(optionFor), findIds: finderOf(entries)};
+  }
+  return {
+    options: entries.some(entry => entry.hasNamesake)
       ? (await loadReaders(projectId)).map(readerOption)
-      : entries.map(optionFor);
+      : entries.map(optionFor),
+  };
+}
+
+// Asks for a section, draft or reader, which can be added on the spot. Resolves to
+// `{ids, addition}`, or to null if the user backs out. An `addition` has what
+// `change` gave, as `done`, and a `message` for Undo.
+async function askForEntries(facet, request) {
+  const {projectId, draftId, chosenIds, takesSeveral} = request;
+  const {table, field} = NAME_FIELDS[facet];
+  const {options, findIds} = await loadChoices(facet, request);
   let addition = null;
 
   async function onAdd(name) {
-    const done = await addEntry(facet, projectId, name);
+    const done = await addEntry(facet, projectId, name, draftId);
     addition = done && {done, message: t('outline.added', {count: 1, name})};
     return done;
   }
 
-  const id = await choose({
+  const answer = await choose({
     title: t(`picker.choose.${facet}`),
     options: [...options, {id: NONE, title: t(`none.${facet}`)}],
-    chosen: chosenId === null ? NONE : chosenId,
-    findIds: isReader ? undefined : finderOf(entries),
+    chosen: chosenIds && (chosenIds[0] ?? NONE),
+    several: takesSeveral &&
+      options.length > 1 && {ids: chosenIds ?? [], isOn: chosenIds?.length > 1},
+    findIds,
     adding: {
       problemOf: name => fieldProblem(table, field, name),
       label: t(`picker.find.${facet}`),
       onAdd,
     },
   });
-  if (id === undefined) {
+  if (answer === undefined) {
     return null;
   }
   // Make current has an Undo of its own, as it does in the list of drafts.
-  if (facet === 'draft' && addition && (await offerAsCurrent(projectId, id))) {
+  if (
+    facet === 'draft' &&
+    addition &&
+    (await offerAsCurrent(projectId, answer))
+  ) {
     addition = null;
   }
-  return {id: id === NONE ? null : id, addition};
+  return {ids: [answer].flat().filter(id => id !== NONE), addition};
 }
 
-// Stores the pick with `save(id)`. Both resolve as `change` does.
-export async function pickAndSave(facet, projectId, chosenId, save) {
-  const picked = await askForEntry(facet, projectId, chosenId);
-  const done = picked && (await save(picked.id));
+// Stores a pick with `save(ids)`. Both resolve as `change` does.
+async function savePick(picked, save) {
+  const done = picked && (await save(picked.ids));
   if (done && picked.addition) {
     offerUndoOfAll(picked.addition.message, [picked.addition.done, done]);
   }
   return done;
 }
 
-// Puts the pick into a feedback form with `edit(id)`.
-export async function pickForForm(form, facet, chosenId, edit) {
-  const picked = await askForEntry(facet, form.projectId, chosenId);
+// Puts a pick into a feedback form with `edit(ids)`.
+function putInForm(form, picked, edit) {
   if (picked?.addition) {
     const {message, done} = picked.addition;
     form.undoably(
       message,
-      () => edit(picked.id),
+      () => edit(picked.ids),
       () => undoAll([done]),
     );
   } else if (picked) {
-    edit(picked.id);
+    edit(picked.ids);
   }
+}
+
+// An id is null for none. One that is undefined ticks nothing.
+const askForOne = (facet, {projectId, draftId}, id) =>
+  askForEntries(facet, {
+    projectId,
+    draftId,
+    chosenIds: id === null ? [] : id && [id],
+  });
+
+export const pickAndSave = async (facet, projectId, chosenId, save) =>
+  savePick(await askForOne(facet, {projectId}, chosenId), ([id = null]) =>
+    save(id),
+  );
+
+export const pickForForm = async (form, facet, chosenId, edit) =>
+  putInForm(form, await askForOne(facet, form, chosenId), ([id = null]) =>
+    edit(id),
+  );
+
+const askForSections = ({projectId, draftId}, chosenIds) =>
+  askForEntries('section', {projectId, draftId, chosenIds, takesSeveral: true});
+
+export const pickSectionsAndSave = async (request, save) =>
+  savePick(await askForSections(request, request.chosenIds), save);
+
+export const pickSectionsForForm = async (form, chosenIds, edit) =>
+  putInForm(form, await askForSections(form, chosenIds), edit);
+
+// Resolves to the ids of the sections that a reader read, or to undefined.
+export async function pickReading({projectId, draftId}, chosenIds) {
+  const choices = await loadChoices('section', {projectId, draftId, chosenIds});
+  const ids = choices.options.map(({id}) => id);
+  const isFromStart =
+    xor(chosenIds, ids.slice(0, chosenIds.length)).length === 0;
+  const answer = await choose({
+    ...choices,
+    title: t('picker.reading.title'),
+    message: t('picker.reading.message'),
+    chosen: ids[chosenIds.length - 1],
+    several: {ids: chosenIds, isOn: !isFromStart},
+  });
+  return typeof answer === 'string'
+    ? ids.slice(0, ids.indexOf(answer) + 1)
+    : answer;
 }
 
 export const priorityOptions = () =>

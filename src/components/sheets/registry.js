@@ -3,6 +3,7 @@ import WhoseSheet from '../feedback/whose_sheet';
 import FilterSheet from '../filters/filter_sheet';
 import AddSectionsSheet from '../outline/add_sections_sheet';
 import RenumberSheet from '../outline/renumber_sheet';
+import SectionDraftsSheet from '../outline/section_drafts_sheet';
 import ActionsSheet from './actions_sheet';
 import ChoiceSheet from './choice_sheet';
 import QuestionSheet from './question_sheet';
@@ -15,6 +16,7 @@ const SHEETS = {
   choice: ChoiceSheet,
   question: QuestionSheet,
   renumber: RenumberSheet,
+  sectionDrafts: SectionDraftsSheet,
   text: TextSheet,
   whose: WhoseSheet,
 };

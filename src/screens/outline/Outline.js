@@ -4,7 +4,6 @@ import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
 import FloatingButton from '../../components/common/floating_button';
 import Segments from '../../components/common/segments';
-import HeaderOptions from '../../components/header/header_options';
 import {addEntries} from '../../components/outline/outline_actions';
 import OutlineList from '../../components/outline/outline_list';
 import RenumberBar from '../../components/outline/renumber_bar';
@@ -16,12 +15,13 @@ const FACETS = ['section', 'draft'];
 
 function Entries({projectId, facet}) {
   const entries = useOutline(projectId, facet);
+  const [visit] = useState({});
   if (!entries) {
     return null;
   }
   const add = {
     title: t(`outline.${facet}.add`),
-    onPress: () => addEntries(facet, projectId),
+    onPress: () => addEntries(facet, projectId, visit),
   };
   return entries.length === 0 ? (
     <EmptyState
@@ -33,8 +33,13 @@ function Entries({projectId, facet}) {
   ) : (
     <>
       <FloatingButton {...add} />
-      <RenumberBar projectId={projectId} facet={facet} entries={entries} />
-      <OutlineList facet={facet} entries={entries} />
+      <RenumberBar
+        projectId={projectId}
+        facet={facet}
+        entries={entries}
+        visit={visit}
+      />
+      <OutlineList facet={facet} entries={entries} visit={visit} />
     </>
   );
 }
@@ -45,7 +50,6 @@ export default function Outline({route}) {
   );
   return (
     <>
-      <HeaderOptions title={t('outline.title')} />
       <View style={styles.facets}>
         <Segments
           label={t('outline.title')}

@@ -1,0 +1,68 @@
+import countBy from 'lodash/countBy';
+import partition from 'lodash/partition';
+import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
+import {hasSection} from '../rules/outline';
+import {nameKey} from '../rules/text';
+import {tellSectionsApart} from '../wording/namesakes';
+import {IS_LIVE} from './core/aliases';
+import {readDraftOrder} from './draft_order';
+
+export async function readSectionRows(tx, projectId) {
+  const rows = await tx.all(
+    `SELECT id, num, name, "order", addedIn, cutIn, earlierNames FROM sections
+    WHERE projectId = ? AND ${IS_LIVE} ORDER BY "order", id`,
+    [projectId],
+  );
+  return rows.map(row => ({
+    ...row,
+    earlierNames: row.earlierNames ? JSON.parse(row.earlierNames) : undefined,
+  }));
+}
+
+function namesFor(row, order, current) {
+  if (!row.earlierNames || !current) {
+    return {name: row.name};
+  }
+  const names = order.namesOf(row);
+  const name = names[current.id];
+  return {name, otherNames: pickBy(names, other => other !== name)};
+}
+
+// After Renumber, a cut "Chapter 9" stands beside today's.
+function tellAllApart(sections) {
+  const [today, absent] = partition(sections, 'isToday');
+  if (absent.length === 0) {
+    return tellSectionsApart(sections);
+  }
+  const keyOf = ({name}) => ` ${nameKey(name)}`;
+  const counts = countBy(sections, keyOf);
+  const marked = absent.map(section => {
+    const {addedIn, cutIn} = section;
+    const apart = {by: cutIn ? 'cut' : 'new', text: (cutIn ?? addedIn).name};
+    return counts[keyOf(section)] > 1 ? {...section, apart} : section;
+  });
+  return sortBy([...tellSectionsApart(today), ...marked], 'index');
+}
+
+// A project's sections and drafts, as its catalog lists them.
+export async function readOutlineEntries(tx, projectId) {
+  const [rows, order] = await Promise.all([
+    readSectionRows(tx, projectId),
+    readDraftOrder(tx, projectId),
+  ]);
+  const current = order.drafts.find(draft => draft.isCurrent);
+  const sections = rows.map((row, index) => {
+    const {addedIn, cutIn} = order.boundsOf(row);
+    const bounds = {projectId, addedIn, cutIn};
+    return {
+      id: row.id,
+      num: row.num,
+      index,
+      ...bounds,
+      ...namesFor(row, order, current),
+      isToday: !current || hasSection(bounds, current),
+    };
+  });
+  return {section: tellAllApart(sections), draft: order.drafts};
+}
