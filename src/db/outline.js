@@ -1,8 +1,9 @@
 import {STATE} from '../rules/note_states';
 import {hasSection} from '../rules/outline';
 import {outlineOf} from '../wording/outline';
-import {readCatalog, storedIds} from './catalog';
+import {readCatalog} from './catalog';
 import {LIST} from './core/rows';
+import {readDraftsWithFeedback} from './readings';
 
 // A row for each note of a project; by section, one for each of its sections.
 function notesBy(facet, {project}) {
@@ -61,9 +62,6 @@ export async function readDraftOutline(tx, {projectId, draftId, chosenIds}) {
 export async function readCurrentDraft(tx, {projectId}) {
   const catalog = await readCatalog(tx, {projectId});
   const current = catalog.draft.find(draft => draft.isCurrent);
-  const feedback = await tx.all(
-    `SELECT 1 FROM sessions WHERE draftId IN ${LIST} AND deletedAt IS NULL LIMIT 1`,
-    [JSON.stringify(current ? storedIds(catalog, [current.id]) : [])],
-  );
-  return {catalog, current, hasFeedback: feedback.length > 0};
+  const read = await readDraftsWithFeedback(tx, catalog);
+  return {catalog, current, hasFeedback: read.includes(current)};
 }
