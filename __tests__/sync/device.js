@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {createAccountApi} from '../../src/api/AccountApi';
 import {createSender} from '../../src/api/http';
 import {createPublicApi} from '../../src/api/PublicApi';
-import {keepTokens} from '../../src/api/Tokens';
+import {keepTokens} from '../../src/api/token_pair';
 import {PROJECT_SHOWS} from '../../src/db/catalog';
 import {selectRows} from '../../src/db/core/rows';
 import {saveRows} from '../../src/db/core/write';

@@ -4,10 +4,11 @@ import sortBy from 'lodash/sortBy';
 import {MERGED_TABLES} from '../rules/tables';
 import {nameKey, tidyName} from '../rules/text';
 import {joinFix} from '../utils/fix_pieces';
-import {tellApart, tellSectionsApart} from '../wording/namesakes';
+import {tellApart} from '../wording/namesakes';
 import {byName} from '../utils/search_text';
 import {homeSql, IS_LIVE} from './core/aliases';
 import {LIST} from './core/rows';
+import {readOutlineEntries} from './outline_entries';
 
 export const CATALOG_TABLES = ['projects', ...MERGED_TABLES];
 
@@ -85,18 +86,9 @@ async function buildCatalog(tx, projectId, withSubprojects) {
     [projectId, projectId],
   );
   const projects = withSubprojects ? family : family.slice(0, 1);
-  const ofEach = (read, distinguish) =>
-    Promise.all(
-      projects.map(async project =>
-        distinguish(await read(tx, project.id)).map(entry =>
-          project === family[0] ? entry : {...entry, owner: project.title},
-        ),
-      ),
-    );
   // Sent together, so that they wait for the database's thread only once.
-  const [section, draft, readers, tagRows, merged] = await Promise.all([
-    ofEach(sectionsOf, tellSectionsApart),
-    ofEach(draftsOf, tellApart),
+  const [outlines, readers, tagRows, merged] = await Promise.all([
+    Promise.all(projects.map(project => readOutlineEntries(tx, project.id))),
     tx.all(`SELECT id, num, name, anonymous FROM readers WHERE ${IS_LIVE}`),
     tagRowsOf(
       tx,
@@ -104,12 +96,18 @@ async function buildCatalog(tx, projectId, withSubprojects) {
     ),
     tx.all('SELECT id, home FROM aliases'),
   ]);
+  const ofEach = facet =>
+    outlines.flatMap((outline, at) =>
+      at === 0
+        ? outline[facet]
+        : outline[facet].map(entry => ({...entry, owner: projects[at].title})),
+    );
   return {
     project: family[0] ?? null,
     hasSubprojects: family.length > 1,
     projects,
-    section: section.flat(),
-    draft: draft.flat(),
+    section: ofEach('section'),
+    draft: ofEach('draft'),
     reader: tellApart(
       byName(readers).map(row => ({...row, anonymous: row.anonymous === 1})),
     ),

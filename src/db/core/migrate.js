@@ -1,4 +1,5 @@
 import {codedError} from '../../utils/errors';
+import addedSections from '../migrations/added_sections';
 import firstSchema from '../migrations/first_schema';
 import hebrewPoints from '../migrations/hebrew_points';
 import noteSearch from '../migrations/note_search';
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   tagKeys,
   syncQueue,
   outlinesAndAliases,
+  addedSections,
 ];
 
 export async function pendingMigrations(execute) {

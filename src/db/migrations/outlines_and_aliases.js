@@ -38,6 +38,7 @@ export default [
     projectId TEXT, tagId TEXT, draftId TEXT, history TEXT, text TEXT
   )`,
   'CREATE INDEX fixesByProject ON fixes (projectId, updatedAt)',
+  'CREATE INDEX notesForSearch ON notes (projectId, num, searchText)',
 
   // Derived: see core/aliases.js and core/derived.js.
   'CREATE TABLE aliases (id TEXT PRIMARY KEY, home TEXT) WITHOUT ROWID',
