@@ -11,6 +11,23 @@ test.each([
   ['touching dot leaders', NAMES.map(name => `${name}.....12\n`).join('')],
   ['spaced dot leaders', NAMES.map(name => `${name} . . . xii\n`).join('')],
   ['tabs and pages', NAMES.map(n => `${n.replace(' ', '\t')}\t12\n`).join('')],
+  ...[' — ', '—', ' - ', ' | ', ', p. '].map(gap => [
+    `pages after “${gap}”`,
+    NAMES.map(
+      (name, at) => `${name}${/\d$/.test(name) ? ' — ' : gap}${1 + 9 * at}\n`,
+    ).join(''),
+  ]),
+  [
+    'Markdown links',
+    NAMES.map(n => `- [**${n.replace('.', '\\.')}**](#a-(b))\n`).join(''),
+  ],
+  ['links with pages', NAMES.map(name => `[${name}\t12](#h.x)\n`).join('')],
+  [
+    'a Markdown table',
+    ['| Title | Page |', '|:--|--:|', ...NAMES.map(n => `| ${n} | 7 |`)].join(
+      '\n',
+    ),
+  ],
   ['a title', ['', 'Table of Contents', ...NAMES].join('\n')],
   ['an underlined title', ['CONTENTS:', '=====', ...NAMES].join('\n')],
 ])('reads %s', (_name, text) => expect(splitIntoNames(text)).toEqual(NAMES));
@@ -50,6 +67,9 @@ test.each([
   ['Chapter 2: Rain      14', 'Chapter 2: Rain'],
   ['Chapter 3: Snow...27', 'Chapter 3: Snow'],
   ['Chapter 4: Hail…31', 'Chapter 4: Hail'],
+  ['The Harbour — 1', 'The Harbour'],
+  ['The Harbour | 1', 'The Harbour'],
+  ['Chapter — 7', 'Chapter — 7'],
   ['Thaw\tp. 40', 'Thaw'],
   ['Preface\u00a0\u00a0\u00a0\u00a0xi', 'Preface'],
   ['Chapter      5', 'Chapter 5'],
@@ -68,6 +88,9 @@ test.each([
   [['Day 1', 'Day 9', 'Day 40']],
   [['Spring 1987', 'Summer 1990', 'Winter 1999']],
   [['Verse 1', 'Chorus 1', 'Verse 2', 'Bridge 2']],
+  [['Interlude — 1', 'Interlude — 2']],
+  [['London — 1987', 'Paris — 1990']],
+  [['The War, 1914–18', 'At 9:30']],
   [['Catch 22', 'Room 101', 'Apollo 13']],
 ])('%j has no page numbers', names => {
   expect(splitIntoNames(names.join('\n'))).toEqual(names);

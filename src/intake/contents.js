@@ -9,17 +9,25 @@ const UNDERLINE = /^[-=_]+$/;
 // A writer may well call a section "***" or "* * *".
 const ORNAMENT = /^(?:[-•]\s+)?(\*[*\s]*)$/;
 
+const LINK = /\[([^[\]]*)\]\((?:[^()]|\([^()]*\))*\)/g;
+const EMPHASIS = /(\*\*|__)([^*_]+)\1/g;
+const ESCAPE = /\\([.!#*_()[\]-])/g;
+const isTableRule = line => /^[-|:\s]+$/.test(line) && /-[: ]*\|/.test(line);
+
 const PAGE_NUMBER = /(?:\b(?:p|pg|page)\.? ?)?(\d{1,4}|[ivx]{1,6})$/;
+const SEPARATOR = /(?: --?|[–—,:/|·•]) ?$/;
 const LEADER_CHARACTERS = ' .…·_';
 // Three dots and then a space are an ellipsis: "Counting down... 3".
 const LEADER = /^ \S ?\S|^ …|(?:\S ?){4}|……|(?:\.\.|…)$/;
 const WIDE_GAP = /\t|\s{3}/;
+const HALF = 1 / 2;
 const MOST = 2 / 3;
 const FEWEST_PAGED_LINES = 3;
 // "Spring 1987" has no page number.
 const LATEST_FIRST_PAGE = 100;
 
-// A line that ends in what may be a page number, as `{name, page, isSure}`.
+// A line that ends in what may be a page number, as `{name, page, isSure}`. It
+// `isSetOff` if a dash or the like stands before that number.
 function splitOffPage(line) {
   const ending = PAGE_NUMBER.exec(line);
   if (!ending) {
@@ -32,6 +40,15 @@ function splitOffPage(line) {
   if (undotted && LEADER.test(spaced.slice(undotted.length))) {
     return {name: undotted, page, isSure: true};
   }
+  const separator = SEPARATOR.exec(spaced);
+  if (separator) {
+    const name = spaced.slice(0, separator.index).trimEnd();
+    // "1914–18" and "9:15" are one word, and "Chapter — 7" has no page.
+    const isOwn = !name || isKind(name) || /\d[^\s|]$/.test(rest);
+    return isOwn
+      ? null
+      : {name, page, isSetOff: true, isSure: separator[0].includes('|')};
+  }
   const name = rest.trimEnd();
   const gap = rest.slice(name.length);
   // In "Chapter<tab>7" the number is the chapter's own.
@@ -40,37 +57,52 @@ function splitOffPage(line) {
     : null;
 }
 
-// A copy from a PDF has one space before each page number. They show by ending
-// most lines and by rising, after names that differ without them.
+// Page numbers show by ending most lines and by rising, after names that differ
+// without them. A copy from a PDF has only a space before each, and needs more.
 function hasPageNumbers(endings) {
   const paged = endings.filter(ending => ending?.page >= 0);
+  const areSetOff = paged.every(ending => ending.isSetOff);
   return (
-    paged.length >= Math.max(FEWEST_PAGED_LINES, MOST * endings.length) &&
-    paged[0].page < LATEST_FIRST_PAGE &&
+    paged.length >= (areSetOff ? HALF : MOST) * endings.length &&
+    paged[0]?.page < LATEST_FIRST_PAGE &&
     paged.every(({page}, at) => at === 0 || page >= paged[at - 1].page) &&
-    paged.at(-1).page - paged[0].page >= paged.length &&
-    uniqBy(paged, 'name').length >= MOST * paged.length
+    uniqBy(paged, 'name').length >= MOST * paged.length &&
+    (areSetOff ||
+      (paged.length >= FEWEST_PAGED_LINES &&
+        paged.at(-1).page - paged[0].page >= paged.length))
   );
 }
 
-function readNames(lines) {
-  const texts = lines
-    .map(line => ORNAMENT.exec(line)?.[1] ?? stripBullets(line))
+const withoutMarkdown = line =>
+  line
+    .replace(LINK, '$1')
+    .replace(EMPHASIS, '$2')
+    .replace(ESCAPE, '$1')
+    .replace(/^\||\|$/g, '')
+    .trim();
+
+function readLines(text) {
+  const lines = splitLines(text)
+    // A Markdown table's rule goes, with the header above it.
+    .filter((_, at, all) => !all.slice(at, at + 2).some(isTableRule))
+    .map(
+      line => ORNAMENT.exec(line)?.[1] ?? withoutMarkdown(stripBullets(line)),
+    )
     .filter(Boolean);
-  const endings = texts.map(splitOffPage);
-  const isPaged = hasPageNumbers(endings);
-  return texts.map((text, at) =>
-    squeezeSpaces(
-      endings[at] && (isPaged || endings[at].isSure) ? endings[at].name : text,
-    ),
-  );
+  if (!TITLE.test(lines[0] ?? '')) {
+    return lines;
+  }
+  return lines.slice(UNDERLINE.test(lines[1] ?? '') ? 2 : 1);
 }
 
 // The section names in a pasted table of contents.
 export function splitIntoNames(text) {
-  const names = readNames(splitLines(text));
-  if (!TITLE.test(names[0] ?? '')) {
-    return names;
-  }
-  return names.slice(UNDERLINE.test(names[1] ?? '') ? 2 : 1);
+  const lines = readLines(text);
+  const endings = lines.map(splitOffPage);
+  const isPaged = hasPageNumbers(endings);
+  return lines.map((line, at) =>
+    squeezeSpaces(
+      endings[at] && (isPaged || endings[at].isSure) ? endings[at].name : line,
+    ),
+  );
 }

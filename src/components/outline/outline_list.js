@@ -1,17 +1,18 @@
-import {useCallback, useDeferredValue, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import {numberIn} from '../../intake/name_numbers';
 import {moveEntry} from '../../stores/use_cases/outline';
 import {COLUMN} from '../../theme/metrics';
 import Pages from '../common/pages';
-import OutlineRow from './outline_row';
+import OutlineRow, {ROW_HEIGHT} from './outline_row';
 
-// Dragging needs every row mounted, so a very long list comes in pages, and a
-// page's rows below the screen come just after the first ones have shown.
+// A row can be dragged only among mounted ones, so none is ever recycled. Rows
+// mount as they are scrolled to, and a very long list comes in pages.
 const PAGE = 100;
-const FIRST_ROWS = 14;
+// The header, the two tabs and the Renumber bar.
+const ABOVE_LIST = 150;
 
 export default function OutlineList({facet, entries, visit}) {
   const scroller = useAnimatedRef();
@@ -19,7 +20,10 @@ export default function OutlineList({facet, entries, visit}) {
   // A move that fails has to put the dragged row back.
   const [failedMoves, setFailedMoves] = useState(0);
   const start = page < entries.length ? page : 0;
-  const count = useDeferredValue(PAGE, FIRST_ROWS);
+  const {height} = useWindowDimensions();
+  const screenful = Math.ceil((height - ABOVE_LIST) / ROW_HEIGHT);
+  const [screenfuls, setScreenfuls] = useState(1);
+  const count = Math.min(PAGE, screenfuls * screenful);
   const rows = useMemo(
     () => entries.slice(start, start + count),
     [entries, start, count],
@@ -33,6 +37,7 @@ export default function OutlineList({facet, entries, visit}) {
     setKnown(entries);
     if (!known.some(entry => entry.id === lastId)) {
       wantsEnd.current = true;
+      setScreenfuls(PAGE);
       setPage(entries.length - 1 - ((entries.length - 1) % PAGE));
     }
   }
@@ -42,6 +47,17 @@ export default function OutlineList({facet, entries, visit}) {
       wantsEnd.current = false;
       scroller.current.scrollToEnd();
     }
+  }
+
+  function mountAhead({nativeEvent: {contentOffset}}) {
+    const passed = Math.ceil(contentOffset.y / (screenful * ROW_HEIGHT));
+    setScreenfuls(mounted => Math.max(mounted, passed + 2));
+  }
+
+  function turnTo(first) {
+    setPage(first);
+    setScreenfuls(1);
+    scroller.current.scrollTo({y: 0, animated: false});
   }
 
   // A bare "1" beside "Draft 2" would contradict it.
@@ -81,10 +97,12 @@ export default function OutlineList({facet, entries, visit}) {
         count={entries.length}
         size={PAGE}
         start={start}
-        onChange={setPage}
+        onChange={turnTo}
       />
       <Animated.ScrollView
         ref={scroller}
+        onScroll={mountAhead}
+        scrollEventThrottle={50}
         onContentSizeChange={showEnd}
         contentContainerStyle={styles.content}>
         <Sortable.Grid

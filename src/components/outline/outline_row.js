@@ -14,6 +14,8 @@ import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import {entryActions} from './outline_actions';
 
+export const ROW_HEIGHT = 54;
+
 // The handle is for a finger or a mouse; More moves the row for everyone else.
 export default memo(function OutlineRow({facet, entry, showsNumber, visit}) {
   const openNotes = useOpenNotes(entry.projectId, 'outline');
@@ -77,7 +79,7 @@ const useStyles = themedStyles(colors => ({
   },
   handle: {
     width: TOUCH_TARGET,
-    height: 54,
+    height: ROW_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     cursor: 'pointer',
