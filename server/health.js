@@ -15,7 +15,7 @@ const writeToDatabase = ({db, now}) =>
 async function checkWrites(backend) {
   try {
     await writeToDatabase(backend);
-    await backend.files.receive('health', () => {});
+    await backend.files.receive('health', 'ok', () => {});
   } catch (error) {
     backend.log({route: '/health', ...describeFailure(error)});
     throw new ApiError('unavailable');

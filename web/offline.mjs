@@ -36,7 +36,7 @@ export const OFFLINE = {
     icons: [icon(192, 'any'), icon(512, 'any'), icon(512, 'maskable')],
   },
   workbox: {
-    globPatterns: ['**/*.{html,js,css,wasm,svg}'],
+    globPatterns: ['**/*.{html,js,css,wasm,svg,ttf}'],
     maximumFileSizeToCacheInBytes: 10 * 2 ** 20,
     inlineWorkboxRuntime: true,
     // An open page has loaded all its scripts, so a new build can take over at

@@ -69,18 +69,21 @@ export async function fileRoutes(app, {backend, guards}) {
     const {sizeBytes} = (await uploadedEntry(db, await readOwner(db, ownerId)))
       .row;
 
-    await files.receive(exactly(sizeBytes, request.raw), receivedPath =>
-      changeRows(backend, ownerId, async (trx, store, owner) => {
-        // The row may have changed while the bytes were on their way.
-        const entry = await uploadedEntry(trx, owner);
-        if (entry.row.sizeBytes !== sizeBytes) {
-          throw new ApiError('size_mismatch');
-        }
-        if (!entry.previous.remotePath || !files.has(ownerId, id)) {
-          await files.keep(receivedPath, ownerId, id);
-          await store([entry]);
-        }
-      }),
+    await files.receive(
+      ownerId,
+      exactly(sizeBytes, request.raw),
+      receivedPath =>
+        changeRows(backend, ownerId, async (trx, store, owner) => {
+          // The row may have changed while the bytes were on their way.
+          const entry = await uploadedEntry(trx, owner);
+          if (entry.row.sizeBytes !== sizeBytes) {
+            throw new ApiError('size_mismatch');
+          }
+          if (!entry.previous.remotePath || !files.has(ownerId, id)) {
+            await files.keep(receivedPath, ownerId, id);
+            await store([entry]);
+          }
+        }),
     );
     return {remotePath};
   });

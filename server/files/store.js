@@ -34,8 +34,8 @@ export async function openFileStore(root) {
 
   return {
     // Writes `chunks` under a temporary name, which lasts only for `handle`.
-    async receive(chunks, handle) {
-      const path = join(incoming, randomUUID());
+    async receive(ownerId, chunks, handle) {
+      const path = join(incoming, `${ownerId}.${randomUUID()}`);
       try {
         await writeFile(path, chunks, {flush: true});
         await handle(path);
@@ -65,8 +65,14 @@ export async function openFileStore(root) {
     erase: (ownerId, ids) =>
       Promise.all(ids.map(id => rm(join(root, ownerId, id), {force: true}))),
 
-    eraseOwner: ownerId =>
-      rm(join(root, ownerId), {recursive: true, force: true}),
+    async eraseOwner(ownerId) {
+      await rm(join(root, ownerId), {recursive: true, force: true});
+      for (const name of await readdir(incoming)) {
+        if (name.startsWith(ownerId)) {
+          await rm(join(incoming, name), {force: true});
+        }
+      }
+    },
 
     // What a killed server left behind.
     async dropAbandonedUploads() {

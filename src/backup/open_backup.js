@@ -1,10 +1,19 @@
+import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import {LIMITS} from '../rules/limits';
 import {STUB, TABLES} from '../rules/tables';
 import {codedError} from '../utils/errors';
 import {damaged, listEntries, orDamaged} from '../utils/zip/directory';
 import {unpackText} from '../utils/zip/unpack';
-import {fileIdOf, FORMAT, MANIFEST, rowsEntry, VERSION} from './format';
+import {
+  fileEntry,
+  fileIdOf,
+  FORMAT,
+  MANIFEST,
+  rowsEntry,
+  tablesOf,
+  VERSION,
+} from './format';
 
 // Longer than any row that the rules allow.
 const LONGEST_LINE = 2 ** 25;
@@ -45,7 +54,7 @@ function checkVersion({format, version}) {
   if (version > VERSION) {
     throw codedError('newer_backup');
   }
-  if (version !== VERSION) {
+  if (!Number.isInteger(version) || version < 1) {
     throw damaged();
   }
 }
@@ -88,23 +97,30 @@ export async function openBackup(source) {
     throw codedError('too_large');
   }
   const ofTable = table => named.get(rowsEntry(table));
-  if (!Object.keys(TABLES).every(ofTable)) {
+  const tables = tablesOf(manifest.version);
+  if (!tables.every(ofTable)) {
     throw damaged();
   }
+  const folders = groupBy([...named], ([name]) => fileIdOf(name));
   return {
-    rowBytes: sumBy(Object.keys(TABLES), table => ofTable(table).size),
+    rowBytes: sumBy(tables, table => ofTable(table).size),
     fileCount: manifest.files,
-    fileEntries: new Map(
-      Array.from(named, ([name, entry]) => [fileIdOf(name), entry]),
-    ),
+
+    // Unzipping may respell the name, and a system may put files beside it.
+    entryOf: file =>
+      named.get(fileEntry(file)) ??
+      folders[file.id]?.find(([, {size}]) => size === file.sizeBytes)?.[1],
 
     // Calls `onRows(rows, bytes)` for each part of a table.
-    readRows: (table, onRows) =>
-      readLines(source, ofTable(table), (lines, bytes) =>
-        onRows(
-          lines.filter(Boolean).map(line => parseRow(table, line)),
-          bytes,
-        ),
-      ),
+    async readRows(table, onRows) {
+      if (tables.includes(table)) {
+        await readLines(source, ofTable(table), (lines, bytes) =>
+          onRows(
+            lines.filter(Boolean).map(line => parseRow(table, line)),
+            bytes,
+          ),
+        );
+      }
+    },
   };
 }

@@ -5,7 +5,6 @@ import {
   readBackedUp,
   readShownFiles,
 } from '../db/backup/contents';
-import {keepingExtension, safeFileName} from '../device/file_names';
 import {LIMITS} from '../rules/limits';
 import {TABLES} from '../rules/tables';
 import {codedError} from '../utils/errors';
@@ -48,8 +47,7 @@ async function bytesOf(files, {localPath, sizeBytes}) {
 }
 
 function writeFile(zip, file, source, advance) {
-  const name = safeFileName(keepingExtension(file, file.name), file.mimeType);
-  return zip.addAsIs(fileEntry(file.id, name), async push => {
+  return zip.addAsIs(fileEntry(file), async push => {
     for (let at = 0; at < source.size; at += PIECE_BYTES) {
       const length = Math.min(PIECE_BYTES, source.size - at);
       await push(await readExactly(source, at, length));

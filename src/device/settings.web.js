@@ -11,4 +11,5 @@ export const settings = {
   serverUrl: '',
 };
 
-export const hasServer = Boolean(served);
+// The browser app's backend is wherever it came from, even if it can't be reached.
+export const hasServer = true;

@@ -1,5 +1,6 @@
 import {flow, types} from 'mobx-state-tree';
 import {claimIfEmpty, disown, handOver, readOwner} from '../db/sync/ownership';
+import {readPosition} from '../db/sync/position';
 import {clearCachedFiles} from '../device/caches';
 import * as files from '../device/files';
 import {eraseDevice} from '../sync/housekeeping';
@@ -10,7 +11,7 @@ import {forgetProjectViews} from './ProjectViews';
 // Whose data this device holds. Nothing is sent for anyone else.
 const AccountData = types
   .model('AccountData')
-  .volatile(() => ({owner_id: null}))
+  .volatile(() => ({owner_id: null, has_synced: false}))
   .actions(self => {
     async function afterChanging(change) {
       await change;
@@ -24,7 +25,10 @@ const AccountData = types
 
     return {
       load: flow(function* () {
-        self.owner_id = yield Database.db.read(readOwner);
+        const [owner_id, {epoch}] = yield Database.db.read(tx =>
+          Promise.all([readOwner(tx), readPosition(tx)]),
+        );
+        Object.assign(self, {owner_id, has_synced: epoch !== null});
       }),
       claimIfEmpty: changeOwner(claimIfEmpty),
       handOver: changeOwner(handOver),

@@ -6,7 +6,11 @@ import Notices from './Notices';
 const STORAGE_KEY = 'preferences';
 
 const Preferences = types
-  .model('Preferences', {has_seen_welcome: false, sends_crash_reports: false})
+  .model('Preferences', {
+    has_seen_welcome: false,
+    sends_crash_reports: false,
+    hides_sync_off: false,
+  })
   .actions(self => {
     function update(changes) {
       Object.assign(self, changes);
@@ -20,6 +24,7 @@ const Preferences = types
         applySnapshot(self, (yield readValue(STORAGE_KEY)) ?? {});
       }),
       leaveWelcome: () => update({has_seen_welcome: true}),
+      hideSyncOff: isHidden => update({hides_sync_off: isHidden}),
       allowCrashReports: isOn => update({sends_crash_reports: isOn}),
     };
   });

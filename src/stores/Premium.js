@@ -1,6 +1,7 @@
 import {types} from 'mobx-state-tree';
 import {billing} from '../device/billing';
 import Account from './Account';
+import AccountData from './AccountData';
 import {reportUnexpected} from './unexpected_errors';
 
 // The store sells premium, but only the backend can say that an account has it.
@@ -10,8 +11,12 @@ const Premium = types
     get is_unlocked() {
       return Account.user?.isPremium === true;
     },
+    // A backend that was restored from a backup may have forgotten the premium.
     get has_ended() {
-      return Account.user?.hadPremium === true && !self.is_unlocked;
+      const hadPremium =
+        Account.user?.hadPremium ||
+        (Account.owns_data && AccountData.has_synced);
+      return hadPremium && !self.is_unlocked;
     },
   }))
   .actions(self => {

@@ -5,6 +5,7 @@ import {retryFailures, runCycle} from '../sync/cycle';
 import {createDownloads} from '../sync/downloads';
 import {startSchedule} from '../sync/schedule';
 import Account from './Account';
+import AccountData from './AccountData';
 import Database from './Database';
 import Premium from './Premium';
 import {reportUnexpected} from './unexpected_errors';
@@ -15,8 +16,24 @@ const Sync = types
   .model('Sync')
   .volatile(() => ({...IDLE, is_online: true}))
   .views(self => ({
+    // Why sync is off, as a key of `sync.offBecause`, or null while it is on.
+    get off_reason() {
+      if (Account.expired_user) {
+        return 'sign_in_ended';
+      }
+      if (!Account.user) {
+        return AccountData.has_synced ? 'signed_out' : 'no_account';
+      }
+      if (Account.must_choose) {
+        return 'undecided';
+      }
+      if (Premium.has_ended) {
+        return 'premium_ended';
+      }
+      return Premium.is_unlocked ? null : 'no_premium';
+    },
     get is_on() {
-      return Account.owns_data && Premium.is_unlocked;
+      return self.off_reason === null;
     },
     get is_offline() {
       return !self.is_online || self.error_code === 'unreachable';
@@ -33,6 +50,7 @@ const Sync = types
       self.update({is_running: isRunning});
       if (!isRunning) {
         self.update({error_code: error ? (error.code ?? 'unknown') : null});
+        AccountData.load().catch(reportUnexpected);
       }
       if (error?.code === 'premium_required') {
         Premium.lapse();

@@ -1,11 +1,6 @@
 import throttle from 'lodash/throttle';
-import {
-  dismissPremiumEnd,
-  readSyncProgress,
-  readSyncStatus,
-} from '../db/sync/status';
+import {readSyncProgress, readSyncStatus} from '../db/sync/status';
 import {hasFile} from '../device/files';
-import {change} from './changes';
 import {queryClient} from './query_client';
 import {useRead} from './use_read';
 
@@ -33,5 +28,3 @@ export const useSyncStatus = () =>
 
 export const useSyncProgress = () =>
   useRead(readSyncProgress, {}, {queryKey: [KEY, 'progress']});
-
-export const hidePremiumEnd = () => change(dismissPremiumEnd);

@@ -5,6 +5,7 @@ import {watchCrashes} from '../device/crashes';
 import * as files from '../device/files';
 import {watchConnection} from '../device/network';
 import {tidyAtLaunch} from '../sync/housekeeping';
+import {POLL_MS} from '../sync/schedule';
 import Account from './Account';
 import AccountData from './AccountData';
 import {reportCrash, sendWaitingReport} from './CrashReports';
@@ -33,11 +34,26 @@ function followDevice() {
   });
 }
 
-// With sync off, no other call would tell of premium bought on another device.
-function watchForPremium(isBack) {
-  if (isBack && Account.user && !Sync.is_on) {
-    Account.refresh().catch(reportUnexpected);
+// With sync off, no other call would tell of premium that was bought on another
+// device, or granted.
+function watchForPremium() {
+  let poll;
+  const isLacking = () => Boolean(Account.user) && !Premium.is_unlocked;
+  function ask() {
+    if (isLacking() && focusManager.isFocused() && onlineManager.isOnline()) {
+      Account.refresh().catch(reportUnexpected);
+    }
   }
+  function follow(isWanted) {
+    clearInterval(poll);
+    poll = isWanted ? setInterval(ask, POLL_MS) : null;
+  }
+  return [
+    focusManager.subscribe(ask),
+    onlineManager.subscribe(ask),
+    reaction(isLacking, follow, {fireImmediately: true}),
+    () => follow(false),
+  ];
 }
 
 function afterCommit({byUser}) {
@@ -78,13 +94,16 @@ export async function startServices(db) {
 
   followDevice();
   subscriptions.push(
-    focusManager.subscribe(watchForPremium),
-    onlineManager.subscribe(watchForPremium),
+    ...watchForPremium(),
     db.subscribe(afterCommit),
     Eviction.watch(),
     reaction(() => (Sync.is_on ? Account.api : null), Sync.connect, {
       fireImmediately: true,
     }),
+    reaction(
+      () => Sync.off_reason,
+      () => Preferences.hideSyncOff(false),
+    ),
   );
 
   sendWaitingReport();

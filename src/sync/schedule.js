@@ -10,7 +10,7 @@ const BACKOFF_SECONDS = [5, 30, 2 * 60, 10 * 60];
 // Lets a run of taps go out as one push.
 const PAUSE_MS = 500;
 // How often an open app asks what other devices have done.
-const POLL_MS = 30_000;
+export const POLL_MS = 30_000;
 
 const retryDelay = (failures, error) =>
   1000 *
@@ -21,8 +21,8 @@ const retryDelay = (failures, error) =>
 
 // Runs `cycle(signal)` at once, and again whenever asked, on returning to the
 // app, on reconnecting and twice a minute while the app shows: one at a time,
-// never offline, and backing off after a failure. `onState` gets `{isRunning}`
-// as a run starts, and its `error` too as it ends.
+// never offline, and backing off after a failure until it is asked again.
+// `onState` gets `{isRunning}` as a run starts, and its `error` too as it ends.
 export function startSchedule({cycle, onState}) {
   const client = new QueryClient();
   let isRunning = false;
@@ -78,7 +78,7 @@ export function startSchedule({cycle, onState}) {
     request();
   }
 
-  const soon = debounce(request, PAUSE_MS, {maxWait: 10 * PAUSE_MS});
+  const soon = debounce(now, PAUSE_MS, {maxWait: 10 * PAUSE_MS});
   const poll = setInterval(() => {
     if (focusManager.isFocused() && !isRunning) {
       request();

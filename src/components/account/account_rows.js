@@ -22,6 +22,9 @@ function describeSignedOut() {
 
 function describePremium() {
   const limit = LIMITS.freeProjects;
+  if (Account.expired_user) {
+    return t('premium.unknown');
+  }
   if (Premium.is_unlocked) {
     return t('premium.on');
   }

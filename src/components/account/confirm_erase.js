@@ -3,13 +3,14 @@ import Account from '../../stores/Account';
 import AccountData from '../../stores/AccountData';
 import Premium from '../../stores/Premium';
 import {backUp} from '../../stores/use_cases/backup';
-import {loadOtherCopy} from '../../stores/use_cases/device_work';
+import {loadErasingRisks} from '../../stores/use_cases/device_work';
 import {formatMoment} from '../../utils/dates';
 import {ask} from '../sheets/prompts';
 
 // A server can lose what it was sent, so nothing here says that it has a copy.
-async function describeOtherCopy() {
-  const {unsent, isUnconfirmed, syncedAt} = await loadOtherCopy();
+async function describeRisks() {
+  const {unsent, isUnconfirmed, syncedAt, hasDeleted} =
+    await loadErasingRisks();
   const list = Object.entries(unsent)
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`erase.kind.${kind}`, {count}))
@@ -21,6 +22,7 @@ async function describeOtherCopy() {
     syncedAt && t('erase.lastSynced', {when: formatMoment(syncedAt)}),
     (syncedAt || isUnconfirmed) &&
       t(hasEnded ? 'erase.premiumEnded' : 'erase.needsPremium'),
+    hasDeleted && t('erase.deleted'),
   ];
 }
 
@@ -29,7 +31,7 @@ export async function confirmErase(isBackedUp = false) {
   const answer = await ask({
     title: t('erase.title'),
     message: [
-      ...(await describeOtherCopy()),
+      ...(await describeRisks()),
       t(isBackedUp ? 'erase.backedUp' : 'erase.backUpFirst'),
     ]
       .filter(Boolean)

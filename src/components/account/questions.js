@@ -2,6 +2,7 @@ import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
 import AccountData from '../../stores/AccountData';
+import Preferences from '../../stores/Preferences';
 import Premium from '../../stores/Premium';
 import Sync from '../../stores/Sync';
 import {reportUnexpected} from '../../stores/unexpected_errors';
@@ -85,6 +86,7 @@ export async function askToSignOut() {
   });
   if (answer === 'keep') {
     await Account.signOut();
+    Preferences.hideSyncOff(true);
   } else if (answer === 'erase') {
     await askToErase();
   }

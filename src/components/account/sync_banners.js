@@ -3,10 +3,10 @@ import truncate from 'lodash/truncate';
 import uniqBy from 'lodash/uniqBy';
 import {observer} from 'mobx-react';
 import {t} from '../../locales/i18n';
-import Account from '../../stores/Account';
-import Premium from '../../stores/Premium';
+import AccountData from '../../stores/AccountData';
+import Preferences from '../../stores/Preferences';
 import Sync from '../../stores/Sync';
-import {hidePremiumEnd, useSyncProgress} from '../../stores/SyncStatus';
+import {useSyncProgress, useSyncStatus} from '../../stores/SyncStatus';
 import {
   dismissRevivals,
   useOverwrittenTexts,
@@ -14,7 +14,6 @@ import {
 } from '../../stores/use_cases/overwritten';
 import Banner from '../common/banner';
 import Button from '../common/button';
-import OfflineBanner from './offline_banner';
 import {describeProblem, showProblem} from './request_problem';
 
 // News that can wait is kept off the screens where people type.
@@ -34,47 +33,57 @@ function LinkTo({screen, title}) {
   );
 }
 
-const ExpiredBanner = observer(
-  () =>
-    Account.expired_user && (
-      <Banner icon="alert" message={t('account.expired')}>
-        <LinkTo screen="SignIn" title={t('signIn.title')} />
-      </Banner>
-    ),
+const TryAgain = observer(() => (
+  <Button
+    kind="link"
+    title={t('action.retry')}
+    disabled={Sync.is_running}
+    onPress={() => Sync.syncNow().catch(showProblem)}
+  />
+));
+
+const Dismiss = ({onPress}) => (
+  <Button kind="link" title={t('action.dismiss')} onPress={onPress} />
 );
 
-const PremiumEndedBanner = observer(function PremiumEnded() {
-  const progress = useSyncProgress();
+// A reason that is not here means that sync never started, which is no news.
+const REMEDIES = {
+  sign_in_ended: {screen: 'SignIn', label: 'signIn.title'},
+  signed_out: {screen: 'SignIn', label: 'signIn.title'},
+  premium_ended: {screen: 'Premium', label: 'premium.renew'},
+};
+
+const StoppedBanner = observer(function Stopped() {
+  const remedy = REMEDIES[Sync.off_reason];
   return (
-    Premium.has_ended &&
-    progress?.isPremiumEndSeen === false && (
-      <Banner icon="alert" message={t('sync.premiumEndedNews')}>
-        <LinkTo screen="Premium" title={t('premium.renew')} />
-        <Button
-          kind="link"
-          title={t('action.dismiss')}
-          onPress={hidePremiumEnd}
-        />
+    remedy &&
+    !Preferences.hides_sync_off && (
+      <Banner icon="alert" message={t(`sync.offBecause.${Sync.off_reason}`)}>
+        <LinkTo screen={remedy.screen} title={t(remedy.label)} />
+        <Dismiss onPress={() => Preferences.hideSyncOff(true)} />
       </Banner>
     )
   );
 });
 
-const FailingBanner = observer(
-  () =>
-    Sync.is_failing && (
-      <Banner
-        icon="alert"
-        message={t('sync.failing', {reason: describeProblem(Sync.error_code)})}>
-        <Button
-          kind="link"
-          title={t('action.retry')}
-          disabled={Sync.is_running}
-          onPress={() => Sync.syncNow().catch(showProblem)}
-        />
+const TroubleBanner = observer(function Trouble() {
+  const count = useSyncStatus()?.failed;
+  if (Sync.is_failing) {
+    const reason = describeProblem(Sync.error_code);
+    return (
+      <Banner icon="alert" message={t('sync.failing', {reason})}>
+        <TryAgain />
       </Banner>
-    ),
-);
+    );
+  }
+  return (
+    count > 0 && (
+      <Banner icon="alert" message={t('sync.refusedNews', {count})}>
+        <LinkTo screen="Settings" title={t('overwritten.review')} />
+      </Banner>
+    )
+  );
+});
 
 const PartialBanner = () =>
   useSyncProgress()?.isMidPull && (
@@ -105,30 +114,28 @@ function RevivedBanner() {
           }),
           count: others.length,
         })}>
-        <Button
-          kind="link"
-          title={t('action.dismiss')}
-          onPress={() => dismissRevivals(revivals)}
-        />
+        <Dismiss onPress={() => dismissRevivals(revivals)} />
       </Banner>
     )
   );
 }
 
-export default function SyncBanners({screen}) {
+export default observer(function SyncBanners({screen}) {
   return (
     <>
-      <OfflineBanner />
+      {Sync.is_on && Sync.is_offline && (
+        <Banner icon="offline" message={t('sync.offline')}>
+          {Sync.is_online && <TryAgain />}
+        </Banner>
+      )}
       {OVERVIEWS.includes(screen) && (
         <>
-          <ExpiredBanner />
-          <PremiumEndedBanner />
-          <FailingBanner />
-          <PartialBanner />
+          {Sync.is_on ? <TroubleBanner /> : <StoppedBanner />}
+          {AccountData.owner_id && <PartialBanner />}
           <OverwrittenBanner />
           <RevivedBanner />
         </>
       )}
     </>
   );
-}
+});

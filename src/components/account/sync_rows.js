@@ -1,8 +1,6 @@
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
-import Account from '../../stores/Account';
-import Premium from '../../stores/Premium';
 import Sync from '../../stores/Sync';
 import {useSyncStatus} from '../../stores/SyncStatus';
 import {formatMoment} from '../../utils/dates';
@@ -24,13 +22,6 @@ function describeState({syncedAt}) {
   return Sync.error_code
     ? `${describeProblem(Sync.error_code)} ${t('sync.willRetry')}`
     : null;
-}
-
-function describeOff() {
-  if (Premium.has_ended) {
-    return t('sync.premiumEnded');
-  }
-  return t(Account.user ? 'sync.needsPremium' : 'sync.needsAccount');
 }
 
 function Failures({status: {failures, failed}}) {
@@ -84,21 +75,22 @@ const Status = observer(function () {
 });
 
 export default observer(function SyncRows() {
+  const reason = Sync.off_reason;
+  const detail = reason && t(`sync.offBecause.${reason}`);
   return (
     <View>
       <GroupHeading title={t('sync.title')} />
-      {Sync.is_on && <Status />}
-      {Account.must_choose && (
+      {reason === 'undecided' ? (
         <LinkRow
           icon="offline"
           title={t('owner.choose')}
-          detail={t('owner.untilChosen')}
+          detail={detail}
           onPress={() => askAboutData().catch(showProblem)}
         />
+      ) : (
+        reason && <Row icon="offline" title={t('sync.off')} detail={detail} />
       )}
-      {!Sync.is_on && !Account.must_choose && (
-        <Row icon="offline" title={t('sync.off')} detail={describeOff()} />
-      )}
+      {!reason && <Status />}
     </View>
   );
 });

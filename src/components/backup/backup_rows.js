@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import Eviction from '../../stores/Eviction';
@@ -20,10 +20,12 @@ function describeLast(backup) {
   if (!backup) {
     return t('backup.never');
   }
-  return t(backup.leftOut > 0 ? 'backup.lastWithout' : 'backup.last', {
+  const last = t('backup.last', {
+    context: Platform.OS,
     when: formatMoment(backup.madeAt),
-    count: backup.leftOut,
   });
+  const count = backup.leftOut;
+  return count > 0 ? t('backup.lastWithout', {last, count}) : last;
 }
 
 export default observer(function BackupRows() {

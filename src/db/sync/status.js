@@ -1,5 +1,4 @@
 import {NAMED_BY} from '../../rules/tables';
-import {readDeviceValue, writeDeviceValue} from '../core/device_values';
 import {readIsMidPull, readPosition, readSyncedAt} from './position';
 import {UNSENT_BYTES} from './transfers';
 
@@ -31,21 +30,12 @@ export async function readSyncStatus(tx) {
   };
 }
 
-// The dismissal is kept with the time of the last sync, so that the news returns
-// if premium is renewed and ends again.
-export const dismissPremiumEnd = async tx =>
-  writeDeviceValue(tx, 'premiumEndSeen', {syncedAt: await readSyncedAt(tx)});
-
 // `hasPulled` is whether the account has ever answered a pull, and `isMidPull`
 // whether the latest one has pages left.
 export async function readSyncProgress(tx) {
   const {since} = await readPosition(tx);
-  const syncedAt = await readSyncedAt(tx);
-  const seen = await readDeviceValue(tx, 'premiumEndSeen');
   return {
-    syncedAt,
-    hasPulled: Boolean(since || syncedAt),
+    hasPulled: Boolean(since || (await readSyncedAt(tx))),
     isMidPull: await readIsMidPull(tx),
-    isPremiumEndSeen: seen?.syncedAt === syncedAt,
   };
 }

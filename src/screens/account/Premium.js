@@ -80,6 +80,17 @@ export default observer(function Premium({navigation, route}) {
     }, [opensForm, navigation]),
   );
 
+  if (Account.expired_user) {
+    return (
+      <Page>
+        <AppText>{`${t('account.expired')} ${t('premium.unknown')}`}</AppText>
+        <Button
+          title={t('signIn.title')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+      </Page>
+    );
+  }
   return (
     <Page>
       <AppText role="status" type="heading">

@@ -1,6 +1,8 @@
+import {Platform} from 'react-native';
 import {restoreBackup} from '../../backup/restore_backup';
 import {writeBackup} from '../../backup/write_backup';
 import {readLastBackup, writeLastBackup} from '../../db/backup/contents';
+import {hasDeletedWork} from '../../db/sync/ownership';
 import {keptBytes, withPickedBytes} from '../../device/file_bytes';
 import {asFileError} from '../../device/file_checks';
 import {keepBytes, saveFile} from '../../device/file_writing';
@@ -9,6 +11,7 @@ import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {dayOf} from '../../utils/dates';
+import {readOnce} from '../changes';
 import Database from '../Database';
 import Notices from '../Notices';
 import Preferences from '../Preferences';
@@ -62,17 +65,20 @@ const showFailure = (action, code) =>
 // `{madeAt, leftOut}`, or null if this device has made none.
 export const useLastBackup = () => useRead(readLastBackup);
 
-function tellOfBackup({absent, overLimit}) {
+// A page knows only that its download has started, so a browser has its own words.
+async function tellOfBackup({absent, overLimit}) {
   const reasons = Object.entries({absent, overLimit})
     .filter(([, count]) => count > 0)
     .map(([reason, count]) =>
       t(`backup.make.${reason}`, {count, limit: GIGABYTES}),
     );
-  if (reasons.length > 0) {
-    Notices.showFailure([t('backup.make.partly'), ...reasons].join(' '));
-  } else {
-    showToast(t('backup.make.done'));
-  }
+  const sentences = [
+    t('backup.make.done', {context: Platform.OS}),
+    ...reasons,
+    (await readOnce(hasDeletedWork)) && t('backup.make.withoutDeleted'),
+  ];
+  const show = reasons.length > 0 ? Notices.showFailure : showToast;
+  show(sentences.filter(Boolean).join(' '));
 }
 
 // Saves everything as one file, and tells the user how that went. Resolves to
@@ -96,7 +102,7 @@ export const backUp = () =>
     await Database.db
       .transaction(tx => writeLastBackup(tx, {madeAt, leftOut}))
       .catch(reportUnexpected);
-    tellOfBackup(written);
+    await tellOfBackup(written);
     return {leftOut};
   });
 

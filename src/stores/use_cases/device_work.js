@@ -24,9 +24,9 @@ export async function loadLeftBehind() {
   };
 }
 
-// What this device knows of a copy elsewhere. During a first sync, and after the
-// server was restored, every row is queued though the server may have it.
-export const loadOtherCopy = () =>
+// What erasing would put at risk. During a first sync, and after the server was
+// restored, every row is queued though the server may have it.
+export const loadErasingRisks = () =>
   readOnce(async tx => {
     const {epoch} = await readPosition(tx);
     const syncedAt = await readSyncedAt(tx);
@@ -34,5 +34,6 @@ export const loadOtherCopy = () =>
       unsent: await countUnsent(tx),
       isUnconfirmed: epoch !== null && syncedAt === null,
       syncedAt,
+      hasDeleted: await hasDeletedWork(tx),
     };
   });
