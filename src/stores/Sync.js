@@ -1,5 +1,6 @@
 import memoize from 'lodash/memoize';
 import {types} from 'mobx-state-tree';
+import {readSyncStatus} from '../db/sync/status';
 import * as files from '../device/files';
 import {retryFailures, runCycle} from '../sync/cycle';
 import {createDownloads} from '../sync/downloads';
@@ -10,7 +11,12 @@ import Database from './Database';
 import Premium from './Premium';
 import {reportUnexpected} from './unexpected_errors';
 
-const IDLE = {is_running: false, error_code: null, rows_received: 0};
+const IDLE = {
+  is_running: false,
+  error_code: null,
+  rows_received: 0,
+  refused: 0,
+};
 
 const Sync = types
   .model('Sync')
@@ -46,11 +52,16 @@ const Sync = types
     const downloads = memoize(db => createDownloads({db, files}));
     let schedule = null;
 
+    async function takeStock() {
+      await AccountData.load();
+      self.update({refused: (await Database.db.read(readSyncStatus)).failed});
+    }
+
     function follow({isRunning, error}) {
       self.update({is_running: isRunning});
       if (!isRunning) {
         self.update({error_code: error ? (error.code ?? 'unknown') : null});
-        AccountData.load().catch(reportUnexpected);
+        takeStock().catch(reportUnexpected);
       }
       if (error?.code === 'premium_required') {
         Premium.lapse();

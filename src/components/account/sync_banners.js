@@ -6,7 +6,7 @@ import {t} from '../../locales/i18n';
 import AccountData from '../../stores/AccountData';
 import Preferences from '../../stores/Preferences';
 import Sync from '../../stores/Sync';
-import {useSyncProgress, useSyncStatus} from '../../stores/SyncStatus';
+import {useSyncProgress} from '../../stores/SyncStatus';
 import {
   dismissRevivals,
   useOverwrittenTexts,
@@ -67,7 +67,7 @@ const StoppedBanner = observer(function Stopped() {
 });
 
 const TroubleBanner = observer(function Trouble() {
-  const count = useSyncStatus()?.failed;
+  const count = Sync.refused;
   if (Sync.is_failing) {
     const reason = describeProblem(Sync.error_code);
     return (
