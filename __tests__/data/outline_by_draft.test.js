@@ -170,7 +170,7 @@ test('a cut chapter is told from the one that took its number', async () => {
   const catalog = await book.catalog();
   const shown = entries => entries.map(entry => entryName('section', entry));
   expect(shown(catalog.section)).toEqual([
-    'Chapter 1 (cut in D2)',
+    'Chapter 1 (Cut in D2)',
     'Chapter 1',
   ]);
   expect(shown(outlineOf(catalog, book.ids.D1))).toEqual([

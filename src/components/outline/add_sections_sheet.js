@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {missingSections} from '../../intake/missing_sections';
 import {SECTION_NAMES} from '../../intake/section_names';
 import {t} from '../../locales/i18n';
+import {LIMITS} from '../../rules/limits';
 import {placeSections} from '../../stores/use_cases/outline';
 import AppText from '../common/app_text';
 import Button from '../common/button';
@@ -91,6 +92,7 @@ export default function AddSectionsSheet({projectId, index, outline, drafts}) {
       {way === 'list' &&
         fieldFor('contents', 'outline.adding.contents', {
           isTall: true,
+          longest: LIMITS.sourceText,
           autoFocus: true,
           placeholder: t('outline.adding.contentsHint'),
         })}
