@@ -1,10 +1,6 @@
 import {FACETS, NONE} from '../rules/filters';
 import {RANKS, STATE} from '../rules/note_states';
-import {searchWords} from '../utils/search_text';
 import {LIST} from './core/rows';
-
-// SQLite limits an expression's depth; this many words already pin a note down.
-const MOST_SEARCH_WORDS = 50;
 
 // The derived tables name a section, draft or reader by `num`, and none by 0.
 const numsOf = (catalog, facet, ids) => [
@@ -28,7 +24,12 @@ export function noteConditions(catalog, ...filterSets) {
         );
         params.push(JSON.stringify(filters.tag));
       } else {
-        clauses.push(`${facet} IN (${numsOf(catalog, facet, filters[facet])})`);
+        const isChosen = `${facet} IN (${numsOf(catalog, facet, filters[facet])})`;
+        clauses.push(
+          facet === 'section'
+            ? `(${isChosen} OR note IN (SELECT note FROM spans WHERE ${inProjects} AND ${isChosen}))`
+            : isChosen,
+        );
       }
     }
     if (filters.status) {
@@ -40,11 +41,10 @@ export function noteConditions(catalog, ...filterSets) {
     if (filters.flagged) {
       clauses.push('flagged');
     }
-    const words = searchWords(filters.search ?? '').slice(0, MOST_SEARCH_WORDS);
-    if (words.length > 0) {
-      const matches = words.map(() => 'instr(searchText, ?)').join(' AND ');
-      clauses.push(`(SELECT ${matches} FROM notes WHERE num = note)`);
-      params.push(...words);
+    // What a search found, as a JSON list of notes.
+    if (filters.found) {
+      clauses.push(`+note IN ${LIST}`);
+      params.push(filters.found);
     }
   }
   return {where: clauses.join(' AND '), params};

@@ -3,6 +3,7 @@ import {LIMITS} from '../rules/limits';
 import {cleanText, textLength} from '../rules/text';
 import {codedError} from '../utils/errors';
 import {tellApart} from '../wording/namesakes';
+import {placeOf} from '../wording/note_place';
 import {byName} from '../utils/search_text';
 import {readCatalog, withReaderAndDraft} from './catalog';
 import {saveName} from './core/form_edits';
@@ -38,14 +39,17 @@ export async function readFile(tx, {fileId}) {
 }
 
 // One page of the notes that link to a file, as they were entered.
-export const readNotesOfFile = async (tx, {projectId, fileId, page}) =>
-  describeNotes(
+export async function readNotesOfFile(tx, {projectId, fileId, page}) {
+  const catalog = await readCatalog(tx, {projectId});
+  const notes = await describeNotes(
     tx,
-    await readCatalog(tx, {projectId}),
+    catalog,
     `SELECT p.* FROM notes n CROSS JOIN placements p ON p.note = n.num
     WHERE n.fileId = ? ORDER BY p.id LIMIT ${NOTES_PER_PAGE} OFFSET ?`,
     [fileId, page * NOTES_PER_PAGE],
   );
+  return notes.map(note => ({...note, place: placeOf(note, catalog.section)}));
+}
 
 // Records a file whose bytes are already at `localPath`.
 export async function addFile(tx, {localPath, ...file}) {

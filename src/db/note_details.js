@@ -1,5 +1,7 @@
 import {FACETS, NONE} from '../rules/filters';
+import {inSections} from '../rules/note_fields';
 import {STATES} from '../rules/note_states';
+import {subprojectTitles} from '../wording/project_titles';
 
 const indexes = new WeakMap();
 
@@ -19,14 +21,18 @@ function indexOf(catalog) {
 }
 
 const CARD_COLUMNS = `n.id, n.projectId, n.summary, n.comment, n.location, n.flagged,
-  n.priority, n.status, p.state, p.section, p.draft, p.reader,
-  (SELECT json_group_array(tag) FROM taggings WHERE note = p.note AND tag <> '${NONE}') AS tags`;
+  n.priority, n.status, n.completedAt, n.declined, p.state, p.section, p.draft, p.reader,
+  (SELECT json_group_array(tag) FROM taggings WHERE note = p.note AND tag <> '${NONE}') AS tags,
+  iif(n.alsoIn <> '[]', (SELECT json_group_array(section) FROM (
+    SELECT section FROM placements WHERE note = p.note
+    UNION ALL SELECT section FROM spans WHERE note = p.note)), NULL) AS sections`;
 
 // A column of the note's file, unless that is deleted.
 export const ofFile = column =>
   `(SELECT ${column} FROM files WHERE id = n.fileId AND deletedAt IS NULL)`;
 
-// Notes as cards show them. `placementsSql` selects rows of `placements`, and
+// Notes as cards show them, with their `sections` in order. `section` is the one
+// that the row places it in. `placementsSql` selects rows of `placements`, and
 // `extras` names further columns, as SQL over that `p` and its note `n`.
 export async function describeNotes(
   tx,
@@ -41,22 +47,32 @@ export async function describeNotes(
     FROM (${placementsSql}) p CROSS JOIN notes n ON n.num = p.note ORDER BY ${orderBy}`,
     params,
   );
-  const {section, draft, reader, tag} = indexOf(catalog);
-  const subprojects = new Map(
-    catalog.projects.slice(1).map(({id, title}) => [id, title]),
-  );
-  return rows.map(row => ({
-    ...row,
-    flagged: row.flagged === 1,
-    state: STATES[row.state],
-    subproject: subprojects.get(row.projectId) ?? null,
-    section: catalog.section[section.get(row.section)] ?? null,
-    draft: catalog.draft[draft.get(row.draft)] ?? null,
-    reader: catalog.reader[reader.get(row.reader)] ?? null,
-    tags: JSON.parse(row.tags)
-      .map(key => tag.get(key))
-      .sort((a, b) => a - b)
-      .map(place => catalog.tag[place])
-      .filter(Boolean),
-  }));
+  const places = indexOf(catalog);
+  const entryOf = (facet, key) =>
+    catalog[facet][places[facet].get(key)] ?? null;
+  const entriesOf = (facet, keys) =>
+    keys
+      .filter(key => places[facet].has(key))
+      .sort((a, b) => places[facet].get(a) - places[facet].get(b))
+      .map(key => entryOf(facet, key));
+  const subprojects = subprojectTitles(catalog);
+  return rows.map(row => {
+    const state = STATES[row.state];
+    const sections = entriesOf(
+      'section',
+      row.sections ? JSON.parse(row.sections) : [row.section],
+    );
+    return Object.assign(row, inSections(sections.map(({id}) => id)), {
+      state,
+      flagged: row.flagged === 1,
+      declined: row.declined === 1,
+      praise: state === 'praise',
+      subproject: subprojects.get(row.projectId) ?? null,
+      sections,
+      section: entryOf('section', row.section),
+      draft: entryOf('draft', row.draft),
+      reader: entryOf('reader', row.reader),
+      tags: entriesOf('tag', JSON.parse(row.tags)),
+    });
+  });
 }

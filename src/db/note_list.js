@@ -1,73 +1,60 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
-import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
-import {allows, hasFilters, liveFilters, NONE} from '../rules/filters';
+import {allows, hasFilters, NONE} from '../rules/filters';
 import {RANKS, STATES} from '../rules/note_states';
-import {readCatalog} from './catalog';
+import {placeOf} from '../wording/note_place';
+import {outlineOf} from '../wording/outline';
+import {subprojectTitles} from '../wording/project_titles';
+import {readCatalog, withReaderAndDraft} from './catalog';
 import {noteConditions} from './conditions';
+import {LIST} from './core/rows';
 import {readCoverage} from './coverage';
-import {feedbackOf} from './feedback';
 import {describeNotes} from './note_details';
+import {countBy, countNotes, forEachValue, resolveView} from './note_view';
 
-// A view is `{projectId, withSubprojects, filters, search, within, groupBy}`.
-// `within` has the shape of filters, and pins the list to one card, cell or row.
-async function resolveView(tx, view) {
-  const catalog = await readCatalog(tx, view);
-  const filters = liveFilters(catalog, view.filters);
-  const conditions = changes =>
-    noteConditions(
-      catalog,
-      {...filters, search: view.search, ...changes},
-      view.within ?? {},
-    );
-  return {catalog, filters, conditions};
+const numOf = entry => entry?.num ?? 0;
+
+// A draft's sections, and any other that has notes here or is filtered for.
+function sectionsToList({catalog, filters, draft}, countsOf) {
+  const noted = catalog.section.filter(({num}) => countsOf(num).all > 0);
+  const ids = [...noted.map(({id}) => id), ...filters.section];
+  return outlineOf(catalog, draft?.id, new Set(ids));
 }
-
-const NO_NOTES = Object.fromEntries(STATES.map(state => [state, 0]));
-
-// Resolves to a function from a value of `column` to its notes in each state.
-async function countBy(tx, column, {where, params}) {
-  const keys = [...new Set(['project', column, 'state'])];
-  const rows = await tx.all(
-    `SELECT ${column} AS value, state, count(*) AS notes
-    FROM ${column === 'tag' ? 'taggings' : 'placements'}
-    WHERE ${where} GROUP BY ${keys}`,
-    params,
-  );
-  const counts = new Map();
-  for (const {value, state, notes} of rows) {
-    const own = counts.get(value) ?? {...NO_NOTES};
-    own[STATES[state]] += notes;
-    counts.set(value, own);
-  }
-  return value => counts.get(value) ?? NO_NOTES;
-}
-
-const allOf = counts => sum(Object.values(counts));
 
 // Each section, draft or reader that the filters let through, with its counts.
 // They leave the status filter out, or "Open" would always read "0 done".
-async function countGroups(tx, facet, {catalog, filters, conditions}) {
-  const countsOf = await countBy(tx, facet, conditions({status: null}));
-  return [...catalog[facet], null]
-    .filter(entry => allows(filters[facet], entry?.id))
-    .map(entry => {
-      const counts = countsOf(entry?.num ?? 0);
-      return {
-        entry,
-        total: counts.open + counts.complete,
-        done: counts.complete,
-        declined: counts.declined,
-        praise: counts.praise,
-        shown: filters.status ? counts[filters.status] : allOf(counts),
-        isRead: allOf(counts) > 0,
-        feedback: [],
-      };
-    });
+// `total` is the notes to act on and `done` those completed; neither takes in
+// `declined` or `praise`. `shown` is all that pass the status filter.
+async function countGroups(tx, facet, resolved) {
+  const {catalog, filters, conditions, isChosen} = resolved;
+  const {where, params} = conditions({status: null, [facet]: []});
+  const all = [...catalog[facet], null];
+  const nums = all.filter(isChosen).map(numOf);
+  const countsOf = await countBy(tx, facet, {
+    where:
+      nums.length < all.length ? `${facet} IN (${nums}) AND ${where}` : where,
+    params,
+  });
+  const entries =
+    facet === 'section' ? [...sectionsToList(resolved, countsOf), null] : all;
+  return entries.filter(isChosen).map(entry => {
+    const counts = countsOf(numOf(entry));
+    return {
+      entry,
+      total: counts.open + counts.complete,
+      done: counts.complete,
+      declined: counts.declined,
+      praise: counts.praise,
+      shown: counts[filters.status ?? 'all'],
+      isRead: counts.all > 0,
+      feedbackNums: [],
+    };
+  });
 }
 
-// Marks the groups that have feedback but no notes, and lists a reader's feedback.
+// Marks the groups that have feedback but no notes, and gives a reader's the
+// `num` of each feedback.
 async function withFeedback(tx, facet, {catalog, filters}, groups) {
   if (facet === 'section') {
     const {isRead} = await readCoverage(tx, catalog, filters);
@@ -75,22 +62,28 @@ async function withFeedback(tx, facet, {catalog, filters}, groups) {
       group.entry && isRead(group.entry) ? {...group, isRead: true} : group,
     );
   }
+  const rows = await tx.all(
+    `SELECT readerId, draftId, json_group_array(num) AS nums FROM sessions
+    WHERE projectId IN ${LIST} AND deletedAt IS NULL GROUP BY readerId, draftId`,
+    [JSON.stringify(catalog.projects.map(({id}) => id))],
+  );
   const feedback = groupBy(
-    (await feedbackOf(tx, catalog)).filter(item =>
+    withReaderAndDraft(catalog, rows).filter(item =>
       allows(filters.draft, item.draft?.id),
     ),
-    item => item[facet]?.id ?? NONE,
+    item => numOf(item[facet]),
   );
   return groups.map(group => {
-    const own = feedback[group.entry?.id ?? NONE];
-    return own
-      ? {...group, isRead: true, feedback: facet === 'reader' ? own : []}
-      : group;
+    const own = feedback[numOf(group.entry)] ?? [];
+    return {
+      ...group,
+      isRead: group.isRead || own.length > 0,
+      feedbackNums:
+        facet === 'reader' ? own.flatMap(({nums}) => JSON.parse(nums)) : [],
+    };
   });
 }
 
-// In a group, `total` is the notes to act on and `done` those completed; neither
-// takes in `declined` or `praise`. `shown` is all that pass the status filter.
 async function readGroups(tx, view, resolved) {
   const {groupBy: facet} = view;
   const {filters} = resolved;
@@ -104,65 +97,130 @@ async function readGroups(tx, view, resolved) {
   const listsEmpty =
     [null, 'open'].includes(filters.status) &&
     !hasFilters({...filters, [facet]: [], draft: [], status: null});
-  if (!listsEmpty) {
-    return facet === 'reader'
-      ? withFeedback(tx, facet, resolved, showing)
-      : showing;
-  }
-  const hasNotes = group => group.isRead;
+  const isRead = group => group.isRead;
   if (facet === 'reader') {
-    const groups = await withFeedback(tx, facet, resolved, counted);
-    return groups.filter(group => group.isRead);
+    const listed = listsEmpty ? counted : showing;
+    return (await withFeedback(tx, facet, resolved, listed)).filter(isRead);
   }
-  const groups = counted.filter(group => group.entry || hasNotes(group));
-  return groups.every(hasNotes)
+  const groups = listsEmpty
+    ? counted.filter(group => group.entry || isRead(group))
+    : showing;
+  return groups.every(isRead)
     ? groups
     : withFeedback(tx, facet, resolved, groups);
 }
 
-// Only the groups that the range touches are read, and sorted.
-function readRange(tx, view, {catalog, conditions}, groups, start, count) {
-  const nums = [];
+// The groups that a range of notes touches, and where it starts within them.
+function groupsInRange(groups, start, count) {
+  const touched = [];
   let offset = start;
   let seen = 0;
-  for (const {entry, shown} of groups) {
-    if (seen + shown <= start) {
-      offset -= shown;
-    } else if (shown > 0 && seen < start + count) {
-      nums.push(entry?.num ?? 0);
+  for (const group of groups) {
+    if (seen < start && seen + group.shown <= start) {
+      offset -= group.shown;
+    } else if (seen <= start + count) {
+      touched.push(group);
     }
-    seen += shown;
+    seen += group.shown;
   }
-  const {where, params} = conditions();
-  const places = nums
-    .map((num, place) => `WHEN ${num} THEN ${place}`)
-    .join(' ');
-  const order = `${nums.length > 1 ? `CASE p.${view.groupBy} ${places} END,` : ''} p.state, p.rank, p.id`;
-  return describeNotes(
+  return {touched, offset};
+}
+
+async function readNotes(tx, facet, resolved, nums, count, offset) {
+  const {catalog, draft, conditions, isChosen} = resolved;
+  const {where, params} = conditions({[facet]: []});
+  const places = nums.map((num, place) => `WHEN ${num} THEN ${place}`);
+  const place =
+    nums.length > 1 ? `CASE p.${facet} ${places.join(' ')} END,` : '';
+  const orderBy = `${place} p.state, p.rank, p.id`;
+  const [rows, allParams] = forEachValue(
+    facet,
+    params,
+    table => `SELECT section, state, rank, id, note, draft, reader FROM ${table}
+    WHERE ${facet} IN (${nums}) AND ${where}`,
+  );
+  const notes = await describeNotes(
     tx,
     catalog,
-    `SELECT * FROM placements p WHERE ${view.groupBy} IN (${nums}) AND ${where}
-    ORDER BY ${order} LIMIT ${count} OFFSET ${offset}`,
-    params,
-    {orderBy: order},
+    `SELECT * FROM (${rows}) p ORDER BY ${orderBy} LIMIT ${count} OFFSET ${offset}`,
+    allParams,
+    {orderBy},
+  );
+  for (const note of notes) {
+    note.place = placeOf(note, catalog.section, draft);
+    note.isPointer =
+      facet === 'section' &&
+      note.section !== (note.sections.find(isChosen) ?? null);
+  }
+  return notes;
+}
+
+// By reader's `num`, oldest first.
+async function readFeedbackIn(tx, catalog, groups) {
+  const nums = groups.flatMap(group => group.feedbackNums);
+  if (nums.length === 0) {
+    return {};
+  }
+  const rows = await tx.all(
+    `SELECT id, projectId, readerId, draftId, receivedOn FROM sessions
+    WHERE num IN ${LIST} ORDER BY receivedOn, id`,
+    [JSON.stringify(nums)],
+  );
+  const titles = subprojectTitles(catalog);
+  return groupBy(
+    withReaderAndDraft(catalog, rows).map(item => ({
+      ...item,
+      subproject: titles.get(item.projectId),
+    })),
+    item => numOf(item.reader),
   );
 }
 
-// Every group's counts, with only the `count` notes from place `start` on.
+// The open notes on the drafts before those filtered for.
+async function readOlder(tx, {catalog, filters, conditions}) {
+  const chosen = groupBy(
+    catalog.draft.filter(({id}) => filters.draft.includes(id)),
+    'projectId',
+  );
+  const draftIds = catalog.draft
+    .filter(({projectId, number}) => number < chosen[projectId]?.[0].number)
+    .map(({id}) => id);
+  const open =
+    draftIds.length > 0 &&
+    (await countNotes(tx, conditions({draft: draftIds, status: 'open'})));
+  return open ? {open, draftIds} : null;
+}
+
+// Every group's counts, with only the `count` notes from place `start` on, and the
+// feedback of their groups. By section, a note is in the group of each of its
+// sections, and after the first it `isPointer`.
 export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
+  const {groupBy: facet} = view;
   const resolved = await resolveView(tx, view);
+  const {catalog, filters} = resolved;
   const groups = await readGroups(tx, view, resolved);
   const shown = sumBy(groups, 'shown');
   const from = Math.max(0, Math.min(start, shown - count));
-  const {filters} = resolved;
+  const {touched, offset} = groupsInRange(groups, from, count);
+  const nums = touched
+    .filter(group => group.shown)
+    .map(({entry}) => numOf(entry));
+  // Sent together, so that they wait for the database's thread only once.
+  const [notes, feedback, older] = await Promise.all([
+    readNotes(tx, facet, resolved, nums, count, offset),
+    readFeedbackIn(tx, catalog, touched),
+    view.within ? null : readOlder(tx, resolved),
+  ]);
   return {
-    groupBy: view.groupBy,
+    groupBy: facet,
     status: filters.status,
     isFiltered: hasFilters(filters) || Boolean(view.search),
     groups,
     shown,
     start: from,
-    notes: await readRange(tx, view, resolved, groups, from, count),
+    notes,
+    feedback,
+    older,
   };
 }
 
@@ -181,11 +239,12 @@ const CHOICES = {
 // What each value of one filter would show, given the other filters and the
 // search. A reader's `readAll` says that they read a whole draft that passes.
 export async function readFilterCounts(tx, {facet, ...view}) {
-  const {catalog, filters, conditions} = await resolveView(tx, view);
+  const resolved = await resolveView(tx, view);
+  const {catalog, filters, draft, conditions} = resolved;
   const {column = facet, values} = CHOICES[facet] ?? {};
   const countsOf = await countBy(tx, column, conditions({[facet]: null}));
   if (values) {
-    return values.map((id, place) => ({id, notes: allOf(countsOf(place))}));
+    return values.map((id, place) => ({id, notes: countsOf(place).all}));
   }
   const coverage =
     facet === 'reader' &&
@@ -193,39 +252,35 @@ export async function readFilterCounts(tx, {facet, ...view}) {
   const wholeReaders = new Set(
     coverage ? coverage.wholeReaders(filters.section) : [],
   );
+  const entries =
+    facet === 'section' && draft
+      ? sectionsToList(resolved, countsOf)
+      : catalog[facet];
   // "None" goes before the subprojects' lists, so that it is under no title.
-  const [owned, own] = partition(catalog[facet], 'owner');
+  const [owned, own] = partition(entries, 'owner');
   return [...own, {id: NONE, num: 0}, ...owned].map(entry => ({
     ...entry,
-    notes: allOf(countsOf(facet === 'tag' ? entry.id : entry.num)),
+    notes: countsOf(facet === 'tag' ? entry.id : entry.num).all,
     readAll: wholeReaders.has(entry.num),
   }));
-}
-
-async function countNotes(tx, where, params) {
-  const [{notes}] = await tx.all(
-    `SELECT count(*) AS notes FROM placements WHERE ${where}`,
-    params,
-  );
-  return notes;
 }
 
 // How many of one feedback's notes the view leaves out.
 export async function countHiddenNotes(tx, {sessionId, ...view}) {
   const {where, params} = (await resolveView(tx, view)).conditions();
-  return countNotes(
-    tx,
-    `note IN (SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)
+  return countNotes(tx, {
+    where: `note IN (SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)
       AND NOT (${where})`,
-    [sessionId, ...params],
-  );
+    params: [sessionId, ...params],
+  });
 }
 
 // How many notes a project's subprojects hold, or 0 if it has any of its own.
 export async function countNotesOnlyInSubprojects(tx, {projectId}) {
-  const countIn = async withSubprojects => {
-    const catalog = await readCatalog(tx, {projectId, withSubprojects});
-    return countNotes(tx, noteConditions(catalog).where);
-  };
+  const countIn = async withSubprojects =>
+    countNotes(
+      tx,
+      noteConditions(await readCatalog(tx, {projectId, withSubprojects})),
+    );
   return (await countIn(false)) > 0 ? 0 : countIn(true);
 }

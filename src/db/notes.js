@@ -6,6 +6,7 @@ import {BLANK_NOTE} from '../rules/note_fields';
 import {stateOf} from '../rules/note_states';
 import {nameKey} from '../rules/text';
 import {dayOf} from '../utils/dates';
+import {placeOf} from '../wording/note_place';
 import {readCatalog} from './catalog';
 import {LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
@@ -25,7 +26,7 @@ export async function readNote(tx, {noteId}) {
   if (!catalog?.project) {
     return null;
   }
-  const [{section, draft, reader, tags, ...note}] = await describeNotes(
+  const [{draft, reader, tags, ...note}] = await describeNotes(
     tx,
     catalog,
     'SELECT * FROM placements WHERE note = (SELECT num FROM notes WHERE id = ?)',
@@ -35,9 +36,8 @@ export async function readNote(tx, {noteId}) {
   return {
     ...note,
     sessionId: row.sessionId,
-    completedAt: row.completedAt,
     hasFeedback: (await liveRow(tx, 'sessions', row.sessionId)) !== null,
-    sectionId: section?.id ?? null,
+    place: placeOf({...note, draft}, catalog.section),
     draftId: draft?.id ?? null,
     readerId: reader?.id ?? null,
     tags: tags.map(tag => tag.name),

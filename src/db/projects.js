@@ -4,6 +4,7 @@ import {LIMITS} from '../rules/limits';
 import {STATE, STATES} from '../rules/note_states';
 import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
+import {withShownTitles} from '../wording/project_titles';
 import {PROJECT_SHOWS} from './catalog';
 import {liveRow} from './core/rows';
 import {deleteRows, saveRows, timestamp} from './core/write';
@@ -16,6 +17,7 @@ const CHILD_TABLES = [
   'notes',
   'tags',
   'noteTags',
+  'fixes',
 ];
 
 const latestIn = table =>
@@ -38,7 +40,7 @@ export async function readProjects(tx, {parentId = null} = {}) {
     GROUP BY top.id ORDER BY changedAt DESC, top.id`,
     [parentId],
   );
-  return rows.map(row => ({
+  return withShownTitles(rows).map(row => ({
     ...row,
     archived: row.archived === 1,
     notes: sumBy(STATES, state => row[state]),

@@ -24,15 +24,9 @@ export const scopeOf = ({section, draft, reader}) => ({
   reader,
 });
 
-export const countFilters = filters =>
-  [
-    filters.status,
-    filters.priority,
-    filters.flagged,
-    ...FACETS.map(facet => filters[facet][0]),
-  ].filter(Boolean).length;
-
-export const hasFilters = filters => countFilters(filters) > 0;
+export const hasFilters = filters =>
+  Boolean(filters.status || filters.priority || filters.flagged) ||
+  FACETS.some(facet => filters[facet].length > 0);
 
 // Whether one filter lets an id through. A missing id is "none".
 export const allows = (chosen, id) =>
@@ -41,14 +35,10 @@ export const allows = (chosen, id) =>
 // The id in the catalog that now stands for a chosen value, after any merges.
 // Undefined if it has been deleted.
 export function homeOf(catalog, facet, value) {
-  // Two devices can each merge one row into the other.
-  const passed = new Set();
-  for (let id = value; id && !passed.has(id); id = catalog.homes[id]) {
-    if (id === NONE || catalog[facet].some(entry => entry.id === id)) {
-      return id;
-    }
-    passed.add(id);
-  }
+  const id = Object.hasOwn(catalog.homes, value) ? catalog.homes[value] : value;
+  return id === NONE || catalog[facet].some(entry => entry.id === id)
+    ? id
+    : undefined;
 }
 
 // Filters are stored as they were chosen and read through this, so they follow
@@ -61,3 +51,7 @@ export function liveFilters(catalog, filters) {
   }
   return live;
 }
+
+// The draft's entry, if live filters ask for just one.
+export const soleDraft = (catalog, {draft: ids}) =>
+  ids.length === 1 ? catalog.draft.find(({id}) => id === ids[0]) : undefined;

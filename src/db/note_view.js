@@ -1,0 +1,105 @@
+import {
+  allows,
+  FACETS,
+  homeOf,
+  liveFilters,
+  NO_FILTERS,
+  soleDraft,
+} from '../rules/filters';
+import {STATES} from '../rules/note_states';
+import {searchWords} from '../utils/search_text';
+import {readCatalog} from './catalog';
+import {noteConditions} from './conditions';
+import {LIST} from './core/rows';
+
+// SQLite limits an expression's depth; this many words already pin a note down.
+const MOST_SEARCH_WORDS = 50;
+
+// The text is searched once for a view, however many statements the view takes.
+async function findNotes(tx, catalog, search = '') {
+  const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
+  if (words.length === 0) {
+    return null;
+  }
+  const [{found}] = await tx.all(
+    `SELECT json_group_array(num) AS found FROM notes WHERE projectId IN ${LIST}
+    ${words.map(() => 'AND instr(searchText, ?)').join(' ')}`,
+    [JSON.stringify(catalog.projects.map(({id}) => id)), ...words],
+  );
+  return found;
+}
+
+// A view is `{projectId, withSubprojects, filters, search, within, groupBy}`.
+// `within` has the shape of filters, and pins the list to one card, cell or row.
+// Sections go by the names that they have in `draft`.
+export async function resolveView(tx, view) {
+  const catalog = await readCatalog(tx, view);
+  const filters = liveFilters(catalog, view.filters);
+  const within = {...NO_FILTERS, ...view.within};
+  // A pin follows a merge, and to what has been deleted it holds nothing.
+  for (const facet of FACETS) {
+    within[facet] = within[facet].map(id => homeOf(catalog, facet, id) ?? id);
+  }
+  const found = await findNotes(tx, catalog, view.search);
+  return {
+    catalog,
+    filters,
+    // Whether an entry of what the view is grouped by passes.
+    isChosen: entry =>
+      [filters, within].every(set => allows(set[view.groupBy], entry?.id)),
+    draft: soleDraft(catalog, within) ?? soleDraft(catalog, filters),
+    conditions: changes =>
+      noteConditions(catalog, {...filters, found, ...changes}, within),
+  };
+}
+
+// Like `placements`, but of notes in their further sections.
+const FURTHER_PLACEMENTS = `(SELECT s.project, s.section,
+  p.state, p.rank, p.id, p.note, p.draft, p.reader, p.flagged
+  FROM spans s CROSS JOIN placements p ON p.note = s.note)`;
+
+const SOURCES = {
+  section: ['placements', FURTHER_PLACEMENTS],
+  tag: ['taggings'],
+};
+
+// Runs `selectFrom(table)` over rows that have a note once for each of its values
+// in `column`. Gives the statement and its parameters.
+export function forEachValue(column, params, selectFrom) {
+  const tables = SOURCES[column] ?? ['placements'];
+  return [
+    tables.map(selectFrom).join(' UNION ALL '),
+    tables.flatMap(() => params),
+  ];
+}
+
+const NO_NOTES = {open: 0, complete: 0, declined: 0, praise: 0, all: 0};
+
+// Resolves to a function from a value of `column` to its notes in each state.
+export async function countBy(tx, column, {where, params}) {
+  const keys = [...new Set(['project', column, 'state'])];
+  const rows = await tx.all(
+    ...forEachValue(
+      column,
+      params,
+      table => `SELECT ${column} AS value, state, count(*) AS notes
+      FROM ${table} WHERE ${where} GROUP BY ${keys}`,
+    ),
+  );
+  const counts = new Map();
+  for (const {value, state, notes} of rows) {
+    const own = counts.get(value) ?? {...NO_NOTES};
+    own[STATES[state]] += notes;
+    own.all += notes;
+    counts.set(value, own);
+  }
+  return value => counts.get(value) ?? NO_NOTES;
+}
+
+export async function countNotes(tx, {where, params}) {
+  const [{notes}] = await tx.all(
+    `SELECT count(*) AS notes FROM placements WHERE ${where}`,
+    params,
+  );
+  return notes;
+}
