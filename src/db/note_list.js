@@ -1,17 +1,20 @@
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
+import mapValues from 'lodash/mapValues';
 import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 import {allows, hasFilters, NONE} from '../rules/filters';
-import {RANKS, STATES} from '../rules/note_states';
+import {RANKS, STATE, STATES} from '../rules/note_states';
 import {placeOf} from '../wording/note_place';
 import {outlineOf} from '../wording/outline';
 import {subprojectTitles} from '../wording/project_titles';
 import {readCatalog, withReaderAndDraft} from './catalog';
 import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
-import {readCoverage} from './coverage';
+import {latestFixes, readFixes} from './fixes';
 import {describeNotes} from './note_details';
 import {countBy, countNotes, forEachValue, resolveView} from './note_view';
+import {readReadings, whoRead} from './readings';
 
 const numOf = entry => entry?.num ?? 0;
 
@@ -57,9 +60,9 @@ async function countGroups(tx, facet, resolved) {
 // `num` of each feedback.
 async function withFeedback(tx, facet, {catalog, filters}, groups) {
   if (facet === 'section') {
-    const {isRead} = await readCoverage(tx, catalog, filters);
+    const read = whoRead(catalog, await readReadings(tx, catalog, filters));
     return groups.map(group =>
-      group.entry && isRead(group.entry) ? {...group, isRead: true} : group,
+      group.isRead ? group : {...group, isRead: read.countOf(group.entry) > 0},
     );
   }
   const rows = await tx.all(
@@ -176,6 +179,35 @@ async function readFeedbackIn(tx, catalog, groups) {
   );
 }
 
+// By section's `num`, the fixes of the tags that have open notes there.
+async function readFixesIn(tx, {catalog, conditions}, nums) {
+  const fixes = await readFixes(tx, catalog);
+  const tags = catalog.tag.filter(({id}) => fixes.get(id).length > 0);
+  if (tags.length === 0) {
+    return {};
+  }
+  const {where, params} = conditions({section: []});
+  const rows = await tx.all(
+    ...forEachValue(
+      'section',
+      [...params, JSON.stringify(tags.map(({id}) => id))],
+      table => `SELECT DISTINCT project, section, tag FROM (
+        SELECT project, section, note FROM ${table}
+        WHERE section IN (${nums}) AND state = ${STATE.open} AND ${where}) p
+      CROSS JOIN (SELECT note, tag FROM taggings) USING (note) WHERE +tag IN ${LIST}`,
+    ),
+  );
+  const projects = keyBy(catalog.projects, 'id');
+  return mapValues(groupBy(rows, 'section'), own => {
+    const raised = new Set(own.map(row => `${row.project} ${row.tag}`));
+    return tags.flatMap(tag =>
+      latestFixes(fixes.get(tag.id))
+        .filter(fix => raised.has(`${projects[fix.projectId].num} ${tag.id}`))
+        .map(({earlier, text}) => ({tag, earlier, text})),
+    );
+  });
+}
+
 // The open notes on the drafts before those filtered for.
 async function readOlder(tx, {catalog, filters, conditions}) {
   const chosen = groupBy(
@@ -206,9 +238,14 @@ export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
     .filter(group => group.shown)
     .map(({entry}) => numOf(entry));
   // Sent together, so that they wait for the database's thread only once.
-  const [notes, feedback, older] = await Promise.all([
+  const showsFixes =
+    view.withFixes &&
+    facet === 'section' &&
+    [null, 'open'].includes(filters.status);
+  const [notes, feedback, fixes, older] = await Promise.all([
     readNotes(tx, facet, resolved, nums, count, offset),
     readFeedbackIn(tx, catalog, touched),
+    showsFixes ? readFixesIn(tx, resolved, nums) : {},
     view.within ? null : readOlder(tx, resolved),
   ]);
   return {
@@ -220,6 +257,7 @@ export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
     start: from,
     notes,
     feedback,
+    fixes,
     older,
   };
 }
@@ -237,7 +275,7 @@ const CHOICES = {
 };
 
 // What each value of one filter would show, given the other filters and the
-// search. A reader's `readAll` says that they read a whole draft that passes.
+// search. A reader `hasRead` something that passes, perhaps as they `readAll`.
 export async function readFilterCounts(tx, {facet, ...view}) {
   const resolved = await resolveView(tx, view);
   const {catalog, filters, draft, conditions} = resolved;
@@ -246,12 +284,14 @@ export async function readFilterCounts(tx, {facet, ...view}) {
   if (values) {
     return values.map((id, place) => ({id, notes: countsOf(place).all}));
   }
-  const coverage =
-    facet === 'reader' &&
-    (await readCoverage(tx, catalog, {...filters, reader: []}));
-  const wholeReaders = new Set(
-    coverage ? coverage.wholeReaders(filters.section) : [],
-  );
+  const readings =
+    facet === 'reader'
+      ? await readReadings(tx, catalog, {...filters, reader: []})
+      : [];
+  const [readers, wholeReaders] = [
+    readings,
+    readings.filter(reading => reading.readAll),
+  ].map(some => whoRead(catalog, some).readersOf(filters.section));
   const entries =
     facet === 'section' && draft
       ? sectionsToList(resolved, countsOf)
@@ -261,6 +301,7 @@ export async function readFilterCounts(tx, {facet, ...view}) {
   return [...own, {id: NONE, num: 0}, ...owned].map(entry => ({
     ...entry,
     notes: countsOf(facet === 'tag' ? entry.id : entry.num).all,
+    hasRead: readers.has(entry.num),
     readAll: wholeReaders.has(entry.num),
   }));
 }

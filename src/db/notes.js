@@ -26,7 +26,7 @@ export async function readNote(tx, {noteId}) {
   if (!catalog?.project) {
     return null;
   }
-  const [{draft, reader, tags, ...note}] = await describeNotes(
+  const [note] = await describeNotes(
     tx,
     catalog,
     'SELECT * FROM placements WHERE note = (SELECT num FROM notes WHERE id = ?)',
@@ -37,10 +37,10 @@ export async function readNote(tx, {noteId}) {
     ...note,
     sessionId: row.sessionId,
     hasFeedback: (await liveRow(tx, 'sessions', row.sessionId)) !== null,
-    place: placeOf({...note, draft}, catalog.section),
-    draftId: draft?.id ?? null,
-    readerId: reader?.id ?? null,
-    tags: tags.map(tag => tag.name),
+    place: placeOf(note, catalog.section),
+    draftId: note.draft?.id ?? null,
+    readerId: note.reader?.id ?? null,
+    tags: note.tags.map(tag => tag.name),
   };
 }
 

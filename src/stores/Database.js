@@ -10,7 +10,11 @@ function afterCommit({byUser, touched}) {
     if (byUser) {
       Notices.clear();
     }
-    queryClient.invalidateQueries({queryKey: ['db']});
+    queryClient.invalidateQueries({
+      queryKey: ['db'],
+      predicate: ({meta}) =>
+        meta?.tables?.some(table => touched.has(table)) ?? true,
+    });
   }
 }
 

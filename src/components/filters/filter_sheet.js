@@ -5,14 +5,23 @@ import {FACETS, liveFilters} from '../../rules/filters';
 import {useCatalog} from '../../stores/use_cases/catalog';
 import {useFilterCounts} from '../../stores/use_cases/notes';
 import {entryName} from '../../wording/entry_name';
+import {draftMark} from '../../wording/outline';
 import Field from '../common/field';
 import OptionList, {LONG_LIST, matchingOptions} from '../sheets/option_list';
 import Sheet from '../sheets/sheet';
 
+function detailOf(facet, entry) {
+  if (facet === 'section') {
+    return draftMark(entry);
+  }
+  if (entry.hasRead) {
+    return t(entry.readAll ? 'filters.readAll' : 'filters.readPart');
+  }
+  return entry.isCurrent && t('picker.current');
+}
+
 function optionOf(facet, {owner, ...entry}) {
-  const {id, name, color, notes, isCurrent, readAll} = entry;
-  const detail =
-    (isCurrent && 'picker.current') || (readAll && 'filters.readAll');
+  const {id, name, color, notes} = entry;
   return {
     id,
     color,
@@ -20,7 +29,7 @@ function optionOf(facet, {owner, ...entry}) {
       ? entryName(facet, entry)
       : t(FACETS.includes(facet) ? `none.${facet}` : `${facet}.${id}`),
     value: t('count.notes', {count: notes}),
-    detail: detail ? t(detail) : undefined,
+    detail: detailOf(facet, entry) || undefined,
     group: owner,
   };
 }
@@ -29,7 +38,7 @@ function optionOf(facet, {owner, ...entry}) {
 function offeredReaders(readers, catalog, filters) {
   const chosen = liveFilters(catalog, filters).reader;
   return readers.filter(
-    ({id, notes, readAll}) => notes > 0 || readAll || chosen.includes(id),
+    ({id, notes, hasRead}) => notes > 0 || hasRead || chosen.includes(id),
   );
 }
 

@@ -3,14 +3,16 @@ import {observer} from 'mobx-react';
 import {memo, useEffect, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {FACETS, liveFilters, NO_FILTERS} from '../../rules/filters';
+import {FACETS, liveFilters, NO_FILTERS, soleDraft} from '../../rules/filters';
+import {rootNavigator} from '../../stores/root_navigator';
 import {useCatalog} from '../../stores/use_cases/catalog';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
+import {entryName} from '../../wording/entry_name';
+import {sectionIn} from '../../wording/outline';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Pill from '../common/pill';
-import {nameIn} from '../sheets/pickers';
 import {presentSheet} from '../sheets/prompts';
 
 const FILTERED_TABS = ['Notes', 'Agreement'];
@@ -18,7 +20,10 @@ const FILTERED_TABS = ['Notes', 'Agreement'];
 function namesChosen(catalog, filters, facet) {
   const chosen = filters[facet];
   if (FACETS.includes(facet)) {
-    return chosen.map(id => nameIn(catalog, facet, id));
+    const draft = soleDraft(catalog, filters);
+    return chosen
+      .map(id => catalog[facet].find(entry => entry.id === id))
+      .map(entry => entryName(facet, entry && sectionIn(entry, draft)));
   }
   return chosen ? [t(`${facet}.${chosen}`)] : [];
 }
@@ -48,7 +53,7 @@ function pillOf(catalog, filters, facet) {
   };
 }
 
-const FilterPill = memo(function FacetPill({view, tabRef, facet, ...pill}) {
+const FilterPill = memo(function FacetPill({view, facet, ...pill}) {
   // Only Notes has a search for the sheet to count with.
   const press = () =>
     facet === 'flagged'
@@ -56,12 +61,13 @@ const FilterPill = memo(function FacetPill({view, tabRef, facet, ...pill}) {
       : presentSheet('filter', {
           view,
           facet,
-          search: tabRef.current === 'Notes' ? view.search : '',
+          search:
+            rootNavigator.getCurrentRoute().name === 'Notes' ? view.search : '',
         });
   return <Pill {...pill} onPress={press} />;
 });
 
-const Pills = observer(function FilterPills({view, tabRef}) {
+const Pills = observer(function FilterPills({view}) {
   const styles = useStyles();
   const scrollRef = useRef();
   const catalog = useCatalog(view.scope);
@@ -90,9 +96,7 @@ const Pills = observer(function FilterPills({view, tabRef}) {
       onPress={() => view.update({with_subprojects: !view.with_subprojects})}
     />
   );
-  const draw = pill => (
-    <FilterPill key={pill.facet} view={view} tabRef={tabRef} {...pill} />
-  );
+  const draw = pill => <FilterPill key={pill.facet} view={view} {...pill} />;
 
   return (
     <View style={styles.row}>
@@ -128,13 +132,9 @@ const Pills = observer(function FilterPills({view, tabRef}) {
 // One strip serves a project's tabs, and a change of `tab` draws no pill again.
 export default function FilterStrip({view, tab}) {
   const styles = useStyles();
-  const tabRef = useRef();
-  useEffect(() => {
-    tabRef.current = tab;
-  });
   return (
     <View style={FILTERED_TABS.includes(tab) ? styles.strip : styles.hidden}>
-      <Pills view={view} tabRef={tabRef} />
+      <Pills view={view} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import {t} from '../../locales/i18n';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
 
-export default function NoMatch({view}) {
+export default function NoMatch({view, children}) {
   return (
     <EmptyState
       icon="search"
@@ -13,6 +13,7 @@ export default function NoMatch({view}) {
         title={t('filters.noMatchAction')}
         onPress={view.clearFilters}
       />
+      {children}
     </EmptyState>
   );
 }

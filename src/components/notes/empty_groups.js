@@ -3,6 +3,7 @@ import {t} from '../../locales/i18n';
 import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import {entryName} from '../../wording/entry_name';
+import {draftMark} from '../../wording/outline';
 import AppText from '../common/app_text';
 
 // One thin row for a group with no notes, or for a run of such sections. It is
@@ -12,28 +13,28 @@ export default function EmptyGroups({groups, groupBy}) {
   const [{entry, isRead}] = groups;
   const first = entryName(groupBy, entry);
   const last = groups.length > 1 && entryName(groupBy, groups.at(-1).entry);
+  const name = last ? t('notes.run', {first, last}) : first;
   return (
-    <View style={styles.spacing}>
-      <View style={[styles.row, isRead ? styles.read : styles.unread]}>
-        <AppText
-          role="heading"
-          aria-level={2}
-          type="detail"
-          tone={isRead ? 'text' : 'muted'}
-          style={styles.text}>
-          {last ? t('notes.run', {first, last}) : first}
-        </AppText>
-        <AppText type="detail" tone="muted" style={styles.text}>
-          {t(isRead ? 'notes.noComments' : 'notes.noFeedback')}
-        </AppText>
-      </View>
+    <View style={[styles.row, isRead ? styles.read : styles.unread]}>
+      <AppText
+        role="heading"
+        aria-level={2}
+        type="detail"
+        tone={isRead ? 'text' : 'muted'}
+        style={styles.text}>
+        {[name, entry && draftMark(entry)].filter(Boolean).join(', ')}
+      </AppText>
+      <AppText type="detail" tone="muted" style={styles.text}>
+        {t(isRead ? 'notes.noComments' : 'notes.noFeedback')}
+      </AppText>
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  spacing: {paddingTop: 6, paddingBottom: 2},
   row: {
+    marginTop: 6,
+    marginBottom: 2,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {percentOf} from '../../rules/percent';
+import {fixTitle} from '../../wording/agreement_text';
 import {entryName} from '../../wording/entry_name';
+import {draftMark} from '../../wording/outline';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Meter from '../common/meter';
@@ -21,14 +23,17 @@ function progressText({total, done, declined, praise}) {
     .join(' · ');
 }
 
-// The heading of a section, draft or reader in the list, with how far along it is.
-export default function GroupProgress({group, groupBy}) {
+// The heading of a section, draft or reader in the list, with how far along it is
+// and the writer's `fixes` for it.
+export default function GroupProgress({group, fixes, groupBy}) {
   const {entry, total, done} = group;
+  const mark = entry && draftMark(entry);
   const isAllDone = total > 0 && done === total;
   return (
     <View style={styles.heading}>
       <AppText role="heading" aria-level={2} type="title" style={styles.text}>
         {entryName(groupBy, entry)}
+        {mark && <AppText type="detail" tone="muted">{`, ${mark}`}</AppText>}
       </AppText>
       <View style={styles.progress}>
         {isAllDone && <Icon name="check" tone="success" size={16} />}
@@ -42,6 +47,18 @@ export default function GroupProgress({group, groupBy}) {
           <Meter percent={percentOf(done, total)} style={styles.meter} />
         )}
       </View>
+      {fixes?.map(fix => (
+        <AppText
+          key={fix.tag.id}
+          type="detail"
+          numberOfLines={3}
+          style={styles.fix}>
+          <AppText type="label" tone="accentText">
+            {t('notes.fix', {tag: fix.tag.name, title: fixTitle(fix)})}
+          </AppText>
+          {fix.text}
+        </AppText>
+      ))}
     </View>
   );
 }
@@ -63,5 +80,6 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
   },
+  fix: {width: '100%', paddingTop: 4},
   meter: {width: 44, height: 6},
 });

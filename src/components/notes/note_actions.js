@@ -1,3 +1,4 @@
+import {sectionIdsOf} from '../../rules/note_fields';
 import {
   removeNotes,
   setFlag,
@@ -8,7 +9,7 @@ import {menuAction} from '../cells/menu_action';
 import {
   askPriority,
   askReader,
-  askSection,
+  askSections,
   askTag,
   askUntag,
 } from './note_prompts';
@@ -54,7 +55,7 @@ export function actionsForNote(note, selection) {
     ),
     menuAction('notes.addTag', 'tag', () => askTag(ids, note)),
     menuAction('notes.moveTo', 'section', () =>
-      askSection(ids, note.section?.id ?? null),
+      askSections(ids, sectionIdsOf(note)),
     ),
     menuAction('notes.select', 'select', () => selection.start(ids)),
     remove(ids),
@@ -64,7 +65,7 @@ export function actionsForNote(note, selection) {
 // The most used come first; a bar shows those, and a menu the rest.
 export const actionsForNotes = (ids, scope) => [
   menuAction('notes.tag', 'tag', () => askTag(ids, scope)),
-  menuAction('notes.move', 'section', () => askSection(ids)),
+  menuAction('notes.move', 'section', () => askSections(ids)),
   menuAction('priority.title', 'priority', () => askPriority(ids)),
   praise(ids),
   menuAction('notes.complete', 'complete', () => setStatus(ids, 'complete')),

@@ -14,6 +14,9 @@ import NoteMark, {PlainMark} from './note_mark';
 import NoteSummary, {spokenNote} from './note_summary';
 import QuickTags from './quick_tags';
 
+// So few words can't be tagged without the question or passage in their comment.
+const SHORT = 80;
+
 // With `offersTags`, the card is for tagging its note in one tap.
 const NoteCard = observer(function Card({
   note,
@@ -24,8 +27,10 @@ const NoteCard = observer(function Card({
   const styles = useStyles();
   const navigation = useNavigation();
   const {id, summary, projectId} = note;
-  const label = spokenNote(note, groupBy);
-  const face = <NoteSummary note={note} groupBy={groupBy} />;
+  const context =
+    (offersTags && summary.length <= SHORT && note.comment) || null;
+  const label = spokenNote(note, groupBy, context);
+  const face = <NoteSummary note={note} groupBy={groupBy} context={context} />;
 
   if (selection.is_active) {
     const isSelected = selection.ids.has(id);

@@ -1,7 +1,8 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {useNoteList} from '../../stores/use_cases/notes';
+import {TOUCH_TARGET} from '../../theme/metrics';
 import AppText from '../common/app_text';
 import List from '../common/list';
 import FeedbackRow from '../feedback/feedback_row';
@@ -9,24 +10,32 @@ import EmptyGroups from './empty_groups';
 import GroupProgress from './group_progress';
 import {rowsOf} from './list_rows';
 import NoteCard, {NotePlaceholder} from './note_card';
+import NotePointer from './note_pointer';
 
 // Only a window of notes is ever loaded. It moves in steps as the list scrolls.
 const STEP = 20;
 const WINDOW = 4 * STEP;
 const AT_ONCE = {minimumViewTime: 0};
 
-const isPlaceholder = row => typeof row === 'number';
 const typeOf = row => row.type ?? 'note';
 const keyOf = row => row.id ?? String(row);
 
 const RENDER = {
-  group: ({group}, groupBy) => (
-    <GroupProgress group={group} groupBy={groupBy} />
+  note: ({note}, props) =>
+    note ? <NoteCard note={note} {...props} /> : <NotePlaceholder />,
+  pointer: ({note}) => <NotePointer note={note} />,
+  group: ({group, fixes}, {groupBy}) => (
+    <GroupProgress group={group} fixes={fixes} groupBy={groupBy} />
   ),
-  empty: ({groups}, groupBy) => (
+  empty: ({groups}, {groupBy}) => (
     <EmptyGroups groups={groups} groupBy={groupBy} />
   ),
-  feedback: ({feedback}) => <FeedbackRow feedback={feedback} />,
+  feedback: ({feedback}) =>
+    feedback ? (
+      <FeedbackRow feedback={feedback} />
+    ) : (
+      <View style={styles.unread} />
+    ),
   keep: () => (
     <AppText
       role="heading"
@@ -52,6 +61,7 @@ export default function NoteList({
   offersTags,
   renderEmpty,
   header,
+  renderFooter,
   groupToShow,
   onShown,
 }) {
@@ -93,37 +103,19 @@ export default function NoteList({
   }, [groupToShow, onShown, rows]);
 
   const renderRow = useCallback(
-    ({item: row}) => {
-      if (row.type) {
-        return RENDER[row.type](row, groupBy);
-      }
-      return isPlaceholder(row) ? (
-        <NotePlaceholder />
-      ) : (
-        <NoteCard
-          note={row}
-          groupBy={groupBy}
-          selection={selection}
-          offersTags={offersTags}
-        />
-      );
-    },
+    ({item: row}) => RENDER[typeOf(row)](row, {groupBy, selection, offersTags}),
     [groupBy, selection, offersTags],
   );
 
   const follow = useCallback(
-    ({viewableItems}) => {
-      const row = viewableItems
-        .map(({index}) => rows[index])
-        .find(item => item && !item.type);
-      if (row) {
-        const number = isPlaceholder(row)
-          ? row
-          : list.start + list.notes.indexOf(row) + 1;
-        setStart(Math.max(0, (Math.floor(number / STEP) - 1) * STEP));
+    ({viewableItems: [first]}) => {
+      const row = rows[first?.index];
+      if (row !== undefined) {
+        const step = Math.floor((row.number ?? row) / STEP);
+        setStart(Math.max(0, step - 1) * STEP);
       }
     },
-    [list, rows],
+    [rows],
   );
 
   if (!list) {
@@ -143,8 +135,12 @@ export default function NoteList({
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={follow}
       ListHeaderComponent={header}
+      ListFooterComponent={renderFooter?.(list)}
     />
   );
 }
 
-const styles = StyleSheet.create({keep: {paddingBottom: 6}});
+const styles = StyleSheet.create({
+  keep: {paddingBottom: 6},
+  unread: {height: TOUCH_TARGET},
+});

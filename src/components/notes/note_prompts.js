@@ -1,12 +1,13 @@
-import uniq from 'lodash/uniq';
+import uniqBy from 'lodash/uniqBy';
 import {newNamesOf, tagNamesIn, typedTagsProblem} from '../../intake/tag_names';
 import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
+import {loadCatalog} from '../../stores/use_cases/catalog';
 import {
   addTags,
   loadOriginsOfNotes,
   loadTagsOfNotes,
-  moveToSection,
+  moveToSections,
   reassign,
   removeTag,
   saveNote,
@@ -14,7 +15,11 @@ import {
 } from '../../stores/use_cases/notes';
 import {loadTags} from '../../stores/use_cases/tags';
 import {closeMatches} from '../../utils/close_names';
-import {pickAndSave, pickPriority} from '../sheets/pickers';
+import {
+  pickAndSave,
+  pickPriority,
+  pickSectionsAndSave,
+} from '../sheets/pickers';
 import {ask, choose} from '../sheets/prompts';
 import {tagOption} from '../tags/tag_actions';
 
@@ -66,15 +71,19 @@ export const askReader = (ids, {projectId}) =>
     reassign(ids, 'readerId', id),
   );
 
-export async function askSection(ids, chosen) {
+// Notes of one draft go by that draft's outline, and a mix by today's.
+export async function askSections(ids, chosenIds) {
   const origins = await loadOriginsOfNotes(ids);
-  const [projectId, ...others] = uniq(origins.map(origin => origin.projectId));
-  if (others.length > 0) {
+  if (uniqBy(origins, 'projectId').length > 1) {
     return Notices.showFailure(t('notes.mixedProjects'));
   }
+  const [{projectId, draftId} = {}, ...others] = origins;
   return (
     projectId &&
-    pickAndSave('section', projectId, chosen, id => moveToSection(ids, id))
+    pickSectionsAndSave(
+      {projectId, draftId: others.length > 0 ? null : draftId, chosenIds},
+      sectionIds => moveToSections(ids, sectionIds),
+    )
   );
 }
 
@@ -100,8 +109,9 @@ function askAboutNewTags(names, added, tags) {
   });
 }
 
-// Saves Note detail's text, with the tags left typed. `tags` are the project's.
-export async function askAndSaveNote(form, tags) {
+// Saves Note detail's text, with the tags left typed.
+export async function askAndSaveNote(form, projectId) {
+  const {tag: tags} = await loadCatalog({projectId});
   const typed = form.textOf('tag');
   const fault = form.first_fault ?? (typedTagsProblem(typed, tags) && 'tag');
   if (fault) {

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
+import {sectionIdsOf} from '../../rules/note_fields';
 import {
   linkFile,
-  moveToSection,
   reassign,
   setFlag,
   setPraise,
@@ -10,29 +10,31 @@ import {
   setStatus,
 } from '../../stores/use_cases/notes';
 import {formatMoment} from '../../utils/dates';
+import {entryName} from '../../wording/entry_name';
+import {draftMark} from '../../wording/outline';
 import LinkRow from '../cells/link_row';
 import SwitchRow from '../cells/switch_row';
 import AppText from '../common/app_text';
 import Segments from '../common/segments';
 import FileLinkRow from '../files/file_link_row';
-import {nameIn, pickAndSave, priorityOptions} from '../sheets/pickers';
-
-const PLACES = ['section', 'draft', 'reader'];
+import {pickAndSave, priorityOptions} from '../sheets/pickers';
+import {askSections} from './note_prompts';
 
 // The two ways to close a note. Turning one on turns the other off.
 const CLOSED = {complete: 'note.completedOn', declined: 'note.declinedOn'};
 
 // All of a note that is set by a tap, and so is saved by that tap.
-export default function NoteProperties({note, catalog}) {
+export default function NoteProperties({note}) {
   const ids = [note.id];
   const isPraise = note.state === 'praise';
 
-  function move(facet) {
-    const field = `${facet}Id`;
-    return pickAndSave(facet, note.projectId, note[field], id =>
-      facet === 'section' ? moveToSection(ids, id) : reassign(ids, field, id),
+  const {sections, place} = note;
+  const marks = [place.former, ...new Set(sections.map(draftMark))];
+
+  const move = facet =>
+    pickAndSave(facet, note.projectId, note[`${facet}Id`], id =>
+      reassign(ids, `${facet}Id`, id),
     );
-  }
 
   return (
     <View>
@@ -76,12 +78,19 @@ export default function NoteProperties({note, catalog}) {
             }
           />
         ))}
-      {PLACES.map(facet => (
+      <LinkRow
+        icon="section"
+        title={t('facet.section')}
+        value={place.name}
+        detail={marks.filter(Boolean).join(' · ') || undefined}
+        onPress={() => askSections(ids, sectionIdsOf(note))}
+      />
+      {['draft', 'reader'].map(facet => (
         <LinkRow
           key={facet}
           icon={facet}
           title={t(`facet.${facet}`)}
-          value={nameIn(catalog, facet, note[`${facet}Id`])}
+          value={entryName(facet, note[facet])}
           onPress={() => move(facet)}
         />
       ))}

@@ -10,7 +10,8 @@ const originOf = (note, groupBy) =>
   [
     note.subproject,
     groupBy !== 'reader' && entryName('reader', note.reader),
-    groupBy !== 'section' && note.section && ownName(note.section),
+    note.sections.length > (groupBy === 'section' ? 1 : 0) && note.place.name,
+    note.place.former,
     groupBy !== 'draft' && note.draft && ownName(note.draft),
     note.location,
   ].filter(Boolean);
@@ -23,9 +24,10 @@ const decisionOf = ({state}) =>
   ['declined', 'praise'].includes(state) && t(`status.${state}`);
 
 // In the order shown, so that voice control can go by what is on the card.
-export const spokenNote = (note, groupBy) =>
+export const spokenNote = (note, groupBy, context) =>
   [
     note.summary,
+    context,
     ...originOf(note, groupBy),
     ...note.tags.map(tag => tag.name),
     decisionOf(note),
@@ -36,8 +38,8 @@ export const spokenNote = (note, groupBy) =>
     .filter(Boolean)
     .join(', ');
 
-// The face of a note's card.
-export default function NoteSummary({note, groupBy}) {
+// The face of a note's card. `context` is what the summary answers or marks.
+export default function NoteSummary({note, groupBy, context}) {
   const isDone = note.state === 'complete';
   const isClosed = isDone || note.state === 'declined';
   // In a grouped list, its heart and its heading say that a note is praise.
@@ -49,6 +51,11 @@ export default function NoteSummary({note, groupBy}) {
       <AppText tone={isClosed ? 'muted' : 'text'} style={isDone && styles.done}>
         {note.summary}
       </AppText>
+      {context && (
+        <AppText type="detail" tone="muted" numberOfLines={3}>
+          {context}
+        </AppText>
+      )}
       <View style={styles.details}>
         {origin !== '' && (
           <AppText type="detail" tone="muted" style={styles.origin}>

@@ -3,7 +3,6 @@ import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
-import ColorDot from './color_dot';
 
 // Filled when the note has the tag, and an outline with a plus when it is on offer.
 export default function TagChip({name, color, isOffered, isLarge}) {
@@ -15,15 +14,15 @@ export default function TagChip({name, color, isOffered, isLarge}) {
         isOffered && styles.offered,
         isLarge && styles.large,
       ]}>
-      <View style={styles.mark}>
-        {isOffered ? (
-          <Icon name="add" tone="muted" size={13} />
-        ) : color ? (
-          <ColorDot color={color} size={8} />
-        ) : (
-          <Icon name="check" tone="onChip" size={12} />
-        )}
-      </View>
+      {color && !isOffered ? (
+        <View style={[styles.dot, {backgroundColor: color}]} />
+      ) : (
+        <Icon
+          name={isOffered ? 'add' : 'check'}
+          tone={isOffered ? 'muted' : 'onChip'}
+          size={12}
+        />
+      )}
       <AppText
         type={isLarge ? 'label' : 'small'}
         tone={isOffered ? 'muted' : 'onChip'}
@@ -38,9 +37,10 @@ const useStyles = themedStyles(colors => ({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
+    gap: 3,
     maxWidth: '100%',
-    paddingHorizontal: 7,
+    paddingLeft: 5,
+    paddingRight: 7,
     paddingVertical: 2,
     borderRadius: CHIP_RADIUS,
     borderWidth: 1,
@@ -52,8 +52,8 @@ const useStyles = themedStyles(colors => ({
     borderStyle: 'dashed',
     backgroundColor: 'transparent',
   },
-  large: {paddingHorizontal: 9, paddingVertical: 5},
-  // One width, so that a tap moves no chip.
-  mark: {width: 8, alignItems: 'center'},
+  large: {paddingLeft: 7, paddingRight: 9, paddingVertical: 5},
+  // As wide as an icon, so that a tap moves no chip.
+  dot: {width: 8, height: 8, margin: 2, borderRadius: 4},
   name: {flexShrink: 1},
 }));

@@ -15,7 +15,6 @@ import NoteProperties from '../../components/notes/note_properties';
 import NoteTags from '../../components/notes/note_tags';
 import {t} from '../../locales/i18n';
 import {NOTE_FIELDS} from '../../rules/note_fields';
-import {useCatalog} from '../../stores/use_cases/catalog';
 import {
   removeOpenNote,
   useNote,
@@ -26,7 +25,6 @@ import {
 export default observer(function NoteDetail({navigation, route}) {
   const {projectId, noteId} = route.params;
   const note = useNote(noteId);
-  const catalog = useCatalog({projectId});
   const form = useNoteForm(noteId);
   const typing = field => ({
     label: t(NOTE_FIELDS[field].label),

@@ -7,6 +7,7 @@ import NoMatch from '../../components/filters/no_match';
 import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import NoteList from '../../components/notes/note_list';
 import NotesToolbar from '../../components/notes/notes_toolbar';
+import OlderNotes from '../../components/notes/older_notes';
 import SelectionBar from '../../components/notes/selection_bar';
 import {t} from '../../locales/i18n';
 import {TickedNotes} from '../../stores/models/TickedNotes';
@@ -17,12 +18,16 @@ export default observer(function Notes({view}) {
     ...view.filtered,
     search: view.search.trim(),
     groupBy: view.group_by,
+    withFixes: true,
   };
 
-  const renderEmpty = ({isFiltered}) => (
+  const renderOlder = ({older}) =>
+    older && <OlderNotes view={view} older={older} />;
+
+  const renderEmpty = list => (
     <NotesInSubprojects view={view}>
-      {isFiltered ? (
-        <NoMatch view={view} />
+      {list.isFiltered ? (
+        <NoMatch view={view}>{renderOlder(list)}</NoMatch>
       ) : (
         <EmptyState
           icon="notes"
@@ -45,6 +50,7 @@ export default observer(function Notes({view}) {
           query={query}
           selection={selection}
           renderEmpty={renderEmpty}
+          renderFooter={renderOlder}
           groupToShow={view.group_to_show}
           onShown={() => view.update({group_to_show: null})}
         />

@@ -6,7 +6,8 @@ import Notices from '../Notices';
 import {reportUnexpected} from '../unexpected_errors';
 import {useRead} from '../use_read';
 
-export const useExportable = () => useRead(readExportable);
+export const useExportable = () =>
+  useRead(readExportable, {}, {tables: ['projects']});
 
 // Hands a project's CSV to the share sheet, or says why it could not.
 export async function exportCsv({id: projectId, name}) {

@@ -17,7 +17,7 @@ import {
   updateNotes,
 } from '../../db/notes';
 import {t} from '../../locales/i18n';
-import {TYPED_NOTE_FIELDS} from '../../rules/note_fields';
+import {inSections, TYPED_NOTE_FIELDS} from '../../rules/note_fields';
 import {change, readOnce} from '../changes';
 import {textForm} from '../models/TextForm';
 import {useForm} from '../use_form';
@@ -63,8 +63,8 @@ export const setFlag = (ids, flagged) =>
 export const setPriority = (ids, priority) =>
   update('priority', ids, {priority});
 
-export const moveToSection = (ids, sectionId) =>
-  update('move', ids, {sectionId});
+export const moveToSections = (ids, sectionIds) =>
+  update('move', ids, inSections(sectionIds));
 
 export const linkFile = (ids, fileId) => update('file', ids, {fileId});
 
