@@ -1,6 +1,8 @@
 import {CSV_HEAD, csvLines} from '../wording/csv_notes';
 import {byName} from '../utils/search_text';
+import {withShownTitles} from '../wording/project_titles';
 import {readCatalog} from './catalog';
+import {readFixes} from './fixes';
 import {describeNotes, ofFile} from './note_details';
 
 const NOTES_PER_PART = 200;
@@ -16,7 +18,6 @@ const EXTRAS = {
   stateCode: 'p.state',
   rank: 'p.rank',
   sessionId: 'n.sessionId',
-  completedAt: 'n.completedAt',
   updatedAt: 'n.updatedAt',
   fileName: ofFile('name'),
   receivedOn:
@@ -26,27 +27,39 @@ const EXTRAS = {
 // Top-level projects by name, archived ones too.
 export const readExportable = async tx =>
   byName(
-    await tx.all(
-      'SELECT id, title AS name FROM projects WHERE parentId IS NULL AND deletedAt IS NULL',
+    withShownTitles(
+      await tx.all(
+        'SELECT id, title FROM projects WHERE parentId IS NULL AND deletedAt IS NULL',
+      ),
     ),
   );
 
-async function readPart(tx, catalog, sectionNum, {stateCode, rank, id}) {
-  const {num, title: projectTitle} = catalog.project;
-  const params = [num, sectionNum, stateCode, rank, id];
-  const notes = await describeNotes(tx, catalog, PLACEMENTS, params, {
-    orderBy: ORDER,
-    extras: EXTRAS,
-  });
-  return notes.map(note => Object.assign(note, {projectTitle}));
-}
-
-async function writeSection(tx, catalog, section, write) {
-  let last = BEFORE_FIRST;
-  while (last) {
-    const notes = await readPart(tx, catalog, section?.num ?? 0, last);
-    await write(csvLines(notes));
-    last = notes[NOTES_PER_PART - 1];
+async function writeProject(tx, {id: projectId, name: projectTitle}, write) {
+  const catalog = await readCatalog(tx, {projectId});
+  const fixes = await readFixes(tx, catalog);
+  const rowOf = note =>
+    Object.assign(note, {
+      projectTitle,
+      fixes: note.tags.flatMap(tag =>
+        fixes.get(tag.id).map(fix => ({...fix, tag: tag.name})),
+      ),
+    });
+  for (const section of [...catalog.section, null]) {
+    let last = BEFORE_FIRST;
+    while (last) {
+      const {stateCode, rank, id} = last;
+      const notes = await describeNotes(
+        tx,
+        catalog,
+        PLACEMENTS,
+        [catalog.project.num, section?.num ?? 0, stateCode, rank, id],
+        {orderBy: ORDER, extras: EXTRAS},
+      );
+      if (notes.length > 0) {
+        await write(csvLines(notes.map(rowOf)));
+      }
+      last = notes[NOTES_PER_PART - 1];
+    }
   }
 }
 
@@ -55,10 +68,7 @@ async function writeSection(tx, catalog, section, write) {
 export async function writeProjectCsv(tx, {projectId, write}) {
   const {projects} = await readCatalog(tx, {projectId, withSubprojects: true});
   await write(CSV_HEAD);
-  for (const {id} of projects) {
-    const catalog = await readCatalog(tx, {projectId: id});
-    for (const section of [...catalog.section, null]) {
-      await writeSection(tx, catalog, section, write);
-    }
+  for (const project of withShownTitles(projects)) {
+    await writeProject(tx, project, write);
   }
 }

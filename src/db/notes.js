@@ -148,6 +148,7 @@ const keyOf = ({readerId, draftId}) => `${readerId} ${draftId}`;
 const holdsMoreThanNotes = row =>
   row.sourceText ||
   row.fileId ||
+  row.sectionId ||
   row.readAll ||
   row.readSections?.length > 0 ||
   row.importedComments;

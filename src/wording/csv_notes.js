@@ -1,4 +1,6 @@
 import Papa from 'papaparse';
+import {nameInDraft} from '../rules/outline';
+import {ownName} from './entry_name';
 
 // Without it Excel reads the file in a legacy encoding.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -20,32 +22,34 @@ const GUARDED = new RegExp(
   'g',
 );
 
-// A cell's text without the apostrophes that `lineOf` puts before formulas.
+// A cell's text without the apostrophes that `linesOf` puts before formulas.
 export const unguarded = cell => cell.replace(GUARDED, '$1');
 
 const LIST = {delimiter: '; '};
 
-const listOf = names => Papa.unparse([names], LIST);
+const listOf = names => (names.length > 0 ? Papa.unparse([names], LIST) : '');
 
 export const listIn = cell => Papa.parse(cell, LIST).data.flat();
 
 const yesOrNo = isSo => (isSo ? 'yes' : 'no');
 
-const fixesOf = tags =>
-  tags
-    .filter(tag => tag.fix)
-    .map(({name, fix}) => `${name}: ${fix}`)
-    .join('\n');
+const fixLine = ({tag, earlier, text}) =>
+  `${tag}${earlier ? ` (${earlier.name})` : ''}: ${text}`;
 
-// A fix runs up to the line that starts with a later one of the note's tags.
+const AFTER_TAG = /^(?: \((.+?)\))?: (.*)$/s;
+
+// Each as `{tag, draft, text}`, where My fix has no draft. A fix runs up to the
+// next line that can start one: they come by tag, and My fix last.
 export function fixesIn(cell, tagNames) {
   const fixes = [];
-  let later = tagNames;
+  let possible = tagNames;
   for (const line of cell.split(/\r?\n/)) {
-    const tag = later.find(name => line.startsWith(`${name}: `));
+    const after = name => AFTER_TAG.exec(line.slice(name.length));
+    const tag = possible.find(name => line.startsWith(name) && after(name));
     if (tag) {
-      fixes.push({tag, text: line.slice(tag.length + 2)});
-      later = later.slice(later.indexOf(tag) + 1);
+      const [, draft, text] = after(tag);
+      fixes.push({tag, draft, text});
+      possible = possible.slice(possible.indexOf(tag) + (draft ? 0 : 1));
     } else if (fixes.length > 0) {
       fixes.at(-1).text += `\n${line}`;
     }
@@ -53,12 +57,16 @@ export function fixesIn(cell, tagNames) {
   return fixes;
 }
 
+// By the names of the note's own draft, as its reader knew them.
+const sectionNamesOf = ({sections, draft}) =>
+  sections.map(section => nameInDraft(section, draft));
+
 // New columns go at the end, since people's sheets refer to them by place.
 const COLUMNS = {
   Project: note => note.projectTitle,
-  Section: note => note.section?.name,
+  Section: note => sectionNamesOf(note)[0],
   Draft: note => note.draft?.name,
-  Reader: note => note.reader?.name,
+  Reader: note => note.reader && ownName(note.reader),
   Summary: note => note.summary,
   Comment: note => note.comment,
   Tags: note => listOf(note.tags.map(tag => tag.name)),
@@ -74,18 +82,18 @@ const COLUMNS = {
   'Feedback ID': note => note.sessionId,
   Praise: note => yesOrNo(note.state === 'praise'),
   "Won't change": note => yesOrNo(note.state === 'declined'),
-  'My fix': note => fixesOf(note.tags),
+  'My fix': note => note.fixes.map(fixLine).join('\n'),
+  'Also in': note => listOf(sectionNamesOf(note).slice(1)),
 };
 
 const CELLS = Object.values(COLUMNS);
 
-function lineOf(cells) {
-  const line = Papa.unparse([cells], {escapeFormulae: STARTS_FORMULA});
-  return `${line.replace(BEFORE_INNER_FORMULA, match => `${match}'`)}\r\n`;
+function linesOf(rows) {
+  const lines = Papa.unparse(rows, {escapeFormulae: STARTS_FORMULA});
+  return `${lines.replace(BEFORE_INNER_FORMULA, "$&'")}\r\n`;
 }
 
-export const CSV_HEAD = BYTE_ORDER_MARK + lineOf(Object.keys(COLUMNS));
+export const CSV_HEAD = BYTE_ORDER_MARK + linesOf([Object.keys(COLUMNS)]);
 
-// Joined, since a string built by `+=` holds on to all of its pieces.
 export const csvLines = notes =>
-  notes.map(note => lineOf(CELLS.map(cellOf => cellOf(note)))).join('');
+  linesOf(notes.map(note => CELLS.map(cellOf => cellOf(note))));

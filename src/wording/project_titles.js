@@ -2,13 +2,13 @@ import {ownName} from './entry_name';
 import {tellApart} from './namesakes';
 
 // Each project's `name` is its title, told apart from any other's.
-export const withShownTitles = projects =>
-  tellApart(projects.map(project => ({...project, name: project.title}))).map(
-    ({apart, ...project}) => ({
-      ...project,
-      name: ownName({name: project.name, apart}),
-    }),
-  );
+export function withShownTitles(projects) {
+  const named = tellApart(projects.map(({id, title}) => ({id, name: title})));
+  return projects.map((project, at) => ({
+    ...project,
+    name: ownName(named[at]),
+  }));
+}
 
 // By id, for those of a catalog.
 export const subprojectTitles = ({projects}) =>

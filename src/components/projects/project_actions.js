@@ -3,7 +3,7 @@ import {removeProject, setArchived} from '../../stores/use_cases/projects';
 import {menuAction} from '../cells/menu_action';
 import {confirm} from '../sheets/prompts';
 
-async function remove({id, title, notes, files, subprojects}) {
+async function remove({id, name: title, notes, files, subprojects}) {
   const isSure = await confirm({
     title: t('projects.deleteTitle', {title}),
     message: t(

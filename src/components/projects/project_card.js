@@ -17,8 +17,16 @@ import {projectActions} from './project_actions';
 export default function ProjectCard({project, hasUnsaved}) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {id, title, description, notes, open, complete, declined, praise} =
-    project;
+  const {
+    id,
+    name: title,
+    description,
+    notes,
+    open,
+    complete,
+    declined,
+    praise,
+  } = project;
   const actions = projectActions(navigation, project);
   const counts = [
     t('count.notes', {count: notes}),

@@ -18,7 +18,7 @@ export default function FileDetail({navigation, route}) {
   const places = useMemo(() => range(count), [count]);
   return (
     <>
-      <HeaderOptions title={t('files.title')}>
+      <HeaderOptions>
         {file && (
           <MoreButton
             name={file.name}

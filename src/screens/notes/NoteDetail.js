@@ -39,11 +39,7 @@ export default observer(function NoteDetail({navigation, route}) {
   }, [form, note]);
 
   async function save() {
-    if (
-      form?.original &&
-      catalog &&
-      (await askAndSaveNote(form, catalog.tag))
-    ) {
+    if (form?.original && (await askAndSaveNote(form, projectId))) {
       navigation.goBack();
     }
   }
@@ -54,8 +50,8 @@ export default observer(function NoteDetail({navigation, route}) {
     }
   }
 
-  const header = <FormHeader title={t('note.title')} onSave={save} />;
-  if (!form || !catalog || note === undefined) {
+  const header = <FormHeader onSave={save} />;
+  if (!form || note === undefined) {
     return header;
   }
   if (!note && !form.is_dirty) {
@@ -80,7 +76,7 @@ export default observer(function NoteDetail({navigation, route}) {
         <Field multiline {...typing('summary')} />
         {note && <NoteTags note={note} form={form} />}
         <Field isTall {...typing('comment')} />
-        {note && <NoteProperties note={note} catalog={catalog} />}
+        {note && <NoteProperties note={note} />}
         <Field placeholder={t('note.locationHint')} {...typing('location')} />
         {note?.fileId && <OpenFileButton fileId={note.fileId} />}
         <View>

@@ -32,7 +32,7 @@ export default observer(function Projects({navigation}) {
 
   return (
     <>
-      <HeaderOptions title={t('projects.title')}>
+      <HeaderOptions>
         <IconButton
           icon="settings"
           label={t('projects.settings')}

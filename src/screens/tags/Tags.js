@@ -3,7 +3,6 @@ import MoreButton from '../../components/cells/more_button';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
 import List from '../../components/common/list';
-import HeaderOptions from '../../components/header/header_options';
 import {showActions} from '../../components/sheets/prompts';
 import ColorDot from '../../components/tags/color_dot';
 import {tagActions} from '../../components/tags/tag_actions';
@@ -30,18 +29,13 @@ export default function Tags({route}) {
     );
   }
 
-  return (
-    <>
-      <HeaderOptions title={t('tags.title')} />
-      {tags?.length === 0 ? (
-        <EmptyState
-          icon="tag"
-          title={t('tags.emptyTitle')}
-          message={t('tags.emptyMessage')}
-        />
-      ) : (
-        <List data={tags} renderItem={renderTag} />
-      )}
-    </>
+  return tags?.length === 0 ? (
+    <EmptyState
+      icon="tag"
+      title={t('tags.emptyTitle')}
+      message={t('tags.emptyMessage')}
+    />
+  ) : (
+    <List data={tags} renderItem={renderTag} />
   );
 }

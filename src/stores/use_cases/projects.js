@@ -34,7 +34,7 @@ export const saveProject = (form, parentId) =>
       : createProject(tx, {...form.changes, parentId}),
   );
 
-export const setArchived = ({id, title}, archived) =>
+export const setArchived = ({id, name: title}, archived) =>
   change(tx => updateProject(tx, id, {archived}), {
     undo: t(archived ? 'projects.wasArchived' : 'projects.wasUnarchived', {
       title,
