@@ -43,15 +43,26 @@ test('Undo takes back what a form’s picker added, until a line is typed', asyn
   await expect(button(page, 'Undo')).toBeHidden();
 });
 
-test('one Undo takes back a note’s move and the section made for it', async ({
+test('a close name comes first, and one Undo takes back a move and the reader made for it', async ({
   page,
 }) => {
   await startInProject(page);
   await addFeedback(page, {reader: 'Reader A', notes: ['Slow start']});
   await tap(page, 'Slow start');
-  await addSection(page, 'Section', 'Prolog');
-  await expect(button(page, 'Section, Prolog')).toBeVisible();
+  await tap(page, 'Reader');
+  await field(page, 'Find or add reader').fill('Reader A Senior');
+  await expectNames(
+    sheet(page)
+      .getByRole('radio')
+      .or(button(page, /^Add “/)),
+    ['Reader A', 'Add “Reader A Senior”'],
+  );
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Reader, Reader A Senior')).toBeVisible();
   await tap(page, 'Undo');
-  await expect(button(page, 'Section, No section')).toBeVisible();
-  await expectOnly(page, 'Section', 'No section');
+  await tap(page, 'Reader, Reader A');
+  await expectNames(sheet(page).getByRole('radio'), [
+    'Reader A',
+    'Unknown reader',
+  ]);
 });

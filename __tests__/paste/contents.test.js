@@ -28,6 +28,7 @@ test.each([
       '\n',
     ),
   ],
+  ['a code fence', ['```txt', ...NAMES, '```'].join('\n')],
   ['a title', ['', 'Table of Contents', ...NAMES].join('\n')],
   ['an underlined title', ['CONTENTS:', '=====', ...NAMES].join('\n')],
 ])('reads %s', (_name, text) => expect(splitIntoNames(text)).toEqual(NAMES));

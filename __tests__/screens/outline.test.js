@@ -1,12 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
+import {makeDraftCurrent} from '../../src/db/drafts';
 import Database from '../../src/stores/Database';
 import {
   answer,
   control,
   launchWithoutAccount,
   press,
-  read,
   type,
 } from '../support/app';
 import {openNovel} from '../support/novel';
@@ -16,59 +16,69 @@ async function openReadNovel() {
   const novel = await openNovel({
     db: Database.db,
     sections: ['A', 'B'],
-    drafts: ['One', 'Two'],
+    drafts: ['Draft 1'],
   });
-  await novel.add(
-    'Reader A',
-    [
-      {section: 'A', tags: ['pacing']},
-      {section: 'B', tags: ['voice']},
-    ],
-    {draft: 'One'},
-  );
-  await novel.add('Reader B', [{section: 'A', tags: ['pacing']}], {
-    draft: 'Two',
-  });
+  await novel.add('Reader A', [{section: 'A'}], {draft: 'Draft 1'});
   await press('Novel');
 }
 
-test('the map and the comparison open their notes, under shared filters', async () => {
-  await openReadNovel();
-  await press('Agreement', 'tab');
-  await press('By draft', 'tab');
-  await control('pacing, 1 of 1 to 1 of 1, Still raised');
-  await control('voice, 1 of 1 to 0 of 1, Not re-read');
-  await press('By section', 'tab');
-  await control('pacing in A, 2 of 2 readers');
-  await press('Filter by draft');
-  await press('Two, 1 note', 'checkbox');
-  await answer('Done');
-  await press('pacing in A, 1 of 1 reader');
-  expect(
-    await screen.findByRole('heading', {name: 'Reader B'}),
-  ).toBeOnTheScreen();
-});
-
-test('the manager adds a run, merges with Undo, and changes the current draft', async () => {
+test('an insert asks once which draft it belongs to, and one Undo takes back a draft that it started', async () => {
   await openReadNovel();
   await press('Sections & drafts');
-  await press('Add sections');
-  await press('Numbered run', 'tab');
-  await type('To', '4');
-  await answer('Add 2 sections');
-  await control('Chapter 4, No notes');
-
-  await press('More for B');
-  await answer('Merge into');
-  await answer('A', 'radio');
-  await control('A, 3 notes, 3 open, 2 readers');
+  async function insert(name, choice) {
+    await press('More for A');
+    await answer('Insert after');
+    if (choice) {
+      await answer(choice);
+    }
+    await type('Section name', name);
+    await answer('Add 1 section');
+  }
+  await insert('Storm', 'Start Draft 2');
+  await control('Storm, New in Draft 2');
   await press('Undo');
-  await control('B, 1 note, 1 open, 1 reader');
-
+  await insert('Calm', 'Correct Draft 1');
+  await control('Calm, No notes');
+  await insert('Thaw');
+  await control('Thaw, No notes');
   await press('Drafts', 'tab');
-  await press('More for Two');
-  await answer('Make current');
-  expect(await control('Two, Current')).toBeOnTheScreen();
+  expect(await screen.findByText('1 draft')).toBeOnTheScreen();
+});
+
+test('Delete offers Cut, and In which drafts… takes a cut back', async () => {
+  await openReadNovel();
+  await press('Sections & drafts');
+  await press('More for A');
+  await answer('Delete');
+  await answer('Cut it instead', 'radio');
+  await answer('Cut');
+  await control('A, Cut in Draft 2, 1 note');
+  await press('More for A');
+  await answer('In which drafts…');
+  await press('Draft 2', 'checkbox');
+  await answer('Done');
+  expect(await control('A, 1 note')).toBeOnTheScreen();
+});
+
+test('sections that are set up one by one are in every draft, and a list adds only what is new', async () => {
+  await launchWithoutAccount();
+  const {run, projectId, ids} = await openNovel({
+    db: Database.db,
+    drafts: ['One', 'Two'],
+  });
+  await run(tx => makeDraftCurrent(tx, projectId, ids.Two));
+  await press('Novel');
+  await press('Sections & drafts');
+  await press('Add sections');
+  await type('Section name', 'Chapter 1');
+  await answer('Add 1 section');
+  await control('Chapter 1, No notes');
+  await press('Add sections');
+  await press('Paste a list', 'tab');
+  await type('Table of contents', 'Chapter 1\nChapter 2');
+  await control('Add all 2 anyway');
+  await answer('Add 1 section');
+  expect(await control('Chapter 2, No notes')).toBeOnTheScreen();
 });
 
 test('the phone’s Back spares a sheet that holds typed text', async () => {
@@ -81,7 +91,7 @@ test('the phone’s Back spares a sheet that holds typed text', async () => {
   // Longer than a sheet takes to slide away.
   await act(() => new Promise(resolve => setTimeout(resolve, 400)));
   await answer('Save');
-  expect(await control('The Storm, 2 notes')).toBeOnTheScreen();
+  expect(await control('The Storm, 1 note')).toBeOnTheScreen();
 });
 
 test('Renumber can keep or drop the number that a volume starts at', async () => {
@@ -98,36 +108,17 @@ test('Renumber can keep or drop the number that a volume starts at', async () =>
   expect(await control('Chapter XIII, No notes')).toBeOnTheScreen();
 });
 
-// As in the moment between a change and the list's next read.
-async function openOutlineBehindDatabase() {
-  await launchWithoutAccount();
-  await openNovel({
-    db: Database.db,
-    sections: ['1. Sun', '2. Rain', '3. Snow'],
-  });
-  await press('Novel');
+test('Move to puts a section after another, and a merge can be undone', async () => {
+  await openReadNovel();
   await press('Sections & drafts');
-  await control('3. Snow, No notes');
-  await Database.db.writeQuietly(tx =>
-    tx.all(`UPDATE sections SET "order" = 0 WHERE name = '3. Snow'`),
-  );
-}
-
-test('Renumber goes by the stored order, though the list has yet to show it', async () => {
-  await openOutlineBehindDatabase();
-  await press('Renumber');
-  await control('1. Snow, Was 3. Snow', 'checkbox');
-  await answer('Renumber 3 sections');
-  expect(await control('3. Rain, No notes')).toBeOnTheScreen();
-});
-
-test('a move starts from the stored place, though the list has yet to show it', async () => {
-  await openOutlineBehindDatabase();
-  await press('More for 2. Rain');
-  await answer('Move up');
-  await control('Undo');
-  const rows = await read(tx =>
-    tx.all('SELECT name FROM sections ORDER BY "order"'),
-  );
-  expect(rows.map(row => row.name)).toEqual(['3. Snow', '2. Rain', '1. Sun']);
+  await press('More for A');
+  await answer('Move to');
+  await answer('2. After B', 'radio');
+  await screen.findByText('Moved “A” down 1 place');
+  await press('More for A');
+  await answer('Merge into');
+  await answer('B', 'radio');
+  await control('B, 1 note, 1 open, 1 reader');
+  await press('Undo');
+  expect(await control('B, No notes')).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ const ESCAPE = /\\([.!#*_()[\]-])/g;
 const isTableRule = line => /^[-|:\s]+$/.test(line) && /-[: ]*\|/.test(line);
 
 const PAGE_NUMBER = /(?:\b(?:p|pg|page)\.? ?)?(\d{1,4}|[ivx]{1,6})$/;
-const SEPARATOR = /(?: --?|[–—,:/|·•]) ?$/;
+const SEPARATOR = /(?: --?|[–—,:;/|·•]) ?$/;
 const LEADER_CHARACTERS = ' .…·_';
 // Three dots and then a space are an ellipsis: "Counting down... 3".
 const LEADER = /^ \S ?\S|^ …|(?:\S ?){4}|……|(?:\.\.|…)$/;
@@ -57,19 +57,21 @@ function splitOffPage(line) {
     : null;
 }
 
-// Page numbers show by ending most lines and by rising, after names that differ
-// without them. A copy from a PDF has only a space before each, and needs more.
+const risesLikePages = paged =>
+  paged.length >= FEWEST_PAGED_LINES &&
+  paged.every(({page}, at) => at === 0 || page >= paged[at - 1].page) &&
+  paged.at(-1).page - paged[0].page >= paged.length;
+
+// Page numbers show by ending most lines, after names that differ without them.
+// A copy from a PDF has only a space before each, so there they must also rise.
 function hasPageNumbers(endings) {
   const paged = endings.filter(ending => ending?.page >= 0);
   const areSetOff = paged.every(ending => ending.isSetOff);
   return (
     paged.length >= (areSetOff ? HALF : MOST) * endings.length &&
     paged[0]?.page < LATEST_FIRST_PAGE &&
-    paged.every(({page}, at) => at === 0 || page >= paged[at - 1].page) &&
     uniqBy(paged, 'name').length >= MOST * paged.length &&
-    (areSetOff ||
-      (paged.length >= FEWEST_PAGED_LINES &&
-        paged.at(-1).page - paged[0].page >= paged.length))
+    (areSetOff || risesLikePages(paged))
   );
 }
 
@@ -78,7 +80,7 @@ const withoutMarkdown = line =>
     .replace(LINK, '$1')
     .replace(EMPHASIS, '$2')
     .replace(ESCAPE, '$1')
-    .replace(/^\||\|$/g, '')
+    .replace(/^```\w*$|^\||\|$/g, '')
     .trim();
 
 function readLines(text) {

@@ -116,10 +116,11 @@ function countThrough(run, first) {
   });
 }
 
-// `names` with their numbers counting up in order, each written as it was.
-// Without `fromOne` a series starts at its lowest number. If that is left
-// undefined, it does so only where it seems to go on from an earlier volume.
-export function renumber(names, fromOne) {
+// Reads `names` once. The function that it gives returns them with their numbers
+// counting up in order, each written as it was. Without `fromOne` a series starts
+// at its lowest number. If that is left undefined, it does so only where it seems
+// to go on from an earlier volume.
+export function renumberer(names) {
   const numbered = names.flatMap((name, index) => {
     const found = numberIn(name);
     return found ? {...found, index} : [];
@@ -132,19 +133,27 @@ export function renumber(names, fromOne) {
       members.map(({index}) => [index, members.length]),
     ),
   );
-  const mended = [...names];
-  for (const members of series) {
-    runsOf(members, index => sizes.get(index) ?? 0).forEach((run, at) => {
+  const runs = series.flatMap(members =>
+    runsOf(members, index => sizes.get(index) ?? 0).map((run, at) => ({
+      run,
+      startsAgain: at > 0,
+    })),
+  );
+  return fromOne => {
+    const mended = [...names];
+    for (const {run, startsAgain} of runs) {
       const lowest = min(numbersOf(run));
-      const isFromOne = at > 0 || (fromOne ?? lowest <= run.length);
+      const isFromOne = startsAgain || (fromOne ?? lowest <= run.length);
       const first = isFromOne ? Math.min(1, lowest) : lowest;
       for (const {index, start, ending} of countThrough(run, first)) {
         mended[index] = names[index].slice(0, start) + ending;
       }
-    });
-  }
-  return mended;
+    }
+    return mended;
+  };
 }
+
+export const renumber = (names, fromOne) => renumberer(names)(fromOne);
 
 // The number after the highest in these names, or after their count.
 export const nextNumber = names =>

@@ -50,6 +50,10 @@ async function visitOutline(page, see) {
   await field(page, 'Draft name').fill(DRAFT);
   await tap(page, 'Save');
   await see('Drafts', button(page, DRAFT));
+  await tab(page, 'Sections').click();
+  await act(page, SECTION, 'In which drafts…');
+  await see('In which drafts', button(page, 'Done'));
+  await tap(page, 'Cancel');
   await tap(page, 'Back');
 }
 

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import xor from 'lodash/xor';
 import {useState} from 'react';
-import {renumber} from '../../intake/renumber';
+import {renumberer} from '../../intake/renumber';
 import {t} from '../../locales/i18n';
 import {NAME_FIELDS} from '../../rules/tables';
 import {renameEntries} from '../../stores/use_cases/outline';
@@ -30,8 +30,9 @@ export default function RenumberSheet({facet, entries, next}) {
   const [fromOne, setFromOne] = useState(STARTS_FROM_ONE[facet]);
   const [keptIds, setKeptIds] = useState([]);
   const names = entries.map(({id, name}) => (keptIds.includes(id) ? '' : name));
-  const mended = renumber(names, fromOne);
-  const mendedFromOne = renumber(names, true);
+  const renumber = renumberer(names);
+  const mended = renumber(fromOne);
+  const mendedFromOne = renumber(true);
   const rows = entries
     .map((entry, index) => ({entry, name: mended[index]}))
     .filter(({entry, name}) => name !== entry.name);
@@ -47,7 +48,7 @@ export default function RenumberSheet({facet, entries, next}) {
       <AppText type="detail" tone="muted">
         {t(`outline.renumbering.${rows.length > 0 ? 'hint' : 'nothing'}`)}
       </AppText>
-      {!isEqual(mendedFromOne, renumber(names, false)) && (
+      {!isEqual(mendedFromOne, renumber(false)) && (
         <SwitchRow
           title={t('outline.renumbering.fromOne')}
           isOn={isEqual(mended, mendedFromOne)}
