@@ -40,6 +40,18 @@ body,
   filter: none !important;
 }
 
+/* A sheet keeps to the foot of what the keyboard leaves in view. Its library
+   places it only when its own size changes. */
+[aria-modal] {
+  top: var(--view-top, 0) !important;
+  height: var(--view-height, auto);
+}
+
+[aria-modal] div:has(> [data-testid='sheet']) {
+  justify-content: flex-end;
+  transform: none !important;
+}
+
 /* Grows with its text, as a phone's does. */
 textarea {
   field-sizing: content;
@@ -52,7 +64,7 @@ textarea {
 
 .toast {
   position: fixed;
-  top: 8px;
+  top: calc(env(safe-area-inset-top) + 8px);
   left: 50%;
   transform: translateX(-50%);
   padding: 10px 16px;

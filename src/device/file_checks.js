@@ -24,12 +24,13 @@ export function checkDownloadedSize(received, expected) {
 export const downloadDeadlineMs = sizeBytes =>
   60_000 + Math.ceil(sizeBytes / SLOWEST_BYTES_PER_MS);
 
-// How Android, iOS (for a copy, then for an append) and browsers each say that
-// there is no room.
-const isOutOfRoom = ({code, message, name, userInfo}) =>
-  /ENOSPC/.test(message) ||
+// How Android and its picker, iOS (for a copy, then for an append), Safari and
+// other browsers each say that there is no room.
+export const isOutOfRoom = ({code, message, name, userInfo}) =>
+  /ENOSPC|^Failed to create directory/.test(message) ||
   code === 'ENSCOCOAERRORDOMAIN640' ||
   /No space left/.test(userInfo?.ExceptionReason) ||
+  /^Failed to (write to|truncate|flush) file/.test(message) ||
   name === 'QuotaExceededError';
 
 // Gives a platform's error one of the app's codes, and keeps those it has.
