@@ -16,9 +16,12 @@ import {
   uploadBody,
 } from '../../src/device/files';
 import {LIMITS} from '../../src/rules/limits';
+import {pause} from '../../src/utils/pause';
 import {phone, phoneFolder, resetPhone} from '../doubles/phone';
 
 const ID = '01900000-0000-7000-8000-000000000001';
+
+jest.mock('../../src/utils/pause');
 
 afterEach(resetPhone);
 
@@ -40,6 +43,14 @@ const storedFiles = () =>
 describe('picking', () => {
   test('gives null when the user cancels', async () => {
     expect(await pickFile()).toBeNull();
+  });
+
+  test('answers on iOS only once the picker has slid away', async () => {
+    let hasGone = false;
+    pause.mockImplementationOnce(async () => (hasGone = true));
+    phone.pick = {content: 'a'};
+    await pickFile();
+    expect(hasGone).toBe(Platform.OS === 'ios');
   });
 
   test.each([

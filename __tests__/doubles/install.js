@@ -22,3 +22,7 @@ jest.mock('react-native-simple-toast', () => require('./toast'));
 
 // React calls this for a throw that it got past by drawing again.
 globalThis.reportError = jest.fn();
+
+// React Native runs these from its own scheduler, apart from the timers.
+const {setImmediate: runSoon} = require('node:timers');
+globalThis.requestIdleCallback = callback => runSoon(callback);

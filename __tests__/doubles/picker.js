@@ -61,6 +61,10 @@ function copy(from, to) {
 
 // Resolves on failure too, and leaves its new folder behind either way.
 export async function keepLocalCopy({files, destination}) {
+  // As patched.
+  if (phone.isDiskFull && Platform.OS === 'android') {
+    throw nativeError('EUNSPECIFIED', 'Failed to create directory at /cache');
+  }
   const parent = destination === 'cachesDirectory' ? 'Caches' : 'Documents';
   const folder = phoneFolder(parent, randomUUID());
   return files.map(({uri: sourceUri, fileName}) => {

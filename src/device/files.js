@@ -4,6 +4,7 @@ import {Platform} from 'react-native';
 import FileViewer from 'react-native-file-viewer';
 import RNFS from 'react-native-fs';
 import {codedError} from '../utils/errors';
+import {pause} from '../utils/pause';
 import {partPath} from './caches';
 import {
   asFileError,
@@ -48,6 +49,11 @@ export async function moveIn(path, localPath) {
   }
 }
 
+// The picker answers as it starts to slide away. Until it has gone, iOS would
+// refuse to show a sheet or a modal screen.
+const IOS_DISMISSAL_MS = 700;
+
+// Any type can be picked: Android's providers mislabel too many to filter by.
 export async function pickFile() {
   try {
     const [file] = await pick();
@@ -57,6 +63,10 @@ export async function pickFile() {
       return null;
     }
     throw error;
+  } finally {
+    if (Platform.OS === 'ios') {
+      await pause(IOS_DISMISSAL_MS);
+    }
   }
 }
 

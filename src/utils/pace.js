@@ -1,3 +1,5 @@
+import {nextTask} from './next_task';
+
 const STEP_MS = 25;
 
 // Long work awaits the returned function often. Once a step's time is up, it
@@ -6,7 +8,7 @@ export function createPace() {
   let stepEnd = Date.now() + STEP_MS;
   return async function pace() {
     if (Date.now() >= stepEnd) {
-      await new Promise(resolve => setTimeout(resolve));
+      await nextTask();
       stepEnd = Date.now() + STEP_MS;
     }
   };
