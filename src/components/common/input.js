@@ -4,18 +4,20 @@ import {t} from '../../locales/i18n';
 import Notices from '../../stores/Notices';
 import {TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles, useColors} from '../../theme/theme';
-import {useLongPaste} from './long_paste';
+import {useGrowth, useLongPaste} from './browser_field';
+import {refusalOf} from './paste_refusal';
 import {useReveal} from './use_reveal';
 
-// No script stacks accents like this, and drawing them freezes the screen.
-const MARK_PILE = /(?:^|\P{M})\p{M}{200}/u;
+// Safari ends a composition before its Return arrives, and tells only by this.
+const COMPOSING_KEY = 229;
 
 // A browser's multiline field can't submit without also losing the focus.
 const submitOnEnter = onReturn => event => {
   if (
     event.key === 'Enter' &&
     !event.shiftKey &&
-    !event.nativeEvent.isComposing
+    !event.nativeEvent.isComposing &&
+    event.keyCode !== COMPOSING_KEY
   ) {
     event.preventDefault();
     onReturn(event.target.selectionEnd);
@@ -24,10 +26,11 @@ const submitOnEnter = onReturn => event => {
 
 // Return calls `onReturn` with the cursor's place, if that is known, and leaves
 // the keyboard up. There is never a `maxLength`, since that cuts a paste without
-// a word.
+// a word: one that goes past `longest` characters is refused whole.
 export default function Input({
   ref,
   label,
+  longest,
   onChangeText,
   onReturn,
   onRevealed,
@@ -42,6 +45,7 @@ export default function Input({
   useImperativeHandle(ref, () => input.current, []);
   useReveal(input, onRevealed);
   useLongPaste(input, change);
+  useGrowth(input, props.value);
 
   // iOS does not say where the cursor went when the app replaced the text.
   useEffect(() => {
@@ -52,8 +56,9 @@ export default function Input({
 
   function change(text) {
     typed.current = text;
-    if (MARK_PILE.test(text) && !MARK_PILE.test(props.value)) {
-      Notices.showFailure(t('failure.piled_marks'));
+    const refusal = refusalOf(text, props.value, longest);
+    if (refusal) {
+      Notices.showFailure(t(`failure.${refusal}`));
     } else {
       onChangeText(text);
     }

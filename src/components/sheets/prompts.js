@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {Keyboard, Platform} from 'react-native';
 import {SheetManager, SheetProvider} from 'react-native-actions-sheet';
 import {rootNavigator} from '../../stores/root_navigator';
+import {pause} from '../../utils/pause';
 
 // iOS refuses to present anything until the sheet's modal has gone.
 const IOS_DISMISSAL_MS = 80;
@@ -14,8 +15,6 @@ let modalShownAt = 0;
 // A second tap before the sheet covers its button would act on one answer twice.
 export const DOUBLE_TAP_MS = 500;
 let openedAt = 0;
-
-const pause = ms => new Promise(resolve => setTimeout(resolve, ms));
 
 // iOS shows a sheet over a modal only from a provider inside that modal.
 export function SheetsOfModal({route}) {

@@ -11,24 +11,42 @@ import NoticeBar from '../common/notice_bar';
 
 const IS_WEB = Platform.OS === 'web';
 
+// web/page.css finds the sheet by this.
+const TEST_IDS = {sheet: 'sheet'};
+
+let isHoldingText = false;
+
+// The stack's listeners. A browser's Back would close the screen under a sheet.
+export const STAYS_UNDER_TEXT = {
+  beforeRemove: event => isHoldingText && event.preventDefault(),
+};
+
 export function useCloseSheet() {
   const sheet = useSheetRef();
-  // Wrapped, since the library drops an answer that is falsy.
-  return answer => sheet.current.hide({answer});
+  return answer => {
+    isHoldingText = false;
+    // Wrapped, since the library drops an answer that is falsy.
+    sheet.current.hide({answer});
+  };
 }
 
-// A browser's Back button changes the screen under an open sheet.
-function useCloseOnLeaving(isClosable) {
+// A sheet with text keeps its screen. Any other goes when its screen does.
+function useBrowserBack(holdsText) {
   const sheet = useSheetRef();
   useEffect(() => {
+    isHoldingText = holdsText;
     const screen = () => rootNavigator.getCurrentRoute().key;
     const openedOn = screen();
-    return rootNavigator.addListener('state', () => {
-      if (isClosable && screen() !== openedOn) {
+    const stopListening = rootNavigator.addListener('state', () => {
+      if (!holdsText && screen() !== openedOn) {
         sheet.current.hide();
       }
     });
-  }, [isClosable, sheet]);
+    return () => {
+      isHoldingText = false;
+      stopListening();
+    };
+  }, [holdsText, sheet]);
 }
 
 // The library gives no way to name the dialog that it makes in a browser.
@@ -49,7 +67,7 @@ export default function Sheet({
 }) {
   const styles = useStyles();
   const close = useCloseSheet();
-  useCloseOnLeaving(!holdsText);
+  useBrowserBack(holdsText);
   const Body = hasList ? View : ScrollView;
   return (
     <ActionSheet
@@ -58,6 +76,7 @@ export default function Sheet({
       closeOnTouchBackdrop={!holdsText}
       closeOnPressBack={IS_WEB || !holdsText}
       defaultOverlayOpacity={0.45}
+      testIDs={TEST_IDS}
       containerStyle={styles.sheet}
       backdropProps={{'aria-hidden': true, tabIndex: -1}}>
       <View ref={nameDialog(title)} style={styles.header}>

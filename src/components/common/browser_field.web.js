@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useLayoutEffect} from 'react';
 
 const LONG_PASTE = 5000;
 
@@ -26,4 +26,18 @@ export function useLongPaste(input, onChangeText) {
     field.addEventListener('beforeinput', take);
     return () => field.removeEventListener('beforeinput', take);
   }, [input]);
+}
+
+// Safari has `field-sizing` only from 26.2.
+const GROWS_BY_ITSELF = CSS.supports('field-sizing', 'content');
+
+export function useGrowth(input, value) {
+  useLayoutEffect(() => {
+    const field = input.current;
+    if (!GROWS_BY_ITSELF && field.type === 'textarea') {
+      field.style.height = 0;
+      const borders = field.offsetHeight - field.clientHeight;
+      field.style.height = `${field.scrollHeight + borders}px`;
+    }
+  }, [input, value]);
 }

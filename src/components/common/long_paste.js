@@ -1,2 +1,0 @@
-// A phone's field takes a paste by itself.
-export function useLongPaste() {}
