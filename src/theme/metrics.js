@@ -14,6 +14,7 @@ export const TYPE = {
   label: {fontSize: 13, lineHeight: 18, fontWeight: '600'},
   detail: {fontSize: 13, lineHeight: 18},
   small: {fontSize: 12, lineHeight: 15},
+  tab: {fontSize: 11, lineHeight: 14},
 };
 
 // Keeps content to a readable column on a wide screen.

@@ -25,52 +25,68 @@ export default function Row({
     label: [title, value, detail].filter(Boolean).join(', '),
     ...props,
   };
-  return (
-    <View style={styles.row}>
-      <Body style={styles.body} {...control}>
-        {lead}
-        {icon && <Icon name={icon} tone={tone ?? 'muted'} size={20} />}
-        <View style={styles.texts}>
-          <View style={styles.line}>
-            <AppText tone={tone} style={styles.text}>
-              {title}
-            </AppText>
-            {value && (
-              <AppText tone="muted" style={styles.text}>
-                {value}
-              </AppText>
-            )}
-          </View>
-          {detail && (
-            <AppText type="detail" tone="muted">
-              {detail}
-            </AppText>
-          )}
-        </View>
-        {trail}
-      </Body>
+  const body = (
+    <Body
+      style={[styles.body, children ? styles.fill : styles.ruled]}
+      {...control}>
+      {lead}
+      {icon && <Icon name={icon} tone={tone ?? 'muted'} size={20} />}
+      <Texts title={title} value={value} detail={detail} tone={tone} />
+      {trail}
+    </Body>
+  );
+  return children ? (
+    <View style={[styles.row, styles.ruled]}>
+      {body}
       {children}
+    </View>
+  ) : (
+    body
+  );
+}
+
+// The title, with its value beside it and its detail below.
+function Texts({title, value, detail, tone}) {
+  const styles = useStyles();
+  if (!value && !detail) {
+    return (
+      <AppText tone={tone} style={styles.fill}>
+        {title}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.texts}>
+      <AppText tone={tone} style={styles.text}>
+        {title}
+      </AppText>
+      {value && (
+        <AppText tone="muted" style={styles.text}>
+          {value}
+        </AppText>
+      )}
+      {detail && (
+        <AppText type="detail" tone="muted" style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
+  row: {flexDirection: 'row', alignItems: 'center'},
+  ruled: {minHeight: 49, borderBottomWidth: 1, borderColor: colors.border},
+  fill: {flex: 1},
   body: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
     minHeight: 48,
     paddingVertical: 8,
   },
-  texts: {flex: 1},
-  line: {
+  texts: {
+    flex: 1,
     alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -78,4 +94,5 @@ const useStyles = themedStyles(colors => ({
     columnGap: 12,
   },
   text: {flexShrink: 1, maxWidth: '100%'},
+  detail: {width: '100%'},
 }));

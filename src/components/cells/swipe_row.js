@@ -53,7 +53,7 @@ function createSwipe(show) {
 
 // Swiping left uncovers Delete. `id` tells it when a list has reused the row.
 // A list mounts many, so until it is swiped it is one plain view.
-export default function SwipeRow({id, onDelete, children}) {
+export default function SwipeRow({id, onDelete, style, children}) {
   const [pulled, setPulled] = useState(null);
   const [{panHandlers, reset}] = useState(() => createSwipe(setPulled));
   const [shownId, setShownId] = useState(id);
@@ -72,6 +72,7 @@ export default function SwipeRow({id, onDelete, children}) {
     <View
       style={[
         styles.row,
+        style,
         isPulled && {marginLeft: -pulled, paddingRight: pulled},
       ]}
       {...panHandlers}>

@@ -6,7 +6,7 @@ import Button from './button';
 export default function FloatingButton(props) {
   return (
     <View style={styles.anchor}>
-      <Button icon="add" style={styles.button} {...props} />
+      <Button testID="floating" icon="add" style={styles.button} {...props} />
     </View>
   );
 }

@@ -7,6 +7,8 @@ const SHOWN = {
   minWidth: 0,
   display: 'flex',
   flexDirection: 'column',
+  // Inherited from the navigator, each change of it would restyle every row.
+  pointerEvents: 'auto',
 };
 const HIDDEN = {...SHOWN, contentVisibility: 'hidden'};
 

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 
 // Holding a row in place would hide one that is added above it.
@@ -8,25 +8,28 @@ const FROM_THE_TOP = {disabled: true};
 
 const DRAW_DISTANCE = 150;
 
+// By default the first screenful is drawn and measured two rows at a time.
+const A_SCREENFUL_AT_ONCE = {initialDrawBatchSize: 20};
+
 const idOf = item => item.id;
 
 // A long list in the app's column, with room below it for a floating button.
 export default memo(function List(props) {
   return (
-    <View style={styles.column}>
-      <FlashList
-        keyExtractor={idOf}
-        drawDistance={DRAW_DISTANCE}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FROM_THE_TOP}
-        contentContainerStyle={styles.content}
-        {...props}
-      />
-    </View>
+    <FlashList
+      keyExtractor={idOf}
+      drawDistance={DRAW_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      contentContainerStyle={styles.content}
+      overrideProps={A_SCREENFUL_AT_ONCE}
+      style={styles.column}
+      {...props}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  column: {...COLUMN, flex: 1},
+  column: COLUMN,
   content: {paddingHorizontal: GUTTER, paddingBottom: 90},
 });
