@@ -1,38 +1,32 @@
-const {axeFaults, clippedText, doubleText} = require('./support/audits');
+const {
+  axeFaults,
+  clippedText,
+  coveredText,
+  doubleText,
+} = require('./support/audits');
 const {visitEveryScreen} = require('./support/every_screen');
 const {test, expect} = require('./support/fixtures');
 const {button, checkbox, field, tab} = require('./support/steps');
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds no serious fault on any screen, in ${colorScheme}`, async ({
-    page,
-  }) => {
-    test.slow();
-    await page.emulateMedia({colorScheme});
-    await visitEveryScreen(page, name =>
-      // A control is dimmed for a moment after it is pressed.
-      expect.soft
-        .poll(() => axeFaults(page), {message: name, timeout: 5000})
-        .toEqual([]),
-    );
-  });
-}
-
-test('nothing is clipped at 320 points with the longest names, or with text doubled', async ({
+test('every screen passes axe in light and dark, and shows all its text at 320 points, doubled too', async ({
   page,
 }) => {
   test.slow();
+  // A control is dimmed for a moment after it is pressed.
+  const expectNone = (message, audit) =>
+    expect.soft.poll(audit, {message, timeout: 3000}).toEqual([]);
+  let colorScheme = 'light';
   await visitEveryScreen(page, async name => {
-    await expect.soft
-      .poll(() => clippedText(page), {message: name, timeout: 5000})
-      .toEqual([]);
+    await expectNone(`${name}, ${colorScheme}`, () => axeFaults(page));
+    colorScheme = colorScheme === 'light' ? 'dark' : 'light';
+    await page.emulateMedia({colorScheme});
+    await expectNone(`${name}, clipped`, () => clippedText(page));
+    await expectNone(`${name}, covered`, () => coveredText(page));
+    await expectNone(`${name}, ${colorScheme}`, () =>
+      axeFaults(page, 'color-contrast'),
+    );
     const restore = await doubleText(page);
-    await expect.soft
-      .poll(() => clippedText(page), {
-        message: `${name}, doubled`,
-        timeout: 5000,
-      })
-      .toEqual([]);
+    await expectNone(`${name}, doubled`, () => clippedText(page));
     await restore();
   });
 });
