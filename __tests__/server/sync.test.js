@@ -1,5 +1,5 @@
 import times from 'lodash/times';
-import {TABLES} from '../../src/rules/tables.js';
+import {API_VERSION, TABLES} from '../../src/rules/tables.js';
 import {DAY} from '../../server/time.js';
 import {DATABASES, backendFor, refusal} from '../support/server_cluster.js';
 import {
@@ -119,10 +119,7 @@ describe.each(DATABASES)('sync on %s', database => {
 
   test('refuses a small push whose reply would be huge, and takes its parts', async () => {
     const long = newItem('sessions', {sourceText: '😀'.repeat(200_000)});
-    const stale = times(499, () => ({
-      ...edited(long, -1, {sourceText: ''}),
-      base: null,
-    }));
+    const stale = times(499, () => edited(long, -1, {sourceText: ''}));
     expect(refusal(await account.push(long, ...stale))).toBe('413 too_large');
     await account.push(long);
     expect(refusal(await account.push(...stale))).toBe('413 too_large');
@@ -200,7 +197,6 @@ describe.each(DATABASES)('sync on %s', database => {
   test.each([
     ['invalid_item', undefined, null],
     ['invalid_item', undefined, {...note, payload: []}],
-    ['invalid_item', undefined, {...note, base: 'text'}],
     ['invalid_item', undefined, {...note, rowId: newItem('notes').rowId}],
     ['invalid_item', undefined, {...note, op: 'delete'}],
     ['invalid_item', undefined, {...deleted(note, 1), op: 'upsert'}],
@@ -220,6 +216,7 @@ describe.each(DATABASES)('sync on %s', database => {
       'history',
       newItem('notes', {history: {times: {summary: 'soon'}, replaced: []}}),
     ],
+    ['invalid_field', 'alsoIn', newItem('notes', {alsoIn: ['Chapter 9']})],
     ['invalid_field', 'completedAt', newItem('notes', {status: 'complete'})],
     [
       'invalid_field',
@@ -292,6 +289,21 @@ describe.each(DATABASES)('sync on %s', database => {
     expect((await other.pullAll()).rows).toMatchObject([
       {row: {summary: 'Theirs'}},
     ]);
+  });
+
+  test('refuses an older app whole, and serves a client that names no version', async () => {
+    const replies = [
+      await account.push(newItem('notes'), {...note, base: null}),
+      await account.pull({version: API_VERSION - 1}),
+    ];
+    expect(replies.map(refusal)).toEqual(['426 older_app', '426 older_app']);
+    expect((await account.pull()).body.rows).toEqual([]);
+  });
+
+  test('keeps the optional fields that a push leaves out', async () => {
+    const optional = {praise: true, alsoIn: [note.rowId]};
+    await account.push(edited(note, 0, optional), edited(note, 1));
+    expect(await pulledRows(account, 'notes')).toMatchObject([optional]);
   });
 
   test('refuses a malformed push or pull whole', async () => {

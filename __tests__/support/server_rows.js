@@ -51,6 +51,7 @@ const DEFAULTS = {
     completedAt: null,
   },
   tags: {projectId: ID, name: 'pacing', color: '#ff8800'},
+  fixes: {projectId: ID, tagId: ID, draftId: null, text: 'Cut it'},
   noteTags: {projectId: ID, noteId: ID, tagId: ID},
   conflicts: {
     projectId: ID,
@@ -61,12 +62,11 @@ const DEFAULTS = {
   },
 };
 
-const itemOf = (table, payload, base) => ({
+const itemOf = (table, payload) => ({
   table,
   rowId: payload.id,
   op: payload.deletedAt ? 'delete' : 'upsert',
   payload,
-  base,
 });
 
 // The push item for a valid new row.
@@ -79,22 +79,18 @@ export function newItem(table, fields) {
   };
   const id =
     table === 'noteTags' ? noteTagId(row.noteId, row.tagId) : randomUUID();
-  return itemOf(table, {id, ...row}, null);
+  return itemOf(table, {id, ...row});
 }
 
 // The push item for an edit of an earlier item's row, made at `minute`.
 export const edited = ({table, payload}, minute, changes) =>
-  itemOf(table, {...payload, updatedAt: at(minute), ...changes}, payload);
+  itemOf(table, {...payload, updatedAt: at(minute), ...changes});
 
 export const deleted = (item, minute) =>
   edited(item, minute, {deletedAt: at(minute)});
 
 export const stubbed = ({table, rowId}, minute) =>
-  itemOf(
-    table,
-    {id: rowId, updatedAt: at(minute), deletedAt: at(minute)},
-    null,
-  );
+  itemOf(table, {id: rowId, updatedAt: at(minute), deletedAt: at(minute)});
 
 export const resultsOf = ({body}) => body.results.map(({result}) => result);
 

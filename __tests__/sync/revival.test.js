@@ -4,7 +4,7 @@ import {
   readFeedback,
   saveFeedback,
 } from '../../src/db/feedback';
-import {bringBack} from '../../src/db/merges';
+import {restoreRows} from '../../src/db/core/revival';
 import {addTagToNotes, deleteNotes, setNotesStatus} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {createReader, deleteReader} from '../../src/db/readers';
@@ -342,7 +342,7 @@ test('a note is brought back with its feedback and projects, in its merged secti
   await a.change(tx => deleteSection(tx, projectId, sectionId, home));
   await a.change(tx => deleteProject(tx, parentId));
 
-  await a.change(tx => bringBack(tx, 'notes', [ids[0]]));
+  await a.change(tx => restoreRows(tx, 'notes', [ids[0]]));
   expect(await shownNotes(a)).toEqual(['One']);
   expect((await a.rows('notes'))[0].sectionId).toBe(home);
   expect(await news(a)).toEqual([]);

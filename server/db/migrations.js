@@ -130,6 +130,16 @@ const tieTextsToReaders = db =>
         : null,
   );
 
+// Any row's overwritten text is purged with that row.
+const tieTextsToRows = db =>
+  eachRow(
+    db,
+    "table_name = 'conflicts' and state <> 'stub'",
+    (ownerId, conflict) =>
+      sql`update synced_rows set holder_id = ${conflict.rowId}
+      where owner_id = ${ownerId} and id = ${conflict.id} and table_name = 'conflicts'`,
+  );
+
 // They run in the order of their names. Never change a released one.
 export const MIGRATIONS = {
   '001_first_schema': {
@@ -143,6 +153,12 @@ export const MIGRATIONS = {
       await runAll(db, CURSORS_AND_SIZES);
       await countUploadedBytes(db);
       await tieTextsToReaders(db);
+    },
+  },
+  '003_holders': {
+    async up(db) {
+      await runAll(db, ['alter table synced_rows add holder_id text']);
+      await tieTextsToRows(db);
     },
   },
 };

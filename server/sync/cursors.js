@@ -48,7 +48,7 @@ export async function handOutCursor(db, owner, at) {
   return mark ? {next, mark} : recordCursor(db, owner.id, at);
 }
 
-// Release 0.1.0 sends no mark, so only its time can be checked.
+// A plain client sends no mark, so only its time can be checked.
 export async function isOwnCursor(db, owner, {since, mark}) {
   const at = Date.parse(since);
   if (at <= owner.unmarked_until) {

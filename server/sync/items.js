@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import {isPurged} from '../../src/rules/row_states.js';
 import {STUB, TABLES} from '../../src/rules/tables.js';
 import {ApiError, findFieldError} from '../errors.js';
-import {isStub} from './rows.js';
 
 // The device's own fields, and the one that only the server sets.
 const IGNORED_FIELDS = ['ownerId', 'localPath', 'uploadState', 'remotePath'];
@@ -14,17 +14,16 @@ const ITEM = z.object({
   rowId: z.string(),
   op: z.enum(['upsert', 'delete']),
   payload: anyObject,
-  base: anyObject.nullish(),
 });
 
 const refused = code => ({refusal: new ApiError(code)});
 
-// A pushed item as `{table, row, base}`, or `{refusal}`.
+// A pushed item as `{table, row}`, or `{refusal}`.
 export function checkItem(item) {
   if (!ITEM.safeParse(item).success) {
     return refused('invalid_item');
   }
-  const {table, rowId, op, payload, base} = item;
+  const {table, rowId, op, payload} = item;
   if (!Object.hasOwn(TABLES, table)) {
     return refused('unknown_table');
   }
@@ -39,7 +38,7 @@ export function checkItem(item) {
       ([field]) => !IGNORED_FIELDS.includes(field),
     ),
   );
-  const schema = op === 'delete' && isStub(row) ? STUB : TABLES[table];
+  const schema = isPurged(row) ? STUB : TABLES[table];
   const refusal = findFieldError(schema, row);
-  return refusal ? {refusal} : {table, row, base};
+  return refusal ? {refusal} : {table, row};
 }

@@ -1,18 +1,19 @@
 import {sql} from 'kysely';
 import {LIMITS} from '../../src/rules/limits.js';
-import {purgedRow} from '../../src/rules/stubs.js';
+import {purgedRow} from '../../src/rules/row_states.js';
 import {DAY} from '../time.js';
 import {changeRows, entryKey, inBatches, readRows} from './rows.js';
 
-// Rows deleted long enough ago, and rows that a purged project or reader held.
+const isStubIn = column => sql`exists (
+  select 1 from synced_rows as holder
+  where holder.owner_id = held.owner_id and holder.id = ${sql.ref(column)}
+    and holder.state = 'stub')`;
+
+// Rows deleted long enough ago, and rows that a purged one held.
 const selectDue = (db, {now}) =>
   db.selectFrom('synced_rows as held').where(
     sql`((state = 'deleted' and changed_at < ${now() - LIMITS.daysBeforePurge * DAY})
-      or exists (
-        select 1 from synced_rows as holder
-        where holder.owner_id = held.owner_id and holder.id = held.project_id
-          and holder.table_name in ('projects', 'readers') and holder.state = 'stub'
-      ))`,
+      or ${isStubIn('held.project_id')} or ${isStubIn('held.holder_id')})`,
   );
 
 const purgeOwner = (backend, ownerId) =>

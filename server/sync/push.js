@@ -1,12 +1,9 @@
-import {findLostTexts} from '../../src/rules/lost_text.js';
-import {isSwept} from '../../src/rules/stubs.js';
+import {isPurged, stubOf} from '../../src/rules/row_states.js';
 import {ApiError} from '../errors.js';
-import {toTimestamp} from '../time.js';
 import {isOwnCursor} from './cursors.js';
 import {checkItem} from './items.js';
-import {overwrite} from './overwrite.js';
 import {growthOf, roomOf} from './quota.js';
-import {changeRows, entryKey, isStub, readColumns, readRows} from './rows.js';
+import {changeRows, entryKey, readColumns, readRows} from './rows.js';
 import {earliestStamp, lowerStamps} from './stamps.js';
 
 // Each item is compared with, and answered by, a whole row. This bounds those.
@@ -39,34 +36,27 @@ function refuseIfHeavy(items, records) {
   }
 }
 
-// A purge that swept a row with its project was no edit, so the same version
-// can come back, as it must when a restore undid the project's return.
-const beats = (row, stored) =>
-  !stored ||
-  row.updatedAt > stored.updatedAt ||
-  (row.updatedAt === stored.updatedAt &&
-    !row.deletedAt &&
-    isStub(stored) &&
-    isSwept(stored));
-
-function lostTextsOf({table, base}, winner, loser) {
-  // With no base, a stub does not tell whether its text had been seen.
-  const canTell = base || (base === null && !isStub(winner));
-  return canTell && loser ? findLostTexts(table, {winner, loser, base}) : [];
+// What is stored once `row` has won. A field that it lacks keeps its value; a
+// stub keeps only where it was merged to.
+function overwrite(table, stored = {}, row) {
+  if (isPurged(row)) {
+    return stubOf({...stored, ...row});
+  }
+  return {
+    ...(table === 'files' && {remotePath: null}),
+    ...stored,
+    ...row,
+    // Uploaded bytes never change, and the account's size counts on this.
+    ...(stored.remotePath && {sizeBytes: stored.sizeBytes}),
+  };
 }
 
-// What one item does to the stored row: `row` is set if the item wins.
-function decide(item, stored, now) {
-  const pushed = lowerStamps(
-    item.row,
-    now,
-    earliestStamp(item.row, stored, now),
-  );
-  if (!beats(pushed, stored)) {
-    return {lost: lostTextsOf(item, stored, item.row)};
-  }
-  const row = overwrite(item.table, stored, pushed);
-  return {row, lost: lostTextsOf(item, row, stored)};
+// The row to store, or null if the stored one is not older than the item's.
+function winnerOf({table, row}, stored, now) {
+  const pushed = lowerStamps(row, now, earliestStamp(row, stored, now));
+  return !stored || pushed.updatedAt > stored.updatedAt
+    ? overwrite(table, stored, pushed)
+    : null;
 }
 
 // Resolves to the entries to store and to each item's outcome.
@@ -85,17 +75,12 @@ async function applyItems(trx, owner, items, {config, now}) {
   );
   const take = roomOf(owner, config);
   const results = new Map();
-  const conflicts = [];
   for (const item of items) {
     const previous = held.get(keyOf(item));
-    const {row, lost} = decide(item, previous, now());
-    const growth = growthOf([
-      ...(row ? [{row, previous}] : []),
-      ...lost.map(conflict => ({row: conflict})),
-    ]);
+    const row = winnerOf(item, previous, now());
+    const growth = growthOf(row ? [{row, previous}] : []);
     if (take(growth, Boolean(previous && row?.deletedAt))) {
       held.set(keyOf(item), row ?? previous);
-      conflicts.push(...lost);
       results.set(item, row ? 'applied' : 'stale');
     }
   }
@@ -108,20 +93,7 @@ async function applyItems(trx, owner, items, {config, now}) {
       changes.set(key, {table: item.table, row, previous});
     }
   }
-  return {held, results, changes, conflicts};
-}
-
-async function addConflicts(trx, ownerId, {changes, conflicts}, updatedAt) {
-  const entries = conflicts.map(conflict => ({
-    table: 'conflicts',
-    row: {...conflict, updatedAt},
-  }));
-  const kept = await readColumns(trx, ownerId, idsOf(entries), ['size']);
-  for (const entry of entries) {
-    if (!kept.has(keyOf(entry)) && !changes.has(keyOf(entry))) {
-      changes.set(keyOf(entry), entry);
-    }
-  }
+  return {held, results, changes};
 }
 
 function resultOf(item, {results, held}) {
@@ -142,7 +114,6 @@ export function push(backend, ownerId, {items: sentItems, since, mark}) {
       await refuseIfBehind(trx, owner, {since, mark});
     }
     const outcome = await applyItems(trx, owner, valid, backend);
-    await addConflicts(trx, ownerId, outcome, toTimestamp(backend.now()));
     const cursor = await store([...outcome.changes.values()]);
     return {
       results: items.map(item => resultOf(item, outcome)),

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import {timestamp} from '../../src/rules/fields.js';
 import {LIMITS} from '../../src/rules/limits.js';
-import {parseRequest} from '../errors.js';
+import {API_VERSION} from '../../src/rules/tables.js';
+import {ApiError, parseRequest} from '../errors.js';
 import {toTimestamp} from '../time.js';
 import {pull} from './pull.js';
 import {push} from './push.js';
@@ -16,19 +17,27 @@ const PULL = z.object({
   since: timestamp.default(toTimestamp(0)),
   mark: token,
   epoch: token,
-  version: token,
+  version: z.coerce.number().optional(),
   limit: z.coerce.number().int().min(1).max(LIMITS.pullRows).default(500),
 });
 
 export async function syncRoutes(app, {backend, guards}) {
   app.addHook('onRequest', guards.premium);
 
-  app.post('/sync/push', {bodyLimit: LIMITS.pushBytes}, async request =>
-    push(backend, request.user.id, parseRequest(PUSH, request.body)),
-  );
+  app.post('/sync/push', {bodyLimit: LIMITS.pushBytes}, async request => {
+    const body = parseRequest(PUSH, request.body);
+    // Only release 0.1.0 sends a `base`, and counts on the backend to use it.
+    if (body.items.some(item => item?.base !== undefined)) {
+      throw new ApiError('older_app');
+    }
+    return push(backend, request.user.id, body);
+  });
 
   app.get('/sync/pull', async (request, reply) => {
     const query = parseRequest(PULL, request.query);
+    if (query.version < API_VERSION) {
+      throw new ApiError('older_app');
+    }
     reply.type('application/json');
     return pull(backend.db, request.user.id, query);
   });

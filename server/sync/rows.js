@@ -1,24 +1,28 @@
 import {sql} from 'kysely';
-import {STUB} from '../../src/rules/tables.js';
+import {holderOf, isPurged} from '../../src/rules/row_states.js';
 import {withOwnerLock} from '../db/owner_lock.js';
 import {recordCursor} from './cursors.js';
 import {growthOf} from './quota.js';
 
 // Keeps each statement under both databases' limits on bound values.
 const ROWS_PER_STATEMENT = 500;
-const REPLACED_COLUMNS = ['changed_at', 'state', 'project_id', 'size', 'body'];
+const REPLACED_COLUMNS = [
+  'changed_at',
+  'state',
+  'project_id',
+  'holder_id',
+  'size',
+  'body',
+];
 
 // An entry is `{table, row}`, and this is what makes it one.
 export const entryKey = (table, id) => `${table}/${id}`;
-
-export const isStub = row =>
-  Object.keys(row).every(key => Object.hasOwn(STUB.shape, key));
 
 function stateOf(row) {
   if (row.deletedAt === null) {
     return 'live';
   }
-  return isStub(row) ? 'stub' : 'deleted';
+  return isPurged(row) ? 'stub' : 'deleted';
 }
 
 export function* inBatches(list) {
@@ -53,13 +57,6 @@ export async function readRows(db, ownerId, ids) {
   return new Map([...records].map(([key, {body}]) => [key, JSON.parse(body)]));
 }
 
-// The project, or for a reader's overwritten text the reader, whose purge takes
-// this row too.
-const holderOf = row =>
-  row.projectId ??
-  row.parentId ??
-  (row.tableName === 'readers' ? row.rowId : null);
-
 function toRecord(ownerId, {table, row}, changedAt) {
   const body = JSON.stringify(row);
   return {
@@ -68,7 +65,8 @@ function toRecord(ownerId, {table, row}, changedAt) {
     table_name: table,
     changed_at: changedAt,
     state: stateOf(row),
-    project_id: holderOf(row),
+    project_id: row.projectId ?? row.parentId ?? null,
+    holder_id: holderOf(table, row),
     size: Buffer.byteLength(body),
     body,
   };
@@ -106,7 +104,7 @@ export const changeRows = ({db, files, now}, ownerId, work) =>
       for (const batch of inBatches(entries)) {
         const records = batch.map(entry => {
           changedAt = Math.max(now(), changedAt + 1);
-          if (entry.table === 'files' && isStub(entry.row)) {
+          if (entry.table === 'files' && isPurged(entry.row)) {
             purgedFileIds.push(entry.row.id);
           }
           return toRecord(ownerId, entry, changedAt);

@@ -5,6 +5,7 @@ import {MERGED_TABLES} from '../rules/tables';
 import {nameKey, tidyName} from '../rules/text';
 import {joinFix} from '../utils/fix_pieces';
 import {tellApart} from '../wording/namesakes';
+import {subprojectTitles} from '../wording/project_titles';
 import {byName} from '../utils/search_text';
 import {homeSql, IS_LIVE} from './core/aliases';
 import {LIST} from './core/rows';
@@ -96,11 +97,15 @@ async function buildCatalog(tx, projectId, withSubprojects) {
     ),
     tx.all('SELECT id, home FROM aliases'),
   ]);
+  const titles = subprojectTitles({projects});
   const ofEach = facet =>
     outlines.flatMap((outline, at) =>
       at === 0
         ? outline[facet]
-        : outline[facet].map(entry => ({...entry, owner: projects[at].title})),
+        : outline[facet].map(entry => ({
+            ...entry,
+            owner: titles.get(projects[at].id),
+          })),
     );
   return {
     project: family[0] ?? null,
@@ -121,12 +126,12 @@ async function buildCatalog(tx, projectId, withSubprojects) {
 }
 
 // Reads share a catalog until its tables change, so nobody may alter one.
-export async function readCatalog(tx, {projectId, withSubprojects = false}) {
+export function readCatalog(tx, {projectId, withSubprojects = false}) {
   const key = `${projectId} ${withSubprojects}`;
   const catalog =
-    tx.catalogs?.get(key) ??
-    (await buildCatalog(tx, projectId, withSubprojects));
+    tx.catalogs?.get(key) ?? buildCatalog(tx, projectId, withSubprojects);
   tx.catalogs?.set(key, catalog);
+  catalog.catch(() => tx.catalogs?.delete(key));
   return catalog;
 }
 

@@ -1,5 +1,4 @@
 import {readMerges as readAllMerges} from './core/aliases';
-import {reviveRows} from './core/revival';
 import {deleteRows, patchRows, timestamp} from './core/write';
 
 const UNMERGED = {mergedInto: '', mergedAt: ''};
@@ -9,11 +8,14 @@ export const mergePatch = (tx, homeId) => ({
   mergedAt: timestamp(tx),
 });
 
-// Resolves to a function from an id to the row that now stands for it.
-export async function readMerges(tx) {
-  const homes = new Map((await readAllMerges(tx)).aliases);
-  return id => homes.get(id) ?? id;
-}
+// With a `homeId` this is a merge. Without, a reference to the row reads as none.
+export const removeInto = (tx, table, id, homeId) =>
+  homeId
+    ? patchRows(tx, table, [id], mergePatch(tx, homeId))
+    : deleteRows(tx, table, [id]);
+
+export const unmergeRows = (tx, table, ids) =>
+  patchRows(tx, table, ids, {...UNMERGED, deletedAt: null});
 
 // Reads pass over a merge that yields. This ends it, so that taking back the
 // other one does not put it into effect.
@@ -23,10 +25,8 @@ export async function breakCircles(tx) {
   }
 }
 
-// With a `homeId` this is a merge. Without, a reference to the row reads as none.
-export const removeInto = (tx, table, id, homeId) =>
-  homeId
-    ? patchRows(tx, table, [id], mergePatch(tx, homeId))
-    : deleteRows(tx, table, [id]);
-
-export const bringBack = reviveRows;
+// Resolves to a function from an id to the row that now stands for it.
+export async function readMerges(tx) {
+  const homes = new Map((await readAllMerges(tx)).aliases);
+  return id => homes.get(id) ?? id;
+}

@@ -1,17 +1,41 @@
+import defaults from 'lodash/defaults';
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
+import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 import {v7 as newId} from 'uuid';
-import {LIMITS} from '../rules/limits';
-import {cleanText, textLength} from '../rules/text';
+import {cleanText} from '../rules/text';
 import {codedError} from '../utils/errors';
-import {tellApart} from '../wording/namesakes';
-import {byName} from '../utils/search_text';
-import {PROJECT_SHOWS, readCatalog, withReaderAndDraft} from './catalog';
+import {
+  homeId,
+  PROJECT_SHOWS,
+  readCatalog,
+  storedIds,
+  withReaderAndDraft,
+} from './catalog';
 import {noteConditions} from './conditions';
-import {IS_LIVE} from './core/aliases';
-import {LIST, liveRow} from './core/rows';
+import {homeSql} from './core/aliases';
+import {saveFormEdits} from './core/form_edits';
+import {LIST, liveRow, selectRows} from './core/rows';
 import {deleteRows, saveRows} from './core/write';
 import {removeInto} from './merges';
+
+const NO_CONTACTS = {email: null, phone: null, info: ''};
+
+const HOME = homeSql('readers.id');
+
+// A reader's own row comes first, then those that were merged into it.
+const HOME_FIRST = `deletedAt IS NULL ORDER BY id <> ${HOME}, id`;
+
+// A detail that has no field left shows in the notes about the reader.
+function contactsOf(rows) {
+  const [[email = null, ...emails], [phone = null, ...phones], infos] = [
+    'email',
+    'phone',
+    'info',
+  ].map(field => uniq(rows.map(row => row[field]).filter(Boolean)));
+  return {email, phone, info: [...infos, ...emails, ...phones].join('\n')};
+}
 
 // Readers belong to the owner. A project's own are those whom its feedback or
 // files name, subprojects included.
@@ -20,33 +44,64 @@ export async function readReaders(tx, {projectId}) {
   const projectIds = JSON.stringify(catalog.projects.map(({id}) => id));
   const namedIn = table =>
     `SELECT readerId FROM ${table} WHERE projectId IN ${LIST} AND deletedAt IS NULL`;
-  const readers = await tx.all(
-    `SELECT id, num, name, email, phone,
-      id IN (${namedIn('sessions')} UNION ${namedIn('files')}) AS isInProject
-    FROM readers WHERE ${IS_LIVE}`,
-    [projectIds, projectIds],
-  );
-  const counts = keyBy(
-    await tx.all(
+  const [rows, named, counts] = await Promise.all([
+    tx.all(
+      `SELECT ${HOME} AS home, email, phone FROM readers WHERE ${HOME_FIRST}`,
+    ),
+    tx.all(`${namedIn('sessions')} UNION ${namedIn('files')}`, [
+      projectIds,
+      projectIds,
+    ]),
+    tx.all(
       `SELECT reader, count(*) AS notes FROM placements
       WHERE ${noteConditions(catalog).where} GROUP BY reader`,
     ),
-    'reader',
-  );
-  return tellApart(byName(readers)).map(({num, ...reader}) => ({
+  ]);
+  const rowsOf = groupBy(rows, 'home');
+  const inProject = new Set(named.map(row => homeId(catalog, row.readerId)));
+  const countOf = keyBy(counts, 'reader');
+  return catalog.reader.map(({num, ...reader}) => ({
     ...reader,
-    isInProject: reader.isInProject === 1,
-    notes: counts[num]?.notes ?? 0,
+    ...pick(contactsOf(rowsOf[reader.id]), 'email', 'phone'),
+    isInProject: inProject.has(reader.id),
+    notes: countOf[num]?.notes ?? 0,
   }));
 }
 
-export async function createReader(
-  tx,
-  {name, email = null, phone = null, info = ''},
-) {
+// A reader as their profile shows them, with the `rows` that this comes from.
+export async function readReader(tx, {readerId}) {
+  const rows = await selectRows(
+    tx,
+    'readers',
+    `${HOME} = ${homeSql('?')} AND ${HOME_FIRST}`,
+    [readerId, readerId],
+  );
+  return rows.length > 0 ? {...rows[0], ...contactsOf(rows), rows} : null;
+}
+
+// A changed field goes to the reader's own row, and what it showed of the merged
+// ones leaves them.
+export function saveReader(tx, original, changes) {
+  const [own, ...merged] = original.rows ?? [original];
+  const showsIn = (row, field) =>
+    field !== 'info' && row[field] === original[field] ? field : 'info';
+  const cleared = row =>
+    Object.keys(NO_CONTACTS).filter(field => showsIn(row, field) in changes);
+  return saveFormEdits(tx, 'readers', [
+    {id: own.id, seen: own, changes},
+    ...merged.map(row => ({
+      id: row.id,
+      seen: row,
+      changes: pick(NO_CONTACTS, cleared(row)),
+    })),
+  ]);
+}
+
+export async function createReader(tx, {name, ...fields}) {
   const id = newId();
+  const given = pick(fields, 'email', 'phone', 'info', 'anonymous');
   await saveRows(tx, 'readers', [
-    {id, name: cleanText(name), email, phone, info},
+    defaults({id, name: cleanText(name)}, given, NO_CONTACTS),
   ]);
   return id;
 }
@@ -57,38 +112,29 @@ export async function readFeedbackOfReader(tx, {projectId, readerId, limit}) {
   const catalog = await readCatalog(tx, {projectId, withSubprojects: true});
   const rows = await tx.all(
     `SELECT id, projectId, readerId, draftId, receivedOn, sourceText FROM sessions
-    WHERE readerId = ? AND projectId IN ${LIST} AND deletedAt IS NULL
+    WHERE readerId IN ${LIST} AND projectId IN ${LIST} AND deletedAt IS NULL
     ORDER BY receivedOn DESC, id DESC LIMIT ?`,
-    [readerId, JSON.stringify(catalog.projects.map(({id}) => id)), limit],
+    [
+      JSON.stringify(storedIds(catalog, [readerId])),
+      JSON.stringify(catalog.projects.map(({id}) => id)),
+      limit,
+    ],
   );
   return withReaderAndDraft(catalog, rows);
 }
 
-// Makes two readers one. A contact detail that has no field left goes into the
-// notes about them.
-export async function mergeReaders(tx, id, homeId) {
-  const from = await liveRow(tx, 'readers', id);
-  const home = await liveRow(tx, 'readers', homeId);
-  if (!from || !home) {
+export async function mergeReaders(tx, id, intoId) {
+  if (
+    !(await liveRow(tx, 'readers', id)) ||
+    !(await liveRow(tx, 'readers', intoId))
+  ) {
     throw codedError('reader_gone');
   }
-  const email = home.email || from.email;
-  const phone = home.phone || from.phone;
-  const spare = [from.email, from.phone].filter(
-    detail => detail !== email && detail !== phone,
-  );
-  const info = uniq([home.info, from.info, ...spare])
-    .filter(Boolean)
-    .join('\n');
-  if (textLength(info) > LIMITS.readerInfo) {
-    throw codedError('reader_info_too_long');
-  }
-  await saveRows(tx, 'readers', [{id: homeId, email, phone, info}]);
-  await removeInto(tx, 'readers', id, homeId);
+  await removeInto(tx, 'readers', id, intoId);
 }
 
 const FEEDBACK_OF_READER = `SELECT s.id FROM sessions s CROSS JOIN projects p ON p.id = s.projectId
-  WHERE s.readerId = ? AND s.deletedAt IS NULL AND ${PROJECT_SHOWS}`;
+  WHERE ${homeSql('s.readerId')} = ? AND s.deletedAt IS NULL AND ${PROJECT_SHOWS}`;
 
 const OF_READER = `FROM notes WHERE sessionId IN (${FEEDBACK_OF_READER}) AND deletedAt IS NULL`;
 
@@ -101,12 +147,15 @@ export async function countNotesOfReader(tx, {readerId}) {
   return counts;
 }
 
-// What is kept reads as "Unknown reader". Files always stay.
+// Notes that are kept read as "Unknown reader". A feedback with none goes either
+// way, or it would count as one who read. Files always stay.
 export async function deleteReader(tx, id, {withNotes = false} = {}) {
   const idsFrom = async sql => (await tx.all(sql, [id])).map(row => row.id);
   if (withNotes) {
     await deleteRows(tx, 'notes', await idsFrom(`SELECT id ${OF_READER}`));
-    await deleteRows(tx, 'sessions', await idsFrom(FEEDBACK_OF_READER));
   }
+  const noteless = await idsFrom(`${FEEDBACK_OF_READER} AND NOT EXISTS (
+    SELECT 1 FROM notes WHERE sessionId = s.id AND deletedAt IS NULL)`);
+  await deleteRows(tx, 'sessions', noteless);
   await deleteRows(tx, 'readers', [id]);
 }

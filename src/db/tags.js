@@ -110,7 +110,7 @@ async function rowsWithKeys(tx, scope, keys) {
     tx,
     projects.map(project => project.id),
   );
-  return rows.filter(row => keys.includes(row.key));
+  return rows.filter(row => keys.includes(row.key) && !row.isMerged);
 }
 
 const idsOf = rows => rows.map(row => row.id);
@@ -124,7 +124,7 @@ export async function renameTag(tx, scope, key, name) {
   const homes = rows.filter(row => row.key !== key);
   const fields = other ? pick(other, 'name', 'color') : {name: tidyName(name)};
   const patches = rows
-    .filter(row => row.key === key && !row.isMerged)
+    .filter(row => row.key === key)
     .map(({id, projectId}) => {
       const home = homes.find(row => row.projectId === projectId);
       return {id, ...(home ? mergePatch(tx, home.id) : fields)};

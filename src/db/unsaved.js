@@ -1,4 +1,10 @@
+import isMatch from 'lodash/isMatch';
+import keyBy from 'lodash/keyBy';
+import partition from 'lodash/partition';
+import pick from 'lodash/pick';
+import {TYPED_FIELDS} from '../rules/tables';
 import {readDeviceValue, writeDeviceValue} from './core/device_values';
+import {purgedSql} from './core/rows';
 
 // Forms that were left, or killed, before Save. Each is `{route, snapshot}`.
 const PREFIX = 'unsaved:';
@@ -30,19 +36,60 @@ export async function readProjectsWithUnsavedFeedback(tx) {
   return rows.flatMap(row => [row.id, row.parentId]).filter(Boolean);
 }
 
-// Every id that an unsaved form was opened with: its project's, its note's.
+// The ids of the rows that unsaved forms edit or name.
 export async function readIdsOfUnsaved(tx) {
   const rows = await tx.all(
-    `SELECT param.value FROM deviceValues v, json_each(v.json, '$.route.params') param
-    WHERE v.key GLOB '${PREFIX}*'`,
+    `SELECT DISTINCT atom FROM deviceValues v, json_tree(v.json) part
+    WHERE v.key GLOB '${PREFIX}*' AND part.key GLOB '*Id'`,
   );
-  return rows.map(row => row.value);
+  return rows.map(row => row.atom);
 }
 
-// A purged project keeps only its id, so its unsaved text goes with the rest.
-export const dropPurgedForms = tx =>
-  tx.all(
-    `DELETE FROM deviceValues WHERE key GLOB '${PREFIX}*' AND coalesce(
-      json ->> '$.route.params.projectId', json ->> '$.route.params.editedId'
-    ) IN (SELECT id FROM projects WHERE title IS NULL)`,
+const purgedAmong = (tables, ids) =>
+  tables
+    .map(
+      table =>
+        `SELECT id FROM ${table} WHERE id IN (${ids}) AND ${purgedSql(table)}`,
+    )
+    .join(' UNION ALL ');
+
+// A form goes with the purge of its project, or of the row whose id ends its key.
+const HOLDERS = "json ->> '$.route.params.projectId', substr(key, -36)";
+
+// A feedback's form also loses the lines of purged notes, unless they were edited.
+async function dropPurgedLines(tx, key, form) {
+  const {lines, original} = form.snapshot;
+  const purged = await tx.all(
+    purgedAmong(['notes'], 'SELECT value ->> 0 FROM json_each(?)'),
+    [JSON.stringify(original.lines.map(line => [line.noteId]))],
   );
+  if (purged.length > 0) {
+    const [gone, kept] = partition(original.lines, line =>
+      purged.some(({id}) => id === line.noteId),
+    );
+    const seen = keyBy(gone, 'noteId');
+    form.snapshot.original.lines = kept;
+    form.snapshot.lines = lines
+      .filter(
+        line =>
+          !seen[line.noteId] ||
+          !isMatch(line, pick(seen[line.noteId], TYPED_FIELDS.notes)),
+      )
+      .map(line => (seen[line.noteId] ? {...line, noteId: null} : line));
+    await writeDeviceValue(tx, key, form);
+  }
+}
+
+export async function dropPurgedForms(tx) {
+  await tx.all(
+    `DELETE FROM deviceValues WHERE key GLOB '${PREFIX}*'
+    AND EXISTS (${purgedAmong(Object.keys(TYPED_FIELDS), HOLDERS)})`,
+  );
+  const edits = await tx.all(
+    `SELECT key, json FROM deviceValues WHERE key GLOB '${PREFIX}feedback:*'
+    AND json -> '$.snapshot.original.lines' IS NOT NULL`,
+  );
+  for (const {key, json} of edits) {
+    await dropPurgedLines(tx, key, JSON.parse(json));
+  }
+}

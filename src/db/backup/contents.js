@@ -1,34 +1,23 @@
+import mapValues from 'lodash/mapValues';
 import sum from 'lodash/sum';
-import {stubOf} from '../../rules/stubs';
+import {stubOf} from '../../rules/row_states';
+import {TABLES} from '../../rules/tables';
 import {readDeviceValue, writeDeviceValue} from '../core/device_values';
 import {selectRows} from '../core/rows';
-import {deletedWithContents} from '../sync/deleted_rows';
+import {deletedSql, keptAsStub} from '../sync/deleted_rows';
 
 const PAGE_ROWS = 500;
 // A feedback holds the whole of what a reader sent.
 const LONG_PAGE_ROWS = {sessions: 20, conflicts: 20};
 
-// What a restore brings back if it was deleted, unless it was merged.
-export const RETURNING = ['projects', 'sessions', 'notes', 'readers', 'files'];
-
 // For each table, the rows that the writer can see.
-const SHOWS = Object.fromEntries(
-  deletedWithContents('deletedAt IS NOT NULL').map(({table, where}) => [
-    table,
-    `${where} IS NOT TRUE`,
-  ]),
+const SHOWS = mapValues(
+  TABLES,
+  (_, table) => `${deletedSql(table, 'deletedAt IS NOT NULL')} IS NOT TRUE`,
 );
 
-// A backup has no deleted text. It has a stub for each merge, untagging and
-// other removal that an older backup must not undo.
-function backedUp(table) {
-  if (!RETURNING.includes(table)) {
-    return `(${SHOWS[table]} OR deletedAt <= updatedAt)`;
-  }
-  return table === 'readers'
-    ? `(${SHOWS.readers} OR mergedInto <> '')`
-    : SHOWS[table];
-}
+// A backup has no deleted text.
+const backedUp = table => `(${SHOWS[table]} OR ${keptAsStub(table)})`;
 
 async function countRows(tx, table, where) {
   const [{count}] = await tx.all(
@@ -37,7 +26,8 @@ async function countRows(tx, table, where) {
   return count;
 }
 
-export const countShown = (tx, table) => countRows(tx, table, SHOWS[table]);
+export const countShown = (tx, table, condition = 'true') =>
+  countRows(tx, table, `${SHOWS[table]} AND ${condition}`);
 
 export const countBackedUp = async tx =>
   sum(

@@ -1,15 +1,15 @@
 import keyBy from 'lodash/keyBy';
-import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 import {makeHistory} from '../../rules/history';
-import {isMergedAway, isSwept} from '../../rules/stubs';
+import {isPurged, isSwept} from '../../rules/row_states';
 import {stampAfter, timestamp} from '../core/edits';
 import {baseOf, enqueue, readItems} from '../core/queue_items';
-import {reviveRows} from '../core/revival';
-import {isStub, LIST, rowsById, storeRows} from '../core/rows';
+import {restoreRows as bringBack} from '../core/revival';
+import {LIST, rowsById, storeRows} from '../core/rows';
+import {RETURNING} from '../sync/deleted_rows';
 import {resetUploads, setLocalPath} from '../sync/transfers';
-import {countShown, RETURNING} from './contents';
+import {countShown} from './contents';
 
 // A row comes after all that it may bring back with it. Feedback is the
 // exception, since whether it returns depends on its notes.
@@ -29,16 +29,17 @@ const ORDER = [
 
 const idsOf = rows => rows.map(row => row.id);
 
-// Whether the row on this device is deleted in a way that a restore reverses.
+// Whether the row on this device is deleted in a way that a restore reverses. A
+// note that was joined to another would give its point twice.
 const mayReturn = (table, stored) =>
   Boolean(stored.deletedAt) &&
-  !isMergedAway(table, stored) &&
-  (RETURNING.includes(table) || (isStub(table, stored) && isSwept(stored)));
+  !(table === 'notes' && stored.mergedInto) &&
+  (RETURNING.includes(table) || (isPurged(stored) && isSwept(stored)));
 
 // The account may hold a deletion that this device has yet to hear of. Dating
 // the row's return makes it win over that, and over nothing else.
 const asReturned = (tx, row) => ({
-  ...omit(row, 'mergedInto'),
+  ...row,
   history: makeHistory(
     {...row.history?.times, deletedAt: timestamp(tx)},
     row.history?.replaced ?? [],
@@ -81,11 +82,11 @@ async function restorePart(tx, table, rows) {
       row =>
         !stored[row.id] || (!row.deletedAt && mayReturn(table, stored[row.id])),
     ),
-    ({id}) => !stored[id] || isStub(table, stored[id]),
+    ({id}) => !stored[id] || isPurged(stored[id]),
   );
   await addRows(tx, table, lacking, stored);
   // What is still whole here may have been edited since the backup.
-  await reviveRows(tx, table, idsOf(deleted));
+  await bringBack(tx, table, idsOf(deleted));
 }
 
 // A feedback whose notes have all gone to other readers would come back as
@@ -100,8 +101,14 @@ async function withoutEmptied(tx, feedback, filled) {
   return feedback.filter(({id}) => !isEmptied[id]);
 }
 
+// Subprojects and merged readers are not counted.
+const COUNTED = {
+  projects: 'parentId IS NULL',
+  readers: "coalesce(mergedInto, '') = ''",
+};
+
 const countAllShown = tx =>
-  Promise.all(RETURNING.map(table => countShown(tx, table)));
+  Promise.all(RETURNING.map(table => countShown(tx, table, COUNTED[table])));
 
 // Adds what this device lacks of a backup, and brings back what was deleted.
 // `readRows(table, onRows)` hands over the backup's checked rows in parts, and

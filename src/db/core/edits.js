@@ -13,10 +13,11 @@ import {
   isSameValue,
   valueOf,
 } from '../../rules/history';
+import {isPurged} from '../../rules/row_states';
 import {OPTIONAL_FIELDS, TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
 import {baseOf, enqueue, readItems} from './queue_items';
-import {isStub, rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
+import {rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
 
 // One time for a whole transaction, so rows that were deleted together share it.
 export const timestamp = tx =>
@@ -68,7 +69,7 @@ const isOverwritten = (table, field, {written}, stored) =>
 
 function applyPatch(tx, table, patch, previous, item) {
   // A row that is gone can be written again whole, but not patched.
-  const isNew = !previous || isStub(table, previous);
+  const isNew = !previous || isPurged(previous);
   const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
   const changed = Object.keys(patch).filter(
     field =>
@@ -98,7 +99,7 @@ function applyPatch(tx, table, patch, previous, item) {
   const reversal = isNew
     ? {id: row.id, deletedAt: row.updatedAt}
     : reversalOf(table, before, row, changed);
-  return [{row, base, sent: item?.sent, changed, isNew, reversal}];
+  return [{row, previous, base, sent: item?.sent, changed, isNew, reversal}];
 }
 
 async function applyPatches(tx, table, patches) {
@@ -122,7 +123,7 @@ const columnsOf = (table, edits) =>
       );
 
 // Checks, stamps, stores and queues the patched rows, and records the way back.
-// `onStored` gets each batch of edits, as `{row, changed, isNew}`.
+// `onStored` gets each batch of edits, as `{row, previous}`.
 export async function editRows(tx, table, patches, onStored) {
   let done = 0;
   for (const part of chunk(patches, ROWS_PER_STATEMENT)) {

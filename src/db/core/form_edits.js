@@ -1,30 +1,28 @@
 import isEmpty from 'lodash/isEmpty';
 import keyBy from 'lodash/keyBy';
 import {findLostTexts} from '../../rules/lost_text';
-import {isMergedAway} from '../../rules/stubs';
+import {isPurged} from '../../rules/row_states';
 import {NAME_FIELDS} from '../../rules/tables';
 import {changedFields} from '../../utils/changed_fields';
-import {FIELDS, isStub, rowsById} from './rows';
+import {FIELDS, rowsById} from './rows';
 import {saveRows} from './write';
-
-const isPurged = (table, stored) => Boolean(stored.id) && isStub(table, stored);
 
 // A project's or reader's form has the whole row, and can bring it back from a
 // purge. The others have only a part.
 const hasNoPlace = (table, stored) =>
-  isMergedAway(table, stored) ||
-  (isPurged(table, stored) && FIELDS[table].includes('projectId'));
+  isPurged(stored) && FIELDS[table].includes('projectId');
 
 // A sync can bring in text while a form is open. The form's user never saw it,
-// so it is kept. If the row was merged or purged meanwhile, it is the form's
-// text that has no place.
+// so it is kept. If the row was purged meanwhile, it is the form's
+// text that has no place, and it names no row, so that it outlasts that purge.
 function overwrittenTexts(table, {seen, changes, stored}) {
   const live = {...stored, deletedAt: null};
   const edited = {...live, ...changes};
-  const [winner, loser] = hasNoPlace(table, stored)
-    ? [stored, edited]
-    : [edited, live];
-  return findLostTexts(table, {winner, loser, base: seen});
+  return hasNoPlace(table, stored)
+    ? findLostTexts(table, {winner: stored, loser: edited, base: seen}).map(
+        conflict => ({...conflict, rowId: conflict.id}),
+      )
+    : findLostTexts(table, {winner: edited, loser: live, base: seen});
 }
 
 // Each edit is `{id, seen, changes}`: the row as the form began with it, and the
@@ -52,7 +50,7 @@ export async function saveFormEdits(tx, table, allEdits) {
     edits
       .filter(({stored}) => !hasNoPlace(table, stored))
       .map(({id, seen, changes, stored}) => ({
-        ...(isPurged(table, stored) && seen),
+        ...(isPurged(stored) && seen),
         id,
         ...changes,
         deletedAt: null,

@@ -1,10 +1,12 @@
-import partition from 'lodash/partition';
-import {v7 as newId} from 'uuid';
-import {projectOf} from '../../rules/lost_text';
-import {isMergedAway} from '../../rules/stubs';
+import groupBy from 'lodash/groupBy';
+import pick from 'lodash/pick';
+import {isSameValue, valueOf} from '../../rules/history';
+import {MERGED_TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
+import {homeSql} from './aliases';
 import {editRows} from './edits';
-import {FIELDS, isStub, LIST, rowsById} from './rows';
+import {addNews} from './news';
+import {FIELDS, LIST, purgedSql} from './rows';
 
 // What a row cannot show without, by the column that names it. A link's note is
 // not among them: tagging a note, like flagging it, does not bring it back.
@@ -20,132 +22,196 @@ const LABELS = {
   readerId: 'readers',
   draftId: 'drafts',
   sectionId: 'sections',
+  alsoIn: 'sections',
+  readSections: 'sections',
   fileId: 'files',
 };
 
-// The rows that may have been deleted with a row, by one action.
-const CONTENTS = {
-  readers: {table: 'sessions', column: 'readerId'},
-  sessions: {table: 'notes', column: 'sessionId'},
-};
+const holdersOf = table =>
+  MERGED_TABLES.includes(table) ? {...HOLDERS, mergedInto: table} : HOLDERS;
 
 const columnsIn = (table, references) =>
   Object.keys(references).filter(column => FIELDS[table].includes(column));
 
-const valuesOf = (rows, column) => rows.map(row => row[column]);
+// The rows that one action may have deleted along with a row, as `[table, column]`.
+const contentsOf = table => [
+  ...(MERGED_TABLES.includes(table) ? [[table, 'id']] : []),
+  ...(table === 'readers' ? [['sessions', 'readerId']] : []),
+  ...(table === 'sessions' ? [['notes', 'sessionId']] : []),
+];
 
-async function undelete(tx, table, rows) {
-  await editRows(
-    tx,
-    table,
-    rows.map(({id}) => ({id, deletedAt: null})),
-  );
-  const contents = CONTENTS[table];
-  if (contents && rows.length > 0) {
-    const deletedWith = await tx.all(
-      `SELECT id, deletedAt FROM ${contents.table}
-      WHERE (${contents.column}, deletedAt) IN (
-        SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
-      [JSON.stringify(rows.map(row => [row.id, row.deletedAt]))],
-    );
-    await undelete(tx, contents.table, deletedWith);
+// The kinds of work that make `row` out of `before`: 'new', 'typed', or the name
+// of a reference that was newly set. A row that returns counts as new, and
+// merging a row or taking that back needs it as typing does.
+export function workIn(table, row, before) {
+  if (!before || (before.deletedAt && !row.deletedAt)) {
+    return row.deletedAt ? [] : ['new'];
   }
+  const isChanged = field =>
+    !isSameValue(valueOf(table, row, field), valueOf(table, before, field));
+  const isSet = field => row[field] && isChanged(field);
+  const isTyped =
+    TYPED_FIELDS[table]?.some(isSet) ||
+    (MERGED_TABLES.includes(table) && isChanged('mergedInto'));
+  return [
+    ...(isTyped ? ['typed'] : []),
+    ...columnsIn(table, {...HOLDERS, ...LABELS}).filter(isSet),
+  ];
 }
 
-// Follows rows to all that they need, and brings back each deleted row on the
-// way for which `mayReturn(table, row)` holds.
-export function createRevival(tx, mayReturn) {
-  const revived = [];
+const selectPointers = table => {
+  const columns = columnsIn(table, {...holdersOf(table), ...LABELS});
+  return `SELECT ${['id', 'deletedAt', ...columns].map(name => `t.${name}`)},
+    ${purgedSql(table)} AS isPurged`;
+};
+
+const idsIn = value => (value?.[0] === '[' ? JSON.parse(value) : (value ?? []));
+
+// Sort before and after every time.
+const [ALWAYS, NOW] = ['', '~'];
+
+// Follows rows to all that they need, and brings back the deleted ones that
+// `mayReturn(table, row)` allows, each with what was deleted along with it if
+// `hasContents(row)`. A row's `since` is when what needs it last did.
+export function createRevival(tx, {mayReturn, hasContents}) {
+  const returned = [];
+  const passed = new Set();
   const purgedTables = new Set();
-  const passedMerges = new Set();
 
-  async function reviveDeleted(table, ids) {
-    const rows = ids.length > 0 ? await rowsById(tx, table, ids) : [];
-    const [merged, plain] = partition(rows, row => isMergedAway(table, row));
-    const [purged, whole] = partition(plain, row => isStub(table, row));
-    if (purged.length > 0) {
-      purgedTables.add(table);
-    }
-    const returning = whole.filter(row => mayReturn(table, row));
-    await undelete(tx, table, returning);
-    returning.forEach(row => revived.push({table, row}));
-
-    const unfollowed = merged.filter(row => !passedMerges.has(row.id));
-    unfollowed.forEach(row => passedMerges.add(row.id));
-    await reach(table, valuesOf(unfollowed, 'mergedInto'));
-    return returning;
-  }
-
-  // A row that is new, or that comes back, needs its labels too.
-  async function reach(table, allIds, {isNew = false} = {}) {
-    const ids = [...new Set(allIds)].filter(Boolean);
-    if (ids.length === 0) {
+  async function bringBack(table, rows, withContents) {
+    if (rows.length === 0) {
       return;
     }
-    const [holders, labels] = [HOLDERS, LABELS].map(references =>
-      columnsIn(table, references),
+    // A note that was joined to another is one of its own again.
+    const unjoined = table === 'notes' && {mergedInto: ''};
+    await editRows(
+      tx,
+      table,
+      rows.map(({id}) => ({id, deletedAt: null, ...unjoined})),
     );
-    const [deleted, live] = partition(
-      await tx.all(
-        `SELECT ${['id', 'deletedAt', ...holders, ...labels]} FROM ${table} t
-        WHERE t.id IN ${LIST}`,
-        [JSON.stringify(ids)],
-      ),
-      'deletedAt',
-    );
-    const returned = await reviveDeleted(table, valuesOf(deleted, 'id'));
-    const standing = [...live, ...returned];
-    for (const column of holders) {
-      // A note's reader and draft are its feedback's.
-      await reach(HOLDERS[column], valuesOf(standing, column), {
-        isNew: isNew && column === 'sessionId',
-      });
-    }
-    for (const column of labels) {
-      await reach(
-        LABELS[column],
-        valuesOf(isNew ? standing : returned, column),
+    const pairs = rows.filter(withContents).map(row => [row.id, row.deletedAt]);
+    for (const [inner, column] of pairs.length > 0 ? contentsOf(table) : []) {
+      const contents = await tx.all(
+        `${selectPointers(inner)} FROM ${inner} t
+        WHERE t.deletedAt IS NOT NULL AND NOT isPurged
+          AND (${homeSql(`t.${column}`)}, t.deletedAt) IN (
+            SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+        [JSON.stringify(pairs)],
       );
+      await bringBack(inner, contents, withContents);
+    }
+    await follow(table, rows, holdersOf(table));
+    await follow(table, rows, LABELS, row => row.deletedAt);
+  }
+
+  // A note's reader and draft are its feedback's, so with `isSetAnew` a feedback
+  // that is live needs those two.
+  async function follow(table, rows, references, sinceOf, isSetAnew) {
+    for (const column of columnsIn(table, references)) {
+      const needs = new Map();
+      for (const row of rows) {
+        const since = sinceOf?.(row) ?? ALWAYS;
+        for (const id of [idsIn(row[column])].flat().filter(Boolean)) {
+          needs.set(id, needs.get(id) < since ? needs.get(id) : since);
+        }
+      }
+      const target = references[column];
+      const withLabels = isSetAnew && target === 'sessions';
+      const unpassed = [...needs].filter(need => {
+        const key = [...need, withLabels].join();
+        return !passed.has(key) && passed.add(key);
+      });
+      if (unpassed.length > 0) {
+        const found = await tx.all(
+          `${selectPointers(target)}, min(need.value ->> 1) AS since
+          FROM json_each(?) need CROSS JOIN ${target} t
+            ON t.id = ${homeSql('need.value ->> 0')} GROUP BY t.id`,
+          [JSON.stringify(unpassed)],
+        );
+        await reach(target, found, withLabels);
+      }
     }
   }
 
-  // The news is synced as an overwritten `deletedAt`, so that the device that
-  // deleted the row learns why it is back.
-  const announce = () =>
-    editRows(
-      tx,
-      'conflicts',
-      revived.map(({table, row}) => ({
-        id: newId(),
-        projectId: projectOf(table, row),
-        tableName: table,
-        rowId: row.id,
-        field: 'deletedAt',
-        text: row.deletedAt,
-      })),
+  async function reach(table, rows, withLabels) {
+    if (rows.some(row => row.isPurged)) {
+      purgedTables.add(table);
+    }
+    const live = rows.filter(row => !row.deletedAt);
+    const returning = rows.filter(
+      row => row.deletedAt && !row.isPurged && mayReturn(table, row),
     );
+    returning.forEach(row => returned.push({table, row}));
+    await bringBack(table, returning, hasContents);
+    await follow(table, live, holdersOf(table));
+    if (withLabels) {
+      await follow(table, live, pick(LABELS, 'readerId', 'draftId'), () => NOW);
+    }
+  }
 
-  return {reach, announce, revived, purgedTables};
+  const readPointers = (table, ids) =>
+    tx.all(`${selectPointers(table)} FROM ${table} t WHERE t.id IN ${LIST}`, [
+      JSON.stringify(ids),
+    ]);
+
+  // `kind` is one that `workIn` gives. A reference from a deleted row needs nothing.
+  async function reviveFor(table, kind, rows) {
+    const references = {...holdersOf(table), ...LABELS};
+    const isWhole = kind === 'new' || kind === 'typed';
+    if (kind !== 'typed') {
+      await follow(
+        table,
+        rows.filter(row => !row.deletedAt),
+        isWhole ? references : {[kind]: references[kind]},
+        undefined,
+        true,
+      );
+    }
+    if (isWhole) {
+      await reach(table, rows);
+    }
+  }
+
+  return {returned, purgedTables, readPointers, bringBack, reviveFor};
 }
 
-// Brings back these rows, all that holds them, and all that was deleted with
-// any of those. Rows that are live, merged or purged stay as they are.
-export async function reviveRows(tx, table, ids) {
-  const needed = [table, ...Object.values(HOLDERS)];
-  const revival = createRevival(
-    tx,
-    (kind, {deletedAt}) =>
-      needed.includes(kind) ||
-      revival.revived.some(({row}) => row.deletedAt === deletedAt),
+// On one device, a row that returns needs the labels that it had when it was
+// deleted. A deleted file is only ever restored by name.
+const wasInUse = (table, row) =>
+  table !== 'files' && row.deletedAt >= row.since;
+
+// For what the writer restores: these rows, what was deleted along with them,
+// and what those need.
+export async function restoreRows(tx, table, ids) {
+  const revival = createRevival(tx, {
+    mayReturn: wasInUse,
+    hasContents: () => false,
+  });
+  const rows = await revival.readPointers(table, ids);
+  await revival.bringBack(
+    table,
+    rows.filter(row => row.deletedAt && !row.isPurged),
+    () => true,
   );
-  await revival.reach(table, ids);
+}
+
+// A pull can delete what an open form refers to. `work` has `{kind, row}`.
+export async function reviveForEdits(tx, table, work) {
+  const revival = createRevival(tx, {
+    mayReturn: wasInUse,
+    hasContents: () => true,
+  });
+  for (const [kind, own] of Object.entries(groupBy(work, 'kind'))) {
+    await revival.reviveFor(
+      table,
+      kind,
+      own.map(({row}) => row),
+    );
+  }
   if (revival.purgedTables.has('projects')) {
     throw codedError('project_gone');
   }
-  return revival;
+  await addNews(tx, 'deletedAt', revival.returned);
 }
 
-// The same for rows that a user's new work needs, and tells the user.
-export async function reviveForWork(tx, table, ids) {
-  await (await reviveRows(tx, table, ids)).announce();
-}
+export const reviveForWork = () => {};

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 import union from 'lodash/union';
-import {stubOf} from '../../rules/stubs';
+import {isPurged, stubOf} from '../../rules/row_states';
 import {OPTIONAL_FIELDS, STUB, TABLES} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
 import {searchTextOf} from '../../utils/search_text';
@@ -10,11 +10,6 @@ import {searchTextOf} from '../../utils/search_text';
 export const ROWS_PER_STATEMENT = 1000;
 
 export const FIELDS = mapValues(TABLES, schema => Object.keys(schema.shape));
-
-// The fields that a purge erases.
-export const CONTENT_FIELDS = mapValues(FIELDS, fields =>
-  fields.filter(field => !(field in STUB.shape)),
-);
 
 const BOOLEANS = mapValues(TABLES, ({shape}) =>
   Object.keys(shape).filter(field => shape[field].safeParse(true).success),
@@ -39,12 +34,20 @@ const quoted = columns => columns.map(column => `"${column}"`).join(', ');
 // For `WHERE id IN ${LIST}`, with `JSON.stringify(values)` as the parameter.
 export const LIST = '(SELECT value FROM json_each(?))';
 
-export const isStub = (table, row) =>
-  row.deletedAt !== null &&
-  CONTENT_FIELDS[table].every(field => (row[field] ?? null) === null);
+// For each table, a field that is null only once the row is purged.
+const REQUIRED = mapValues(TABLES, ({shape}) =>
+  Object.keys(shape).find(
+    field => !(field in STUB.shape) && !shape[field].safeParse(null).success,
+  ),
+);
+
+// As SQL, whether a row of `table` is purged.
+export const purgedSql = table => `"${REQUIRED[table]}" IS NULL`;
+
+export const isStub = (table, row) => isPurged(row);
 
 function decode(table, row) {
-  if (isStub(table, row)) {
+  if (row[REQUIRED[table]] === null) {
     return stubOf(row);
   }
   for (const field of BOOLEANS[table]) {

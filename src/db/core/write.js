@@ -1,33 +1,29 @@
-import {TYPED_FIELDS} from '../../rules/tables';
+import {MERGED_TABLES} from '../../rules/tables';
 import {editRows, timestamp} from './edits';
-import {reviveForWork} from './revival';
+import {reviveForEdits, workIn} from './revival';
+import {LIST} from './rows';
 
 export {timestamp};
 
-const isWork = (table, {row, changed, isNew}) =>
-  !row.deletedAt &&
-  (isNew ||
-    changed.some(field => row[field] && TYPED_FIELDS[table]?.includes(field)));
-
-// A pull can delete a project or a feedback while a form for it is open.
-async function reviveHolders(tx, table, edits) {
-  const rows = edits.filter(edit => isWork(table, edit)).map(edit => edit.row);
-  await reviveForWork(
-    tx,
-    'sessions',
-    rows.map(row => row.sessionId),
+// `kindsOf(edit)` gives the work in an edit of a row that is not deleted.
+const saveAsWork = (tx, table, patches, kindsOf) =>
+  editRows(tx, table, patches, edits =>
+    reviveForEdits(
+      tx,
+      table,
+      edits
+        .filter(({row}) => !row.deletedAt)
+        .flatMap(edit => kindsOf(edit).map(kind => ({kind, row: edit.row}))),
+    ),
   );
-  await reviveForWork(
-    tx,
-    'projects',
-    rows.map(row => row.projectId ?? row.parentId),
-  );
-}
 
 // The one way in which a user's change reaches a synced table. A patch is an id
-// with the fields to change, or with every field for a new row.
+// with the fields to change, or with every field for a new row. A row that
+// returns may name what the writer deleted long ago, so it needs only its holders.
 export const saveRows = (tx, table, patches) =>
-  editRows(tx, table, patches, edits => reviveHolders(tx, table, edits));
+  saveAsWork(tx, table, patches, ({row, previous}) =>
+    previous?.deletedAt ? ['typed'] : workIn(table, row, previous),
+  );
 
 export const patchRows = (tx, table, ids, fields) =>
   saveRows(
@@ -36,12 +32,25 @@ export const patchRows = (tx, table, ids, fields) =>
     ids.map(id => ({id, ...fields})),
   );
 
-export const deleteRows = (tx, table, ids) =>
-  patchRows(tx, table, ids, {deletedAt: timestamp(tx)});
+// The rows that were merged into these are deleted along with them.
+export async function deleteRows(tx, table, ids) {
+  const merged = MERGED_TABLES.includes(table)
+    ? await tx.all(
+        `SELECT id FROM aliases JOIN ${table} USING (id)
+        WHERE home IN ${LIST} AND deletedAt IS NULL`,
+        [JSON.stringify(ids)],
+      )
+    : [];
+  const all = new Set([...ids, ...merged.map(row => row.id)]);
+  await patchRows(tx, table, [...all], {deletedAt: timestamp(tx)});
+}
 
+// Undo puts back labels as they were, dead or not, but no row without its holders.
 export async function reverseChange(tx, reversals) {
   for (const {table, patches} of reversals) {
-    await editRows(tx, table, patches);
+    await saveAsWork(tx, table, patches, ({row, previous}) =>
+      workIn(table, row, previous).length > 0 ? ['typed'] : [],
+    );
   }
 }
 

@@ -2,21 +2,18 @@ import {LIST} from '../core/rows';
 
 // Rows come in any order, and a pull can be cut short. So what a pull must act
 // on once it has everything is noted in the database, by kind:
-//   deletion  a row that was live here, and that another device deleted
-//   new       a row that another device made
-//   typed     a row in which another device typed
 //   stub      the purged form of a row that is still whole here
+//   deletion  a row that was live here, and that another device deleted
+//   made      a reader, section or draft that is new to this device
+//   any other kind is another device's work, as `workIn` names it
 
-export async function noteArrivals(tx, kind, table, rows) {
-  if (rows.length > 0) {
+// Each entry is `{kind, id}`, with a `stub` if it is one.
+export async function noteArrivals(tx, table, entries) {
+  if (entries.length > 0) {
     await tx.all(
       `INSERT OR REPLACE INTO arrivals
-      SELECT ?, ?, value ->> 0, value ->> 1 FROM json_each(?)`,
-      [
-        kind,
-        table,
-        JSON.stringify(rows.map(row => [row.id, kind === 'stub' ? row : null])),
-      ],
+      SELECT value ->> 'kind', ?, value ->> 'id', value ->> 'stub' FROM json_each(?)`,
+      [table, JSON.stringify(entries)],
     );
   }
 }
@@ -30,5 +27,11 @@ export const forgetStubs = (tx, table, ids) =>
 
 export const readArrivals = (tx, kind) =>
   tx.all('SELECT "table", id, stub FROM arrivals WHERE kind = ?', [kind]);
+
+export const readArrivedWork = tx =>
+  tx.all(
+    `SELECT kind, "table", id FROM arrivals
+    WHERE kind NOT IN ('stub', 'deletion', 'made')`,
+  );
 
 export const clearArrivals = tx => tx.all('DELETE FROM arrivals');

@@ -1,15 +1,26 @@
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import {isMergedAway} from '../../rules/stubs';
+import {isPurged, rowState} from '../../rules/row_states';
 import {NAMED_BY, TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {PROJECT_SHOWS} from '../catalog';
+import {homeSql} from '../core/aliases';
 import {editRows} from '../core/edits';
 import {saveFormEdits} from '../core/form_edits';
-import {FIELDS, isStub, rowsById} from '../core/rows';
+import {restoreRows} from '../core/revival';
+import {rowsById} from '../core/rows';
 import {deleteRows} from '../core/write';
-import {bringBack, readMerges} from '../merges';
+import {unmergeRows} from '../merges';
 
-const PARAGRAPHS = ['description', 'info', 'sourceText', 'comment', 'fix'];
+const PARAGRAPHS = [
+  'description',
+  'info',
+  'sourceText',
+  'comment',
+  'fix',
+  'text',
+];
 
 // A text that was kept before, and perhaps dismissed, is not kept again.
 export async function keepLostTexts(tx, conflicts) {
@@ -26,7 +37,7 @@ export async function keepLostTexts(tx, conflicts) {
 const selectConflicts = (tx, condition) =>
   tx.all(
     `SELECT c.id, c.tableName, c.rowId, c.field, c.text, c.updatedAt,
-      p.title AS projectTitle
+      ${homeSql('c.rowId')} AS homeId,      p.title AS projectTitle
     FROM conflicts c LEFT JOIN projects p ON p.id = c.projectId
     WHERE c.deletedAt IS NULL AND ${condition}
       AND (c.projectId IS NULL OR c.tableName = 'projects'
@@ -34,24 +45,15 @@ const selectConflicts = (tx, condition) =>
     ORDER BY c.updatedAt DESC, c.id`,
   );
 
-// Gives each conflict the row that it is about, as `target`. That of a merged
-// row is its home, but a merged tag holds its own fix.
-async function withTargets(tx, conflicts) {
-  const found = new Map();
-  for (const table of Object.keys(TYPED_FIELDS)) {
-    const own = conflicts.filter(conflict => conflict.tableName === table);
-    if (own.length > 0) {
-      const homeOf = FIELDS[table].includes('mergedInto')
-        ? await readMerges(tx, table)
-        : id => id;
-      const ids = own.map(({rowId, field}) =>
-        field === 'fix' ? rowId : homeOf(rowId),
-      );
-      const rows = keyBy(await rowsById(tx, table, ids), 'id');
-      own.forEach((conflict, at) => found.set(conflict, rows[ids[at]]));
-    }
+// Gives each conflict the row that `idOf` names, as `target`.
+async function withTargets(tx, conflicts, idOf) {
+  const rows = {};
+  for (const [table, own] of Object.entries(groupBy(conflicts, 'tableName'))) {
+    const found =
+      table in TYPED_FIELDS ? await rowsById(tx, table, own.map(idOf)) : [];
+    Object.assign(rows, keyBy(found, 'id'));
   }
-  return conflicts.map(one => ({...one, target: found.get(one)}));
+  return conflicts.map(one => ({...one, target: rows[idOf(one)]}));
 }
 
 // Both texts as one, or null where the field cannot hold that.
@@ -77,10 +79,7 @@ function describeConflict({target, ...conflict}) {
       field === naming || tableName === 'projects'
         ? null
         : (target?.[naming] ?? null),
-    canRestore:
-      Boolean(target) &&
-      !isStub(tableName, target) &&
-      !isMergedAway(tableName, target),
+    canRestore: Boolean(target) && !isPurged(target),
     current,
     stored: target?.[field],
     both: joinTexts(conflict, current),
@@ -93,25 +92,44 @@ export async function readConflicts(tx) {
   const rows = (await selectConflicts(tx, 'true')).filter(
     ({tableName, field}) => TYPED_FIELDS[tableName]?.includes(field),
   );
-  return (await withTargets(tx, rows))
+  // A merged row's text is offered to its home, but a tag holds its own fix.
+  const placeOf = one => (one.field === 'fix' ? one.rowId : one.homeId);
+  return (await withTargets(tx, rows, placeOf))
     .map(describeConflict)
     .filter(conflict => conflict.current !== conflict.text);
 }
 
-// The rows that were deleted and that new work brought back, with projects first.
-export async function readRevivals(tx) {
-  const rows = await selectConflicts(tx, "c.field = 'deletedAt'");
-  const tables = Object.keys(TABLES);
-  return (await withTargets(tx, rows))
-    .filter(({rowId, target}) => target?.id === rowId && !target.deletedAt)
-    .map(({id, tableName, target}) => ({
+// News of `field` about rows that are still in `state`, with projects first.
+async function readNews(tx, field, state) {
+  const rows = await selectConflicts(tx, `c.field = '${field}'`);
+  const news = (await withTargets(tx, rows, one => one.rowId)).filter(
+    ({target}) => target && rowState(target) === state,
+  );
+  const readers = keyBy(
+    await rowsById(
+      tx,
+      'readers',
+      news.map(({target}) => target.readerId),
+    ),
+    'id',
+  );
+  return sortBy(news, one => Object.keys(TABLES).indexOf(one.tableName)).map(
+    ({id, tableName, rowId, projectTitle, target}) => ({
       id,
       tableName,
-      rowId: target.id,
-      name: target[NAMED_BY[tableName]] ?? null,
-    }))
-    .sort((a, b) => tables.indexOf(a.tableName) - tables.indexOf(b.tableName));
+      rowId,
+      name:
+        target[NAMED_BY[tableName]] ?? readers[target.readerId]?.name ?? null,
+      project: tableName === 'projects' ? null : projectTitle,
+    }),
+  );
 }
+
+// The rows that were deleted, and that work on another device brought back.
+export const readRevivals = tx => readNews(tx, 'deletedAt', 'live');
+
+// The rows that became one with their namesake from another device.
+export const readNamesakeMerges = tx => readNews(tx, 'mergedInto', 'merged');
 
 export const dismissConflicts = (tx, conflicts) =>
   deleteRows(
@@ -120,10 +138,17 @@ export const dismissConflicts = (tx, conflicts) =>
     conflicts.map(conflict => conflict.id),
   );
 
+export async function separateNamesakes(tx, merges) {
+  for (const {tableName, rowId} of uniqBy(merges, 'rowId')) {
+    await unmergeRows(tx, tableName, [rowId]);
+  }
+  await dismissConflicts(tx, merges);
+}
+
 // Puts `text` in the conflict's place, and brings that back if it was deleted.
 export async function restoreConflict(tx, conflict, text = conflict.text) {
   const {tableName, rowId: id, field, stored} = conflict;
-  await bringBack(tx, tableName, [id]);
+  await restoreRows(tx, tableName, [id]);
   await saveFormEdits(tx, tableName, [
     {id, seen: {[field]: stored}, changes: {[field]: text}},
   ]);

@@ -12,19 +12,14 @@ import {
   valueOf,
 } from '../../rules/history';
 import {findLostTexts} from '../../rules/lost_text';
-import {isMergedAway, outranksByMerge} from '../../rules/stubs';
 import {stampAfter} from '../core/edits';
 
-// These also change, with no new time, when they follow a merge.
-const MOVED_BY_MERGES = ['sectionId', 'draftId', 'readerId'];
-
-// Release 0.1.0 keeps no history. Its edits show only against the base, and
+// A plain client keeps no history. Its edits show only against the base, and
 // are dated by their row.
 function theirEditTime(table, group, {theirs, base}) {
   const time = editTime(theirs, group[0]);
   const isUndated =
     base &&
-    !MOVED_BY_MERGES.includes(group[0]) &&
     theirs.updatedAt > base.updatedAt &&
     time === editTime(base, group[0]) &&
     differIn(table, group, base, theirs);
@@ -34,18 +29,14 @@ function theirEditTime(table, group, {theirs, base}) {
 // Deleting a row again adds nothing, and its later time could undo a revival.
 const isRepeatedDeletion = (group, {mine, theirs, base}) =>
   group[0] === 'deletedAt' &&
-  Boolean(base && mine.deletedAt && theirs.deletedAt && !mine.mergedInto);
+  Boolean(base && mine.deletedAt && theirs.deletedAt);
 
 function doesMineWin(table, group, {mine, theirs, base}, [myTime, theirTime]) {
-  const [field] = group;
-  if (field === 'deletedAt' && outranksByMerge(table, mine, theirs)) {
-    return true;
-  }
-  if (field === 'deletedAt' && outranksByMerge(table, theirs, mine)) {
-    return false;
-  }
   if (myTime !== theirTime) {
     return myTime > theirTime;
+  }
+  if (!(group[0] in theirs)) {
+    return true;
   }
   const hasMoved = row => base && differIn(table, group, base, row);
   return hasMoved(mine) === hasMoved(theirs)
@@ -89,7 +80,11 @@ function mergeFields(table, versions) {
   if (mine.updatedAt > theirs.updatedAt) {
     times.madeOn = madeOn(mine, theirs) ?? times.madeOn;
   }
-  // An undone merge has to stay on record, or a stale copy would redo it.
+  // A note that was joined to another stays deleted, whatever a backup held.
+  if (table === 'notes' && row.mergedInto) {
+    row.deletedAt ??= theirs.deletedAt ?? mine.deletedAt;
+  }
+  // A merge that was taken back stays on record.
   if (mine.mergedInto === '') {
     row.mergedInto ??= '';
   }
@@ -118,10 +113,7 @@ export function mergeVersions(table, versions) {
     [mine, theirs],
     [theirs, mine],
   ]) {
-    // Text that is typed into a merged row would never show.
-    const winner = isMergedAway(table, row)
-      ? other
-      : {...row, history: other.history};
+    const winner = {...row, history: other.history};
     for (const conflict of findLostTexts(table, {winner, loser, base})) {
       lost.push(conflict);
       replaced.unshift(fingerprint(loser, conflict.field));

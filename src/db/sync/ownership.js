@@ -1,32 +1,20 @@
-import {stubOf} from '../../rules/stubs';
+import {stubOf} from '../../rules/row_states';
 import {TABLES} from '../../rules/tables';
 import {PROJECT_SHOWS} from '../catalog';
 import {readDeviceValue, writeDeviceValue} from '../core/device_values';
-import {selectRows, storeRows} from '../core/rows';
-import {deletedWithContents} from './deleted_rows';
+import {purgedSql, selectRows, storeRows} from '../core/rows';
+import {readRecentlyDeleted} from '../recently_deleted';
+import {deletedSql, HELD_FIRST, keptAsStub} from './deleted_rows';
 import {startEpoch} from './epoch';
 import {writeIsMidPull} from './position';
 import {UNSENT_BYTES} from './transfers';
 
 export const readOwner = tx => readDeviceValue(tx, 'owner');
 
-// A deleted row of these kinds stays as a stub, which holds no text, so that
-// restoring an older backup can't undo a merge or an untagging.
-const KEPT_AS_STUBS = {
-  sections: 'true',
-  drafts: 'true',
-  tags: 'true',
-  noteTags: 'true',
-  readers: "mergedInto <> ''",
-};
-
 async function dropDeletedRows(tx) {
-  for (const {table, where} of deletedWithContents('deletedAt IS NOT NULL')) {
-    const kept = await selectRows(
-      tx,
-      table,
-      `deletedAt <= updatedAt AND ${KEPT_AS_STUBS[table] ?? 'false'}`,
-    );
+  for (const table of HELD_FIRST) {
+    const where = deletedSql(table, 'deletedAt IS NOT NULL');
+    const kept = await selectRows(tx, table, keptAsStub(table));
     await tx.all(
       `DELETE FROM syncQueue WHERE "table" = ?
       AND rowId IN (SELECT id FROM ${table} WHERE ${where})`,
@@ -70,8 +58,8 @@ export async function eraseData(tx, userId) {
 // Deleted work counts for as long as it can be restored.
 export async function hasWork(tx) {
   const [{found}] = await tx.all(
-    `SELECT EXISTS (SELECT 1 FROM projects WHERE title IS NOT NULL)
-      OR EXISTS (SELECT 1 FROM readers WHERE name IS NOT NULL) AS found`,
+    `SELECT EXISTS (SELECT 1 FROM projects WHERE NOT ${purgedSql('projects')})
+      OR EXISTS (SELECT 1 FROM readers WHERE NOT ${purgedSql('readers')}) AS found`,
   );
   return found === 1;
 }
@@ -107,23 +95,11 @@ export async function countUnsent(tx) {
   return counts;
 }
 
-const RESTORABLE = {
-  projects: 'title IS NOT NULL',
-  sessions: 'projectId IS NOT NULL',
-  notes: 'projectId IS NOT NULL',
-  files: 'projectId IS NOT NULL',
-  readers: "name IS NOT NULL AND coalesce(mergedInto, '') = ''",
-};
-
-// Whether a hand-over would drop anything that could still be restored.
-export async function hasDeletedWork(tx) {
-  const tests = Object.entries(RESTORABLE).map(
-    ([table, where]) =>
-      `EXISTS (SELECT 1 FROM ${table} WHERE deletedAt IS NOT NULL AND ${where})`,
+// Whether a backup or a hand-over would leave out anything that can be restored.
+export const hasDeletedWork = async tx =>
+  (await readRecentlyDeleted(tx)).some(
+    ({table, entries}) => table !== 'merges' && entries.length > 0,
   );
-  const [{found}] = await tx.all(`SELECT ${tests.join(' OR ')} AS found`);
-  return found === 1;
-}
 
 export const readShownFiles = tx =>
   tx.all(

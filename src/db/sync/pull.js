@@ -1,11 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import {TABLES} from '../../rules/tables';
 import {breakCircles} from '../merges';
-import {clearArrivals} from './arrivals';
+import {clearArrivals, readArrivals} from './arrivals';
+import {mergeNamesakes} from './namesakes';
 import {moveCursor, writeIsMidPull} from './position';
-import {applyStubs} from './pulled_stubs';
+import {applyStubs, deleteForStubs} from './pulled_stubs';
 import {storeRemoteRows} from './remote_rows';
-import {reviveWhatWorkNeeds} from './unseen_deletions';
+import {reviveWhatWorkNeeds} from './unseen_work';
 
 export async function storePage(tx, page) {
   const byTable = groupBy(page.rows, 'table');
@@ -17,10 +18,13 @@ export async function storePage(tx, page) {
   await writeIsMidPull(tx, page.hasMore);
 }
 
-// What no single row decides. Stubs come last, since a revival needs the text.
+// What no single row decides. Stubs erase last, since a revival needs the text.
 export async function finishPull(tx) {
-  await reviveWhatWorkNeeds(tx);
-  await applyStubs(tx);
+  const stubs = await readArrivals(tx, 'stub');
+  await deleteForStubs(tx, stubs);
+  await reviveWhatWorkNeeds(tx, stubs);
+  await applyStubs(tx, stubs);
+  await mergeNamesakes(tx);
   await breakCircles(tx);
   await clearArrivals(tx);
 }

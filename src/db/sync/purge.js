@@ -1,15 +1,15 @@
 import chunk from 'lodash/chunk';
 import {LIMITS} from '../../rules/limits';
-import {purgedRow} from '../../rules/stubs';
+import {purgedRow} from '../../rules/row_states';
 import {STUB} from '../../rules/tables';
 import {
-  CONTENT_FIELDS,
   FIELDS,
   LIST,
+  purgedSql,
   ROWS_PER_STATEMENT,
   storeRows,
 } from '../core/rows';
-import {deletedWithContents} from './deleted_rows';
+import {deletedSql, HELD_FIRST} from './deleted_rows';
 import {markCursorPartial} from './position';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -29,12 +29,11 @@ const stripQueueItems = (tx, table, stubs) =>
 export async function purgeDeletedRows(tx) {
   const limit = tx.now() - LIMITS.daysBeforePurge * DAY_MS;
   const isDue = `deletedAt < '${new Date(limit).toISOString()}'`;
-  for (const {table, where} of deletedWithContents(isDue)) {
+  for (const table of HELD_FIRST) {
     const kept = FIELDS[table].filter(field => field in STUB.shape);
-    const content = CONTENT_FIELDS[table].map(field => `"${field}"`);
     const rows = await tx.all(
       `SELECT ${kept} FROM ${table}
-      WHERE ${where} AND coalesce(${content}) IS NOT NULL`,
+      WHERE ${deletedSql(table, isDue)} AND NOT ${purgedSql(table)}`,
     );
     const stubs = rows.map(row => purgedRow(row, limit));
     for (const part of chunk(stubs, ROWS_PER_STATEMENT)) {

@@ -2,15 +2,17 @@ import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import {hasHistory, historyAfterEdit, isSameValue} from '../../rules/history';
 import {lostFields} from '../../rules/lost_text';
-import {isSwept} from '../../rules/stubs';
+import {isPurged, isSwept} from '../../rules/row_states';
 import {baseOf, dequeue, enqueue, readItems} from '../core/queue_items';
-import {FIELDS, isStub, rowsById, storeRows} from '../core/rows';
+import {workIn} from '../core/revival';
+import {FIELDS, rowsById, storeRows} from '../core/rows';
 import {forgetStubs, noteArrivals} from './arrivals';
 import {keepLostTexts} from './conflicts';
 import {mergeVersions} from './merge_versions';
-import {holdStubs, retypedFields} from './pulled_stubs';
+import {NAMESAKE_TABLES} from './namesakes';
+import {wasRetyped} from './pulled_stubs';
 import {storeRemotePaths} from './transfers';
-import {hasUnsentDeletions} from './unseen_deletions';
+import {hasUnsentDeletions} from './unseen_work';
 
 export const isSameRow = (table, a, b) =>
   FIELDS[table].every(field => isSameValue(a[field], b[field]));
@@ -24,10 +26,10 @@ function withContent(table, stub, theirs) {
 }
 
 function outcomeOf(table, {mine, theirs, item, base}) {
-  if (!item || isStub(table, theirs)) {
+  if (!item || isPurged(theirs)) {
     return {row: theirs, lost: []};
   }
-  if (!isStub(table, mine)) {
+  if (!isPurged(mine)) {
     return mergeVersions(table, {mine, theirs, base});
   }
   return isSwept(mine) || mine.updatedAt <= theirs.updatedAt
@@ -37,18 +39,26 @@ function outcomeOf(table, {mine, theirs, item, base}) {
 
 // With only a stub here, any change may have been typing.
 const hasNewText = (table, {mine, theirs, base}) =>
-  isStub(table, mine)
+  isPurged(mine)
     ? theirs.updatedAt > (base ?? mine).updatedAt ||
-      (!base && retypedFields(table, theirs).length > 0)
+      (!base && wasRetyped(table, theirs))
     : lostFields(table, {winner: mine, loser: theirs, base}).length > 0;
 
-async function noteWork(tx, table, versions) {
-  const live = versions.filter(({theirs}) => !theirs.deletedAt);
-  const [known, added] = partition(live, 'mine');
-  const typed = known.filter(version => hasNewText(table, version));
-  const rowsOf = list => list.map(({theirs}) => theirs);
-  await noteArrivals(tx, 'new', table, rowsOf(added));
-  await noteArrivals(tx, 'typed', table, rowsOf(typed));
+// What another device did to a row, as kinds of arrival. Its work matters only
+// if this device has deleted something.
+function arrivalsOf(table, outcome, hasDeletions) {
+  const {mine, theirs, row} = outcome;
+  if (theirs.deletedAt) {
+    return mine && !mine.deletedAt && row.deletedAt ? ['deletion'] : [];
+  }
+  const kinds = !mine && NAMESAKE_TABLES.includes(table) ? ['made'] : [];
+  if (hasDeletions && mine && hasNewText(table, outcome)) {
+    kinds.push('typed');
+  }
+  if (hasDeletions && !(mine && isPurged(mine) && row.deletedAt)) {
+    kinds.push(...workIn(table, row, mine));
+  }
+  return kinds;
 }
 
 async function storeOutcomes(tx, table, outcomes) {
@@ -60,14 +70,6 @@ async function storeOutcomes(tx, table, outcomes) {
     tx,
     table,
     changed.map(({row}) => row),
-  );
-  await noteArrivals(
-    tx,
-    'deletion',
-    table,
-    changed
-      .filter(({mine, row}) => mine && !mine.deletedAt && row.deletedAt)
-      .map(({row}) => row),
   );
   const [done, unsent] = partition(
     outcomes.filter(({item}) => item),
@@ -99,19 +101,23 @@ export async function storeRemoteRows(tx, table, rows) {
       const [mine, item] = [stored[theirs.id], items.get(theirs.id)];
       return {mine, theirs, item, base: baseOf(mine, item)};
     }),
-    ({mine, theirs}) => mine && !isStub(table, mine) && isStub(table, theirs),
+    ({mine, theirs}) => mine && !isPurged(mine) && isPurged(theirs),
   );
 
+  const outcomes = versions.map(one => ({...one, ...outcomeOf(table, one)}));
+
   await forgetStubs(tx, table, ids);
-  await holdStubs(tx, table, purged);
-  await storeOutcomes(
-    tx,
-    table,
-    versions.map(version => ({...version, ...outcomeOf(table, version)})),
-  );
-  if (await hasUnsentDeletions(tx)) {
-    await noteWork(tx, table, versions);
-  }
+  await storeOutcomes(tx, table, outcomes);
+  const hasDeletions = await hasUnsentDeletions(tx);
+  await noteArrivals(tx, table, [
+    ...purged.map(({theirs: stub}) => ({kind: 'stub', id: stub.id, stub})),
+    ...outcomes.flatMap(outcome =>
+      arrivalsOf(table, outcome, hasDeletions).map(kind => ({
+        kind,
+        id: outcome.row.id,
+      })),
+    ),
+  ]);
   if (table === 'files') {
     await storeRemotePaths(tx, rows);
   }

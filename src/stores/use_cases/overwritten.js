@@ -1,8 +1,10 @@
 import {
   dismissConflicts,
   readConflicts,
+  readNamesakeMerges,
   readRevivals,
   restoreConflict,
+  separateNamesakes,
 } from '../../db/sync/conflicts';
 import {t} from '../../locales/i18n';
 import {change} from '../changes';
@@ -14,6 +16,10 @@ const useList = read => useRead(read, {}, {throwOnError: false}) ?? [];
 export const useOverwrittenTexts = () => useList(readConflicts);
 
 export const useRevivals = () => useList(readRevivals);
+
+export const useNamesakeMerges = () => useList(readNamesakeMerges);
+
+export const keepApart = merges => change(tx => separateNamesakes(tx, merges));
 
 export const restoreText = conflict =>
   change(tx => restoreConflict(tx, conflict), {
