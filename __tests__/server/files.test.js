@@ -115,6 +115,15 @@ describe.each(DATABASES)('files on %s', database => {
     expect(readdirSync(inStore())).not.toContain(account.user.id);
   });
 
+  test('erases an unfinished upload with its account, and no other', async () => {
+    const {socket} = await sendHalf();
+    await (await backend.register()).call('DELETE', '/account');
+    expect(incoming()).toHaveLength(1);
+    await account.call('DELETE', '/account');
+    expect(incoming()).toEqual([]);
+    socket.destroy();
+  });
+
   test('keeps apart two owners that use one file id', async () => {
     const other = await backend.registerPremium();
     await account.push(file);

@@ -1,6 +1,7 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {brotliCompressSync, gzipSync} from 'node:zlib';
+import {ROUTES} from '../../src/rules/routes.js';
 import {makeTempDir, removeDir, startServer} from '../support/server.js';
 import {refusal} from '../support/server_cluster.js';
 
@@ -25,14 +26,8 @@ afterAll(async () => {
 });
 
 test.each([
-  '/',
   '/index.html',
-  '/welcome',
-  '/settings',
-  '/settings/sync',
-  '/sign-in',
-  '/premium',
-  '/projects/a/notes/b?tag=c',
+  ...Object.values(ROUTES).map(({path}) => `/${path}?tag=c`),
 ])('%s is the app, with the settings in it', async path => {
   const {body, headers} = await server.call('GET', path);
   const settings = '{"signInProviders":["google"],"localBilling":true}';
