@@ -24,6 +24,7 @@ const ERRORS = {
   invalid_field: [422, 'A field is not valid'],
   size_mismatch: [422, 'The length of the file differs from its sizeBytes'],
   invalid_receipt: [422, 'The receipt is not valid'],
+  older_app: [426, 'This app is too old for this server: upgrade it'],
   rate_limited: [429, 'There were too many attempts'],
   internal: [500, 'The server failed'],
   not_configured: [501, 'This server is not set up for that'],

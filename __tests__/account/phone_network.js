@@ -4,7 +4,8 @@ import {buffer} from 'node:stream/consumers';
 import {fileURLToPath} from 'node:url';
 
 // `resolve` turns the app's address for its backend into the test server's.
-export const network = {resolve: url => url, calls: []};
+// `intercept(path)` may answer in its place, with `{status, text}` or 'down'.
+export const network = {resolve: url => url, intercept: null, calls: []};
 
 // As much of React Native's XMLHttpRequest as axios uses, `{uri}` bodies too.
 // Axios looks for it as it loads, so import this first.
@@ -26,7 +27,7 @@ global.XMLHttpRequest = class {
   }
 
   abort() {
-    this.request.destroy();
+    this.request?.destroy();
   }
 
   send(body) {
@@ -36,7 +37,16 @@ global.XMLHttpRequest = class {
       Object.assign(this, {status, responseText: bytes.toString()});
       this.onloadend();
     };
-    network.calls.push({path: new URL(url).pathname, body});
+    const path = new URL(url).pathname;
+    network.calls.push({path, body});
+    const answer = network.intercept?.(path);
+    if (answer) {
+      setImmediate(
+        answer === 'down' ? fail : finish(answer.status),
+        answer.text,
+      );
+      return;
+    }
     this.request = http
       .request(network.resolve(url), {method, headers, agent: false}, reply =>
         buffer(reply).then(finish(reply.statusCode), fail),

@@ -2,6 +2,7 @@ import {network} from '../account/phone_network';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import fs from 'node:fs';
 import RNFS from 'react-native-fs';
+import {grantPremium} from '../../server/operator';
 import {createProject, deleteProject} from '../../src/db/projects';
 import {sharedFolder} from '../../src/device/caches';
 import {listKeptFiles, removeFile} from '../../src/device/files';
@@ -12,6 +13,7 @@ import Database from '../../src/stores/Database';
 import FileImports from '../../src/stores/FileImports';
 import {reportCrash, stopServices} from '../../src/stores/services';
 import Sync from '../../src/stores/Sync';
+import {POLL_MS} from '../../src/sync/schedule';
 import {phone, phoneFolder, setConnected} from '../doubles/phone';
 import {
   answer,
@@ -25,6 +27,7 @@ import {
 } from '../support/app';
 import {filesHolding} from '../support/raw_files';
 import {startServer} from '../support/server';
+import {newItem} from '../support/server_rows';
 
 jest.mock('../../app.json', () => ({
   ...jest.requireActual('../../app.json'),
@@ -42,7 +45,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 beforeEach(() => {
-  network.calls = [];
+  Object.assign(network, {calls: [], intercept: null});
 });
 afterEach(() => {
   stopServices();
@@ -143,9 +146,9 @@ test('a purchase that the backend does not confirm leaves free use', async () =>
   await launchSignedIn(await server.register());
   await press('Settings');
   await press('Premium');
-  jest.spyOn(network, 'resolve').mockReturnValue(`${server.url}/missing`);
+  network.intercept = () => 'down';
   await press('Buy premium');
-  await screen.findByText('That didn’t work. Your notes are safe.');
+  await screen.findByText(/can’t be reached/);
   expect(screen.queryByText('You have premium.')).toBeNull();
 });
 
@@ -162,8 +165,9 @@ test('a crash report that could not go out is sent at the next launch', async ()
   await launchSignedIn(await server.register());
   await press('Settings');
   await press('Send crash reports', 'switch');
-  jest.spyOn(network, 'resolve').mockReturnValueOnce(`${server.url}/missing`);
+  network.intercept = () => 'down';
   await reportCrash(new TypeError('Too slow'));
+  network.intercept = null;
 
   await restart();
   await control('Create project');
@@ -204,6 +208,8 @@ test('an error with no code is reported, and only with the toggle on', async () 
 test('work kept at sign-out can be backed up and erased, exports too', async () => {
   await launchSignedIn(await server.register());
   await addProject('Novel');
+  const deletedId = await addProject('Poems');
+  await change(tx => deleteProject(tx, deletedId));
   await shareTextFile({
     name: 'Novel.csv',
     mimeType: 'text/csv',
@@ -216,12 +222,15 @@ test('work kept at sign-out can be backed up and erased, exports too', async () 
   await screen.findByText(/belongs to an account that signed out/);
 
   await press('Erase this device’s work');
-  await screen.findByText(/Never sent: 1 project\./);
+  await screen.findByText(/Never sent: 1 project.*a backup leaves it out/s);
   const inSheet = screen
     .getAllByRole('button', {name: /^Back up to file$/})
     .at(-1);
   await act(async () => fireEvent.press(inSheet));
   await screen.findByText(/A backup was made/);
+  expect(phone.toasts).toEqual([
+    'Backup saved. It leaves out Recently deleted.',
+  ]);
 
   await answer('Erase everything');
   await waitFor(() => expect(databaseFilesWith('Novel')).toEqual([]));
@@ -241,7 +250,180 @@ test('Upload names a file without bytes, and sync says why it is not sent', asyn
   await signIn(account);
   await screen.findByText(/Upload can’t carry “Letter\.txt”/);
   await answer('Upload');
+  await screen.findByText(/contents are no longer on this device/);
+  await press('Back');
   expect(
-    await screen.findByText(/contents are no longer on this device/),
+    await screen.findByText('One change couldn’t be sent.'),
   ).toBeOnTheScreen();
+});
+
+async function launchSynced() {
+  const account = await server.registerPremium();
+  await launchSignedIn(account);
+  await addProject('Novel');
+  await syncNow();
+  await expectOnServer(account, 'projects', {title: 'Novel'});
+  return account;
+}
+
+const syncNow = () => act(() => Sync.syncNow());
+
+const syncCalls = () => network.calls.filter(({path}) => /^\/sync/.test(path));
+
+test('signing in says what is wrong, and keeps what was typed', async () => {
+  const {email, password} = await server.register();
+  launch();
+  await signIn({email: 'writer', password: ''});
+  await screen.findByText('Enter an address like name@example.com.');
+  await screen.findByText('Use at least 8 characters.');
+  await signIn({email: ` ${email.toUpperCase()}`, password: 'not the one'});
+  await screen.findByText(/don’t match an account/);
+  await type('Password', password);
+  await press('Create account');
+  await screen.findByText(/already has an account/);
+  await press('Sign in');
+  expect(await control('Create project')).toBeOnTheScreen();
+});
+
+test.each([
+  ['buys it', 'register', 1],
+  ['has it, and pays nothing', 'registerPremium', 0],
+])(
+  'a fourth project asks for premium, and an account %s',
+  async (_, register, purchases) => {
+    const account = await server[register]();
+    await launchWithoutAccount();
+    for (const title of ['One', 'Two', 'Three']) {
+      await addProject(title);
+    }
+    await press('Create project');
+    await screen.findByText(/Free use has room for 3 projects/);
+    await press('Buy premium');
+    await signIn(account);
+    await answer('Upload');
+    await screen.findByLabelText('Title');
+    await expectOnServer(account, 'projects', {title: 'One'});
+    expect(
+      network.calls.filter(({path}) => path === '/billing/verify'),
+    ).toHaveLength(purchases);
+  },
+);
+
+test('work that is in no account is sent nowhere after "Not now"', async () => {
+  await launchWithoutAccount();
+  await addProject('Novel');
+  await press('Settings');
+  await press('Sign in');
+  await signIn(await server.registerPremium());
+  await answer('Not now');
+  await restart();
+  await press('Settings');
+  await control('Upload or erase this device’s work');
+  expect(syncCalls()).toEqual([]);
+});
+
+test('an ended sign-in is told, also after a second user has cancelled theirs or left', async () => {
+  const first = await launchSynced();
+  const second = await server.registerPremium();
+  await first.call('POST', '/account/password', {
+    json: {password: first.password, newPassword: 'a newer password'},
+  });
+  await syncNow();
+  await screen.findByText(/Your sign-in has ended/);
+  await press('Settings');
+  await control(/^Premium, Sign in again/);
+  await press('Sign in');
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(
+    first.email,
+  );
+
+  await signIn(second);
+  await answer('Cancel sign-in');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue(''),
+  );
+  await signIn(second);
+  await screen.findByText(/belong to another account/);
+  await restart();
+  await screen.findByText('You are signed out, so sync has stopped.');
+  expect((await second.pullAll()).rows).toEqual([]);
+});
+
+test('a backend that has forgotten a grant stops sync with a banner, and a new grant is noticed', async () => {
+  const {user} = await launchSynced();
+  jest.replaceProperty(settings, 'localBilling', false);
+  const timers = jest.spyOn(global, 'setInterval');
+  await server.db
+    .deleteFrom('purchases')
+    .where('user_id', '=', user.id)
+    .execute();
+  await syncNow();
+  const NEWS = 'Premium has ended, so sync has stopped.';
+  await screen.findByText(NEWS);
+  await restart();
+  await screen.findByText(NEWS);
+  await press('Dismiss');
+  await restart();
+  await control('Novel');
+  expect(screen.queryByText(NEWS)).toBeNull();
+
+  await press('Settings');
+  await screen.findByText(NEWS);
+  await grantPremium(server.db, user.id);
+  await act(async () =>
+    timers.mock.calls.findLast(([, ms]) => ms === POLL_MS)[0](),
+  );
+  await control('Sync now');
+});
+
+test('a first sync that fails says why, and Try again tries at once', async () => {
+  const account = await server.registerPremium();
+  await account.push(newItem('projects', {title: 'Novel'}));
+  const failSync = reply => {
+    network.intercept = path => /^\/sync/.test(path) && reply;
+  };
+  failSync({status: 502, text: 'Bad Gateway'});
+  launch();
+  await signIn(account);
+  await screen.findByText(/The server is having trouble/);
+  await screen.findByText('Your projects haven’t arrived');
+  for (const [reply, words] of [
+    [{status: 200, text: '<h1>Welcome</h1>'}, /If this Wi-Fi has a sign-in/],
+    ['down', /^Offline/],
+    [null, 'Novel'],
+  ]) {
+    failSync(reply);
+    await press('Try again');
+    await screen.findByText(words);
+  }
+  await waitFor(() => expect(queryControl('Try again')).toBeNull());
+});
+
+test('a password is changed, and the account deleted with the work kept', async () => {
+  const {email, password} = await launchSynced();
+  const logIn = () =>
+    server.post('/auth/login', {email, password: 'a newer password'});
+  await press('Settings');
+  await press('Change password');
+  await type('Current password', password);
+  await type('New password', 'a newer password');
+  await type('Repeat new password', 'a newer passwort');
+  await press('Change password');
+  await screen.findByText(/doesn’t match/);
+  await type('Repeat new password', 'a newer password');
+  await press('Change password');
+  await control('Delete account');
+  expect((await logIn()).status).toBe(200);
+
+  await press('Delete account');
+  await screen.findByText('Delete your account?');
+  await act(async () =>
+    fireEvent.press(
+      screen.getAllByRole('button', {name: 'Delete account'}).at(-1),
+    ),
+  );
+  await control('Sign in');
+  expect((await logIn()).status).toBe(401);
+  await press('Back');
+  await control('Novel');
 });

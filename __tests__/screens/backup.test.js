@@ -73,7 +73,7 @@ test('a backup that is not saved is not counted, and one that lacks a file says 
   phone.cancelsShare = false;
   fs.rmSync(phoneFolder('Documents', 'files'), {recursive: true});
   await press('Back up to file');
-  await screen.findByText(/It lacks 1 file that isn’t on this device/);
+  await screen.findByText(/but lacks 1 file that isn’t on this device/);
   await control(/^Back up to file, Last backup: .*, without 1 file$/);
 });
 

@@ -22,7 +22,7 @@ export const ROUTES = {
   NoteDetail: {path: `${PROJECT}/notes/:noteId`},
   NoteGroup: {
     path: `${PROJECT}/group`,
-    choices: {from: ['agreement', 'comparison', 'outline']},
+    choices: {from: ['agreement', 'praise', 'comparison', 'outline']},
   },
   Outline: {path: `${PROJECT}/outline`, choices: {facet: ['section', 'draft']}},
   Tags: {path: `${PROJECT}/tags`},

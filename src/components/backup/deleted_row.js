@@ -4,7 +4,10 @@ import {formatMoment} from '../../utils/dates';
 import Row from '../cells/row';
 import Button from '../common/button';
 
-function titleOf({table, name, together}) {
+function titleOf({table, name, together, into}) {
+  if (table === 'merges') {
+    return t('deleted.merge', {name, into});
+  }
   if (table === 'sessions') {
     return t('deleted.feedbackFrom', {name: name ?? t('none.reader')});
   }
@@ -12,12 +15,15 @@ function titleOf({table, name, together}) {
 }
 
 export default function DeletedRow({entry}) {
-  const {project, notes, deletedAt} = entry;
+  const {table, of, project, notes, deletedAt} = entry;
   const title = titleOf(entry);
   const details = [
+    of && t(`sync.table.${of}`),
     project,
     notes > 0 && t('count.notes', {count: notes}),
-    t('deleted.when', {when: formatMoment(deletedAt)}),
+    t(table === 'merges' ? 'deleted.mergedWhen' : 'deleted.when', {
+      when: formatMoment(deletedAt),
+    }),
   ];
   return (
     <Row title={title} detail={details.filter(Boolean).join(' · ')}>
@@ -25,7 +31,9 @@ export default function DeletedRow({entry}) {
         actsOnce
         kind="link"
         title={t('deleted.restore')}
-        label={t('deleted.restoreNamed', {name: title})}
+        label={t('deleted.restoreNamed', {
+          name: table === 'merges' ? entry.name : title,
+        })}
         onPress={() => restoreDeleted(entry)}
       />
     </Row>

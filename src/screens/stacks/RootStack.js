@@ -9,6 +9,7 @@ import {observer} from 'mobx-react';
 import {useMemo} from 'react';
 import {SheetProvider} from 'react-native-actions-sheet';
 import {useAnnouncement} from '../../components/common/use_announcement';
+import {STAYS_UNDER_TEXT} from '../../components/sheets/sheet';
 import {t} from '../../locales/i18n';
 import {ROUTES} from '../../rules/routes';
 import {rootNavigator} from '../../stores/root_navigator';
@@ -113,7 +114,10 @@ export default observer(function RootStack() {
       documentTitle={documentTitle}>
       <SpokenNotices />
       <SheetProvider>
-        <Stack.Navigator screenOptions={screenOptions} screenLayout={frame}>
+        <Stack.Navigator
+          screenOptions={screenOptions}
+          screenLayout={frame}
+          screenListeners={STAYS_UNDER_TEXT}>
           {names.map(name => (
             <Stack.Screen key={name} name={name} component={SCREENS[name]} />
           ))}
