@@ -11,7 +11,8 @@ import {
   addTagToNotes,
   deleteNotes,
   readNote,
-  reassignNote,
+  reassignNotes,
+  removeTagFromNotes,
   setNotesStatus,
   updateNotes,
 } from '../../src/db/notes';
@@ -21,10 +22,12 @@ import {
   readProjects,
   updateProject,
 } from '../../src/db/projects';
+import {readRecentlyDeleted} from '../../src/db/recently_deleted';
 import {deleteSection} from '../../src/db/sections';
 import {readConflicts} from '../../src/db/sync/conflicts';
 import {purgeDeletedRows} from '../../src/db/sync/purge';
 import {dropPurgedForms, readUnsaved, writeUnsaved} from '../../src/db/unsaved';
+import {BLANK_NOTE, inSections, joinNotes} from '../../src/rules/note_fields';
 import {openNovel} from '../support/novel';
 
 describe('search', () => {
@@ -88,9 +91,9 @@ test('a new reader or draft moves one note and leaves no bare feedback behind', 
   await novel.add('Reader B', [], {draft: 'Two'});
   const [id] = await novel.noteIds();
   await novel.run(tx =>
-    reassignNote(tx, id, {readerId: novel.ids['Reader B']}),
+    reassignNotes(tx, [id], {readerId: novel.ids['Reader B']}),
   );
-  await novel.run(tx => reassignNote(tx, id, {draftId: novel.ids.Two}));
+  await novel.run(tx => reassignNotes(tx, [id], {draftId: novel.ids.Two}));
 
   const describe = ({reader, draft}) => `${reader.name} ${draft.name}`;
   const catalog = await novel.read(readCatalog);
@@ -102,6 +105,89 @@ test('a new reader or draft moves one note and leaves no bare feedback behind', 
     'Reader A One',
     'Reader B Two',
   ]);
+});
+
+test('a selection goes to another reader, each note on its own draft', async () => {
+  const novel = await openNovel({drafts: ['One', 'Two']});
+  await novel.add('Reader A', [{summary: 'a'}, {summary: 'Stays'}], {
+    draft: 'One',
+  });
+  await novel.add('Reader A', [{summary: 'b'}], {draft: 'Two'});
+  await novel.add('Reader B', [{summary: 'c'}], {draft: 'Two'});
+  const [a, , b, c] = await novel.noteIds();
+  const described = async () =>
+    (await novel.list()).notes.map(
+      note => `${note.reader.name} ${note.draft.name}`,
+    );
+  const before = await described();
+  const done = await novel.db.change(tx =>
+    reassignNotes(tx, [a, b, c], {readerId: novel.ids['Reader B']}),
+  );
+  expect(done.result).toBe(2);
+  expect(await described()).toEqual([
+    'Reader B One',
+    'Reader A One',
+    'Reader B Two',
+    'Reader B Two',
+  ]);
+  const deleted = await novel.read(readRecentlyDeleted);
+  expect(deleted.flatMap(group => group.entries)).toEqual([]);
+  await done.undo();
+  expect(await described()).toEqual(before);
+});
+
+test('a bulk change counts only the notes that it changes', async () => {
+  const novel = await openNovel({sections: ['One']});
+  await novel.add('Reader A', [
+    {tags: ['slow', 'voice'], section: 'One'},
+    {tags: ['slow']},
+    {},
+  ]);
+  const ids = await novel.noteIds();
+  const counts = [];
+  for (const job of [
+    tx => updateNotes(tx, ids.slice(2), {flagged: true}),
+    tx => updateNotes(tx, ids, {flagged: false}),
+    tx => updateNotes(tx, ids, {praise: false}),
+    tx => updateNotes(tx, ids, inSections([novel.ids.One])),
+    tx => removeTagFromNotes(tx, ids, 'Slow'),
+    tx => addTagToNotes(tx, ids, 'voice'),
+  ]) {
+    counts.push(await novel.run(job));
+  }
+  expect(counts).toEqual([1, 1, 0, 2, 2, 2]);
+  expect((await novel.list()).notes).toMatchObject(
+    ids.map(() => ({tags: [{name: 'voice'}]})),
+  );
+});
+
+test('a joined note is open if either was, and keeps the marks and sections of both', () => {
+  const done = {
+    summary: 'Slow',
+    status: 'complete',
+    completedAt: '2027-01-06T00:00:00.000Z',
+    declined: true,
+    priority: 'low',
+    sectionId: 'one',
+    tags: ['pacing'],
+  };
+  const open = {
+    summary: 'start',
+    flagged: true,
+    priority: 'high',
+    sectionId: 'two',
+    alsoIn: ['one'],
+    tags: ['Pacing', 'voice'],
+  };
+  expect(joinNotes(done, open)).toEqual({
+    ...BLANK_NOTE,
+    summary: 'Slow start',
+    flagged: true,
+    priority: 'high',
+    sectionId: 'one',
+    alsoIn: ['two'],
+    tags: ['pacing', 'voice'],
+  });
 });
 
 test('editing feedback leaves alone what changed elsewhere since it opened', async () => {
@@ -209,9 +295,9 @@ test('the plan tells unread from read without comments, and keeps progress under
 test('by reader, feedback without notes is listed too', async () => {
   const novel = await openNovel();
   const id = await novel.add('Reader A', []);
-  expect((await novel.list({groupBy: 'reader'})).groups).toMatchObject([
-    {entry: {name: 'Reader A'}, total: 0, feedback: [{id}]},
-  ]);
+  const {groups, feedback} = await novel.list({groupBy: 'reader'});
+  expect(groups).toMatchObject([{entry: {name: 'Reader A'}, total: 0}]);
+  expect(feedback[groups[0].entry.num]).toMatchObject([{id}]);
 });
 
 test('filter values are counted under the other filters, and deleted ones drop out', async () => {
@@ -248,6 +334,13 @@ test('a project’s counts take in its subprojects, which nest only once', async
 
   await novel.run(tx => deleteProject(tx, novel.projectId));
   expect(await part.summaries()).toEqual([]);
+});
+
+test('projects of one title are told apart', async () => {
+  const novel = await openNovel();
+  await openNovel({db: novel.db});
+  const projects = await novel.read(readProjects);
+  expect(projects.map(({name}) => name).sort()).toEqual(['Novel', 'Novel (2)']);
 });
 
 test('archived projects count toward the free three, and deleted ones do not', async () => {

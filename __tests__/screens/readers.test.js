@@ -35,7 +35,7 @@ test('a profile is saved only with a name and valid contact details', async () =
   ]);
 });
 
-test('a profile shows its notes, which can be kept as “Unknown reader”', async () => {
+test('acceptance 12: a profile shows its notes, which can be kept as “Unknown reader”', async () => {
   await press('Reader A, 1 note');
   await control('Slow start');
   await press('Delete reader');

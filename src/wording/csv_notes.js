@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import {nameInDraft} from '../rules/outline';
 import {ownName} from './entry_name';
@@ -45,7 +46,10 @@ export function fixesIn(cell, tagNames) {
   let possible = tagNames;
   for (const line of cell.split(/\r?\n/)) {
     const after = name => AFTER_TAG.exec(line.slice(name.length));
-    const tag = possible.find(name => line.startsWith(name) && after(name));
+    const tag = maxBy(
+      possible.filter(name => line.startsWith(name) && after(name)),
+      'length',
+    );
     if (tag) {
       const [, draft, text] = after(tag);
       fixes.push({tag, draft, text});
