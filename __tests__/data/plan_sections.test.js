@@ -29,7 +29,7 @@ const TEXT_OF = {
 };
 
 const planOf = async (novel, filters) =>
-  rowsOf(await novel.list({filters, withFixes: true})).map(row =>
+  rowsOf(await novel.list({filters, isPlan: true})).map(row =>
     TEXT_OF[row.type](row),
   );
 
@@ -153,7 +153,7 @@ test('each draft’s plan has its own sections and names, and ends with older op
     'Chapter 14 unread',
     'Coda unread',
   ]);
-  expect((await novel.list({filters})).older).toEqual({
+  expect((await novel.list({filters, isPlan: true})).older).toEqual({
     open: 2,
     draftIds: [ids['Draft 1']],
   });

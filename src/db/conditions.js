@@ -41,9 +41,9 @@ export function noteConditions(catalog, ...filterSets) {
     if (filters.flagged) {
       clauses.push('flagged');
     }
-    // What a search found, as a JSON list of notes.
+    // As note_view.js marks them. Only a blob's bytes are reached in one step.
     if (filters.found) {
-      clauses.push(`+note IN ${LIST}`);
+      clauses.push("substr(CAST(? AS BLOB), note + 1, 1) = x'31'");
       params.push(filters.found);
     }
   }

@@ -225,7 +225,8 @@ async function readOlder(tx, {catalog, filters, conditions}) {
 
 // Every group's counts, with only the `count` notes from place `start` on, and the
 // feedback of their groups. By section, a note is in the group of each of its
-// sections, and after the first it `isPointer`.
+// sections, and after the first it `isPointer`. With `isPlan`, it also gives
+// the sections' fixes and what older drafts left open.
 export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
   const {groupBy: facet} = view;
   const resolved = await resolveView(tx, view);
@@ -239,14 +240,14 @@ export async function readNoteList(tx, {start = 0, count = 50, ...view}) {
     .map(({entry}) => numOf(entry));
   // Sent together, so that they wait for the database's thread only once.
   const showsFixes =
-    view.withFixes &&
+    view.isPlan &&
     facet === 'section' &&
     [null, 'open'].includes(filters.status);
   const [notes, feedback, fixes, older] = await Promise.all([
     readNotes(tx, facet, resolved, nums, count, offset),
     readFeedbackIn(tx, catalog, touched),
     showsFixes ? readFixesIn(tx, resolved, nums) : {},
-    view.within ? null : readOlder(tx, resolved),
+    view.isPlan ? readOlder(tx, resolved) : null,
   ]);
   return {
     groupBy: facet,

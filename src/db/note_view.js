@@ -1,3 +1,4 @@
+import max from 'lodash/max';
 import {
   allows,
   FACETS,
@@ -15,7 +16,8 @@ import {LIST} from './core/rows';
 // SQLite limits an expression's depth; this many words already pin a note down.
 const MOST_SEARCH_WORDS = 50;
 
-// The text is searched once for a view, however many statements the view takes.
+// A text with a 1 at the `num` of each note found. So a view's statements share
+// one search, and none has to index a list of thousands.
 async function findNotes(tx, catalog, search = '') {
   const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
   if (words.length === 0) {
@@ -26,7 +28,10 @@ async function findNotes(tx, catalog, search = '') {
     ${words.map(() => 'AND instr(searchText, ?)').join(' ')}`,
     [JSON.stringify(catalog.projects.map(({id}) => id)), ...words],
   );
-  return found;
+  const nums = JSON.parse(found);
+  const marks = new Array((max(nums) ?? 0) + 1).fill('0');
+  nums.forEach(num => (marks[num] = '1'));
+  return marks.join('');
 }
 
 // A view is `{projectId, withSubprojects, filters, search, within, groupBy}`.

@@ -35,44 +35,38 @@ const NoteCard = observer(function Card({
   if (selection.is_active) {
     const isSelected = selection.ids.has(id);
     return (
-      <View style={styles.spacing}>
-        <Touchable
-          role="checkbox"
-          label={label}
-          checked={isSelected}
-          style={[styles.card, styles.row, isSelected && styles.selected]}
-          onPress={() => selection.toggle(id)}>
-          <PlainMark
-            name={isSelected ? 'checked' : 'unchecked'}
-            tone={isSelected ? 'accentText' : 'muted'}
-          />
-          <View style={[styles.body, styles.withoutMore]}>{face}</View>
-        </Touchable>
-      </View>
+      <Touchable
+        role="checkbox"
+        label={label}
+        checked={isSelected}
+        style={[styles.card, styles.spacing, isSelected && styles.selected]}
+        onPress={() => selection.toggle(id)}>
+        <PlainMark
+          name={isSelected ? 'checked' : 'unchecked'}
+          tone={isSelected ? 'accentText' : 'muted'}
+        />
+        <View style={[styles.body, styles.withoutMore]}>{face}</View>
+      </Touchable>
     );
   }
 
   const actions = actionsForNote(note, selection);
   return (
-    <View style={styles.spacing}>
-      <ActionRow id={id} name={summary} actions={actions}>
-        <View style={styles.card}>
-          <View style={styles.row}>
-            <NoteMark note={note} />
-            <Touchable
-              label={label}
-              style={styles.body}
-              onPress={() =>
-                navigation.navigate('NoteDetail', {projectId, noteId: id})
-              }>
-              {face}
-            </Touchable>
-            <MoreButton name={summary} actions={actions} />
-          </View>
-          {offersTags && <QuickTags note={note} />}
-        </View>
-      </ActionRow>
-    </View>
+    <ActionRow id={id} name={summary} actions={actions} style={styles.spacing}>
+      <View style={styles.card}>
+        <NoteMark note={note} />
+        <Touchable
+          label={label}
+          style={styles.body}
+          onPress={() =>
+            navigation.navigate('NoteDetail', {projectId, noteId: id})
+          }>
+          {face}
+        </Touchable>
+        <MoreButton name={summary} actions={actions} />
+        {offersTags && <QuickTags note={note} />}
+      </View>
+    </ActionRow>
   );
 });
 
@@ -82,19 +76,19 @@ export default memo(NoteCard, isEqual);
 // Stands for a note that a fast scroll reached before it was read.
 export function NotePlaceholder() {
   const styles = useStyles();
-  return (
-    <View style={styles.spacing}>
-      <View style={[styles.card, styles.placeholder]} />
-    </View>
-  );
+  return <View style={[styles.card, styles.spacing, styles.placeholder]} />;
 }
 
 const useStyles = themedStyles(colors => ({
-  spacing: {paddingBottom: GUTTER - 5},
-  card: cardStyle(colors),
+  spacing: {marginBottom: GUTTER - 5},
+  card: {
+    ...cardStyle(colors),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+  },
   selected: {borderColor: colors.accent, backgroundColor: colors.accentWash},
   placeholder: {height: 84},
-  row: {flexDirection: 'row', alignItems: 'flex-start'},
   body: {flex: 1, paddingVertical: 12},
   withoutMore: {marginRight: TOUCH_TARGET},
 }));

@@ -37,6 +37,12 @@ export default function QuickTags({note}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', marginTop: -8, paddingLeft: 12, paddingBottom: 4},
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    marginTop: -8,
+    paddingLeft: 12,
+    paddingBottom: 4,
+  },
   chips: {flex: 1},
 });

@@ -40,49 +40,47 @@ export default function ProjectCard({project, hasUnsaved}) {
     when: formatMoment(project.changedAt),
   });
   return (
-    <View style={styles.spacing}>
-      <ActionRow id={id} name={title} actions={actions}>
-        <View style={[styles.card, project.archived && styles.archived]}>
-          <Touchable
-            label={[title, description, ...counts, unsaved, changed]
-              .filter(Boolean)
-              .join(', ')}
-            style={styles.body}
-            onPress={() => navigation.push('Project', {projectId: id})}>
-            <AppText type="title">{title}</AppText>
-            {description !== '' && (
-              <AppText numberOfLines={2}>{description}</AppText>
-            )}
-            {open + complete > 0 && (
-              <Meter
-                percent={percentOf(complete, open + complete)}
-                style={styles.meter}
-              />
-            )}
-            <AppText type="detail" tone="muted">
-              {counts.join(' · ')}
-            </AppText>
-            {unsaved && (
-              <View style={styles.unsaved}>
-                <Icon name="edit" tone="accentText" size={14} />
-                <AppText type="detail" tone="accentText">
-                  {unsaved}
-                </AppText>
-              </View>
-            )}
-            <AppText type="small" tone="muted">
-              {changed}
-            </AppText>
-          </Touchable>
-          <MoreButton name={title} actions={actions} />
-        </View>
-      </ActionRow>
-    </View>
+    <ActionRow id={id} name={title} actions={actions} style={styles.spacing}>
+      <View style={[styles.card, project.archived && styles.archived]}>
+        <Touchable
+          label={[title, description, ...counts, unsaved, changed]
+            .filter(Boolean)
+            .join(', ')}
+          style={styles.body}
+          onPress={() => navigation.push('Project', {projectId: id})}>
+          <AppText type="title">{title}</AppText>
+          {description !== '' && (
+            <AppText numberOfLines={2}>{description}</AppText>
+          )}
+          {open + complete > 0 && (
+            <Meter
+              percent={percentOf(complete, open + complete)}
+              style={styles.meter}
+            />
+          )}
+          <AppText type="detail" tone="muted">
+            {counts.join(' · ')}
+          </AppText>
+          {unsaved && (
+            <View style={styles.unsaved}>
+              <Icon name="edit" tone="accentText" size={14} />
+              <AppText type="detail" tone="accentText">
+                {unsaved}
+              </AppText>
+            </View>
+          )}
+          <AppText type="small" tone="muted">
+            {changed}
+          </AppText>
+        </Touchable>
+        <MoreButton name={title} actions={actions} />
+      </View>
+    </ActionRow>
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  spacing: {paddingTop: GUTTER},
+  spacing: {marginTop: GUTTER},
   card: {...cardStyle(colors), flexDirection: 'row', alignItems: 'flex-start'},
   archived: {borderColor: colors.border, backgroundColor: colors.strip},
   body: {flex: 1, gap: 3, padding: 12, paddingRight: 0},

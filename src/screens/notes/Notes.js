@@ -18,7 +18,7 @@ export default observer(function Notes({view}) {
     ...view.filtered,
     search: view.search.trim(),
     groupBy: view.group_by,
-    withFixes: true,
+    isPlan: true,
   };
 
   const renderOlder = ({older}) =>

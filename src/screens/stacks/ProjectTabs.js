@@ -10,11 +10,10 @@ import {
 } from '../../components/projects/project_banners';
 import ProjectDescription from '../../components/projects/project_description';
 import ProjectHeader from '../../components/projects/project_header';
-import {tabBarWithNotices, tabOptions} from '../../components/tabs/tab_bar';
+import {tabBarWithNotices} from '../../components/tabs/tab_bar';
 import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
 import {useCatalog} from '../../stores/use_cases/catalog';
-import {useColors} from '../../theme/theme';
 import Agreement from '../agreement/Agreement';
 import Files from '../files/Files';
 import Notes from '../notes/Notes';
@@ -34,7 +33,6 @@ const Tabs = createBottomTabNavigator();
 const cover = ({children}) => <InertWhileCovered>{children}</InertWhileCovered>;
 
 const TabScreens = memo(function Screens({view}) {
-  const colors = useColors();
   const underStrip = ({state, children}) => (
     <>
       <FilterStrip view={view} tab={state.routes[state.index].name} />
@@ -54,7 +52,7 @@ const TabScreens = memo(function Screens({view}) {
           <Tabs.Screen
             key={name}
             name={name}
-            options={tabOptions({title: t(`tabs.${name}`), icon}, colors)}>
+            options={{title: t(`tabs.${name}`), icon}}>
             {() => screen}
           </Tabs.Screen>
         );
