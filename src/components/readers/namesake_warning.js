@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {saveReaderInto, useReaders} from '../../stores/use_cases/readers';
+import {useCatalog} from '../../stores/use_cases/catalog';
+import {saveReaderInto} from '../../stores/use_cases/readers';
 import {ownName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Button from '../common/button';
@@ -12,7 +13,10 @@ import {namesakesInForm} from './reader_merging';
 // asked about at Save, so only a stored one needs the button.
 export default observer(function NamesakeWarning({projectId, form}) {
   const navigation = useNavigation();
-  const [namesake] = namesakesInForm(useReaders(projectId) ?? [], form);
+  const [namesake] = namesakesInForm(
+    useCatalog({projectId})?.reader ?? [],
+    form,
+  );
   return (
     namesake && (
       <View style={styles.warning}>

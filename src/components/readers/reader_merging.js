@@ -7,20 +7,18 @@ import {
   saveReader,
   saveReaderInto,
 } from '../../stores/use_cases/readers';
+import {closeMatches} from '../../utils/close_names';
 import {ownName} from '../../wording/entry_name';
 import {readerOption} from '../sheets/pickers';
 import {ask, choose} from '../sheets/prompts';
 
-// The other readers who have this name.
-function namesakesOf(readers, {id, name}) {
-  const key = nameKey(name);
+// The other readers who have the name that is typed.
+export function namesakesInForm(readers, form) {
+  const key = nameKey(form.textOf('name'));
   return readers.filter(
-    other => other.id !== id && nameKey(other.name) === key,
+    ({id, name}) => id !== form.original?.id && nameKey(name) === key,
   );
 }
-
-export const namesakesInForm = (readers, form) =>
-  namesakesOf(readers, {id: form.original?.id, name: form.textOf('name')});
 
 // Resolves as `change` does, or to undefined if the user backs out.
 export async function askAndSaveReader(projectId, form) {
@@ -53,7 +51,7 @@ export async function askAndMergeReader(projectId, reader) {
   const homeId = await choose({
     title: t('readers.mergeTitle', {name: ownName(reader)}),
     message: t('readers.mergeMessage'),
-    options: union(namesakesOf(others, reader), others).map(readerOption),
+    options: union(closeMatches(others, reader.name), others).map(readerOption),
   });
   if (homeId) {
     await mergeReaderInto(

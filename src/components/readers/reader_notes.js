@@ -18,11 +18,7 @@ const FIRST_FEEDBACKS = 3;
 export default function ReaderNotes({projectId, readerId, children}) {
   const [selection] = useState(() => TickedNotes.create());
   const [count, setCount] = useState(FIRST_FEEDBACKS);
-  const found = useFeedbackOfReader(projectId, readerId, count + 1);
-  // Arriving later, it would push down all that had just been drawn.
-  if (!found) {
-    return null;
-  }
+  const found = useFeedbackOfReader(projectId, readerId, count + 1) ?? [];
   const query = {
     projectId,
     withSubprojects: true,

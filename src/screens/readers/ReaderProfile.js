@@ -33,10 +33,7 @@ export default observer(function ReaderProfile({navigation, route}) {
       onSave={save}
     />
   );
-  if (!form) {
-    return header;
-  }
-  if (readerId && !form.original) {
+  if (readerId && form && !form.original) {
     return (
       <EmptyState
         icon="reader"
@@ -45,7 +42,7 @@ export default observer(function ReaderProfile({navigation, route}) {
       />
     );
   }
-  const fields = (
+  const fields = form && (
     <ReaderFields projectId={projectId} form={form} onSave={save} />
   );
   return (
@@ -64,7 +61,7 @@ export default observer(function ReaderProfile({navigation, route}) {
       ) : (
         <Page>{fields}</Page>
       )}
-      <UnsavedBanner form={form} />
+      {form && <UnsavedBanner form={form} />}
     </>
   );
 });

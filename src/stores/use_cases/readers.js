@@ -1,14 +1,17 @@
-import {liveRow} from '../../db/core/rows';
+import {readCatalog} from '../../db/catalog';
 import {
   countNotesOfReader,
   createReader,
   deleteReader,
   mergeReaders,
   readFeedbackOfReader,
+  readReader,
   readReaders,
+  saveReader as saveEdits,
 } from '../../db/readers';
 import {t} from '../../locales/i18n';
 import {ownName} from '../../wording/entry_name';
+import {subprojectTitles} from '../../wording/project_titles';
 import {change, readOnce} from '../changes';
 import {textForm} from '../models/TextForm';
 import {useForm} from '../use_form';
@@ -21,15 +24,26 @@ export const useReaders = projectId => useRead(readReaders, {projectId});
 
 export const loadReaders = projectId => readOnce(readReaders, {projectId});
 
+async function readTitledFeedback(tx, args) {
+  const titles = subprojectTitles(
+    await readCatalog(tx, {...args, withSubprojects: true}),
+  );
+  const feedback = await readFeedbackOfReader(tx, args);
+  return feedback.map(item => ({
+    ...item,
+    subproject: titles.get(item.projectId),
+  }));
+}
+
 export const useFeedbackOfReader = (projectId, readerId, limit) =>
-  useRead(readFeedbackOfReader, {projectId, readerId, limit});
+  useRead(readTitledFeedback, {projectId, readerId, limit});
 
 export const loadNoteCounts = readerId =>
   readOnce(countNotesOfReader, {readerId});
 
 export const useReaderForm = readerId =>
   useForm(Form, `reader:${readerId ?? 'new'}`, async tx => ({
-    original: readerId ? await liveRow(tx, 'readers', readerId) : null,
+    original: readerId ? await readReader(tx, {readerId}) : null,
   }));
 
 const undoOfMerge = home => ({
@@ -40,7 +54,7 @@ async function store(tx, form) {
   if (!form.original) {
     return createReader(tx, form.changes);
   }
-  await form.saveEdits(tx);
+  await saveEdits(tx, form.original, form.changes);
   return form.original.id;
 }
 
