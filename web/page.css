@@ -48,7 +48,7 @@ body,
 }
 
 [aria-modal] div:has(> [data-testid='sheet']) {
-  justify-content: flex-end;
+  height: auto !important;
   transform: none !important;
 }
 

@@ -78,8 +78,6 @@ export const tabBarWithNotices = props => (
   </>
 );
 
-export const tabOptions = options => options;
-
 const useStyles = themedStyles(colors => ({
   bar: {
     flexDirection: 'row',
