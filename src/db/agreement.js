@@ -1,108 +1,146 @@
-import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
-import {allows, hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
-import {STATE} from '../rules/note_states';
-import {cardMaker, withQuotes} from './agreement_cards';
+import {hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
+import {RANKS, STATE} from '../rules/note_states';
+import {hasSection} from '../rules/outline';
+import {countTag} from './agreement_cards';
 import {readCatalog} from './catalog';
-import {readCoverage} from './coverage';
-import {
-  countInScope,
-  isPraise,
-  readersOf,
-  readTaggedNotes,
-  tally,
-} from './tally';
+import {latestFixes, readFixes} from './fixes';
+import {readReadings, whoRead} from './readings';
+import {quotable, readersOf, readPassing, readQuotes, readTally} from './tally';
 
-// The map's rows. "No section" is one only while it has notes, or is asked for.
-function rowsOf(catalog, filters, {byTag}, coverage) {
-  const inSection = new Map([
-    [0, []],
-    ...catalog.section.map(({num}) => [num, []]),
-  ]);
-  for (const bySection of byTag.values()) {
-    bySection.forEach((notes, num) => inSection.get(num).push(notes));
-  }
-  return [...catalog.section, null]
-    .filter(section => allows(filters.section, section?.id))
-    .map(section => {
-      const {raisers, likers} = tally(inSection.get(section?.num ?? 0));
-      const wrote = [...new Set([...raisers, ...likers])];
-      const inPart = wrote.filter(reader => !coverage.covers(reader, section));
-      return {
-        section,
-        readers: coverage.countWholeReaders(section) + inPart.length,
-        hasNotes: wrote.length > 0,
-        isRead: wrote.length > 0 || coverage.isRead(section),
-      };
-    })
-    .filter(row => row.section || row.hasNotes || filters.section.length > 0);
+// The drafts that have a note or a reading in view.
+function draftsIn(catalog, readings, notes) {
+  const nums = new Set(readings.map(({draft}) => draft?.num));
+  notes.forEach(note => nums.add(note.draft));
+  return catalog.draft.filter(draft => nums.has(draft.num));
 }
 
-// Set when several drafts of one project are counted together. `latest` has the
-// last of each project.
-function poolOf(catalog, {distinct}, coverage) {
-  const noted = new Set(distinct.map(note => note.draft));
-  const drafts = catalog.draft.filter(
-    draft => noted.has(draft.num) || coverage.isReadWhole(draft),
-  );
-  const latest = Object.values(groupBy(drafts, 'projectId')).map(own =>
-    own.at(-1),
-  );
-  return drafts.length > latest.length ? {drafts: drafts.length, latest} : null;
+// The last draft of each project, if several of one are counted together.
+function latestOf(drafts) {
+  const latest = Object.values(keyBy(drafts, 'projectId'));
+  return drafts.length > latest.length ? latest : null;
 }
 
-function standingOf(bySection) {
-  const lists = [...bySection.values()];
-  const onlyPraise = lists.every(notes => notes.every(isPraise));
-  const isOpen = lists.some(notes =>
-    notes.some(note => note.state === STATE.open),
-  );
-  return {onlyPraise, isFinished: !onlyPraise && !isOpen};
+function isIn(drafts) {
+  const nums = new Set(drafts?.map(draft => draft.num));
+  return note => nums.has(note.draft);
 }
 
-// The cards and the section map, which are two layouts of the same counts.
-// `cards` are the tags with a problem, and `works` those with only praise.
-// Which of the two a tag is, and whether it is finished, depends only on the
-// section, draft and reader filters; its figures heed every filter.
-export async function readAgreement(tx, view) {
+// The map's rows: the sections with notes, and the others that one of `drafts`
+// has. No draft stands for today's outline.
+function rowsOf({notes, places}, read, drafts) {
+  const noted = new Set();
+  notes.forEach(note => note.sections.forEach(num => noted.add(num)));
+  const isInOutline = section =>
+    section && drafts.some(draft => hasSection(section, draft));
+  return [...places.values()]
+    .filter(({num, section}) => noted.has(num) || isInOutline(section))
+    .map(({num, section}) => ({
+      section,
+      readers: read.countOf(section),
+      hasNotes: noted.has(num),
+    }));
+}
+
+// Returns a function that gives a counted tag's own figure in the `latest`
+// drafts. Where nobody raised it there, `fate` says whether anyone could have.
+function latestCounter(catalog, latest, readings, notes) {
+  const isLatest = isIn(latest);
+  const read = whoRead(
+    catalog,
+    readings.filter(({draft}) => latest.includes(draft)),
+    notes.filter(isLatest),
+  );
+  const draftOf = keyBy(latest, 'projectId');
+  return ({card, problems, praise}) => {
+    const readers = readersOf(problems.filter(isLatest)).size;
+    const fates = (readers > 0 ? [] : card.cells)
+      .filter(cell => cell.readers > 0)
+      .map(({section}) => read.fateOf(section, draftOf[section?.projectId]));
+    return {
+      readers,
+      liked: readersOf(praise.filter(isLatest)).size,
+      of: read.readers.size,
+      fate: ['unread', 'read', 'cut'].find(f => fates.includes(f)) ?? 'read',
+    };
+  };
+}
+
+// Everything that Agreement and a shared plan are made from. `counted` has what
+// `countTag` gives for each tag that shows, and for the untagged notes.
+export async function countAgreement(tx, view) {
   const catalog = await readCatalog(tx, view);
   const filters = liveFilters(catalog, view.filters);
   const scope = scopeOf(filters);
-  const coverage = await readCoverage(tx, catalog, filters);
-  const inScope = await readTaggedNotes(tx, catalog, scope);
-  const shown = isEqual(scope, filters)
-    ? inScope
-    : await readTaggedNotes(tx, catalog, filters);
-
-  const writers = readersOf(inScope.distinct);
-  const readers = countInScope(writers, coverage, filters.section);
-  const rows = rowsOf(catalog, filters, inScope, coverage);
-  const cardFor = cardMaker(catalog, rows, readers);
-  const unquoted = [...catalog.tag, {id: NONE}]
-    .filter(tag => shown.byTag.has(tag.id))
-    .map(tag => ({
-      ...cardFor(tag, shown.byTag.get(tag.id)),
-      ...standingOf(inScope.byTag.get(tag.id)),
-    }));
+  const [tally, readings, fixes, passing] = await Promise.all([
+    readTally(tx, catalog, scope),
+    readReadings(tx, catalog, scope),
+    readFixes(tx, catalog),
+    isEqual(scope, filters) ? null : readPassing(tx, catalog, filters),
+  ]);
+  const read = whoRead(catalog, readings, tally.notes);
+  const context = {passing, places: tally.places, readers: read.readers.size};
+  const drafts = draftsIn(catalog, readings, tally.notes);
+  const latest = latestOf(drafts);
+  const countLatest =
+    latest && latestCounter(catalog, latest, readings, tally.notes);
+  // A writer cuts from the open notes, and must still see what works.
+  const keepsWorks = isEqual({...scope, status: 'open'}, filters);
+  const counted = [...catalog.tag, {id: NONE}]
+    .filter(tag => tally.byTag.has(tag.id))
+    .map(tag => {
+      const count = countTag(tally.byTag.get(tag.id), context);
+      Object.assign(count.card, {
+        tag,
+        fixes: latestFixes(fixes.get(tag.id)),
+        latest: countLatest && countLatest(count),
+      });
+      return count;
+    })
+    .filter(
+      ({card, isShown}) =>
+        isShown || (keepsWorks && card.onlyPraise && card.tag.id !== NONE),
+    );
   const [[untagged = null], tagged] = partition(
-    await withQuotes(tx, catalog, filters, rows, unquoted),
+    counted.map(({card}) => card),
     card => card.tag.id === NONE,
   );
   const [works, cards] = partition(tagged, 'onlyPraise');
-
-  return {
+  const chosen = filters.draft.map(id => catalog.draft.find(d => d.id === id));
+  const agreement = {
     isFiltered: hasFilters(filters),
     hasSections: catalog.section.length > 0,
-    sectionsChosen: filters.section.length,
-    readers,
-    silent: readers - writers.size,
-    pool: poolOf(catalog, inScope, coverage),
+    readers: context.readers,
+    notes: passing?.size ?? tally.notes.length,
+    drafts,
+    latest,
     // The catalog is in order of name, and these sorts keep that for ties.
     cards: orderBy(cards, ['readers', 'open'], ['desc', 'desc']),
     works: orderBy(works, 'liked', 'desc'),
     untagged,
-    rows,
+    rows: rowsOf(tally, read, chosen.length > 0 ? chosen : [null, ...drafts]),
   };
+  return {agreement, catalog, filters, tally, passing, counted};
+}
+
+// The cards and the section map, which are two layouts of the same counts.
+// `cards` are the tags with a problem, and `works` those with only praise.
+export async function readAgreement(tx, view) {
+  const {agreement, counted} = await countAgreement(tx, view);
+  const isLatest = isIn(agreement.latest);
+  const lists = counted.map(({card, problems, praise}) => {
+    const notes = problems.length > 0 ? problems : praise;
+    const latest = notes.filter(isLatest);
+    return quotable(latest.length > 0 ? latest : notes, card.cells);
+  });
+  const quotes = await readQuotes(tx, lists);
+  counted.forEach(({card}, at) => {
+    const [{state, rank}] = lists[at];
+    card.quote = quotes[at];
+    card.isHigh = state === STATE.open && RANKS[rank] === 'high';
+  });
+  return agreement;
 }

@@ -1,97 +1,67 @@
-import minBy from 'lodash/minBy';
-import {RANKS} from '../rules/note_states';
+import partition from 'lodash/partition';
 import {percentOf} from '../rules/percent';
-import {noteConditions} from './conditions';
-import {isPraise, tally, tallyCell} from './tally';
-
-// That of an open note with High priority.
-const MOST_URGENT = 0;
+import {countThatAre, isPraise, locate, readersOf} from './tally';
 
 // In place of a reader, and so unlike each of them.
 const SEVERAL = -1;
 
-// Whether one reader praises what another faults, on one draft.
-function areAtOdds(notes) {
-  const likerOn = new Map();
-  for (const {draft, reader} of notes.filter(isPraise)) {
-    const isAlone = (likerOn.get(draft) ?? reader) === reader;
-    likerOn.set(draft, isAlone ? reader : SEVERAL);
+// The `num`s of the sections where one reader praises what another faults, in
+// one draft of one project.
+function sectionsAtOdds(problems, praise) {
+  const likersIn = new Map();
+  for (const {reader, draft, sections} of praise) {
+    const likers = likersIn.get(draft) ?? new Map();
+    likersIn.set(draft, likers);
+    for (const num of sections) {
+      likers.set(
+        num,
+        (likers.get(num) ?? reader) === reader ? reader : SEVERAL,
+      );
+    }
   }
-  return notes.some(
-    note =>
-      !isPraise(note) &&
-      (likerOn.get(note.draft) ?? note.reader) !== note.reader,
-  );
-}
-
-// Returns `cardFor(tag, bySection)`, which counts one tag's notes. A card's `cells`
-// are the places among `rows` where it has notes, the most raised first, and
-// `disputed` are those where readers disagree.
-export function cardMaker(catalog, rows, readersInScope) {
-  const rowOf = new Map(rows.map(({section}, row) => [section?.num ?? 0, row]));
-  const placeOf = new Map(catalog.reader.map(({num}, place) => [num, place]));
-  // The unknown reader comes last, as null.
-  const entriesOf = readers =>
-    readers
-      .map(num => placeOf.get(num) ?? placeOf.size)
-      .sort((a, b) => a - b)
-      .map(place => catalog.reader[place] ?? null);
-
-  return function cardFor(tag, bySection) {
-    const {raisers, likers, problems, praise, ...counts} = tally(
-      bySection.values(),
-    );
-    const cells = [];
-    const disputed = [];
-    bySection.forEach((notes, section) => {
-      const cell = tallyCell(rowOf.get(section), notes);
-      cells.push(cell);
-      if (cell.readers > 0 && cell.liked > 0 && areAtOdds(notes)) {
-        disputed.push(cell.row);
+  const nums = new Set();
+  for (const {reader, draft, sections} of problems) {
+    for (const num of sections) {
+      if ((likersIn.get(draft)?.get(num) ?? reader) !== reader) {
+        nums.add(num);
       }
-    });
-    cells.sort(
-      (a, b) => b.readers - a.readers || b.liked - a.liked || a.row - b.row,
-    );
-    const raised = new Set(raisers);
-    const onlyLiked = likers.filter(reader => !raised.has(reader));
-    return {
-      tag,
-      readers: raisers.length,
-      percent: percentOf(raisers.length, readersInScope),
-      liked: likers.length,
-      // The bar's second part, which leaves out those who fill the first.
-      likedPercent: percentOf(onlyLiked.length, readersInScope),
-      notes: problems + praise,
-      open: counts.open,
-      complete: counts.complete,
-      declined: counts.declined,
-      disputed: disputed.sort((a, b) => a - b),
-      isHigh: cells.some(cell => cell.urgency === MOST_URGENT),
-      raisers: entriesOf(raisers),
-      likers: entriesOf(likers),
-      cells,
-    };
-  };
+    }
+  }
+  return nums;
 }
 
-// Gives each card a `quote`: of its most urgent notes, the first one entered in
-// the section where it is raised most.
-export async function withQuotes(tx, catalog, filters, rows, cards) {
-  const {where, params} = noteConditions(catalog, filters);
-  const wanted = cards.map(({tag, cells}) => {
-    const {row, urgency} = minBy(cells, 'urgency');
-    return [tag.id, rows[row].section?.num ?? 0, urgency];
-  });
-  const quotes = await tx.all(
-    `WITH wanted (place, name, num, urgency) AS MATERIALIZED (
-      SELECT key, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?))
-    SELECT (SELECT summary FROM notes WHERE num IN (
-      SELECT note FROM taggings WHERE tag = wanted.name AND section = wanted.num
-        AND state * ${RANKS.length} + rank = wanted.urgency AND ${where})
-      ORDER BY +id LIMIT 1) AS summary
-    FROM wanted ORDER BY place`,
-    [JSON.stringify(wanted), ...params],
-  );
-  return cards.map((card, index) => ({...card, quote: quotes[index].summary}));
+// Counts one tag's `notes`, which pass the section, draft and reader filters.
+// The other filters let through those `passing`, and narrow only the problems,
+// so that no view hides that someone liked what the writer is about to cut.
+export function countTag(notes, {passing, places, readers}) {
+  const [praise, allProblems] = partition(notes, isPraise);
+  const passes = list =>
+    passing ? list.filter(note => passing.has(note.num)) : list;
+  const problems = passes(allProblems);
+  const [raisers, likers] = [problems, praise].map(readersOf);
+  const onlyLiked = [...likers].filter(reader => !raisers.has(reader));
+  const card = {
+    readers: raisers.size,
+    percent: percentOf(raisers.size, readers),
+    liked: likers.size,
+    // The bar's second part, which leaves out those who fill the first.
+    likedPercent: percentOf(onlyLiked.length, readers),
+    // A card with no problem to show opens its praise.
+    notes: problems.length > 0 ? passes(notes).length : praise.length,
+    open: countThatAre(problems, 'open'),
+    complete: countThatAre(problems, 'complete'),
+    declined: countThatAre(problems, 'declined'),
+    onlyPraise: allProblems.length === 0,
+    isFinished:
+      allProblems.length > 0 && countThatAre(allProblems, 'open') === 0,
+    isDeclined:
+      allProblems.length > 0 &&
+      countThatAre(allProblems, 'declined') === allProblems.length,
+    disputed: [...sectionsAtOdds(allProblems, praise)]
+      .map(num => places.get(num))
+      .sort((a, b) => a.place - b.place)
+      .map(({section}) => section),
+    ...locate(problems, praise, places),
+  };
+  return {card, problems, praise, isShown: passes(notes).length > 0};
 }

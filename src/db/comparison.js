@@ -1,188 +1,233 @@
-import intersection from 'lodash/intersection';
-import once from 'lodash/once';
+import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
-import {allows, hasFilters, homeOf, liveFilters, NONE} from '../rules/filters';
+import partition from 'lodash/partition';
+import {allows, hasFilters, liveFilters, NONE} from '../rules/filters';
 import {percentOf} from '../rules/percent';
-import {readCatalog} from './catalog';
-import {readCoverage, readRespondents} from './coverage';
-import {countInScope, readersOf, readTaggedNotes, tally} from './tally';
+import {homeId, readCatalog, storedIds} from './catalog';
+import {noteConditions} from './conditions';
+import {LIST} from './core/rows';
+import {patchRows} from './core/write';
+import {readFixes} from './fixes';
+import {readDraftsWithFeedback, readReadings, whoRead} from './readings';
+import {
+  countThatAre,
+  isPraise,
+  locate,
+  quotable,
+  readersOf,
+  readQuotes,
+  readTally,
+} from './tally';
 
-// What still needs work comes first. The last two share a place, so that praise
-// for a large problem is not buried under silence about small ones.
+// What still needs work comes first. The last three share a place, so that good
+// news about a large problem is not buried under silence about small ones.
 const VERDICT_ORDER = {
   still_raised: 0,
-  new: 1,
-  not_reread: 2,
-  not_raised_again: 3,
-  now_praised: 3,
+  raised_elsewhere: 1,
+  new: 2,
+  not_reread: 3,
+  not_raised_again: 4,
+  now_praised: 4,
+  section_cut: 4,
 };
 
-async function draftsWithFeedback(tx, drafts) {
-  const read = [];
-  for (const draft of drafts) {
-    // The plus keeps SQLite on the index by draft.
-    const rows = await tx.all(
-      `SELECT 1 FROM sessions
-      WHERE draftId = ? AND +projectId = ? AND deletedAt IS NULL LIMIT 1`,
-      [draft.id, draft.projectId],
-    );
-    if (rows.length > 0) {
-      read.push(draft);
-    }
-  }
-  return read;
-}
-
-// By default the latest two drafts that have feedback; always in their order.
-async function choosePair(tx, catalog, draftIds) {
-  const read = await draftsWithFeedback(tx, catalog.draft);
-  const ids = draftIds.map(id => homeOf(catalog, 'draft', id));
-  const chosen = catalog.draft.filter(draft => ids.includes(draft.id));
-  return chosen.length === 2 && read.length >= 2 ? chosen : read.slice(-2);
-}
-
-// What one draft's feedback says, and what it covers.
-async function readRound(tx, catalog, draft, {byTag, distinct}, shared) {
-  const filters = {...shared, draft: [draft.id]};
-  const isOwn = note => note.draft === draft.num;
-  const writers = readersOf(distinct.filter(isOwn));
-  const coverage = await readCoverage(tx, catalog, filters);
-  const readers = new Set([
-    ...writers,
-    ...coverage.wholeReaders(filters.section),
-    ...(await readRespondents(tx, catalog, filters)),
-  ]);
-  const notedSections = once(
-    () =>
-      new Set(
-        [...byTag.values()].flatMap(bySection =>
-          [...bySection.keys()].filter(num => bySection.get(num).some(isOwn)),
-        ),
-      ),
+// The ids of the project's feedback that has no draft.
+async function readUndrafted(tx, catalog) {
+  const draftIds = catalog.draft.map(draft => draft.id);
+  const rows = await tx.all(
+    `SELECT id FROM sessions WHERE projectId = ? AND deletedAt IS NULL
+      AND coalesce(draftId, '') NOT IN ${LIST}`,
+    [catalog.project?.id ?? '', JSON.stringify(storedIds(catalog, draftIds))],
   );
-  return {
-    tallyOf: key => tally(byTag.get(key)?.values() ?? [], draft.num),
-    // The sections where a tag has `problems`, or `praise`.
-    sectionsWith: (key, kind) =>
-      [...byTag.get(key)]
-        .filter(([, notes]) => tally([notes], draft.num)[kind] > 0)
-        .map(([section]) => section),
-    inScope: countInScope(writers, coverage, filters.section),
-    readers,
-    // Where there are sections, only a reading of the whole re-reads a remark
-    // that is on none of them.
-    hasRead: section =>
-      catalog.section.length > 0
-        ? coverage.isRead(section) ||
-          (section && notedSections().has(section.num))
-        : readers.size > 0,
-  };
+  return rows.map(row => row.id);
 }
 
-const shareOf = ({raisers}, {inScope}) => ({
-  readers: raisers.length,
-  of: inScope,
-  percent: percentOf(raisers.length, inScope),
-});
+// Resolves to how many feedbacks had no draft.
+export async function giveDraft(tx, projectId, draftId) {
+  const ids = await readUndrafted(tx, await readCatalog(tx, {projectId}));
+  await patchRows(tx, 'sessions', ids, {draftId});
+  return ids.length;
+}
 
-// The verdict on a tag whose later notes, if any, are all praise. `places` maps a
-// section's `num` to its entry and its place in the manuscript.
-function explainSilence(key, before, after, places) {
-  const raisedIn = before.sectionsWith(key, 'problems');
-  const unread = orderBy(
-    raisedIn.map(num => places.get(num)),
-    'place',
-  )
-    .map(({section}) => section)
-    .filter(section => !after.hasRead(section));
-  const isPraised =
-    intersection(after.sectionsWith(key, 'praise'), [0, ...raisedIn]).length >
-    0;
-  const ifRead = isPraised ? 'now_praised' : 'not_raised_again';
-  return {verdict: unread.length > 0 ? 'not_reread' : ifRead, unread};
+// What one draft's readers read, and what they say of each tag.
+function roundOf(catalog, draft, {notes, byTag, places}, readings) {
+  const isOwn = note => note.draft === draft.num;
+  const read = whoRead(
+    catalog,
+    readings.filter(reading => reading.draft === draft),
+    notes.filter(isOwn),
+  );
+  function sayingOf(key) {
+    const own = byTag.get(key)?.filter(isOwn) ?? [];
+    const [praise, problems] = partition(own, isPraise);
+    const raisers = readersOf(problems);
+    const side = {
+      readers: raisers.size,
+      of: read.readers.size,
+      percent: percentOf(raisers.size, read.readers.size),
+      ...locate(problems, [], places),
+    };
+    const sections = side.cells.map(cell => cell.section);
+    return {side, sections, problems, praise, raisers};
+  }
+  return {draft, ...read, sayingOf};
+}
+
+// `fates` are those of the sections where it was raised, in the later draft.
+function verdictOf(was, is, fates) {
+  if (was.problems.length === 0) {
+    return 'new';
+  }
+  if (is.problems.length === 0) {
+    const ifRead = fates.read ? 'not_raised_again' : 'section_cut';
+    return fates.unread ? 'not_reread' : ifRead;
+  }
+  const all = [...was.sections, ...is.sections];
+  const areApart = !all.includes(null) && new Set(all).size === all.length;
+  return areApart && !fates.unread ? 'raised_elsewhere' : 'still_raised';
 }
 
 // The evidence is about the draft that first raised it: how many of its raisers
-// read the other draft, and what became of their notes.
-function evidenceOf({raisers, problems, complete, declined}, other) {
-  const readBoth = raisers.filter(reader => other.readers.has(reader));
-  return {
-    raisers: raisers.length,
-    readBoth: readBoth.length,
-    notes: problems,
-    complete,
-    declined,
-  };
-}
-
-// Null for a tag that has no problem in either draft.
-function rowFor(tag, before, after, places) {
-  const was = before.tallyOf(tag.id);
-  const is = after.tallyOf(tag.id);
-  if (was.problems + is.problems === 0) {
-    return null;
-  }
-  const isNew = was.problems === 0;
-  const {verdict, unread} =
-    is.problems > 0
-      ? {verdict: isNew ? 'new' : 'still_raised', unread: []}
-      : explainSilence(tag.id, before, after, places);
-  return {
-    tag,
-    earlier: shareOf(was, before),
-    later: shareOf(is, after),
-    liked: is.likers.length,
-    verdict,
-    unread,
-    evidence: isNew ? evidenceOf(is, before) : evidenceOf(was, after),
-    // Silence alone is no progress.
-    isProgress:
-      verdict === 'now_praised' ||
-      (verdict === 'not_raised_again' && was.complete > 0),
-  };
-}
-
-// Compares two drafts of the project itself, never of its subprojects. Resolves
-// to null while fewer than two drafts have feedback.
-export async function readComparison(tx, {draftIds = [], ...view}) {
-  const shown = await readCatalog(tx, view);
-  const {section, reader, tag} = liveFilters(shown, view.filters);
-  const catalog = view.withSubprojects
-    ? await readCatalog(tx, {projectId: view.projectId})
-    : shown;
-  const [earlier, later] = await choosePair(tx, catalog, draftIds);
-  if (!later) {
-    return null;
-  }
-  const filters = {section, reader, draft: [earlier.id, later.id]};
-  const notes = await readTaggedNotes(tx, catalog, filters);
-  const before = await readRound(tx, catalog, earlier, notes, filters);
-  const after = await readRound(tx, catalog, later, notes, filters);
-  const places = new Map(
-    [...catalog.section, null].map((entry, place) => [
-      entry?.num ?? 0,
-      {section: entry, place},
-    ]),
+// read the other draft, how many read it where they had raised it, and what
+// became of their notes.
+function evidenceOf({raisers, problems}, other, places) {
+  const readThere = problems.filter(({reader, sections}) =>
+    sections.some(
+      num => !num || other.hasRead(reader, places.get(num).section),
+    ),
   );
-
-  // The tag filter picks rows. Counting other tags only on the chosen tags'
-  // notes would call them "not raised again" where they were.
-  const rows = catalog.tag
-    .filter(({id}) => allows(tag, id))
-    .map(entry => rowFor(entry, before, after, places))
-    .filter(Boolean);
-
-  const untagged = after.tallyOf(NONE);
+  const countReaders = readers =>
+    [...readers].filter(reader => other.readers.has(reader)).length;
   return {
-    drafts: catalog.draft,
-    earlier,
-    later,
-    isFiltered: hasFilters({section, reader, tag, draft: []}),
-    untagged: untagged.problems + untagged.praise,
+    raisers: raisers.size,
+    readBoth: countReaders(raisers),
+    readThere: countReaders(readersOf(readThere)),
+    notes: problems.length,
+    complete: countThatAre(problems, 'complete'),
+    declined: countThatAre(problems, 'declined'),
+  };
+}
+
+// Whether someone who had not praised a tag in any earlier draft now praises it
+// where it was raised, or in a note with no section.
+async function isNewlyPraised(tx, catalog, later, key, was, is) {
+  const raisedIn = new Set([0, ...was.sections.map(section => section?.num)]);
+  const likers = readersOf(
+    is.praise.filter(note => note.sections.some(num => raisedIn.has(num))),
+  );
+  if (likers.size === 0) {
+    return false;
+  }
+  const {where, params} = noteConditions(catalog, {
+    status: 'praise',
+    draft: catalog.draft.slice(0, later.number - 1).map(draft => draft.id),
+  });
+  const already = await tx.all(
+    `SELECT DISTINCT reader FROM taggings WHERE tag = ? AND ${where}`,
+    [key, ...params],
+  );
+  already.forEach(({reader}) => likers.delete(reader));
+  return likers.size > 0;
+}
+
+// What the writer meant to do before a draft, or else means to do now.
+const fixBefore = (fixes, draft) =>
+  fixes.filter(fix => fix.earlier?.number < draft.number).at(-1) ??
+  fixes.find(fix => !fix.earlier) ??
+  null;
+
+// A row for each tag with a problem in either draft. The tag filter picks rows:
+// counting other tags only on the chosen tags' notes would call them "not raised
+// again" where they were.
+async function readRows(tx, catalog, [earlier, later], {tag: chosen, ...rest}) {
+  const filters = {...rest, draft: [earlier.id, later.id]};
+  const [tally, readings, fixes] = await Promise.all([
+    readTally(tx, catalog, filters),
+    readReadings(tx, catalog, filters),
+    readFixes(tx, catalog),
+  ]);
+  const before = roundOf(catalog, earlier, tally, readings);
+  const after = roundOf(catalog, later, tally, readings);
+  const rows = [];
+  const toQuote = [];
+  for (const tag of catalog.tag.filter(({id}) => allows(chosen, id))) {
+    const [was, is] = [before.sayingOf(tag.id), after.sayingOf(tag.id)];
+    if (was.problems.length + is.problems.length === 0) {
+      continue;
+    }
+    const fates = groupBy(was.sections, one => after.fateOf(one, later));
+    let verdict = verdictOf(was, is, fates);
+    if (
+      verdict === 'not_raised_again' &&
+      (await isNewlyPraised(tx, catalog, later, tag.id, was, is))
+    ) {
+      verdict = 'now_praised';
+    }
+    const evidence =
+      verdict === 'new'
+        ? evidenceOf(is, before, tally.places)
+        : evidenceOf(was, after, tally.places);
+    rows.push({
+      tag,
+      earlier: was.side,
+      later: is.side,
+      liked: readersOf(is.praise).size,
+      verdict,
+      unread: verdict === 'not_reread' ? fates.unread : [],
+      evidence,
+      // Silence alone is no progress.
+      isProgress:
+        verdict === 'now_praised' ||
+        (verdict === 'not_raised_again' && evidence.complete > 0),
+      fix: fixBefore(fixes.get(tag.id), later),
+    });
+    toQuote.push(
+      quotable(was.problems, was.side.cells),
+      is.problems.length > 0 ? quotable(is.problems, is.side.cells) : is.praise,
+    );
+  }
+  const quotes = await readQuotes(tx, toQuote);
+  rows.forEach((row, at) => {
+    [row.earlier.quote, row.later.quote] = quotes.slice(2 * at, 2 * at + 2);
+  });
+  const untagged = tally.byTag.get(NONE) ?? [];
+  return {
+    untagged: untagged.filter(note => note.draft === later.num).length,
     rows: orderBy(
       rows,
       [row => VERDICT_ORDER[row.verdict], 'later.readers', 'earlier.readers'],
       ['asc', 'desc', 'desc'],
     ),
+  };
+}
+
+// Compares two drafts of the project itself, never of its subprojects: those
+// chosen, or else the latest two with feedback. While fewer than two have any,
+// the result has no `rows`.
+export async function readComparison(tx, {draftIds = [], ...view}) {
+  const {section, reader, tag} = liveFilters(
+    await readCatalog(tx, view),
+    view.filters,
+  );
+  const catalog = await readCatalog(tx, {projectId: view.projectId});
+  const [read, undrafted] = await Promise.all([
+    readDraftsWithFeedback(tx, catalog),
+    readUndrafted(tx, catalog),
+  ]);
+  const outset = {drafts: catalog.draft, undrafted: undrafted.length};
+  if (read.length < 2) {
+    return outset;
+  }
+  const ids = draftIds.map(id => homeId(catalog, id));
+  const chosen = catalog.draft.filter(draft => ids.includes(draft.id));
+  const pair = chosen.length === 2 ? chosen : read.slice(-2);
+  const [earlier, later] = pair;
+  return {
+    ...outset,
+    earlier,
+    later,
+    newer: read.at(-1).number > later.number ? read.at(-1) : null,
+    isFiltered: hasFilters({section, reader, tag, draft: []}),
+    ...(await readRows(tx, catalog, pair, {section, reader, tag})),
   };
 }

@@ -81,8 +81,7 @@ export const latestFixes = (fixes = []) =>
 
 // The fields of a tag's screen, as `{rowId, owner, earlier, text}`. My fix comes
 // first, and is blank if it is free. `rowId` is the tag's in that project.
-export async function readFixFields(tx, {tag, ...scope}) {
-  const catalog = await readCatalog(tx, scope);
+export async function readFixFields(tx, catalog, tag) {
   const fixes = (await readFixes(tx, catalog)).get(tag) ?? [];
   const tagRows = await tx.all(
     `SELECT t.id, t.projectId FROM json_each(?) CROSS JOIN tags t ON t.id = value`,

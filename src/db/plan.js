@@ -1,35 +1,95 @@
 import sortBy from 'lodash/sortBy';
-import {FACETS, liveFilters, NO_FILTERS} from '../rules/filters';
-import {readAgreement} from './agreement';
-import {readCatalog} from './catalog';
-import {readRespondents} from './coverage';
-import {readNoteList} from './note_list';
+import {FACETS} from '../rules/filters';
+import {STATE} from '../rules/note_states';
+import {countAgreement} from './agreement';
+import {withReaderAndDraft} from './catalog';
+import {LIST} from './core/rows';
+import {describeNotes} from './note_details';
 
-const EVERY_NOTE = 2 ** 31;
+// Those who gave the work feedback, as they were added, so that a reader has one
+// number under any filter.
+async function readRespondents(tx, catalog, filters) {
+  const rows = await tx.all(
+    `SELECT DISTINCT readerId FROM sessions
+    WHERE projectId IN ${LIST} AND deletedAt IS NULL`,
+    [JSON.stringify(catalog.projects.map(project => project.id))],
+  );
+  const ids = new Set([
+    ...withReaderAndDraft(catalog, rows).map(row => row.reader?.id),
+    ...filters.reader,
+  ]);
+  return sortBy(
+    catalog.reader.filter(reader => ids.has(reader.id)),
+    'id',
+  );
+}
 
-// Everything that a shared plan says, with at most `limit` notes in each of its
-// lists. `filters` holds entries, with null for "none".
-export async function readPlan(tx, {limit = EVERY_NOTE, ...view}) {
-  const catalog = await readCatalog(tx, view);
-  const filters = liveFilters(catalog, view.filters);
+// The first `limit` of these notes in the order of the work, as cards show them.
+// `shownIn` are the sections of each that pass the filters, in order.
+async function readList(tx, catalog, places, notes, limit) {
+  const placed = notes.map(({num, rank, sections}) => ({
+    num,
+    rank,
+    at: sortBy(
+      sections.map(section => places.get(section)),
+      'place',
+    ),
+  }));
+  const first = new Map(
+    sortBy(placed, ({at}) => at[0].place, 'rank')
+      .slice(0, limit)
+      .map(({num, at}) => [num, at.map(({section}) => section)]),
+  );
+  const described =
+    first.size === 0
+      ? []
+      : await describeNotes(
+          tx,
+          catalog,
+          `SELECT * FROM placements WHERE note IN ${LIST}`,
+          [JSON.stringify([...first.keys()])],
+          {orderBy: 'p.rank, p.id', extras: {num: 'p.note'}},
+        );
+  return {
+    isShortened: first.size < notes.length,
+    notes: described.map(note => ({...note, shownIn: first.get(note.num)})),
+  };
+}
+
+// Everything that a shared plan says, with at most `limit` notes in each list.
+// Without `withNotes`, the only notes are those that won't change while the rest
+// of their tag will. `filters` holds entries, with null for "none".
+export async function readPlan(tx, {limit, withNotes = false, ...view}) {
+  const {agreement, catalog, filters, tally, passing} = await countAgreement(
+    tx,
+    view,
+  );
+  const underDeclinedTag = new Set(
+    agreement.cards
+      .filter(card => card.isDeclined)
+      .flatMap(card => tally.byTag.get(card.tag.id)),
+  );
+  const isListed = note =>
+    (withNotes ||
+      (note.state === STATE.declined && !underDeclinedTag.has(note))) &&
+    (!passing || passing.has(note.num));
+  const listed = tally.notes.filter(isListed);
+  const listOf = state =>
+    readList(
+      tx,
+      catalog,
+      tally.places,
+      listed.filter(note => note.state === STATE[state]),
+      limit,
+    );
+  const [readers, open, declined, praise] = await Promise.all([
+    readRespondents(tx, catalog, filters),
+    ...['open', 'declined', 'praise'].map(listOf),
+  ]);
   const entriesOf = facet =>
     filters[facet].map(
       id => catalog[facet].find(entry => entry.id === id) ?? null,
     );
-  const notesThatAre = status =>
-    readNoteList(tx, {
-      ...view,
-      groupBy: 'section',
-      within: {status},
-      count: limit,
-    });
-  // Sent together, so that one is counted while the database reads the next.
-  const [agreement, open, declined, praise, respondents] = await Promise.all([
-    readAgreement(tx, view),
-    ...['open', 'declined', 'praise'].map(notesThatAre),
-    readRespondents(tx, catalog, NO_FILTERS),
-  ]);
-  const readers = new Set(respondents);
   return {
     title: catalog.project?.title ?? '',
     withSubprojects: catalog.projects.length > 1,
@@ -37,13 +97,8 @@ export async function readPlan(tx, {limit = EVERY_NOTE, ...view}) {
       ...filters,
       ...Object.fromEntries(FACETS.map(facet => [facet, entriesOf(facet)])),
     },
-    // As they were added, so that a reader has one number under any filter.
-    readers: sortBy(
-      catalog.reader.filter(
-        ({id, num}) => readers.has(num) || filters.reader.includes(id),
-      ),
-      'id',
-    ),
+    readers,
+    outline: catalog.section,
     agreement,
     open,
     declined,

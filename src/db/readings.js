@@ -17,10 +17,25 @@ const HAS_NOTES =
 
 const projectsOf = catalog => JSON.stringify(catalog.projects.map(p => p.id));
 
-// What feedback records beside its notes, as `{projectId, reader, draft, readAll,
-// sections}`. A deleted reader is the unknown one only where they left notes.
+const wholeCovers = ({projectId, draft}, section) =>
+  !section || (projectId === section.projectId && hasSection(section, draft));
+
+// Whether a reading takes in anything that a section filter lets through.
+function coversChosen(catalog, sectionIds) {
+  const chosen = new Set(
+    [...catalog.section, null].filter(one => allows(sectionIds, one?.id)),
+  );
+  const wholes = sectionIds.length > 0 ? [...chosen] : [null];
+  return reading =>
+    reading.sections.some(section => chosen.has(section)) ||
+    (reading.readAll && wholes.some(section => wholeCovers(reading, section)));
+}
+
+// What the feedback that passes the section, draft and reader filters records
+// beside its notes, as `{projectId, reader, draft, readAll, sections}`. A deleted
+// reader is the unknown one only where they left notes.
 export async function readReadings(tx, catalog, filters = {}) {
-  const {draft = [], reader = []} = filters;
+  const {section = [], draft = [], reader = []} = filters;
   const rows = await tx.all(
     `SELECT DISTINCT projectId, readerId, draftId, sectionId, readAll,
       readSections, readerId IS NULL OR ${HAS_NOTES} AS needsNoReader
@@ -43,7 +58,7 @@ export async function readReadings(tx, catalog, filters = {}) {
         .map(id => sections[homeId(catalog, id)])
         .filter(Boolean),
     }))
-    .filter(reading => reading.readAll || reading.sections.length > 0);
+    .filter(coversChosen(catalog, section));
 }
 
 // Returns a function from a section to those who read all of a draft that had
@@ -51,29 +66,28 @@ export async function readReadings(tx, catalog, filters = {}) {
 function wholeReadersBy(readings) {
   const whole = readings.filter(reading => reading.readAll);
   const rounds = Object.values(groupBy(whole, r => r.draft?.id ?? r.projectId));
-  const covers = ({projectId, draft}, section) =>
-    projectId === section.projectId && hasSection(section, draft);
   const readersIn = memoize(
     places => new Set(places.flatMap(at => rounds[at].map(r => r.reader))),
     String,
   );
   return section =>
     readersIn(
-      [...rounds.keys()].filter(
-        at => !section || covers(rounds[at][0], section),
-      ),
+      [...rounds.keys()].filter(at => wholeCovers(rounds[at][0], section)),
     );
 }
 
-// Each of `notes` is `{reader, sections}`, with sections by `num`.
+// Each of `notes` is `{reader, sections}`, with sections by `num`. In the
+// result, `readers` is the set of all who read anything.
 export function whoRead(catalog, readings, notes = []) {
   const wholeReadersOf = wholeReadersBy(readings);
+  const readers = new Set(readings.map(reading => reading.reader));
   const inPart = new Map([[0, new Set()]]);
   catalog.section.forEach(({num}) => inPart.set(num, new Set()));
   for (const {reader, sections} of readings) {
     sections.forEach(({num}) => inPart.get(num).add(reader));
   }
   for (const {reader, sections} of notes) {
+    readers.add(reader);
     sections.forEach(num => inPart.get(num)?.add(reader));
   }
   const partReadersOf = section => inPart.get(section?.num ?? 0);
@@ -82,14 +96,6 @@ export function whoRead(catalog, readings, notes = []) {
     const whole = wholeReadersOf(section);
     const others = [...partReadersOf(section)].filter(one => !whole.has(one));
     return whole.size + others.length;
-  }
-
-  // The set of those who read any section that a filter lets through.
-  function readersOf(sectionIds = []) {
-    const sets = [...catalog.section, null]
-      .filter(section => allows(sectionIds, section?.id))
-      .flatMap(section => [wholeReadersOf(section), partReadersOf(section)]);
-    return new Set([...new Set(sets)].flatMap(set => [...set]));
   }
 
   // Whether what was once said of a section could have been said again: `read`,
@@ -108,7 +114,7 @@ export function whoRead(catalog, readings, notes = []) {
   const hasRead = (reader, section) =>
     wholeReadersOf(section).has(reader) || partReadersOf(section).has(reader);
 
-  return {countOf, readersOf, fateOf, hasRead};
+  return {readers, readersOf: () => readers, countOf, fateOf, hasRead};
 }
 
 // The drafts that anyone has read, in order.

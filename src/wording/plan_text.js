@@ -1,33 +1,43 @@
+import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
+import identity from 'lodash/identity';
 import memoize from 'lodash/memoize';
+import partition from 'lodash/partition';
 import {t} from '../locales/i18n';
 import {FACETS} from '../rules/filters';
 import {
-  likedShare,
-  placesOf,
-  andMore,
   disputeText,
-  quoted,
+  fixLine,
+  latestText,
+  likedShare,
+  outcomesOf,
   raisedShare,
+  sectionMark,
+  sectionsLine,
+  withMarks,
 } from './agreement_text';
 import {entryName} from './entry_name';
-import {foldRuns} from '../utils/fold_runs';
-
-const MOST_SECTIONS = 5;
+import {sectionsText} from './outline';
+import {numberReaders} from './reader_numbers';
 
 const linesOf = lines => lines.filter(Boolean).join('\n');
 
 // Keeps typed text under its bullet, whatever line breaks it has.
 const indented = (text, indent) => text.replace(/\s*\n\s*/g, `\n${indent}`);
 
-// Returns a function like `entryName`, which numbers the readers unless asked not to.
-function namer(readers, withNames) {
-  const numbers = new Map(readers.map(({id}, index) => [id, index + 1]));
+// `nameOf` is like `entryName`, and `typed` passes on a user's text. Unless asked
+// not to, both put a number for a reader.
+function wordingFor(readers, withNames) {
+  const numbers = withNames ? null : numberReaders(readers);
   const nameFor = (facet, entry) =>
-    facet === 'reader' && entry && !withNames
-      ? t('sharedPlan.reader', {number: numbers.get(entry.id)})
+    facet === 'reader' && entry && numbers
+      ? numbers.numberOf(entry)
       : entryName(facet, entry);
-  // Looking text up for each of thousands of notes would take seconds.
-  return memoize(nameFor, (facet, entry) => `${facet} ${entry?.id}`);
+  return {
+    // Looking text up for each of thousands of notes would take seconds.
+    nameOf: memoize(nameFor, (facet, entry) => `${facet} ${entry?.id}`),
+    typed: numbers?.hideNames ?? identity,
+  };
 }
 
 const priorityName = memoize(priority =>
@@ -53,124 +63,113 @@ function filtersLine(filters, nameOf) {
     : t('sharedPlan.noFilters');
 }
 
-function opening({title, withSubprojects, filters, agreement}, nameOf) {
-  const {readers, pool} = agreement;
+function opening({title, withSubprojects, filters, agreement}, {nameOf}) {
+  const {readers, drafts, latest} = agreement;
   return linesOf([
     t('sharedPlan.heading', {title}),
-    t(pool ? 'sharedPlan.pooled' : 'sharedPlan.from', {
+    t(latest ? 'sharedPlan.pooled' : 'sharedPlan.from', {
       readers: t('count.readers', {count: readers}),
-      count: pool?.drafts,
+      count: drafts.length,
     }),
     withSubprojects && t('sharedPlan.withSubprojects'),
     filtersLine(filters, nameOf),
   ]);
 }
 
-const withDetails = (heading, details) =>
-  indented(linesOf([heading, ...details]), '   ');
-
-const fixLine = ({fix}) => fix && t('agreement.fix', {text: fix});
-
-function sectionsLine(card, rows) {
-  const places = placesOf(card, rows);
-  const names = places
-    .slice(0, MOST_SECTIONS)
-    .map(({section, readers}) =>
-      t('sharedPlan.place', {
-        name: quoted(entryName('section', section)),
-        count: readers,
-      }),
-    )
-    .join(', ');
-  return (
-    names &&
-    t('sharedPlan.sections', {
-      names: andMore(names, places.length - MOST_SECTIONS),
-    })
-  );
-}
-
-function tagBlock(card, index, {readers, rows}) {
-  const {tag, percent, liked, open, complete, declined} = card;
-  const share = t('sharedPlan.tag', {
-    number: index + 1,
-    name: entryName('tag', tag),
-    share: raisedShare(card, readers),
-    percent,
-  });
-  const counts = [
-    t('count.open', {count: open}),
-    complete > 0 && t('count.complete', {count: complete}),
-    declined > 0 && t('notes.declinedCount', {count: declined}),
+// A tag's figure, and under it where, what is left, and the writer's fixes.
+function tagBlock(bullet, card, {readers, drafts, latest}, {typed}) {
+  const {tag, percent, liked, open, onlyPraise} = card;
+  const share = onlyPraise
+    ? likedShare(card, readers)
+    : t('sharedPlan.share', {share: raisedShare(card, readers), percent});
+  const praise =
+    !onlyPraise && liked > 0 && t('agreement.liked', {count: liked});
+  const counts = [t('count.open', {count: open}), ...outcomesOf(card)];
+  const lines = [
+    `${bullet} ${entryName('tag', tag)}: ${share}${praise ? `, ${praise}` : ''}`,
+    latest && latestText(card, latest),
+    disputeText(card),
+    sectionsLine(card, drafts),
+    !onlyPraise && t('sharedPlan.notes', {counts: counts.join(', ')}),
+    ...card.fixes.map(fix => fixLine(fix, typed(fix.text))),
   ];
-  return withDetails(
-    liked > 0 ? `${share}, ${t('agreement.liked', {count: liked})}` : share,
-    [
-      card.disputed.length > 0 && disputeText(card, rows),
-      sectionsLine(card, rows),
-      t('sharedPlan.notes', {counts: counts.filter(Boolean).join(', ')}),
-      fixLine(tag),
-    ],
-  );
+  return indented(linesOf(lines), '   ');
 }
 
-const likedBlock = (card, {readers}) =>
-  withDetails(
-    t('sharedPlan.likedTag', {
-      name: entryName('tag', card.tag),
-      share: likedShare(card, readers),
-    }),
-    [fixLine(card.tag)],
-  );
-
-function noteLine(note, {pool}, nameOf) {
+function noteLine(note, spanOf, {latest}, {nameOf, typed}) {
   const {summary, reader, draft, location, priority, state, tags} = note;
   const details = [
     nameOf('reader', reader),
+    note.sections.length > 1 && spanOf(note),
     // A subproject's section says whose it is.
     !note.section && note.subproject,
-    pool && draft && nameOf('draft', draft),
-    location,
+    latest && draft && nameOf('draft', draft),
+    typed(location),
     tags.map(tag => nameOf('tag', tag)).join(', '),
     state === 'open' && priority !== 'none' && priorityName(priority),
   ];
-  return `- ${indented(summary, '  ')} (${details.filter(Boolean).join('; ')})`;
+  return `- ${indented(typed(summary), '  ')} (${details.filter(Boolean).join('; ')})`;
 }
 
-const noteBlocks = (notes, agreement, nameOf) =>
-  foldRuns(notes, note => note.section?.id ?? '').map(
-    ({items}) =>
-      () =>
-        linesOf([
-          agreement.hasSections && entryName('section', items[0].section),
-          ...items.map(note => noteLine(note, agreement, nameOf)),
-        ]),
+// A note is listed under its first section, and each of its others points there.
+function noteBlocks(notes, {agreement, outline}, wording) {
+  const idOf = section => section?.id;
+  const spanOf = note => sectionsText(note.sections, outline);
+  const listed = groupBy(notes, note => idOf(note.shownIn[0]));
+  const pointing = groupBy(
+    notes.flatMap(note => note.shownIn.slice(1).map(({id}) => ({id, note}))),
+    'id',
   );
+  const pointerOf = memoize(note =>
+    t('sharedPlan.pointer', {
+      sections: spanOf(note),
+      first: wording.nameOf('section', note.shownIn[0]),
+    }),
+  );
+  const blockOf = section =>
+    linesOf([
+      agreement.hasSections &&
+        withMarks(
+          entryName('section', section),
+          sectionMark(section, agreement.drafts),
+        ),
+      ...(listed[idOf(section)] ?? []).map(note =>
+        noteLine(note, spanOf, agreement, wording),
+      ),
+      ...Object.entries(
+        countBy(pointing[idOf(section)], ({note}) => pointerOf(note)),
+      ).map(([where, count]) => t('sharedPlan.alsoHere', {where, count})),
+    ]);
+  return agreement.rows
+    .filter(({section}) => listed[idOf(section)] || pointing[idOf(section)])
+    .map(row => () => blockOf(row.section));
+}
 
 // What `readPlan` gives, as the paragraphs of an e-mail. Each is a function that
 // words it, so that a preview pays only for those in view.
 export function planParagraphs(plan, {withNames}) {
   const {agreement} = plan;
-  const nameOf = namer(plan.readers, withNames);
-  const notesOf = list => noteBlocks(list.notes, agreement, nameOf);
+  const wording = wordingFor(plan.readers, withNames);
+  const tagsOf = (cards, bulletOf = () => '-') =>
+    cards.map(
+      (card, place) => () =>
+        tagBlock(bulletOf(place), card, agreement, wording),
+    );
+  const notesOf = list => noteBlocks(list.notes, plan, wording);
   const part = (heading, blocks) =>
-    blocks.length > 0 ? [() => t(`sharedPlan.${heading}`), ...blocks] : [];
-  const likedTags = () =>
-    linesOf(agreement.works.map(card => likedBlock(card, agreement)));
+    blocks.map((block, place) =>
+      place > 0 ? block : () => `${t(`sharedPlan.${heading}`)}\n\n${block()}`,
+    );
+  const [declined, ranked] = partition(agreement.cards, 'isDeclined');
   return [
-    () => opening(plan, nameOf),
+    () => opening(plan, wording),
     ...part(
       'agreement',
-      agreement.cards.map(
-        (card, index) => () => tagBlock(card, index, agreement),
-      ),
+      tagsOf(ranked, place => `${place + 1}.`),
     ),
     ...part('open', notesOf(plan.open)),
-    ...part('declined', notesOf(plan.declined)),
-    ...part('works', [
-      ...(agreement.works.length > 0 ? [likedTags] : []),
-      ...notesOf(plan.praise),
-    ]),
+    ...part('declined', [...tagsOf(declined), ...notesOf(plan.declined)]),
+    ...part('works', [...tagsOf(agreement.works), ...notesOf(plan.praise)]),
   ];
 }
 

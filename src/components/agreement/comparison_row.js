@@ -1,150 +1,145 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {CHIP_RADIUS} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
-import {someNames} from '../../wording/agreement_text';
+import {fixLine, quoted, someOf, whereText} from '../../wording/agreement_text';
 import {entryName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
-import Icon from '../common/icon';
 import Meter from '../common/meter';
 import Touchable from '../common/touchable';
-import Fact from './fact';
 import TagTitle, {TITLE_LINE} from './tag_title';
 import TappableCard from './tappable_card';
-
-const MOST_SECTIONS = 6;
 
 // The text on each look of a verdict.
 const TONES = {
   still_raised: 'onAccent',
+  raised_elsewhere: 'accentText',
   new: 'onChip',
-  not_reread: 'muted',
-  not_raised_again: 'muted',
   progress: 'success',
 };
 
 const shareText = share =>
   t(share.of > 0 ? 'comparison.share' : 'comparison.noNotes', share);
 
-function Verdict({row: {verdict, isProgress}}) {
+// What one draft's readers said. With no problem, its quote is praise.
+function Round({draft, side, tone}) {
   const styles = useStyles();
-  const look = isProgress ? 'progress' : verdict;
-  return (
-    <View aria-hidden style={[styles.verdict, styles[look]]}>
-      {isProgress && <Icon name="check" tone="success" size={14} />}
-      <AppText type="label" tone={TONES[look]} style={styles.shrinking}>
-        {t(`comparison.verdict.${verdict}`)}
-      </AppText>
-    </View>
-  );
-}
-
-// The name is over the bar, so that a long one has the card's whole width.
-function DraftBar({draft, share, tone}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.bar}>
-      <View style={styles.barLabel}>
-        <AppText type="detail" style={styles.shrinking}>
-          {entryName('draft', draft)}
-        </AppText>
-        <AppText type="label" style={styles.rigid}>
-          {shareText(share)}
-        </AppText>
-      </View>
-      <Meter percent={share.percent} tone={tone} />
-    </View>
-  );
-}
-
-function Evidence({row: {verdict, evidence, liked, unread}, later}) {
-  const {notes, complete, declined} = evidence;
-  const draft = entryName('draft', later);
-  const sections = unread.filter(Boolean);
-  const outcome = [
-    t('comparison.completed', {complete, count: notes}),
-    declined > 0 && t('notes.declinedCount', {count: declined}),
-  ];
   return (
     <>
-      {sections.length > 0 && (
-        <Fact icon="info" tone="text">
-          {t('comparison.unread', {
-            draft,
-            sections: someNames('section', sections, MOST_SECTIONS),
-          })}
-        </Fact>
+      <View style={styles.roundLine}>
+        <AppText type="detail" tone="muted" style={styles.shrinking}>
+          {[entryName('draft', draft), whereText(side, [draft])]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+        <AppText aria-hidden type="label" style={styles.rigid}>
+          {shareText(side)}
+        </AppText>
+      </View>
+      <Meter percent={side.percent} tone={tone} style={styles.meter} />
+      {side.quote && (
+        <AppText tone={side.readers > 0 ? 'text' : 'praise'} numberOfLines={2}>
+          {quoted(side.quote)}
+        </AppText>
       )}
-      {unread.includes(null) && (
-        <Fact icon="info" tone="text">
-          {t('comparison.unreadWhole', {draft})}
-        </Fact>
-      )}
-      {liked > 0 && (
-        <Fact icon="praise" tone="praise">
-          {t('comparison.liked', {count: liked})}
-        </Fact>
-      )}
-      <Fact icon="readers">
-        {t(
-          verdict === 'new' ? 'comparison.readEarlier' : 'comparison.readLater',
-          evidence,
-        )}
-      </Fact>
-      <Fact icon={complete > 0 ? 'complete' : 'open'}>
-        {outcome.filter(Boolean).join(' · ')}
-      </Fact>
     </>
   );
 }
 
-export default function ComparisonRow({row, earlier, later, onPress}) {
+function evidenceLines({verdict, evidence, liked, unread}, later) {
+  const {notes, complete, declined, readBoth, readThere} = evidence;
+  const draft = entryName('draft', later);
+  const sections = someOf(unread.filter(Boolean), section =>
+    entryName('section', section),
+  );
+  const read = t(
+    verdict === 'new' ? 'comparison.readEarlier' : 'comparison.readLater',
+    evidence,
+  );
+  // Someone who stopped before that part is silent for another reason.
+  const stoppedShort = readThere < readBoth && verdict !== 'section_cut';
+  return [
+    sections && t('comparison.unread', {draft, sections}),
+    unread.includes(null) && t('comparison.unreadWhole', {draft}),
+    liked > 0 && t('comparison.liked', {count: liked}),
+    stoppedShort ? t('comparison.readThere', {read, readThere}) : read,
+    [
+      t('comparison.completed', {complete, count: notes}),
+      declined > 0 && t('notes.declinedCount', {count: declined}),
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  ].filter(Boolean);
+}
+
+export default memo(function ComparisonRow({row, earlier, later, onOpen}) {
   const styles = useStyles();
   const name = entryName('tag', row.tag);
+  const verdict = t(`comparison.verdict.${row.verdict}`);
+  const look = row.isProgress ? 'progress' : row.verdict;
   const label = t('comparison.row', {
     tag: name,
     earlier: shareText(row.earlier),
     later: shareText(row.later),
-    verdict: t(`comparison.verdict.${row.verdict}`),
+    verdict,
   });
+  const openNotes = () =>
+    onOpen({tag: row.tag, draft: earlier.id, laterDraft: later.id});
   return (
-    <TappableCard style={styles.card} onPress={onPress}>
+    <TappableCard style={styles.card} onPress={openNotes}>
       <View style={TITLE_LINE}>
-        <Touchable label={label} style={styles.title} onPress={onPress}>
+        <Touchable label={label} style={styles.title} onPress={openNotes}>
           <TagTitle name={name} color={row.tag.color} />
         </Touchable>
-        <Verdict row={row} />
+        <AppText
+          aria-hidden
+          type="label"
+          tone={TONES[look] ?? 'muted'}
+          style={[styles.verdict, styles[look]]}>
+          {verdict}
+        </AppText>
       </View>
-      <View aria-hidden style={styles.bars}>
-        <DraftBar draft={earlier} share={row.earlier} tone="muted" />
-        <DraftBar draft={later} share={row.later} tone="accent" />
-      </View>
-      <Evidence row={row} later={later} />
+      <Round draft={earlier} side={row.earlier} tone="muted" />
+      {row.fix && (
+        <AppText type="label" numberOfLines={2}>
+          {fixLine(row.fix)}
+        </AppText>
+      )}
+      <Round draft={later} side={row.later} tone="accent" />
+      <AppText type="detail" tone="muted" style={styles.evidence}>
+        {evidenceLines(row, later).join('\n')}
+      </AppText>
     </TappableCard>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
-  card: {paddingTop: 2},
-  title: {flexGrow: 1, maxWidth: '100%'},
+  card: {paddingTop: 2, paddingBottom: 10},
+  title: {flexGrow: 1, maxWidth: '100%', marginBottom: -8},
   rigid: {flexShrink: 0},
   shrinking: {flexShrink: 1},
   verdict: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 4,
     maxWidth: '100%',
+    marginTop: 8,
     paddingHorizontal: 8,
     paddingVertical: 2,
+    overflow: 'hidden',
     borderRadius: CHIP_RADIUS,
     borderWidth: 1,
+    borderColor: colors.outline,
   },
   still_raised: {borderColor: colors.accent, backgroundColor: colors.accent},
+  raised_elsewhere: {borderColor: colors.accent},
   new: {borderColor: colors.chip, backgroundColor: colors.chip},
-  not_reread: {borderColor: colors.outline, borderStyle: 'dashed'},
-  not_raised_again: {borderColor: colors.outline},
+  not_reread: {borderStyle: 'dashed'},
   progress: {borderColor: colors.success},
-  bars: {gap: 5, marginBottom: 6},
-  bar: {gap: 1},
-  barLabel: {flexDirection: 'row', justifyContent: 'space-between', gap: 12},
+  roundLine: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: 12,
+    marginTop: 8,
+  },
+  meter: {marginVertical: 2},
+  evidence: {marginTop: 8},
 }));

@@ -3,9 +3,11 @@ import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {hasFilters, NO_FILTERS, NONE} from '../../rules/filters';
-import {useComparison} from '../../stores/use_cases/agreement';
+import {
+  giveDraftToFeedback,
+  useComparison,
+} from '../../stores/use_cases/agreement';
 import {entryName} from '../../wording/entry_name';
-import LinkRow from '../cells/link_row';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import EmptyState from '../common/empty_state';
@@ -14,6 +16,7 @@ import List from '../common/list';
 import Pill from '../common/pill';
 import {choose} from '../sheets/prompts';
 import {optionFor} from '../sheets/pickers';
+import Caveat, {CAVEAT_LINE} from './caveat';
 import ComparisonRow from './comparison_row';
 import {useOpenNotes} from './use_open_notes';
 
@@ -22,30 +25,51 @@ const keyOf = row => row.tag.id;
 const ignoresFilters = ({draft, status, priority, flagged}) =>
   hasFilters({...NO_FILTERS, draft, status, priority, flagged});
 
+// Feedback with no draft is in no comparison.
+function Undrafted({comparison: {drafts, undrafted}, projectId}) {
+  const text = t('comparison.undrafted', {count: undrafted});
+  async function pick() {
+    const id = await choose({title: text, options: drafts.map(optionFor)});
+    if (id) {
+      await giveDraftToFeedback(projectId, id);
+    }
+  }
+  return (
+    undrafted > 0 &&
+    drafts.length > 0 && (
+      <Caveat text={text} action={t('comparison.giveDraft')} onPress={pick} />
+    )
+  );
+}
+
 export default observer(function DraftComparison({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'comparison');
   const comparison = useComparison(view);
   if (!comparison) {
+    return null;
+  }
+  const {drafts, earlier, later, newer, untagged, rows, isFiltered} =
+    comparison;
+  const undrafted = <Undrafted comparison={comparison} projectId={projectId} />;
+  if (!rows) {
     return (
-      comparison === null && (
-        <EmptyState
-          icon="draft"
-          title={t('comparison.emptyTitle')}
-          message={t('comparison.emptyMessage')}>
-          <Button
-            kind="secondary"
-            title={t('comparison.addDrafts')}
-            onPress={() =>
-              navigation.navigate('Outline', {projectId, facet: 'draft'})
-            }
-          />
-        </EmptyState>
-      )
+      <EmptyState
+        icon="draft"
+        title={t('comparison.emptyTitle')}
+        message={t('comparison.emptyMessage')}>
+        <Button
+          kind="secondary"
+          title={t('comparison.addDrafts')}
+          onPress={() =>
+            navigation.navigate('Outline', {projectId, facet: 'draft'})
+          }
+        />
+        {undrafted}
+      </EmptyState>
     );
   }
-  const {drafts, earlier, later, untagged, rows, isFiltered} = comparison;
 
   function pickerFor(side, draft, other) {
     const title = t(`comparison.${side}`);
@@ -70,7 +94,7 @@ export default observer(function DraftComparison({view}) {
   }
 
   const header = (
-    <View style={styles.header}>
+    <>
       <View style={styles.pair}>
         {pickerFor('earlier', earlier, later)}
         <Icon name="forward" tone="muted" size={18} />
@@ -81,18 +105,27 @@ export default observer(function DraftComparison({view}) {
         {ignoresFilters(view.filters) && ` ${t('comparison.ignored')}`}
         {view.with_subprojects && ` ${t('comparison.ownOnly')}`}
       </AppText>
-      {untagged > 0 && (
-        <LinkRow
-          icon="tag"
-          tone="accentText"
-          title={t('comparison.untagged', {
-            draft: entryName('draft', later),
-            count: untagged,
-          })}
-          onPress={() => openNotes({tag: NONE, draft: later.id})}
-        />
-      )}
-    </View>
+      <View style={CAVEAT_LINE}>
+        {newer && (
+          <Caveat
+            text={t('comparison.newer', {draft: entryName('draft', newer)})}
+            action={t('comparison.compareNewer')}
+            onPress={() => view.update({compared_drafts: [later.id, newer.id]})}
+          />
+        )}
+        {untagged > 0 && (
+          <Caveat
+            text={t('comparison.untagged', {
+              draft: entryName('draft', later),
+              count: untagged,
+            })}
+            action={t('agreement.tagThem')}
+            onPress={() => openNotes({tag: {id: NONE}, draft: later.id})}
+          />
+        )}
+        {undrafted}
+      </View>
+    </>
   );
 
   const empty = (
@@ -121,13 +154,7 @@ export default observer(function DraftComparison({view}) {
           row={item}
           earlier={earlier}
           later={later}
-          onPress={() =>
-            openNotes({
-              tag: item.tag.id,
-              draft: earlier.id,
-              laterDraft: later.id,
-            })
-          }
+          onOpen={openNotes}
         />
       )}
     />
@@ -135,7 +162,6 @@ export default observer(function DraftComparison({view}) {
 });
 
 const styles = StyleSheet.create({
-  header: {paddingBottom: 6},
   pair: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,7 +14,7 @@ export default function FoldedRun({run: {rows, start, size}}) {
   const [first, last] = [rows[0], rows.at(-1)].map(row =>
     entryName('section', row.section),
   );
-  const {isRead} = rows[0];
+  const isRead = rows[0].readers > 0;
   const place = {top: start + GAP, height: size - 2 * GAP};
   return (
     <View

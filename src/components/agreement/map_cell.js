@@ -8,27 +8,41 @@ import {entryName} from '../../wording/entry_name';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Touchable from '../common/touchable';
+import {praiseIfOnly} from './use_open_notes';
 
 // The numbers say it all; the shade only helps the eye, and counts only problems.
 // `most` is the map's largest number of them.
-export default memo(function MapCell({column, row, most, onOpen}) {
+export default memo(function MapCell({column, run, most, onOpen}) {
   const styles = useStyles();
   const {heat, onHeat} = useColors();
-  const {card, name, size: width} = column;
-  const cell = card.cells.find(place => place.row === row.index);
+  const {card, name, start: left, size: width} = column;
+  const {rows, start: top, size: height} = run;
+  const [{section, readers: of}] = rows;
+  const box = [styles.cell, {left, top, width, height}];
+  const cell = card.cells.find(one => one.section?.id === section?.id);
   if (!cell) {
-    return <View style={[styles.cell, {width}]} />;
+    return <View style={box} />;
   }
   const {readers, liked} = cell;
   const level = Math.ceil((heat.length * readers) / Math.max(most, 2)) - 1;
   const label = t('agreement.cell', {
     tag: name,
-    section: entryName('section', row.section),
-    share: raisedShare(cell, row.readers),
+    section: entryName('section', section),
+    share: raisedShare(cell, of),
   });
-  const hasBoth = readers > 0 && liked > 0;
+  const openNotes = () =>
+    onOpen({
+      tag: card.tag,
+      section: section?.id ?? NONE,
+      ...praiseIfOnly(cell),
+    });
+  const likedPlace = {
+    left: left + width * 0.2,
+    top: top + height * (readers > 0 ? 0.56 : 0.35),
+    width: width * 0.6,
+  };
   return (
-    <View style={{width}}>
+    <>
       <Touchable
         label={
           liked > 0
@@ -36,71 +50,49 @@ export default memo(function MapCell({column, row, most, onOpen}) {
             : label
         }
         style={[
-          styles.cell,
-          styles.filling,
+          box,
           readers > 0 && {backgroundColor: heat[level]},
+          liked > 0 && {paddingBottom: height * 0.35},
         ]}
-        onPress={() =>
-          onOpen({tag: card.tag.id, section: row.section?.id ?? NONE})
-        }>
+        onPress={openNotes}>
         {readers > 0 && (
-          <AppText
-            type="strong"
-            style={[
-              styles.count,
-              {color: onHeat[level]},
-              hasBoth && styles.left,
-            ]}>
+          <AppText type="strong" style={[styles.count, {color: onHeat[level]}]}>
             {readers}
           </AppText>
         )}
       </Touchable>
       {/* Over the button: its name has to hold its text, and "2 3" says nothing. */}
       {liked > 0 && (
-        <View aria-hidden style={[styles.over, hasBoth && styles.right]}>
-          <View style={styles.liked}>
-            <Icon isFilled name="praise" tone="praise" size={10} />
-            <AppText type="small" tone="praise" style={styles.likedCount}>
-              {liked}
-            </AppText>
-          </View>
-        </View>
+        <AppText
+          aria-hidden
+          type="small"
+          tone="praise"
+          style={[styles.liked, likedPlace]}>
+          <Icon isFilled name="praise" tone="praise" size={10} /> {liked}
+        </AppText>
       )}
-    </View>
+    </>
   );
 });
 
 const useStyles = themedStyles(colors => ({
   // The border is the gap between cells, and still part of the target.
   cell: {
+    position: 'absolute',
     borderWidth: 2,
     borderRadius: 9,
     borderColor: colors.page,
     backgroundColor: colors.strip,
   },
-  filling: {flex: 1},
   count: {textAlign: 'center'},
-  left: {width: '44%'},
-  over: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    width: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
-  right: {width: '64%'},
   // On a ground of its own, since pink can't be read on orange.
   liked: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 1,
-    paddingHorizontal: 3,
-    paddingVertical: 1,
-    borderRadius: 99,
+    position: 'absolute',
+    overflow: 'hidden',
+    borderRadius: 8,
     backgroundColor: colors.page,
+    fontWeight: '600',
+    textAlign: 'center',
+    pointerEvents: 'none',
   },
-  likedCount: {fontWeight: '600'},
 }));

@@ -6,6 +6,7 @@ import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Touchable from '../common/touchable';
 import ColorDot from '../tags/color_dot';
+import {praiseIfOnly} from './use_open_notes';
 
 export const TAG_NAME = {fontWeight: '600'};
 
@@ -37,18 +38,18 @@ export default function MapHeader({layout, columns, scrolled, onOpen}) {
       </View>
       <View testID="map tags" style={styles.clip}>
         <Animated.View style={[styles.tags, moving]}>
-          {columns.map(({card: {tag}, name, size}) => (
+          {columns.map(({card, name, size}) => (
             // Out of the Tab order: focusing one would scroll it away from its cells.
             <Touchable
-              key={tag.id}
+              key={card.tag.id}
               label={name}
               tabIndex={-1}
               style={[styles.tag, {width: size, height: headerHeight}]}
-              onPress={() => onOpen({tag: tag.id})}>
+              onPress={() => onOpen({tag: card.tag, ...praiseIfOnly(card)})}>
               <AppText type="small" numberOfLines={3} style={styles.tagName}>
                 {name}
               </AppText>
-              <ColorDot color={tag.color} size={8} />
+              <ColorDot color={card.tag.color} size={8} />
             </Touchable>
           ))}
         </Animated.View>

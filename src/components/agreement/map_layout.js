@@ -52,33 +52,30 @@ function columnFor(card, leastWidth, letterWidth) {
   };
 }
 
-const runKindOf = row => (row.hasNotes ? null : row.isRead);
+const runKindOf = row => (row.hasNotes ? null : row.readers > 0);
 
 // Where everything on the map goes. `letter` is the drawn size of an "n" in a
 // tag's name. At 360 points, four short tags fit, with the edge of a fifth.
 export function layOutMap({cards, works, rows}, screenWidth, letter) {
   const scale = Math.max(1, letter.height / TYPE.small.lineHeight);
   const shown = [...cards, ...works];
-  const nameWidth = clamp(screenWidth * 0.27, 86, 200) * Math.min(scale, 1.4);
+  const nameWidth = clamp(screenWidth * 0.29, 96, 200) * Math.min(scale, 1.4);
   const leastWidth = clamp(
     (screenWidth - nameWidth - GUTTER) / shown.length,
     62 * scale,
     120 * scale,
   );
   const columns = shown.map(card => columnFor(card, leastWidth, letter.width));
-  const runs = foldRuns(
-    rows.map((row, index) => ({...row, index})),
-    runKindOf,
-  ).map(({kind, items}) => ({
+  const runs = foldRuns(rows, runKindOf).map(({kind, items}) => ({
     rows: items,
     isFolded: kind !== null,
-    size: (kind === null ? 46 : 28) * scale,
+    size: (kind === null ? 54 : 28) * scale,
   }));
   return {
     nameWidth,
     headerHeight: max(columns.map(column => column.lines)) * letter.height + 29,
     across: inLine(columns),
     down: inLine(runs),
-    most: max(shown.map(card => card.cells[0].readers)),
+    most: max(shown.map(card => max(card.cells.map(cell => cell.readers)))),
   };
 }

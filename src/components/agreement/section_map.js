@@ -11,7 +11,9 @@ import {
 import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {COLUMN, COLUMN_WIDTH, GUTTER, TYPE} from '../../theme/metrics';
+import {sectionMark} from '../../wording/agreement_text';
 import {entryName} from '../../wording/entry_name';
+import {draftMark} from '../../wording/outline';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
 import FoldedRun from './folded_run';
@@ -23,22 +25,33 @@ import {useMapWindow} from './use_map_window';
 const RULER = 'nnnnnnnnnn';
 const USUAL_LETTER_WIDTH = 6.7;
 
+// The least that the bars above and below take of the screen's height.
+const AROUND_MAP = 240;
+
 const placeOf = ({start, size}) => ({top: start, height: size});
 
-function SectionName({run, width, onOpen}) {
+// How many read it, without which a cell's "2" could be all of them or few.
+const SectionName = memo(function Name({run, drafts, width, onOpen}) {
   const [{section, readers}] = run.rows;
   const name = entryName('section', section);
+  const mark = section && (sectionMark(section, drafts) || draftMark(section));
+  const details = [t('count.readers', {count: readers}), mark].filter(Boolean);
   return (
     <Touchable
-      label={`${name}, ${t('count.readers', {count: readers})}`}
+      label={[name, ...details].join(', ')}
       style={[styles.name, placeOf(run), {width}]}
       onPress={() => onOpen({section: section?.id ?? NONE})}>
-      <AppText type="label" numberOfLines={2}>
+      <AppText type="label" numberOfLines={mark ? 1 : 2}>
         {name}
       </AppText>
+      {details.map(text => (
+        <AppText key={text} type="small" tone="muted" numberOfLines={1}>
+          {text}
+        </AppText>
+      ))}
     </Touchable>
   );
-}
+});
 
 // Sections down, tags across. The names scroll with the cells one way, and the
 // tags follow them the other, so both stay in view. Only cells near the screen
@@ -54,7 +67,7 @@ export default memo(function SectionMap({agreement, header, onOpen}) {
     [agreement, screen.width, width, height],
   );
   const {nameWidth, across, down, most} = layout;
-  const [runs, followDown] = useMapWindow(down, screen.height * 0.75);
+  const [runs, followDown] = useMapWindow(down, screen.height - AROUND_MAP);
   const [columns, followAcross] = useMapWindow(
     across,
     screen.width - nameWidth,
@@ -75,21 +88,16 @@ export default memo(function SectionMap({agreement, header, onOpen}) {
     setHeight(round(ruler.height));
   }
 
-  const cellsOf = run => (
-    <View
-      key={run.start}
-      style={[styles.cells, placeOf(run), {left: columns[0].start}]}>
-      {columns.map(column => (
-        <MapCell
-          key={column.card.tag.id}
-          column={column}
-          row={run.rows[0]}
-          most={most}
-          onOpen={onOpen}
-        />
-      ))}
-    </View>
-  );
+  const cellsOf = run =>
+    columns.map(column => (
+      <MapCell
+        key={`${run.start} ${column.card.tag.id}`}
+        column={column}
+        run={run}
+        most={most}
+        onOpen={onOpen}
+      />
+    ));
 
   return (
     <View
@@ -124,6 +132,7 @@ export default memo(function SectionMap({agreement, header, onOpen}) {
               <SectionName
                 key={run.start}
                 run={run}
+                drafts={agreement.drafts}
                 width={nameWidth}
                 onOpen={onOpen}
               />
@@ -135,7 +144,7 @@ export default memo(function SectionMap({agreement, header, onOpen}) {
             scrollEventThrottle={16}
             onScroll={onScrollAcross}>
             <View style={{width: cellsWidth, height: down.length}}>
-              {runs.filter(run => !run.isFolded).map(cellsOf)}
+              {runs.filter(run => !run.isFolded).flatMap(cellsOf)}
             </View>
           </Animated.ScrollView>
         </View>
@@ -149,6 +158,5 @@ const styles = StyleSheet.create({
   ruler: {...TAG_NAME, position: 'absolute', opacity: 0},
   header: {...COLUMN, paddingHorizontal: GUTTER},
   body: {paddingTop: 4, paddingBottom: GUTTER},
-  name: {position: 'absolute', left: 0, paddingLeft: GUTTER, paddingRight: 4},
-  cells: {position: 'absolute', flexDirection: 'row'},
+  name: {position: 'absolute', left: 0, paddingLeft: GUTTER},
 });

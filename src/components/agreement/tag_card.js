@@ -4,12 +4,12 @@ import {t} from '../../locales/i18n';
 import {NONE} from '../../rules/filters';
 import {themedStyles} from '../../theme/theme';
 import {
-  disputeText,
+  fixLine,
+  latestText,
   likedShare,
-  placesOf,
+  outcomesOf,
   quoted,
   raisedShare,
-  someNames,
   whereText,
 } from '../../wording/agreement_text';
 import {entryName} from '../../wording/entry_name';
@@ -17,81 +17,68 @@ import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Meter from '../common/meter';
 import Touchable from '../common/touchable';
-import Fact from './fact';
 import TagTitle, {TITLE_LINE} from './tag_title';
 import TappableCard from './tappable_card';
+import {praiseIfOnly} from './use_open_notes';
 
-const MOST_NAMES = 8;
-
-// What the readers said, who they are and where it applies.
-function Evidence({card, agreement: {rows, silent, sectionsChosen}}) {
-  const styles = useStyles();
-  const {tag, quote, isHigh, raisers, likers} = card;
-  const places = placesOf(card, rows);
-  const readers = raisers.length > 0 ? raisers : likers;
+// Two lines: the writer's fix, or else a reader's words. A fix for an earlier
+// draft shares them with a quote, since it may not have worked.
+function Words({card: {fixes, quote, isHigh, isFinished}}) {
+  const isAnswered = fixes.some(fix => !fix.earlier);
   return (
     <>
-      <AppText
-        tone={card.isFinished ? 'muted' : 'text'}
-        numberOfLines={tag.fix ? 1 : 2}
-        style={styles.quote}>
-        {isHigh && (
-          <AppText type="strong" tone="danger">
-            {t('agreement.high')}{' '}
-          </AppText>
-        )}
-        {quoted(quote)}
-      </AppText>
-      <Fact icon="readers" numberOfLines={2}>
-        {someNames('reader', readers, MOST_NAMES)}
-      </Fact>
-      {places.length > 0 && sectionsChosen !== 1 && (
-        <Fact icon="location" numberOfLines={2}>
-          {whereText(places, readers.length)}
-        </Fact>
+      {!isAnswered && (
+        <AppText
+          tone={isFinished ? 'muted' : 'text'}
+          numberOfLines={fixes.length > 0 ? 1 : 2}>
+          {isHigh && (
+            <AppText type="strong" tone="danger">
+              {t('agreement.high')}{' '}
+            </AppText>
+          )}
+          {quoted(quote)}
+        </AppText>
       )}
-      {sectionsChosen > 0 && silent > 0 && (
-        <Fact icon="project">{t('agreement.silent', {count: silent})}</Fact>
-      )}
-      {card.disputed.length > 0 && (
-        <Fact icon="disagree" type="label" tone="text" numberOfLines={2}>
-          {disputeText(card, rows)}
-        </Fact>
-      )}
-      {Boolean(tag.fix) && (
-        <Fact icon="fix" type="label" tone="text" numberOfLines={2}>
-          {t('agreement.fix', {text: tag.fix.replace(/\s+/g, ' ')})}
-        </Fact>
+      {fixes.length > 0 && (
+        <AppText
+          type="label"
+          tone={isAnswered ? 'text' : 'muted'}
+          numberOfLines={isAnswered ? 2 : 1}>
+          {fixes.map(fix => fixLine(fix)).join(' · ')}
+        </AppText>
       )}
     </>
   );
 }
 
-// What became of a finished card's notes. Won't change is never called complete.
-function Outcome({card: {complete, declined}}) {
+// Where it is raised, or what became of it, beside the latest draft's figure.
+function Standing({card, agreement: {drafts, latest}}) {
   const styles = useStyles();
+  const isDone = card.isFinished && card.complete > 0;
+  const text = card.isFinished
+    ? outcomesOf(card).join(' · ')
+    : whereText(card, drafts);
   return (
-    <View style={styles.facts}>
-      {complete > 0 && (
-        <Fact icon="complete" type="label" tone="success">
-          {t('count.complete', {count: complete})}
-        </Fact>
+    <View style={TITLE_LINE}>
+      {Boolean(text) && (
+        <AppText
+          type="detail"
+          tone={isDone ? 'success' : 'muted'}
+          style={styles.shrinking}>
+          {text}
+        </AppText>
       )}
-      {declined > 0 && (
-        <Fact icon="declined" type="label">
-          {t('notes.declinedCount', {count: declined})}
-        </Fact>
-      )}
+      {latest && <AppText type="label">{latestText(card, latest)}</AppText>}
     </View>
   );
 }
 
 export default memo(function TagCard({card, agreement, onOpen}) {
   const styles = useStyles();
-  const {tag, percent, liked, isFinished} = card;
+  const {tag, percent} = card;
   const isUntagged = tag.id === NONE;
   const isWorking = card.onlyPraise && !isUntagged;
-  const isQuiet = isUntagged || isFinished;
+  const isQuiet = isUntagged || card.isFinished;
   const name = entryName('tag', tag);
   const notes = t('count.notes', {count: card.notes});
   const [share, counts] = isWorking
@@ -103,18 +90,20 @@ export default memo(function TagCard({card, agreement, onOpen}) {
         ],
         [notes, t('count.open', {count: card.open})],
       ];
-  const praise = [
-    !isWorking && liked > 0 && t('agreement.liked', {count: liked}),
-    !isUntagged && card.disputed.length > 0 && t('agreement.disagree'),
-  ].filter(Boolean);
-  const openNotes = () => onOpen({tag: tag.id});
+  const liked =
+    !isWorking && card.liked > 0 && t('agreement.liked', {count: card.liked});
+  const disagree =
+    !isUntagged && card.disputed.length > 0 && t('agreement.disagree');
+  const openNotes = () => onOpen({tag, ...praiseIfOnly(card)});
 
   return (
     <TappableCard
       style={[isQuiet && styles.quiet, isUntagged && styles.untagged]}
       onPress={openNotes}>
       <Touchable
-        label={[name, ...share, ...counts, ...praise].join(', ')}
+        label={[name, ...share, ...counts, liked, disagree]
+          .filter(Boolean)
+          .join(', ')}
         onPress={openNotes}>
         <View style={TITLE_LINE}>
           <TagTitle name={name} color={tag.color} />
@@ -130,28 +119,26 @@ export default memo(function TagCard({card, agreement, onOpen}) {
           tone={isQuiet ? 'muted' : 'accent'}
           style={styles.meter}
         />
-        <View style={styles.facts}>
+        <View style={styles.marks}>
           <AppText type="detail" tone="muted">
             {counts.join(' · ')}
           </AppText>
-          {!isWorking && liked > 0 && (
-            <Fact icon="praise" tone="praise">
-              {t('agreement.liked', {count: liked})}
-            </Fact>
+          {liked && (
+            <AppText type="detail" tone="praise">
+              <Icon isFilled name="praise" tone="praise" size={11} /> {liked}
+            </AppText>
           )}
+          {disagree && <AppText type="label">{disagree}</AppText>}
         </View>
       </Touchable>
       {isUntagged ? (
-        <View style={styles.prompt}>
-          <AppText type="strong" tone="accentText">
-            {t('agreement.tagPrompt')}
-          </AppText>
-          <Icon name="forward" tone="accentText" size={18} />
-        </View>
+        <AppText type="strong" tone="accentText">
+          {t('agreement.tagPrompt')}
+        </AppText>
       ) : (
         <>
-          {isFinished && <Outcome card={card} />}
-          <Evidence card={card} agreement={agreement} />
+          <Standing card={card} agreement={agreement} />
+          <Words card={card} />
         </>
       )}
     </TappableCard>
@@ -161,8 +148,7 @@ export default memo(function TagCard({card, agreement, onOpen}) {
 const useStyles = themedStyles(colors => ({
   quiet: {borderColor: colors.border, backgroundColor: colors.page},
   untagged: {borderColor: colors.outline, borderStyle: 'dashed'},
-  meter: {marginTop: 6, marginBottom: 5},
-  facts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
-  quote: {marginVertical: 2},
-  prompt: {flexDirection: 'row', alignItems: 'center', marginTop: 4},
+  meter: {marginTop: 3, marginBottom: 3},
+  marks: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
+  shrinking: {flexShrink: 1},
 }));

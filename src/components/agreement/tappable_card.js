@@ -20,10 +20,10 @@ export default function TappableCard({onPress, style, children}) {
 const useStyles = themedStyles(colors => ({
   card: {
     ...cardStyle(colors),
-    gap: 2,
-    marginVertical: 4,
+
+    marginVertical: 3,
     paddingHorizontal: 12,
-    paddingVertical: 10,
+    paddingVertical: 7,
   },
   pressed: {opacity: 0.5},
 }));

@@ -2,7 +2,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 import {useDeferredValue, useState} from 'react';
 
 // The window moves this many points at a time, and reaches as far past the edges.
-const STEP = 100;
+const STEP = 50;
 
 // The items worth drawing along one axis of the map, and how to follow a scroll.
 export function useMapWindow({items, length}, viewSize) {

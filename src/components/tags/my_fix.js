@@ -1,13 +1,11 @@
 import {useRoute} from '@react-navigation/native';
+import uniqBy from 'lodash/uniqBy';
 import {observer} from 'mobx-react';
 import {useEffect, useReducer} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {
-  submitFix,
-  useFixes,
-  useFixForm,
-} from '../../stores/use_cases/tag_fixes';
+import {submitFix, useFixForm} from '../../stores/use_cases/tag_fixes';
+import {fixTitle} from '../../wording/agreement_text';
 import Button from '../common/button';
 import Field from '../common/field';
 import ProblemText from '../common/problem_text';
@@ -16,13 +14,15 @@ import {askToDiscard} from '../common/unsaved_banner';
 // A longer one scrolls in its field, so that the notes stay in view.
 const LONG_FIX = 200;
 
-// `fix` is the stored text as it is now. A form is used once, so after a save, or
-// a change from elsewhere, this asks for a new one with `onDone`.
-const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
-  const form = useFixForm(rowId, useRoute().params);
-  const text = form?.text ?? fix ?? '';
+// `field.text` is the stored text as it is now. A form is used once, so after a
+// save, or a change from elsewhere, this asks for a new one with `onDone`.
+const FixField = observer(function FixEditor({field, onDone}) {
+  const {rowId, earlier, text: stored} = field;
+  const form = useFixForm({rowId, draftId: earlier?.id}, useRoute().params);
+  const text = form?.text ?? stored ?? '';
   const isDirty = Boolean(form?.is_dirty);
-  const isOutdated = form && !isDirty && (fix ?? form.stored) !== form.stored;
+  const isOutdated =
+    form?.original && !isDirty && (stored ?? form.stored) !== form.stored;
 
   useEffect(() => {
     if (isOutdated) {
@@ -46,7 +46,7 @@ const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
       <Field
         multiline
         isTall={text.length > LONG_FIX}
-        label={t(owner ? 'tags.fix.titleIn' : 'tags.fix.title', {owner})}
+        label={fixTitle(field)}
         placeholder={t('tags.fix.hint')}
         readOnly={!form?.original}
         value={text}
@@ -76,20 +76,23 @@ const FixField = observer(function FixEditor({rowId, fix, owner, onDone}) {
   );
 });
 
-function Fix(props) {
+function Fix({field}) {
   const [round, reopen] = useReducer(count => count + 1, 0);
-  return <FixField key={round} {...props} onDone={reopen} />;
+  return <FixField key={round} field={field} onDone={reopen} />;
 }
 
+const keyOf = ({rowId, earlier}) => `${rowId} ${earlier?.id}`;
+
 // What the writer means to do about a tag. A route that continues an unsaved fix
-// names its row.
-export default function MyFix({scope, tag}) {
-  const {fixRowId} = useRoute().params;
-  const fixes = useFixes(scope, tag) ?? [];
+// names its row, which shows even if the tag is gone.
+export default function MyFix({fields}) {
+  const {fixRowId, fixDraftId} = useRoute().params;
+  const earlier = fixDraftId && {id: fixDraftId, name: t('fix.someDraft')};
+  const unsaved = fixRowId ? [{rowId: fixRowId, earlier}] : [];
   return (
     <View style={styles.fixes}>
-      {(fixRowId ? [{rowId: fixRowId}] : fixes).map(fix => (
-        <Fix key={fix.rowId} {...fix} />
+      {uniqBy([...fields, ...unsaved], keyOf).map(field => (
+        <Fix key={keyOf(field)} field={field} />
       ))}
     </View>
   );

@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
+import Caveats from '../../components/agreement/caveats';
 import DraftComparison from '../../components/agreement/draft_comparison';
-import PooledDrafts from '../../components/agreement/pooled_drafts';
 import SectionMap from '../../components/agreement/section_map';
 import TagCards from '../../components/agreement/tag_cards';
 import {useOpenNotes} from '../../components/agreement/use_open_notes';
@@ -13,7 +13,6 @@ import Segments from '../../components/common/segments';
 import NoMatch from '../../components/filters/no_match';
 import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import {t} from '../../locales/i18n';
-import {NONE} from '../../rules/filters';
 import {useAgreement} from '../../stores/use_cases/agreement';
 import {COLUMN, GUTTER, TOUCH_TARGET} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
@@ -37,7 +36,7 @@ const CardsOrMap = observer(function Counts({view}) {
   if (!agreement) {
     return null;
   }
-  const {cards, works, untagged, pool, hasSections, isFiltered} = agreement;
+  const {cards, works, untagged, hasSections, isFiltered} = agreement;
   const isMap = view.agreement_by === 'section';
   const hasTags = cards.length + works.length > 0;
   const noSections =
@@ -66,14 +65,14 @@ const CardsOrMap = observer(function Counts({view}) {
   if (isMap && !hasTags) {
     return nextStep('tag', 'noTags', {
       title: t('agreement.tagPrompt'),
-      onPress: () => openNotes({tag: NONE}),
+      onPress: () => openNotes({tag: untagged.tag}),
     });
   }
   const Layout = isMap ? SectionMap : TagCards;
   return (
     <Layout
       agreement={agreement}
-      header={pool && <PooledDrafts pool={pool} view={view} />}
+      header={<Caveats agreement={agreement} view={view} onOpen={openNotes} />}
       onOpen={openNotes}
     />
   );

@@ -1,4 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
+import chunk from 'lodash/chunk';
 import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -14,14 +15,17 @@ import {hasShareSheet} from '../../device/share_text';
 import {t} from '../../locales/i18n';
 import {viewOf} from '../../stores/ProjectViews';
 import {sharePlan, usePlanPreview} from '../../stores/use_cases/plan';
-import {GUTTER} from '../../theme/metrics';
+import {TYPE} from '../../theme/metrics';
 import {planParagraphs} from '../../wording/plan_text';
 
 const placeOf = (_, index) => String(index);
 
-const renderParagraph = ({item: word}) => (
+// About a screenful, since a list measures short rows in many passes.
+const PARAGRAPHS_A_ROW = 3;
+
+const renderRow = ({item: paragraphs}) => (
   <AppText selectable style={styles.paragraph}>
-    {word()}
+    {paragraphs.map(word => word()).join('\n\n')}
   </AppText>
 );
 
@@ -45,31 +49,27 @@ export default observer(function SharePlan({route}) {
   const view = viewOf(route.params.projectId);
   // Never remembered: names go out only when the writer asks, each time.
   const [withNames, setWithNames] = useState(false);
-  const sharing = useMutation({mutationFn: () => sharePlan(view, {withNames})});
-  const plan = usePlanPreview(view);
-  const title = t('sharedPlan.title');
-  const paragraphs = useMemo(
-    () => (plan ? planParagraphs(plan, {withNames}) : []),
+  const [withNotes, setWithNotes] = useState(false);
+  const sharing = useMutation({
+    mutationFn: () => sharePlan(view, {withNames, withNotes}),
+  });
+  const plan = usePlanPreview(view, withNotes);
+  const rows = useMemo(
+    () => plan && chunk(planParagraphs(plan, {withNames}), PARAGRAPHS_A_ROW),
     [plan, withNames],
   );
-  if (paragraphs.length <= 1) {
-    return (
-      <>
-        <HeaderOptions title={title} />
-        {plan && <NoPlan view={view} isFiltered={plan.agreement.isFiltered} />}
-      </>
-    );
+  if (!plan) {
+    return null;
   }
-
-  const isShortened = [plan.open, plan.declined, plan.praise].some(
-    list => list.shown > list.notes.length,
-  );
+  if (plan.agreement.notes === 0) {
+    return <NoPlan view={view} isFiltered={plan.agreement.isFiltered} />;
+  }
   return (
     <>
-      <HeaderOptions title={title}>
+      <HeaderOptions>
         <Button
           kind="link"
-          title={t(hasShareSheet ? 'sharedPlan.share' : 'sharedPlan.copy')}
+          title={t(hasShareSheet ? 'sharedPlan.send' : 'sharedPlan.copy')}
           disabled={sharing.isPending}
           onPress={sharing.mutate}
         />
@@ -77,11 +77,17 @@ export default observer(function SharePlan({route}) {
       <List
         role="region"
         aria-label={t('sharedPlan.preview')}
-        data={paragraphs}
+        data={rows}
         keyExtractor={placeOf}
-        renderItem={renderParagraph}
+        renderItem={renderRow}
         ListHeaderComponent={
           <>
+            <SwitchRow
+              icon="notes"
+              title={t('sharedPlan.withNotes')}
+              isOn={withNotes}
+              onChange={setWithNotes}
+            />
             <SwitchRow
               icon="readers"
               title={t('sharedPlan.names')}
@@ -89,7 +95,9 @@ export default observer(function SharePlan({route}) {
               isOn={withNames}
               onChange={setWithNames}
             />
-            {isShortened && (
+            {[plan.open, plan.declined, plan.praise].some(
+              list => list.isShortened,
+            ) && (
               <AppText type="detail" tone="muted" style={styles.paragraph}>
                 {t('sharedPlan.shortened')}
               </AppText>
@@ -101,4 +109,6 @@ export default observer(function SharePlan({route}) {
   );
 });
 
-const styles = StyleSheet.create({paragraph: {paddingTop: GUTTER}});
+const styles = StyleSheet.create({
+  paragraph: {paddingTop: TYPE.body.lineHeight},
+});

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -11,9 +13,16 @@ import SelectionBar from '../../components/notes/selection_bar';
 import TagDecisions from '../../components/notes/tag_decisions';
 import {nameIn} from '../../components/sheets/pickers';
 import {t} from '../../locales/i18n';
-import {hasFilters, liveFilters, NONE} from '../../rules/filters';
+import {
+  hasFilters,
+  homeOf,
+  liveFilters,
+  NONE,
+  scopeOf,
+} from '../../rules/filters';
 import {TickedNotes} from '../../stores/models/TickedNotes';
 import {viewOf} from '../../stores/ProjectViews';
+import {useTagSummary} from '../../stores/use_cases/agreement';
 import {useCatalog} from '../../stores/use_cases/catalog';
 import {loadNoteIds} from '../../stores/use_cases/notes';
 import {useSuggester} from '../../stores/use_cases/suggestions';
@@ -22,6 +31,11 @@ import {COLUMN, GUTTER} from '../../theme/metrics';
 // The list must hold exactly the notes that were counted where it was opened.
 const QUERY_FROM = {
   agreement: view => ({...view.filtered, groupBy: 'reader'}),
+  praise: ({scope, filters}) => ({
+    ...scope,
+    filters: {...scopeOf(filters), status: 'praise'},
+    groupBy: 'reader',
+  }),
   comparison: ({scope, filters: {section, reader}}) => ({
     ...scope,
     filters: {section, reader},
@@ -32,48 +46,72 @@ const QUERY_FROM = {
 
 const listOf = (...ids) => ids.filter(Boolean);
 
-// The notes behind one card, cell or row.
-export default observer(function NoteGroup({route}) {
-  const [selection] = useState(() => TickedNotes.create());
-  const {projectId, from, tag, section, draft, laterDraft} = route.params;
-  const view = viewOf(projectId);
-  const within = {
+// What a route's ids stand for now. One that was deleted matches no note.
+function pinsOf(catalog, {tag, section, draft, laterDraft}) {
+  const pins = {
     tag: listOf(tag),
     section: listOf(section),
     draft: listOf(draft, laterDraft),
   };
-  const query = {...QUERY_FROM[from](view), within};
-  const isUntagged = tag === NONE;
+  return mapValues(pins, (ids, facet) =>
+    ids.map(id => homeOf(catalog, facet, id) ?? id),
+  );
+}
+
+// The notes behind one card, cell or row.
+export default observer(function NoteGroup({route}) {
+  const view = viewOf(route.params.projectId);
   const catalog = useCatalog(view.scope);
+  return (
+    catalog && <Group view={view} catalog={catalog} params={route.params} />
+  );
+});
+
+const Group = observer(function Notes({view, catalog, params}) {
+  const navigation = useNavigation();
+  const [selection] = useState(() => TickedNotes.create());
+  const {from = 'agreement'} = params;
+  const within = pinsOf(catalog, params);
+  const [tag] = within.tag;
+  const isUntagged = tag === NONE;
+  const isOfTag = Boolean(tag) && !isUntagged;
+  const query = {...QUERY_FROM[from](view), within};
+  const summary = useTagSummary(query, {enabled: isOfTag});
   const suggester = useSuggester(view.scope, undefined, {enabled: isUntagged});
-  if (!catalog) {
+  // The list is laid out once, with its header.
+  if (isOfTag && !summary) {
     return null;
   }
 
-  const title = Object.entries({...within, ...(laterDraft && {draft: []})})
+  const title = Object.entries({
+    ...within,
+    ...(params.laterDraft && {draft: []}),
+  })
     .flatMap(([facet, ids]) => ids.map(id => nameIn(catalog, facet, id)))
     .join(' · ');
   const empty = isUntagged ? 'notes.allTagged' : 'notes.groupEmpty';
-  const decisions =
-    tag && !isUntagged ? (
-      <TagDecisions scope={view.scope} tag={tag} query={query} />
-    ) : null;
+  const decisions = isOfTag ? (
+    <TagDecisions
+      summary={summary}
+      query={query}
+      onShowPraise={() =>
+        navigation.push('NoteGroup', {...params, from: 'praise'})
+      }
+    />
+  ) : null;
+  const filters = from === 'praise' ? scopeOf(view.filters) : query.filters;
   return (
     <>
-      <HeaderOptions title={title} />
-      <Banner
-        icon="select"
-        message={t(
-          hasFilters(liveFilters(catalog, query.filters))
-            ? 'filters.applied'
-            : 'notes.singlyOrAll',
-        )}>
+      <HeaderOptions title={title}>
         <Button
           kind="link"
           title={t('notes.allAtOnce')}
           onPress={async () => selection.start(await loadNoteIds(query))}
         />
-      </Banner>
+      </HeaderOptions>
+      {hasFilters(liveFilters(catalog, filters)) && (
+        <Banner icon="info" message={t('filters.applied')} />
+      )}
       <View style={styles.list}>
         <SuggesterContext value={suggester}>
           <NoteList

@@ -13,8 +13,8 @@ const PREVIEWED_NOTES = 100;
 // Android passes only so much text between apps. A longer plan goes as a file.
 const LONGEST_MESSAGE = 100_000;
 
-export const usePlanPreview = view =>
-  useRead(readPlan, {...view.filtered, limit: PREVIEWED_NOTES});
+export const usePlanPreview = (view, withNotes) =>
+  useRead(readPlan, {...view.filtered, withNotes, limit: PREVIEWED_NOTES});
 
 async function send(title, text) {
   if (hasShareSheet && text.length > LONGEST_MESSAGE) {
@@ -28,9 +28,9 @@ async function send(title, text) {
   }
 }
 
-export async function sharePlan(view, {withNames}) {
+export async function sharePlan(view, {withNames, withNotes}) {
   Notices.clearFailure();
-  const plan = await readOnce(readPlan, view.filtered);
+  const plan = await readOnce(readPlan, {...view.filtered, withNotes});
   try {
     await send(
       t('sharedPlan.heading', {title: plan.title}),
