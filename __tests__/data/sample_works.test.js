@@ -28,7 +28,7 @@ withWorks(
             reader: novel.ids[reader],
             draft: null,
             priority: 'none',
-            section: novel.ids[section] ?? null,
+            sections: section ? [novel.ids[section]] : [],
             tags: [...new Set(tags)],
             status: notes.length % 3 === 0 ? 'complete' : 'open',
           });
@@ -47,6 +47,7 @@ withWorks(
         sections: work.sections.map(name => novel.ids[name]),
         drafts: [],
         feedback: [],
+        bounds: {},
         fixes: {},
         notes,
       };

@@ -3,53 +3,62 @@ import pick from 'lodash/pick';
 
 const idOf = entry => entry?.id ?? null;
 
-export function cardsOf({cards, untagged, works, rows, readers: of}) {
+export function cardsOf({cards, untagged, works, readers: of}) {
   const kinds = {problem: cards, untagged: untagged ? [untagged] : [], works};
   return Object.entries(kinds).flatMap(([kind, own]) =>
     own.map(card => ({
-      ...pick(card, 'percent', 'likedPercent', 'notes', 'open', 'complete'),
-      ...pick(card, 'declined', 'isHigh', 'isFinished', 'quote'),
-      disputed: card.disputed.map(row => idOf(rows[row].section)),
+      ...pick(card, 'readers', 'liked', 'percent', 'likedPercent', 'notes'),
+      ...pick(card, 'open', 'complete', 'declined', 'isFinished'),
+      ...pick(card, 'latest', 'quote'),
+      disputed: card.disputed.map(idOf),
       tag: card.tag.id,
       kind,
       of,
-      raisers: card.raisers.map(idOf).sort(),
-      likers: card.likers.map(idOf).sort(),
-      fixes: card.tag.fix ? card.tag.fix.split('\n\n').sort() : [],
+      fix: card.fixes.flatMap(({earlier, text}) => [
+        idOf(earlier),
+        ...text.split('\n\n').sort(),
+      ]),
     })),
   );
 }
 
-export const scopeOf = ({silent, pool}) => ({
-  silent,
-  pool: pool && [pool.drafts, ...pool.latest.map(idOf)],
-});
-
-export const mapOf = ({cards, works, rows}) =>
-  Object.fromEntries([
+export function mapOf({cards, works, rows}) {
+  const readersOf = new Map(rows.map(row => [row.section, row.readers]));
+  return Object.fromEntries([
     ...[...cards, ...works].flatMap(({tag, cells}) =>
-      cells.map(({row, readers, liked}) => [
-        `${tag.id} ${idOf(rows[row].section)}`,
-        `${readers} of ${rows[row].readers}, ${liked} liked`,
+      cells.map(({section, readers, liked}) => [
+        `${tag.id} ${idOf(section)}`,
+        `${readers} of ${readersOf.get(section)}, ${liked} liked`,
       ]),
     ),
     ...rows
-      .filter(row => row.section && !row.hasNotes)
-      .map(row => [row.section.id, row.isRead ? 'read' : 'unread']),
+      .filter(row => !row.hasNotes)
+      .map(row => [row.section.id, row.readers]),
   ]);
+}
 
-export const comparisonOf = comparison =>
-  comparison && {
-    pair: [comparison.earlier.id, comparison.later.id],
-    untagged: comparison.untagged,
-    rows: Object.fromEntries(
-      comparison.rows.map(({tag, earlier, later, unread, ...row}) => [
-        tag.id,
-        {
-          ...row,
-          shares: [earlier.readers, earlier.of, later.readers, later.of],
-          unread: unread.map(idOf),
-        },
-      ]),
-    ),
-  };
+const sideOf = ({readers, of, cells, quote}) => ({
+  readers,
+  of,
+  sections: cells.map(cell => idOf(cell.section)),
+  quote: readers > 0 ? quote : null,
+});
+
+export const comparisonOf = ({earlier, later, untagged, rows}) =>
+  rows
+    ? {
+        pair: [earlier.id, later.id],
+        untagged,
+        rows: Object.fromEntries(
+          rows.map(row => [
+            row.tag.id,
+            {
+              ...pick(row, 'verdict', 'liked', 'evidence'),
+              earlier: sideOf(row.earlier),
+              later: sideOf(row.later),
+              unread: row.unread.map(idOf),
+            },
+          ]),
+        ),
+      }
+    : null;

@@ -1,4 +1,4 @@
-import {deleteRows} from '../../src/db/core/write';
+import {readCatalog} from '../../src/db/catalog';
 import {
   addDraft,
   deleteDraft,
@@ -10,17 +10,23 @@ import {
   readFeedback,
   saveFeedback,
 } from '../../src/db/feedback';
+import {readFix, saveFix} from '../../src/db/fixes';
+import {removeInto} from '../../src/db/merges';
 import {
   addTagToNotes,
   deleteNotes,
   setNotesStatus,
   updateNotes,
 } from '../../src/db/notes';
-import {createReader} from '../../src/db/readers';
-import {addSections, deleteSection, moveSection} from '../../src/db/sections';
-import {readFix, readFixes, saveFix} from '../../src/db/tag_fixes';
+import {createReader, deleteReader} from '../../src/db/readers';
+import {
+  addSections,
+  cutSection,
+  deleteSection,
+  moveSection,
+} from '../../src/db/sections';
 import {deleteTag, renameTag, untagNotes} from '../../src/db/tags';
-import {stateOf} from './recount';
+import {earlierDraftOf, latestDraftOf, stateOf} from './recount';
 
 export const TAG_NAMES = ['pacing', 'Pacing', 'voice', 'ending', 'POV', 'pov '];
 export const keyOf = name => name.trim().toLowerCase();
@@ -30,6 +36,18 @@ export const PRIORITIES = ['none', 'low', 'medium', 'high'];
 
 const idsOf = notes => notes.map(note => note.id);
 const without = (list, item) => list.filter(other => other !== item);
+
+export const blankBook = projectId => ({
+  projectId,
+  made: 0,
+  readers: [],
+  sections: [],
+  drafts: [],
+  bounds: {},
+  feedback: [],
+  notes: [],
+  fixes: {},
+});
 
 function relink(items, facet, from, to) {
   items
@@ -43,6 +61,24 @@ function retag(notes, from, to) {
   for (const note of notes.filter(({tags}) => tags.includes(from))) {
     note.tags = [...new Set([...without(note.tags, from), ...to])];
   }
+}
+
+// What becomes of the outline when drafts move or go has tests of its own.
+async function takeBounds(tx, book) {
+  const {section} = await readCatalog(tx, book);
+  book.bounds = Object.fromEntries(
+    section.map(({id, addedIn, cutIn}) => [
+      id,
+      {addedIn: addedIn?.id, cutIn: cutIn?.id},
+    ]),
+  );
+}
+
+// Mostly one section or none, as `{sectionId, alsoIn}` and as a list.
+function sectionsFor(book, dice) {
+  const first = dice.maybe(book.sections);
+  const alsoIn = first ? dice.some(without(book.sections, first)) : [];
+  return [{sectionId: first, alsoIn}, first ? [first, ...alsoIn] : []];
 }
 
 function move(book, list, dice) {
@@ -64,23 +100,42 @@ export const EDITS = {
       );
     },
   },
-  deleteReader: {
+  mergeOrDeleteReader: {
     needs: 'readers',
     async apply(tx, book, dice) {
       const id = dice.one(book.readers);
-      await deleteRows(tx, 'readers', [id]);
       book.readers = without(book.readers, id);
-      relink(everything(book), 'reader', id, null);
+      const home = dice.maybe(book.readers);
+      await (home ? removeInto(tx, 'readers', id, home) : deleteReader(tx, id));
+      book.feedback
+        .filter(item => item.reader === id)
+        .forEach(item => (item.isOfDeletedReader = !home));
+      relink(everything(book), 'reader', id, home);
     },
   },
   insertSections: {
     async apply(tx, book, dice) {
       const index = dice.below(book.sections.length + 1);
-      book.sections.splice(
-        index,
-        0,
-        ...(await addSections(tx, book.projectId, ['Scene', 'Scene'], index)),
-      );
+      const names = ['Scene', 'Scene'];
+      const ids = await addSections(tx, book.projectId, names, index);
+      // The first sections are in every draft, and so are those of the first draft.
+      if (book.sections.length > 0 && book.current !== book.drafts[0]) {
+        ids.forEach(id => (book.bounds[id] = {addedIn: book.current}));
+      }
+      book.sections.splice(index, 0, ...ids);
+    },
+  },
+  cutSection: {
+    needs: 'sections',
+    async apply(tx, book, dice) {
+      const id = dice.one(book.sections);
+      const {addedIn = book.drafts[0]} = book.bounds[id] ?? {};
+      const later = book.drafts.slice(book.drafts.indexOf(addedIn) + 1);
+      if (later.length > 0) {
+        const cutIn = dice.one(later);
+        await cutSection(tx, book.projectId, id, cutIn);
+        book.bounds[id] = {...book.bounds[id], cutIn};
+      }
     },
   },
   moveSection: {
@@ -95,7 +150,11 @@ export const EDITS = {
       book.sections = without(book.sections, id);
       const home = dice.maybe(book.sections);
       await deleteSection(tx, book.projectId, id, home);
-      relink(everything(book), 'section', id, home);
+      for (const item of everything(book)) {
+        const ids = item.sections.map(other => (other === id ? home : other));
+        item.sections = [...new Set(ids)].filter(Boolean);
+      }
+      await takeBounds(tx, book);
     },
   },
   addDraft: {
@@ -106,8 +165,10 @@ export const EDITS = {
   },
   moveDraft: {
     needs: 'drafts',
-    apply: (tx, book, dice) =>
-      moveDraft(tx, book.projectId, ...move(book, 'drafts', dice)),
+    async apply(tx, book, dice) {
+      await moveDraft(tx, book.projectId, ...move(book, 'drafts', dice));
+      await takeBounds(tx, book);
+    },
   },
   makeCurrent: {
     needs: 'drafts',
@@ -125,7 +186,13 @@ export const EDITS = {
       book.drafts = without(book.drafts, id);
       const home = dice.maybe(book.drafts);
       await deleteDraft(tx, book.projectId, id, home);
-      relink(everything(book), 'draft', id, home);
+      relink(
+        [...everything(book), ...Object.values(book.fixes).flat()],
+        'draft',
+        id,
+        home,
+      );
+      await takeBounds(tx, book);
       book.current = book.current === id ? book.drafts.at(-1) : book.current;
     },
   },
@@ -137,11 +204,13 @@ export const EDITS = {
         book.sections,
       ].map(dice.maybe);
       const readAll = dice.below(3) === 0;
+      const readSections = readAll ? [] : dice.some(book.sections);
       // With no reader and no lines there would be nothing to save.
       const count = dice.below(6) + (reader ? 0 : 1);
-      const lines = Array.from({length: count}, () => ({
+      const placed = Array.from({length: count}, () => sectionsFor(book, dice));
+      const lines = placed.map(([fields]) => ({
         summary: dice.one(SUMMARIES),
-        sectionId: dice.maybe(book.sections),
+        ...fields,
         priority: dice.one(PRIORITIES),
         praise: dice.below(3) === 0,
         tags: dice.some(TAG_NAMES),
@@ -152,6 +221,7 @@ export const EDITS = {
         draftId: draft,
         sectionId: section,
         readAll,
+        readSections,
         receivedOn: '2027-01-06',
         lines,
       };
@@ -160,15 +230,18 @@ export const EDITS = {
         'SELECT id FROM notes WHERE sessionId = ? ORDER BY num',
         [id],
       );
-      book.feedback.push({id, reader, draft, section, readAll});
+      const sections = [section, ...readSections].filter(Boolean);
+      book.feedback.push({id, reader, draft, sections, readAll});
       book.notes.push(
-        ...lines.map(({sectionId, tags, ...line}, index) => ({
-          ...line,
+        ...lines.map(({summary, priority, praise, tags}, index) => ({
+          summary,
+          priority,
+          praise,
           id: stored[index].id,
           feedback: id,
           reader,
           draft,
-          section: sectionId,
+          sections: placed[index][1],
           tags: [...new Set(tags.map(keyOf))],
           status: 'open',
           flagged: false,
@@ -191,6 +264,7 @@ export const EDITS = {
         {...original, readerId: changes.reader, draftId: changes.draft, lines},
         original,
       );
+      item.isOfDeletedReader &&= !changes.reader;
       book.notes = book.notes.filter(note => note.id !== dropped?.noteId);
       [item, ...book.notes.filter(note => note.feedback === item.id)].forEach(
         row => Object.assign(row, changes),
@@ -210,16 +284,10 @@ export const EDITS = {
     async apply(tx, book, dice) {
       const notes = dice.some(book.notes);
       const flagged = dice.below(2) === 0;
-      const [section, priority] = [
-        dice.maybe(book.sections),
-        dice.one(PRIORITIES),
-      ];
-      await updateNotes(tx, idsOf(notes), {
-        flagged,
-        priority,
-        sectionId: section,
-      });
-      notes.forEach(note => Object.assign(note, {flagged, section, priority}));
+      const priority = dice.one(PRIORITIES);
+      const [fields, sections] = sectionsFor(book, dice);
+      await updateNotes(tx, idsOf(notes), {flagged, priority, ...fields});
+      notes.forEach(note => Object.assign(note, {flagged, sections, priority}));
     },
   },
   decideNotes: {
@@ -227,12 +295,11 @@ export const EDITS = {
       const notes = dice.some(book.notes);
       const status = dice.one(['open', 'complete', 'complete', 'declined']);
       await setNotesStatus(tx, idsOf(notes), status);
-      // Of a mix of open and closed notes, only the open ones are closed.
-      const others = notes.filter(
-        note => ![status, 'praise'].includes(stateOf(note)),
-      );
-      const open = others.filter(note => note.status === 'open');
-      (open.length > 0 ? open : others).forEach(note => (note.status = status));
+      // Closing leaves alone a note that was closed the other way.
+      const changing = status === 'open' ? ['complete', 'declined'] : ['open'];
+      notes
+        .filter(note => changing.includes(stateOf(note)))
+        .forEach(note => (note.status = status));
     },
   },
   praiseNotes: {
@@ -244,12 +311,16 @@ export const EDITS = {
   },
   writeFix: {
     async apply(tx, book, dice) {
-      const tag = keyOf(dice.one(TAG_NAMES));
-      const [own] = await readFixes(tx, {projectId: book.projectId, tag});
-      if (own) {
+      const tag = dice.maybe((await readCatalog(tx, book)).tag);
+      if (tag) {
         const text = `Fix ${book.made++}`;
-        await saveFix(tx, (await readFix(tx, own)).rows, text);
-        book.fixes[tag] = [text];
+        await saveFix(tx, await readFix(tx, {rowId: tag.rowIds[0]}), text);
+        book.fixes[tag.id] = [
+          ...(book.fixes[tag.id] ?? []).filter(fix =>
+            earlierDraftOf(book, fix),
+          ),
+          {draft: latestDraftOf(book), text},
+        ];
       }
     },
   },

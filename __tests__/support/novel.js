@@ -5,6 +5,7 @@ import {readNoteList} from '../../src/db/note_list';
 import {createProject} from '../../src/db/projects';
 import {createReader} from '../../src/db/readers';
 import {addSections} from '../../src/db/sections';
+import {inSections} from '../../src/rules/note_fields';
 import {openTestDatabase} from './database';
 
 // A project on real SQLite, driven by names. `ids` maps each name to its id.
@@ -37,8 +38,13 @@ export async function openNovel({
     read,
     list,
 
-    // Each line is `{summary, section, tags, …}`, with only `summary` needed.
-    async add(reader, lines, {draft, section, ...fields} = {}) {
+    // Each line is `{summary, section, tags, …}`, with none needed. Its `section` may
+    // be a list, and so is `read`: the sections that the reader read.
+    async add(
+      reader,
+      lines,
+      {draft, section, read: part = [], ...fields} = {},
+    ) {
       if (reader) {
         ids[reader] ??= await run(tx => createReader(tx, {name: reader}));
       }
@@ -48,10 +54,16 @@ export async function openNovel({
           readerId: ids[reader] ?? null,
           draftId: ids[draft] ?? null,
           sectionId: ids[section] ?? null,
+          readSections: part.map(name => ids[name]),
           receivedOn: '2027-01-06',
           lines: lines.map(line => ({
             summary: 'A point',
-            sectionId: ids[line.section] ?? null,
+            ...inSections(
+              [line.section ?? []]
+                .flat()
+                .map(name => ids[name])
+                .filter(Boolean),
+            ),
             ...line,
           })),
           ...fields,

@@ -123,8 +123,7 @@ export async function readFix(tx, {rowId, draftId}) {
 export async function saveFix(tx, {projectId, tagId, stored, ...fix}, text) {
   const latest = await readLatestDrafts(tx, await readCatalog(tx, {projectId}));
   const {tags = [], fixes = []} = groupBy(stored, 'table');
-  const draftId =
-    fixes[0]?.draftId ?? fix.draftId ?? latest[projectId]?.id ?? null;
+  const draftId = fix.draftId ?? latest[projectId]?.id ?? null;
   await saveFormEdits(
     tx,
     'tags',
