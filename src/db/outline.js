@@ -11,7 +11,7 @@ function notesBy(facet, {project}) {
   const placed = `SELECT section, draft, reader, state FROM placements WHERE ${own}`;
   return facet === 'draft'
     ? placed
-    : `${placed} UNION ALL SELECT spans.section, draft, reader, state
+    : `${placed} UNION ALL SELECT spans.section, placements.draft, placements.reader, placements.state
       FROM spans CROSS JOIN placements USING (note) WHERE spans.${own}`;
 }
 
