@@ -4,11 +4,10 @@ const {launchOptions} = require('./e2e/support/browser');
 module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
-  // Playwright empties this folder, so runs side by side need one each.
-  outputDir: process.env.E2E_OUTPUT_DIR ?? 'test-results',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  workers: 2,
+  fullyParallel: true,
+  workers: 3,
   timeout: 120_000,
   expect: {timeout: 15_000},
   reporter: 'list',

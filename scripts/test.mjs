@@ -1,52 +1,90 @@
-// Runs every check, even after one fails, and ends with the totals.
+// Runs every check, even after one fails, and ends with the totals. `--all` adds
+// the phone bundles and Firefox.
+import {exec} from 'node:child_process';
 import {mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import {getBrowser} from './get_browser.mjs';
-import {readJson, run} from './shell.mjs';
+import {readJson, ROOT} from './shell.mjs';
 
 const reports = mkdtempSync(path.join(os.tmpdir(), 'test-reports-'));
+const [jestFile, playwrightFile] = ['jest', 'playwright'].map(name =>
+  path.join(reports, `${name}.json`),
+);
 
-function jest() {
-  const file = path.join(reports, 'jest.json');
-  const isOk = run(`npx jest --json --outputFile="${file}"`);
-  const report = readJson(file);
-  return {
-    isOk,
-    passed: report?.numPassedTests,
-    failed: report && report.numFailedTests + report.numRuntimeErrorTestSuites,
-  };
+function countJest() {
+  const report = readJson(jestFile);
+  return (
+    report && [
+      report.numPassedTests,
+      report.numFailedTests + report.numRuntimeErrorTestSuites,
+    ]
+  );
 }
 
-function playwright() {
-  const file = path.join(reports, 'playwright.json');
-  const isOk =
-    getBrowser() &&
-    run('npx playwright test --reporter=list,json', {
-      PLAYWRIGHT_JSON_OUTPUT_FILE: file,
-    });
-  const stats = readJson(file)?.stats;
-  return {isOk, passed: stats?.expected, failed: stats?.unexpected};
+function countPlaywright() {
+  const stats = readJson(playwrightFile)?.stats;
+  return stats && [stats.expected, stats.unexpected];
 }
 
-const STEPS = {
-  Lint: () => ({isOk: run('npm run --silent lint')}),
-  Jest: jest,
-  Build: () => ({isOk: run('npm run --silent build')}),
-  Playwright: playwright,
-};
+// The steps of one stage run side by side. A `count` gives `[passed, failed]`.
+const STAGES = [
+  [
+    {name: 'Lint', command: 'npm run --silent lint'},
+    {name: 'Build', command: 'npm run --silent build'},
+    {name: 'Phones', command: 'node scripts/check_phones.mjs', isExtra: true},
+  ],
+  [
+    {
+      name: 'Jest',
+      command: `npx jest --maxWorkers=100% --json --outputFile="${jestFile}"`,
+      count: countJest,
+    },
+  ],
+  [
+    {
+      name: 'Playwright',
+      command: 'npx playwright test --reporter=list,json',
+      count: countPlaywright,
+    },
+    {
+      name: 'Firefox',
+      command: 'node e2e/firefox.js',
+      count: isOk => [Number(isOk), 0],
+      isExtra: true,
+    },
+  ],
+];
 
 const total = {passed: 0, failed: 0};
 const failedSteps = [];
-for (const [name, step] of Object.entries(STEPS)) {
-  console.log(`\n== ${name}`);
-  const {isOk, passed = 0, failed = 0} = step();
+
+async function runStep({name, command, count}) {
+  const start = Date.now();
+  const env = {...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: playwrightFile};
+  const [isOk, output] = await new Promise(resolve =>
+    exec(command, {cwd: ROOT, env, maxBuffer: Infinity}, (error, ...streams) =>
+      resolve([!error, streams.join('')]),
+    ),
+  );
+  const seconds = Math.round((Date.now() - start) / 1000);
+  console.log(`\n== ${name} (${seconds} s)\n${output}`);
+  const [passed, failed] = count?.(isOk) ?? [0, 0];
   total.passed += passed;
   if (!isOk) {
     // A step that fails with no failed test to show for it counts as one.
     total.failed += Math.max(failed, 1);
     failedSteps.push(name);
   }
+}
+
+getBrowser();
+for (const stage of STAGES) {
+  const steps = stage.filter(
+    step => !step.isExtra || process.argv.includes('--all'),
+  );
+  console.log(`Running ${steps.map(step => step.name).join(', ')}…`);
+  await Promise.all(steps.map(runStep));
 }
 rmSync(reports, {recursive: true});
 

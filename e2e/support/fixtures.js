@@ -6,14 +6,13 @@ const {join} = require('node:path');
 const {test: base, expect} = require('@playwright/test');
 
 const ROOT = join(__dirname, '..', '..');
-const WEB_DIR = process.env.E2E_WEB_DIR ?? join(ROOT, 'dist', 'web');
 
 // The real command, as `npm run web` starts it, on a free port.
-async function startApp(env = {}) {
+async function startApp(env = {}, root = ROOT) {
   const dataDir = mkdtempSync(join(tmpdir(), 'feedback-e2e-'));
   const server = spawn(
     process.execPath,
-    [join(ROOT, 'server', 'bin.js'), '--billing-local', '--web-dir', WEB_DIR],
+    [join(root, 'server', 'bin.js'), '--billing-local'],
     {
       env: {
         ...process.env,
