@@ -6,7 +6,7 @@ import {addFile, readFile} from '../../src/db/files';
 import {
   countNotesOnlyInSubprojects,
   readFilterCounts,
-} from '../../src/db/note_list';
+} from '../../src/db/note_counts';
 import {
   readNote,
   reassignNotes,

@@ -6,7 +6,7 @@ import {
   readFeedback,
   saveFeedback,
 } from '../../src/db/feedback';
-import {countHiddenNotes, readFilterCounts} from '../../src/db/note_list';
+import {countHiddenNotes, readFilterCounts} from '../../src/db/note_counts';
 import {
   addTagToNotes,
   deleteNotes,

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {percentOf} from '../../rules/percent';
-import {fixTitle} from '../../wording/agreement_text';
 import {entryName} from '../../wording/entry_name';
 import {draftMark} from '../../wording/outline';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
 import Meter from '../common/meter';
+import SectionFixes from './section_fixes';
 
 function progressText({total, done, declined, praise}) {
   if (total + declined === 0) {
@@ -47,18 +47,7 @@ export default function GroupProgress({group, fixes, groupBy}) {
           <Meter percent={percentOf(done, total)} style={styles.meter} />
         )}
       </View>
-      {fixes?.map(fix => (
-        <AppText
-          key={fix.tag.id}
-          type="detail"
-          numberOfLines={3}
-          style={styles.fix}>
-          <AppText type="label" tone="accentText">
-            {t('notes.fix', {tag: fix.tag.name, title: fixTitle(fix)})}
-          </AppText>
-          {fix.text}
-        </AppText>
-      ))}
+      {fixes && <SectionFixes key={entry?.id} fixes={fixes} />}
     </View>
   );
 }
@@ -80,6 +69,5 @@ const styles = StyleSheet.create({
     gap: 6,
     maxWidth: '100%',
   },
-  fix: {width: '100%', paddingTop: 4},
   meter: {width: 44, height: 6},
 });

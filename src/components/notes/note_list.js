@@ -52,7 +52,7 @@ const RENDER = {
 const isBlank = ({shown, status, groups}) =>
   shown === 0 && (status || !groups.some(group => group.isRead));
 
-// `query` is a view as db/note_list.js takes it. `renderEmpty(list)` is for a
+// `query` is a view as db/note_view.js describes it. `renderEmpty(list)` is for a
 // list with nothing in it. Once the group `groupToShow` has notes, the list
 // scrolls to it if it has to, and calls `onShown`.
 export default function NoteList({

@@ -24,14 +24,13 @@ export function UnsavedForms({projectId}) {
   );
 }
 
-export const HiddenNotes = observer(function Hidden({view}) {
-  const sessionId = view.saved_session_id;
-  const count = useHiddenCount(
-    {...view.filtered, search: view.search, sessionId},
-    {enabled: sessionId !== null},
-  );
+const HiddenCount = observer(function Count({view, sessionId}) {
+  const count = useHiddenCount({
+    ...view.filtered,
+    search: view.search,
+    sessionId,
+  });
   return (
-    sessionId !== null &&
     count > 0 && (
       <Banner icon="alert" message={t('filters.hidden', {count})}>
         <Button
@@ -42,4 +41,9 @@ export const HiddenNotes = observer(function Hidden({view}) {
       </Banner>
     )
   );
+});
+
+export const HiddenNotes = observer(function Hidden({view}) {
+  const sessionId = view.saved_session_id;
+  return sessionId && <HiddenCount view={view} sessionId={sessionId} />;
 });

@@ -76,7 +76,7 @@ async function recolor(scope, tag) {
 // A fix is the writer's own text, and goes with its tag.
 async function remove(scope, tag) {
   const fixes = await loadFixes(scope, tag.id);
-  const fix = fixes.map(one => one.text ?? one.fix).join('\n\n');
+  const fix = fixes.map(one => one.text).join('\n\n');
   const isSure =
     fix === '' ||
     (await confirm({

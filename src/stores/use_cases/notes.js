@@ -2,9 +2,8 @@ import {
   countHiddenNotes,
   countNotesOnlyInSubprojects,
   readFilterCounts,
-  readNoteIds,
-  readNoteList,
-} from '../../db/note_list';
+} from '../../db/note_counts';
+import {readNoteIds, readNoteList} from '../../db/note_list';
 import {
   addTagToNotes,
   countTagsOfNotes,
@@ -23,13 +22,12 @@ import {textForm} from '../models/TextForm';
 import {useForm} from '../use_form';
 import {useRead} from '../use_read';
 
-// A `query` is a view as db/note_list.js describes it.
+// A `query` is a view as db/note_view.js describes it.
 export const useNoteList = query => useRead(readNoteList, query);
 
 export const useFilterCounts = query => useRead(readFilterCounts, query);
 
-export const useHiddenCount = (query, options) =>
-  useRead(countHiddenNotes, query, options);
+export const useHiddenCount = query => useRead(countHiddenNotes, query);
 
 export const useCountOnlyInSubprojects = projectId =>
   useRead(countNotesOnlyInSubprojects, {projectId});
