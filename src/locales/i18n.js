@@ -1,6 +1,7 @@
 // Hermes has no plural rules of its own.
 import 'intl-pluralrules';
 import i18next from 'i18next';
+import memoize from 'lodash/memoize';
 import merge from 'lodash/merge';
 import {getI18n, initReactI18next} from 'react-i18next';
 import account from './en/account.json';
@@ -14,6 +15,7 @@ import outline from './en/outline.json';
 import pickers from './en/pickers.json';
 import projects from './en/projects.json';
 import sync from './en/sync.json';
+import table from './en/table.json';
 import tags from './en/tags.json';
 import unsaved from './en/unsaved.json';
 import word from './en/word.json';
@@ -32,6 +34,7 @@ const translation = merge(
   pickers,
   projects,
   sync,
+  table,
   tags,
   unsaved,
   word,
@@ -47,5 +50,13 @@ i18next.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
+const {t: translate} = getI18n();
+
+// Every row of a list asks for the same labels, and a look-up is slow.
+const fixedText = memoize(key => translate(key));
+
 // The one way to screen text, in components and in stores alike.
-export const {t} = getI18n();
+export const t = (key, values) =>
+  values === undefined && typeof key === 'string'
+    ? fixedText(key)
+    : translate(key, values);
