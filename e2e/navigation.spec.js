@@ -2,6 +2,7 @@ const {test, expect} = require('./support/fixtures');
 const {
   addFeedback,
   button,
+  checkbox,
   field,
   startInProject,
   tab,
@@ -52,4 +53,12 @@ test('the history gets no typed name, and a group outlasts a reload with or with
 
   await page.goto(page.url().replace('from=agreement', ''));
   await expect(text(page, 'Slow start')).toBeVisible();
+  await expect(text(page, 'Untagged point')).toBeHidden();
+
+  // A double tap is one tap, and its Undo follows the writer.
+  await checkbox(page, /Slow start/).dblclick();
+  await expect(checkbox(page, /Slow start/)).toBeChecked();
+  await tap(page, 'Back');
+  await tap(page, 'Undo');
+  await expect(checkbox(page, /Slow start/)).not.toBeChecked();
 });
