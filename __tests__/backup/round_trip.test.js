@@ -8,7 +8,7 @@ import {readNoteList} from '../../src/db/note_list';
 import {deleteProject} from '../../src/db/projects';
 import {purgeDeletedRows} from '../../src/db/sync/purge';
 import {cardsOf, comparisonOf, mapOf} from '../support/answers';
-import {EDITS} from '../support/edits';
+import {blankBook, EDITS} from '../support/edits';
 import {addFile, addProject} from '../sync/device';
 import {backUp, bytesOf, everything, openOffline, restore} from './backups';
 
@@ -53,10 +53,7 @@ async function writeNovel(names, files, dice) {
   const clock = {ahead: 0};
   const device = await openOffline({now: () => Date.now() + clock.ahead});
   const {projectId} = await addProject(device);
-  const book = {projectId, made: 0, fixes: {}};
-  for (const list of ['readers', 'sections', 'drafts', 'feedback', 'notes']) {
-    book[list] = [];
-  }
+  const book = blankBook(projectId);
   await play({device, book}, [...OPENING, ...names], dice);
   for (const content of files) {
     await addFile(device, projectId, content);
