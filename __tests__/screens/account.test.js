@@ -3,7 +3,10 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import fs from 'node:fs';
 import RNFS from 'react-native-fs';
 import {grantPremium} from '../../server/operator';
+import {readCatalog} from '../../src/db/catalog';
+import {patchRows} from '../../src/db/core/write';
 import {createProject, deleteProject} from '../../src/db/projects';
+import {createReader} from '../../src/db/readers';
 import {sharedFolder} from '../../src/device/caches';
 import {listKeptFiles, removeFile} from '../../src/device/files';
 import {settings} from '../../src/device/settings';
@@ -28,6 +31,7 @@ import {
 import {filesHolding} from '../support/raw_files';
 import {startServer} from '../support/server';
 import {newItem} from '../support/server_rows';
+import {openDevice} from '../sync/device';
 
 jest.mock('../../app.json', () => ({
   ...jest.requireActual('../../app.json'),
@@ -426,4 +430,38 @@ test('a password is changed, and the account deleted with the work kept', async 
   expect((await logIn()).status).toBe(401);
   await press('Back');
   await control('Novel');
+});
+
+test('sync tells of joined namesakes and overwritten text', async () => {
+  const account = await server.registerPremium();
+  const other = await openDevice(server, account);
+  const projectId = await other.change(tx =>
+    createProject(tx, {title: 'Novel'}),
+  );
+  await other.sync();
+  await launchSignedIn(account);
+  await control('Novel');
+  await act(async () => setConnected(false));
+  for (const [description, device] of [
+    ['Mine', {change}],
+    ['Theirs', other],
+  ]) {
+    await device.change(async tx => {
+      await createReader(tx, {name: 'Reader A'});
+      await patchRows(tx, 'projects', [projectId], {description});
+    });
+  }
+  await other.sync();
+  await act(async () => setConnected(true));
+
+  await screen.findByText(/^The reader “Reader A” was added on two devices/);
+  await press('Keep apart');
+  await waitFor(() => expect(queryControl('Keep apart')).toBeNull());
+  await press('Review');
+  await press('Keep both');
+  await expectOnServer(account, 'projects', {description: 'Theirs\n\nMine'});
+  await syncNow();
+  await other.sync();
+  const {reader} = await other.db.read(tx => readCatalog(tx, {projectId}));
+  expect(reader).toHaveLength(2);
 });

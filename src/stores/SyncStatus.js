@@ -1,5 +1,9 @@
 import throttle from 'lodash/throttle';
-import {readSyncProgress, readSyncStatus} from '../db/sync/status';
+import {
+  hasMergeNews,
+  readSyncProgress,
+  readSyncStatus,
+} from '../db/sync/status';
 import {hasFile} from '../device/files';
 import {queryClient} from './query_client';
 import {useRead} from './use_read';
@@ -26,5 +30,17 @@ async function readStatusWithReasons(tx) {
 export const useSyncStatus = () =>
   useRead(readStatusWithReasons, {}, {queryKey: [KEY, 'queue']});
 
+// Banners read these two from outside a screen's error boundary.
 export const useSyncProgress = () =>
-  useRead(readSyncProgress, {}, {queryKey: [KEY, 'progress']});
+  useRead(
+    readSyncProgress,
+    {},
+    {queryKey: [KEY, 'progress'], throwOnError: false},
+  );
+
+export const useHasMergeNews = () =>
+  useRead(
+    hasMergeNews,
+    {},
+    {tables: ['conflicts'], placeholderData: false, throwOnError: false},
+  );

@@ -1,37 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
-import truncate from 'lodash/truncate';
-import uniqBy from 'lodash/uniqBy';
 import {observer} from 'mobx-react';
 import {t} from '../../locales/i18n';
 import AccountData from '../../stores/AccountData';
 import Preferences from '../../stores/Preferences';
 import Sync from '../../stores/Sync';
-import {useSyncProgress} from '../../stores/SyncStatus';
-import {
-  dismissRevivals,
-  useOverwrittenTexts,
-  useRevivals,
-} from '../../stores/use_cases/overwritten';
+import {useHasMergeNews, useSyncProgress} from '../../stores/SyncStatus';
 import Banner from '../common/banner';
 import Button from '../common/button';
+import {Dismiss, LinkTo} from './banner_links';
+import MergeNews from './merge_news';
 import {describeProblem, showProblem} from './request_problem';
 
 // News that can wait is kept off the screens where people type.
 const OVERVIEWS = ['Projects', 'Project'];
-
-// A banner doesn't scroll, and a long name would push its button off the screen.
-const SHORT_NAME = {length: 40, omission: '…'};
-
-function LinkTo({screen, title}) {
-  const navigation = useNavigation();
-  return (
-    <Button
-      kind="link"
-      title={title}
-      onPress={() => navigation.navigate(screen)}
-    />
-  );
-}
 
 const TryAgain = observer(() => (
   <Button
@@ -41,10 +21,6 @@ const TryAgain = observer(() => (
     onPress={() => Sync.syncNow().catch(showProblem)}
   />
 ));
-
-const Dismiss = ({onPress}) => (
-  <Button kind="link" title={t('action.dismiss')} onPress={onPress} />
-);
 
 // A reason that is not here means that sync never started, which is no news.
 const REMEDIES = {
@@ -90,35 +66,7 @@ const PartialBanner = () =>
     <Banner icon="sync" message={t('sync.partial')} />
   );
 
-function OverwrittenBanner() {
-  const count = useOverwrittenTexts().length;
-  return (
-    count > 0 && (
-      <Banner icon="alert" message={t('overwritten.news', {count})}>
-        <LinkTo screen="Settings" title={t('overwritten.review')} />
-      </Banner>
-    )
-  );
-}
-
-function RevivedBanner() {
-  const revivals = useRevivals();
-  const [first, ...others] = uniqBy(revivals, 'rowId');
-  return (
-    first && (
-      <Banner
-        icon="restore"
-        message={t(others.length > 0 ? 'revived.several' : 'revived.one', {
-          what: t(`revived.what.${first.tableName}`, {
-            name: truncate(first.name, SHORT_NAME),
-          }),
-          count: others.length,
-        })}>
-        <Dismiss onPress={() => dismissRevivals(revivals)} />
-      </Banner>
-    )
-  );
-}
+const NewsIfAny = () => useHasMergeNews() && <MergeNews />;
 
 export default observer(function SyncBanners({screen}) {
   return (
@@ -132,8 +80,7 @@ export default observer(function SyncBanners({screen}) {
         <>
           {Sync.is_on ? <TroubleBanner /> : <StoppedBanner />}
           {AccountData.owner_id && <PartialBanner />}
-          <OverwrittenBanner />
-          <RevivedBanner />
+          <NewsIfAny />
         </>
       )}
     </>

@@ -39,3 +39,10 @@ export async function readSyncProgress(tx) {
     isMidPull: await readIsMidPull(tx),
   };
 }
+
+export async function hasMergeNews(tx) {
+  const rows = await tx.all(
+    'SELECT 1 FROM conflicts WHERE deletedAt IS NULL LIMIT 1',
+  );
+  return rows.length > 0;
+}

@@ -1,1 +1,0 @@
-export {keepTokens} from './token_pair';
