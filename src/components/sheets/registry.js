@@ -4,6 +4,7 @@ import FilterSheet from '../filters/filter_sheet';
 import AddSectionsSheet from '../outline/add_sections_sheet';
 import RenumberSheet from '../outline/renumber_sheet';
 import SectionDraftsSheet from '../outline/section_drafts_sheet';
+import ColumnsSheet from '../table/columns_sheet';
 import ActionsSheet from './actions_sheet';
 import ChoiceSheet from './choice_sheet';
 import QuestionSheet from './question_sheet';
@@ -14,6 +15,7 @@ const SHEETS = {
   addSections: AddSectionsSheet,
   filter: FilterSheet,
   choice: ChoiceSheet,
+  columns: ColumnsSheet,
   question: QuestionSheet,
   renumber: RenumberSheet,
   sectionDrafts: SectionDraftsSheet,
