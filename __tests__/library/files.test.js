@@ -1,13 +1,10 @@
-import range from 'lodash/range';
 import {v7 as newId} from 'uuid';
 import {deleteDraft} from '../../src/db/drafts';
 import {
   addFile,
   deleteFile,
-  NOTES_PER_PAGE,
   readFile,
   readFiles,
-  readNotesOfFile,
   renameFile,
   updateFile,
 } from '../../src/db/files';
@@ -78,25 +75,15 @@ test('deleting a file unlinks its notes, and Undo links them again', async () =>
   expect(await novel.read(readNote, {noteId})).toMatchObject({fileId});
 });
 
-test('the pages of a file’s notes hold each live note once', async () => {
+test('a file lists the live notes that link to it', async () => {
   const novel = await openNovel();
   const fileId = await keep(novel, 'a.txt');
-  const summaries = range(2 * NOTES_PER_PAGE + 2).map(n => `Point ${n}`);
-  await novel.add(
-    'Reader A',
-    summaries.map(summary => ({summary})),
-    {fileId},
-  );
+  await novel.add('Reader A', [{}, {summary: 'Linked'}], {fileId});
   await novel.add('Reader B', [{summary: 'Not linked'}]);
   const [first] = await novel.noteIds();
   await novel.run(tx => deleteNotes(tx, [first]));
-  const pages = await Promise.all(
-    range(4).map(page => novel.read(readNotesOfFile, {fileId, page})),
-  );
-  expect(pages.flat().map(note => note.summary)).toEqual(summaries.slice(1));
-  expect(await novel.read(readFile, {fileId})).toMatchObject({
-    notes: summaries.length - 1,
-  });
+  expect(await novel.summaries({within: {fileId}})).toEqual(['Linked']);
+  expect(await novel.read(readFile, {fileId})).toMatchObject({notes: 1});
 });
 
 test.each([

@@ -41,6 +41,10 @@ export function noteConditions(catalog, ...filterSets) {
     if (filters.flagged) {
       clauses.push('flagged');
     }
+    if (filters.fileId) {
+      clauses.push('note IN (SELECT num FROM notes WHERE fileId = ?)');
+      params.push(filters.fileId);
+    }
     // As note_view.js marks them. Only a blob's bytes are reached in one step.
     if (filters.found) {
       clauses.push("substr(CAST(? AS BLOB), note + 1, 1) = x'31'");

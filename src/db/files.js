@@ -3,15 +3,11 @@ import {LIMITS} from '../rules/limits';
 import {cleanText, textLength} from '../rules/text';
 import {codedError} from '../utils/errors';
 import {tellApart} from '../wording/namesakes';
-import {placeOf} from '../wording/note_place';
 import {byName} from '../utils/search_text';
 import {readCatalog, withReaderAndDraft} from './catalog';
 import {saveName} from './core/form_edits';
 import {deleteRows, patchRows, saveRows} from './core/write';
-import {describeNotes} from './note_details';
 import {setLocalPath} from './sync/transfers';
-
-export const NOTES_PER_PAGE = 40;
 
 const selectFiles = (tx, column, value) =>
   tx.all(
@@ -36,19 +32,6 @@ export async function readFile(tx, {fileId}) {
   const [row] = await selectFiles(tx, 'id', fileId);
   const [file] = row ? await withEntries(tx, row.projectId, [row]) : [];
   return file ?? null;
-}
-
-// One page of the notes that link to a file, as they were entered.
-export async function readNotesOfFile(tx, {projectId, fileId, page}) {
-  const catalog = await readCatalog(tx, {projectId});
-  const notes = await describeNotes(
-    tx,
-    catalog,
-    `SELECT p.* FROM notes n CROSS JOIN placements p ON p.note = n.num
-    WHERE n.fileId = ? ORDER BY p.id LIMIT ${NOTES_PER_PAGE} OFFSET ?`,
-    [fileId, page * NOTES_PER_PAGE],
-  );
-  return notes.map(note => ({...note, place: placeOf(note, catalog.section)}));
 }
 
 // Records a file whose bytes are already at `localPath`.

@@ -35,7 +35,7 @@ async function findNotes(tx, catalog, search = '') {
 }
 
 // A view is `{projectId, withSubprojects, filters, search, within, groupBy}`.
-// `within` has the shape of filters, and pins the list to one card, cell or row.
+// `within` has the shape of filters, and pins the list to one card, cell or file.
 // Sections go by the names that they have in `draft`.
 export async function resolveView(tx, view) {
   const catalog = await readCatalog(tx, view);

@@ -60,6 +60,6 @@ export default function FileProperties({file}) {
 }
 
 const styles = StyleSheet.create({
-  column: {gap: GUTTER, paddingTop: GUTTER},
+  column: {gap: GUTTER},
   kinds: {marginBottom: 5},
 });

@@ -121,7 +121,7 @@ export default function NoteList({
   if (!list) {
     return null;
   }
-  if (isBlank(list)) {
+  if (renderEmpty && isBlank(list)) {
     return renderEmpty(list);
   }
 
@@ -135,7 +135,7 @@ export default function NoteList({
       viewabilityConfig={AT_ONCE}
       onViewableItemsChanged={follow}
       ListHeaderComponent={header}
-      ListFooterComponent={renderFooter?.(list)}
+      ListFooterComponent={renderFooter?.(list) || null}
     />
   );
 }

@@ -42,8 +42,6 @@ export const spokenNote = (note, groupBy, context) =>
 export default function NoteSummary({note, groupBy, context}) {
   const isDone = note.state === 'complete';
   const isClosed = isDone || note.state === 'declined';
-  // In a grouped list, its heart and its heading say that a note is praise.
-  const decision = !(groupBy && note.state === 'praise') && decisionOf(note);
   const origin = originOf(note, groupBy).join(' · ');
   const priority = priorityOf(note);
   return (
@@ -66,12 +64,8 @@ export default function NoteSummary({note, groupBy, context}) {
         {note.tags.map((tag, place) => (
           <TagChip key={place} name={tag.name} color={tag.color} />
         ))}
-        {decision && (
-          <AppText
-            type="label"
-            tone={note.state === 'praise' ? 'praise' : 'text'}>
-            {decision}
-          </AppText>
+        {note.state === 'declined' && (
+          <AppText type="label">{decisionOf(note)}</AppText>
         )}
         {priority && (
           <AppText

@@ -1,19 +1,29 @@
 import {observer} from 'mobx-react';
+import {useState} from 'react';
+import GroupHeading from '../../components/cells/group_heading';
 import Row from '../../components/cells/row';
 import EmptyState from '../../components/common/empty_state';
 import Page from '../../components/common/page';
 import UnsavedBanner from '../../components/common/unsaved_banner';
 import FormHeader from '../../components/header/form_header';
+import NotesBelow from '../../components/notes/notes_below';
 import {askAndDeleteReader} from '../../components/readers/reader_deletion';
+import ReaderFeedback from '../../components/readers/reader_feedback';
 import ReaderFields from '../../components/readers/reader_fields';
 import {askAndSaveReader} from '../../components/readers/reader_merging';
-import ReaderNotes from '../../components/readers/reader_notes';
 import {t} from '../../locales/i18n';
-import {useReaderForm} from '../../stores/use_cases/readers';
+import {
+  useFeedbackOfReader,
+  useReaderForm,
+} from '../../stores/use_cases/readers';
+
+const FIRST_FEEDBACKS = 3;
 
 export default observer(function ReaderProfile({navigation, route}) {
   const {projectId, readerId} = route.params;
   const form = useReaderForm(readerId);
+  const [count, setCount] = useState(FIRST_FEEDBACKS);
+  const found = useFeedbackOfReader(projectId, readerId, count + 1) ?? [];
 
   const leaveIf = done => done && navigation.goBack();
 
@@ -49,7 +59,15 @@ export default observer(function ReaderProfile({navigation, route}) {
     <>
       {header}
       {readerId ? (
-        <ReaderNotes projectId={projectId} readerId={readerId}>
+        <NotesBelow
+          projectId={projectId}
+          within={{reader: [readerId]}}
+          ifNone={t('readers.noNotes')}>
+          <ReaderFeedback
+            found={found}
+            count={count}
+            onEarlier={() => setCount(2 * count)}
+          />
           {fields}
           <Row
             icon="delete"
@@ -57,7 +75,8 @@ export default observer(function ReaderProfile({navigation, route}) {
             title={t('readers.delete')}
             onPress={remove}
           />
-        </ReaderNotes>
+          <GroupHeading title={t('readers.notes')} />
+        </NotesBelow>
       ) : (
         <Page>{fields}</Page>
       )}

@@ -36,7 +36,11 @@ async function readTitledFeedback(tx, args) {
 }
 
 export const useFeedbackOfReader = (projectId, readerId, limit) =>
-  useRead(readTitledFeedback, {projectId, readerId, limit});
+  useRead(
+    readTitledFeedback,
+    {projectId, readerId, limit},
+    {enabled: Boolean(readerId)},
+  );
 
 export const loadNoteCounts = readerId =>
   readOnce(countNotesOfReader, {readerId});
