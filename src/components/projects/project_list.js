@@ -8,8 +8,14 @@ import FloatingButton from '../common/floating_button';
 import GroupedList from '../common/grouped_list';
 import ProjectCard from './project_card';
 
-// The top-level projects, or one project's subprojects. `empty` may arrive late.
-export default function ProjectList({parentId = null, empty, create}) {
+// The top-level projects, or one project's subprojects. `empty` may arrive late,
+// and the children are further ways out of it.
+export default function ProjectList({
+  parentId = null,
+  empty,
+  create,
+  children,
+}) {
   const projects = useProjects(parentId);
   const unsavedIds = useProjectsWithUnsavedFeedback();
   if (!projects) {
@@ -20,6 +26,7 @@ export default function ProjectList({parentId = null, empty, create}) {
       empty && (
         <EmptyState {...empty}>
           <Button icon="add" {...create} />
+          {children}
         </EmptyState>
       )
     );
