@@ -48,8 +48,9 @@ const STATEMENTS = [
   LEFT JOIN drafts d ON ${isHome('d', 's.draftId')} AND d.projectId = p.id
   LEFT JOIN sections c ON ${isHome('c', 'n.sectionId')} AND c.projectId = p.id
   WHERE n.num IN ${OUTDATED} AND n.deletedAt IS NULL`,
-  `INSERT OR IGNORE INTO spans (project, section, note)
-  SELECT p.project, further.num, p.note
+  `INSERT OR IGNORE INTO spans
+    (project, section, state, rank, id, note, draft, reader, flagged)
+  SELECT p.project, further.num, p.state, p.rank, p.id, p.note, p.draft, p.reader, p.flagged
   FROM placements p CROSS JOIN notes n ON n.num = p.note AND n.alsoIn <> '[]'
   CROSS JOIN ${FURTHER_SECTIONS}
   WHERE p.note IN ${OUTDATED} AND further.num <> p.section`,

@@ -43,8 +43,9 @@ export default [
   // Derived: see core/aliases.js and core/derived.js.
   'CREATE TABLE aliases (id TEXT PRIMARY KEY, home TEXT) WITHOUT ROWID',
   `CREATE TABLE spans (
-    project INTEGER, section INTEGER, note INTEGER,
-    PRIMARY KEY (project, section, note)
+    project INTEGER, section INTEGER, state INTEGER, rank INTEGER, id TEXT,
+    note INTEGER, draft INTEGER, reader INTEGER, flagged INTEGER,
+    PRIMARY KEY (project, section, state, rank, id)
   ) WITHOUT ROWID`,
   'CREATE INDEX spansByNote ON spans (note)',
   'CREATE TABLE unsettledIds (id TEXT)',
