@@ -1,3 +1,4 @@
+import {IS_LIVE} from '../../src/db/core/aliases';
 import {deleteNotes} from '../../src/db/notes';
 import {deleteProject, readProjects} from '../../src/db/projects';
 import {createReader, mergeReaders} from '../../src/db/readers';
@@ -49,7 +50,7 @@ async function expectInAccount(restorer, {tagged, readers}) {
     expect(
       await device.all(
         `SELECT (SELECT count(*) FROM taggings WHERE tag = 'pacing') AS tagged,
-          (SELECT count(*) FROM readers WHERE deletedAt IS NULL) AS readers,
+          (SELECT count(*) FROM readers WHERE ${IS_LIVE}) AS readers,
           (SELECT count(*) FROM syncQueue) AS unsent,
           (SELECT count(*) FROM conflicts) AS conflicts`,
       ),

@@ -1,5 +1,5 @@
 import {v7 as newId} from 'uuid';
-import {draftsOf, sectionsOf} from '../../src/db/catalog';
+import {readCatalog} from '../../src/db/catalog';
 import {deleteDraft, moveDraft, renameDraft} from '../../src/db/drafts';
 import {addFile, readFiles, renameFile} from '../../src/db/files';
 import {renameSection} from '../../src/db/sections';
@@ -7,14 +7,12 @@ import {readConflicts} from '../../src/db/sync/conflicts';
 import {keptName, UNKNOWN_TYPE} from '../../src/device/file_names';
 import {openNovel} from '../support/novel';
 
-const ofProject =
-  read =>
-  (tx, {projectId}) =>
-    read(tx, projectId);
+const listOf = facet => async (tx, scope) =>
+  (await readCatalog(tx, scope))[facet];
 
 test.each([
-  ['section', ofProject(sectionsOf), renameSection],
-  ['draft', ofProject(draftsOf), renameDraft],
+  ['section', listOf('section'), renameSection],
+  ['draft', listOf('draft'), renameDraft],
   ['file', readFiles, renameFile],
 ])(
   'renaming a %s keeps a name that came in meanwhile',
@@ -45,11 +43,11 @@ test.each([
 
 test('a draft that was deleted meanwhile comes back renamed, and not as current', async () => {
   const novel = await openNovel({drafts: ['One', 'Two']});
-  const [first] = await novel.read(ofProject(draftsOf));
+  const [first] = await novel.read(listOf('draft'));
   expect(first.isCurrent).toBe(true);
   await novel.run(tx => deleteDraft(tx, novel.projectId, first.id));
   await novel.run(tx => renameDraft(tx, first, 'Rough'));
-  expect(await novel.read(ofProject(draftsOf))).toMatchObject([
+  expect(await novel.read(listOf('draft'))).toMatchObject([
     {name: 'Rough', isCurrent: false},
     {name: 'Two', isCurrent: true},
   ]);
@@ -61,14 +59,14 @@ test.each([
 ])('neither a %s nor its Undo makes a stale flag current', async (_, edit) => {
   const novel = await openNovel({drafts: ['One', 'Two', 'Three']});
   const current = async () =>
-    (await novel.read(ofProject(draftsOf))).find(draft => draft.isCurrent).name;
+    (await novel.read(listOf('draft'))).find(draft => draft.isCurrent).name;
   // As two devices leave it: both are flagged, and Two was written later.
   await novel.run(tx =>
     tx.all(
       "UPDATE drafts SET isCurrent = label <> 'Three', updatedAt = '2020-01-0' || number || 'T00:00:00.000Z'",
     ),
   );
-  const [first] = await novel.read(ofProject(draftsOf));
+  const [first] = await novel.read(listOf('draft'));
   const {undo} = await novel.db.change(tx => edit(tx, first));
   expect(await current()).toBe('Two');
   await undo();

@@ -4,7 +4,6 @@ import {
   readFeedback,
   saveFeedback,
 } from '../../src/db/feedback';
-import {restoreRows} from '../../src/db/core/revival';
 import {addTagToNotes, deleteNotes, setNotesStatus} from '../../src/db/notes';
 import {deleteProject} from '../../src/db/projects';
 import {createReader, deleteReader} from '../../src/db/readers';
@@ -31,6 +30,7 @@ import {
   shownNotes,
   syncInTurn,
 } from './device';
+import {notesSeen} from './seen';
 
 const {server, now, passDays} = serverWithCalendar();
 
@@ -160,11 +160,8 @@ test('a project stays deleted if its deleter had seen the work', async () => {
   expect(await shownNotes(a)).toEqual([]);
 });
 
-test('a purged project is restored from the copy of the device that worked on it', async () => {
+test('of a purged project, only what unsent work needs comes back', async () => {
   const {a, b, account, parentId, projectId, ids} = await share();
-  const fileId = await addFile(b, projectId, 'Dear writer');
-  await syncInTurn(b, a);
-  await a.change(tx => deleteNotes(tx, [ids[1]]));
   await a.change(tx => deleteProject(tx, parentId));
   await a.sync();
   passDays(31);
@@ -172,6 +169,8 @@ test('a purged project is restored from the copy of the device that worked on it
   await a.sync();
 
   await addNotes(b, projectId, ['New']);
+  await b.edit('notes', ids[0], {comment: 'Cut it'});
+  const fileId = await addFile(b, projectId, 'Dear writer');
   // One row a page, and cut short on the way.
   let pages = 0;
   await failToSync(b, (request, deliver) =>
@@ -185,30 +184,27 @@ test('a purged project is restored from the copy of the device that worked on it
 
   const fresh = await openDevice(server, account, {now});
   await syncInTurn(a, fresh);
-  expect(await shownNotes(fresh)).toEqual(['One', 'New']);
+  expect(await notesSeen(fresh)).toEqual([
+    'One | Reader A | - | 1 | -',
+    'New | - | - | - | -',
+  ]);
+  expect(await news(fresh)).toEqual(['Novel']);
   expect(await a.dump()).toEqual(await fresh.dump());
   expect(String(fresh.files.bytes.get(await fresh.fetchFile(fileId)))).toBe(
     'Dear writer',
   );
 });
 
-test('a purged project is kept for a form that has unsaved text in it', async () => {
-  const {a, b, parentId, projectId} = await share();
-  const route = {name: 'FeedbackForm', params: {projectId}};
-  await b.db.transaction(tx => writeUnsaved(tx, 'feedback', {route}));
-  await a.change(tx => deleteProject(tx, parentId));
-  await a.sync();
-  passDays(31);
-  await server.purge();
-  await syncInTurn(b, a);
-  expect(await shownNotes(a)).toEqual(['One', 'Two']);
-});
-
-test('a purged feedback is kept for its own unsaved form', async () => {
-  const {a, b, projectId, sessionId} = await share();
+test('an unsaved form keeps its feedback through a purge that its device never saw coming', async () => {
+  const {a, b, parentId, projectId, sessionId} = await share();
   const route = {name: 'FeedbackForm', params: {projectId, sessionId}};
-  await b.db.transaction(tx => writeUnsaved(tx, 'feedback', {route}));
-  await a.change(tx => deleteFeedback(tx, sessionId));
+  await b.db.transaction(async tx =>
+    writeUnsaved(tx, 'feedback', {
+      route,
+      snapshot: await readFeedback(tx, {sessionId}),
+    }),
+  );
+  await a.change(tx => deleteProject(tx, parentId));
   await a.sync();
   passDays(31);
   await server.purge();
@@ -230,7 +226,9 @@ test('a form saves although a line’s note was purged, and that line’s text i
     summary: `${line.summary} again`,
   }));
   await b.change(tx => saveFeedback(tx, {...original, lines}, original));
-  await syncInTurn(b, a);
+  await b.sync();
+  await server.purge();
+  await a.sync();
   expect(await shownNotes(a)).toEqual(['Two again']);
   expect(await a.db.read(readConflicts)).toMatchObject([
     {text: 'One again', canRestore: false},
@@ -333,17 +331,12 @@ describe('a form that was open while a pull deleted its project', () => {
   });
 });
 
-test('a note is brought back with its feedback and projects, in its merged section', async () => {
-  const {a, parentId, projectId, sectionId, sessionId, ids} = await share();
-  const [home] = await a.change(tx => addSections(tx, projectId, ['2']));
-  await a.change(tx => deleteNotes(tx, [ids[1]]));
-  passDays(1);
-  await a.change(tx => deleteFeedback(tx, sessionId));
-  await a.change(tx => deleteSection(tx, projectId, sectionId, home));
-  await a.change(tx => deleteProject(tx, parentId));
-
-  await a.change(tx => restoreRows(tx, 'notes', [ids[0]]));
-  expect(await shownNotes(a)).toEqual(['One']);
-  expect((await a.rows('notes'))[0].sectionId).toBe(home);
-  expect(await news(a)).toEqual([]);
+test('a form brings back the reader and section that it chose, if a pull deleted them', async () => {
+  const {a, b, place, projectId, sectionId, readerId} = await share();
+  await a.change(tx => deleteSection(tx, projectId, sectionId));
+  await a.change(tx => deleteReader(tx, readerId));
+  await syncInTurn(a, b);
+  await addFeedback(b, place, ['Three']);
+  expect((await notesSeen(b))[2]).toBe('Three | Reader A | - | 1 | -');
+  expect(await news(b)).toEqual(['1', 'Reader A']);
 });
