@@ -13,7 +13,9 @@ import {
   syncInTurn,
 } from './device';
 import {choose, EDITS} from './history_edits';
-import {createLedger, shownRows} from './history_ledger';
+import {createLedger} from './history_ledger';
+import {recountCards, recountNotes, shownRows} from './history_recount';
+import {notesSeen} from './seen';
 
 // For a long run, give each of several shards a seed of its own:
 //   SYNC_HISTORIES=500 SYNC_SEED=1 npx jest __tests__/sync/histories
@@ -109,7 +111,17 @@ const three = arbitrary => fc.array(arbitrary, {minLength: 3, maxLength: 3});
 const anEdit = fc.record({
   kind: fc.constantFrom(
     ...Object.keys(EDITS),
-    ...['summary', 'comment', 'comment', 'tick', 'flag', 'tag', 'addFeedback'],
+    ...[
+      'summary',
+      'comment',
+      'comment',
+      'tag',
+      'addFeedback',
+      'addNamesakes',
+      'giveTo',
+      'file',
+      'restoreDeleted',
+    ],
   ),
   pick: fc.nat(11),
   undone: rarely(fc.constantFrom('at once', 'after the sync'), 3),
@@ -143,7 +155,17 @@ async function begin(skews) {
   };
   for (const skew of skews) {
     const now = () => clock + skew * HOUR_MS;
-    world.devices.push(await openDevice(server, account, {now}));
+    const device = await openDevice(server, account, {now});
+    device.db.subscribe(async ({touched}) => {
+      if (touched.has('conflicts')) {
+        world.ledger.noteNews(
+          await device.all(
+            "SELECT rowId FROM conflicts WHERE field = 'deletedAt'",
+          ),
+        );
+      }
+    });
+    world.devices.push(device);
   }
   for (const who of [0, 1]) {
     await addProject(world.devices[who]);
@@ -199,7 +221,7 @@ async function play({skews, steps}) {
 }
 
 async function whatShows(device) {
-  const shown = [];
+  const shown = [await notesSeen(device)];
   for (const {id: projectId} of shownRows(await device.dump()).projects) {
     shown.push(
       await device.db.read(tx => readCatalog(tx, {projectId})),
@@ -220,13 +242,23 @@ async function check({account, devices, ledger}) {
     expect(await whatShows(device)).toEqual(shown);
     expect(await device.status()).toMatchObject({pending: 0, failed: 0});
   }
+  expect(shown[0]).toEqual(recountNotes(tables));
+  for (const {id: projectId} of shownRows(tables).projects) {
+    const {cards} = await newcomer.db.read(tx =>
+      readAgreement(tx, {projectId}),
+    );
+    expect(
+      Object.fromEntries(cards.map(card => [card.tag.id, card.readers])),
+    ).toEqual(recountCards(tables, projectId));
+  }
   const conflicts = await newcomer.db.read(readConflicts);
   expect(ledger.lostTexts(tables, conflicts)).toEqual([]);
+  expect(ledger.lostPlaces(tables)).toEqual([]);
   expect(ledger.lostChanges(tables)).toEqual([]);
 }
 
 test(
-  'three devices end equal, and lose no typed text and no uncontested change',
+  'three devices end equal, and lose no typed text, no note’s place and no uncontested change',
   () =>
     fc.assert(
       fc.asyncProperty(aHistory, async history => {

@@ -1,12 +1,23 @@
+import {v7 as newId} from 'uuid';
 import {deleteRows, saveRows} from '../../src/db/core/write';
 import {addDraft, deleteDraft, makeDraftCurrent} from '../../src/db/drafts';
 import {deleteFeedback, saveFeedback} from '../../src/db/feedback';
 import {removeInto} from '../../src/db/merges';
-import {addTagToNotes, setNotesStatus, updateNotes} from '../../src/db/notes';
+import {
+  addTagToNotes,
+  reassignNotes,
+  setNotesStatus,
+  updateNotes,
+} from '../../src/db/notes';
 import {createReader, deleteReader} from '../../src/db/readers';
 import {readRecentlyDeleted, restoreEntry} from '../../src/db/recently_deleted';
-import {addSections, moveSection} from '../../src/db/sections';
-import {readConflicts, restoreConflict} from '../../src/db/sync/conflicts';
+import {addSections, cutSection, moveSection} from '../../src/db/sections';
+import {
+  readConflicts,
+  readNamesakeMerges,
+  restoreConflict,
+  separateNamesakes,
+} from '../../src/db/sync/conflicts';
 import {deleteTag, renameTag, untagNotes} from '../../src/db/tags';
 
 const TAGS = ['pacing', 'Pacing', 'ending'];
@@ -18,6 +29,8 @@ const set = (table, fieldsOf) => [
   (tx, row, user) =>
     saveRows(tx, table, [{id: row.id, ...fieldsOf(row, user)}]),
 ];
+
+const idsOf = row => (row ? [row.id] : []);
 
 const retype = (table, field) => set(table, (_, {type}) => ({[field]: type()}));
 
@@ -40,7 +53,65 @@ export const EDITS = {
   sectionName: retype('sections', 'name'),
   draftLabel: retype('drafts', 'label'),
   readerInfo: retype('readers', 'info'),
-  fix: retype('tags', 'fix'),
+  oldFix: retype('tags', 'fix'),
+  fix: retype('fixes', 'text'),
+  addFix: [
+    'tags',
+    (tx, tag, {type, another}) =>
+      saveRows(tx, 'fixes', [
+        {
+          id: newId(),
+          projectId: tag.projectId,
+          tagId: tag.id,
+          draftId: another('drafts', tag)?.id ?? null,
+          text: type(),
+        },
+      ]),
+  ],
+  span: set('notes', (note, {another}) => ({
+    alsoIn: idsOf(another('sections', note)),
+  })),
+  readPart: set('sessions', (feedback, {another}) => ({
+    readSections: idsOf(another('sections', feedback)),
+  })),
+  position: set('notes', (_, {pick}) => ({position: pick / 2})),
+  earlierName: set('sections', (section, {another, pick}) => ({
+    earlierNames: Object.fromEntries(
+      idsOf(another('drafts', section)).map(id => [id, `Was ${pick}`]),
+    ),
+  })),
+  cut: [
+    'sections',
+    (tx, section, {another}) => {
+      const draft = another('drafts', section);
+      return draft && cutSection(tx, section.projectId, section.id, draft.id);
+    },
+  ],
+  giveTo: [
+    'notes',
+    (tx, {id}, {another}) =>
+      reassignNotes(tx, [id], {readerId: another('readers', {})?.id ?? null}),
+  ],
+  addNamesakes: [
+    'projects',
+    async (tx, {id: projectId}, {type}) =>
+      saveFeedback(tx, {
+        projectId,
+        receivedOn: '2027-01-06',
+        readerId: await createReader(tx, {name: 'Reader A'}),
+        draftId: await addDraft(tx, projectId, 'Draft 2'),
+        lines: [
+          {
+            summary: type(),
+            sectionId: (await addSections(tx, projectId, ['Epilogue']))[0],
+          },
+        ],
+      }),
+  ],
+  keepApart: [
+    'projects',
+    async tx => separateNamesakes(tx, await readNamesakeMerges(tx)),
+  ],
   flag: set('notes', note => ({flagged: !note.flagged})),
   praise: set('notes', note => ({praise: !note.praise})),
   archive: set('projects', project => ({archived: !project.archived})),
@@ -118,7 +189,7 @@ export const EDITS = {
   ],
   deleteTag: ['tags', (tx, tag) => deleteTag(tx, tag, tag.name.toLowerCase())],
   restoreDeleted: [
-    'notes',
+    'readers',
     async (tx, _, {pick}) => {
       const groups = await readRecentlyDeleted(tx);
       const entry = choose(

@@ -1,79 +1,76 @@
-import keyBy from 'lodash/keyBy';
-import mapValues from 'lodash/mapValues';
+import isEqual from 'lodash/isEqual';
+import {FIELD_GROUPS, valueOf} from '../../src/rules/history';
 import {TYPED_FIELDS} from '../../src/rules/tables';
+import {indexOf, placesOf, shownRows} from './history_recount';
 
 // What users did, learnt only from each device's rows before and after, and
-// what must therefore hold in the end.
+// what must therefore hold in the end by the rules in docs/architecture.md.
 
-const UNCOUNTED = [
-  'id',
-  'updatedAt',
-  'history',
-  'completedAt',
-  'declined',
-  'mergedInto',
-];
-
-function valueOf(row, field) {
-  if (field === 'status') {
-    return [row.status, row.completedAt, Boolean(row.declined)].join();
-  }
-  return (field === 'deletedAt' ? Boolean(row[field]) : row[field]) || null;
-}
-
-// The rows that are live, in a project that is.
-export function shownRows(tables) {
-  const projects = keyBy(tables.projects, 'id');
-  return mapValues(tables, rows =>
-    rows.filter(row => !row.deletedAt && !projects[row.projectId]?.deletedAt),
+// The backend may lower a time, so only whether there is one counts.
+const valuesOf = (table, row, group) =>
+  group.map(field =>
+    ['deletedAt', 'mergedAt'].includes(field)
+      ? Boolean(row[field])
+      : valueOf(table, row, field),
   );
-}
 
 function shownTexts(tables) {
-  const shown = shownRows(tables);
+  const shown = shownRows(tables, {withMerged: true});
   const typed = Object.entries(TYPED_FIELDS).flatMap(([table, fields]) =>
     shown[table].flatMap(row => fields.map(field => row[field])),
   );
   return new Set([...typed, ...shown.conflicts.map(row => row.text)]);
 }
 
+// Each note that shows and names a row that is dead, as "note row".
+function danglingIn(tables) {
+  const rows = indexOf(tables);
+  return shownRows(tables).notes.flatMap(note =>
+    Object.values(placesOf(rows, tables, note))
+      .flat()
+      .filter(row => row.deletedAt)
+      .map(row => `${note.id} ${row.id}`),
+  );
+}
+
 export function createLedger() {
   const typed = [];
   const givenUp = new Set();
+  const seenDangling = new Set();
   const merges = [];
   const purged = new Set();
-  // For each field of each row, the last value that each device gave it.
+  const deletions = [];
+  // For each group of fields of each row, the last values that each device gave it.
   const changes = new Map();
 
-  function noteChange(who, table, row, field) {
-    const key = [table, row.id, field].join();
-    const change = changes.get(key) ?? {table, id: row.id, field, values: {}};
-    change.values[who] = valueOf(row, field);
-    changes.set(key, change);
+  function noteChanges(who, table, row, old) {
+    for (const group of FIELD_GROUPS[table]) {
+      const values = valuesOf(table, row, group);
+      if (!isEqual(values, valuesOf(table, old, group))) {
+        const key = [table, row.id, group].join();
+        const change = changes.get(key) ?? {table, id: row.id, group, by: {}};
+        change.by[who] = values;
+        changes.set(key, change);
+      }
+    }
   }
 
   const leadsTo = (from, to, passed = []) =>
-    from === to ||
     merges.some(
       ([id, home]) =>
         id === from &&
         !passed.includes(home) &&
-        leadsTo(home, to, [...passed, from]),
+        (home === to || leadsTo(home, to, [...passed, home])),
     );
 
-  // A row may come back with a word to the user, or with such a row, or from a
-  // circle of merges.
-  function mayBeBack(tables, row) {
-    const announced = tables.conflicts
-      .filter(conflict => conflict.field === 'deletedAt' || conflict.deletedAt)
-      .map(conflict => conflict.rowId);
-    const feedback = tables.sessions.find(({id}) => id === row.sessionId);
-    return (
-      [row.id, row.sessionId, row.readerId, feedback?.readerId].some(id =>
-        announced.some(back => leadsTo(back, id)),
-      ) || merges.some(([id, home]) => id === row.id && leadsTo(home, id))
+  // The backend erases old news, so this is told of all that any device held.
+  const announced = new Set();
+
+  // Work brings back a row with a notice, and what was deleted along with it.
+  const mayBeBack = id =>
+    deletions.some(
+      ids => ids.includes(id) && ids.some(one => announced.has(one)),
     );
-  }
 
   return {
     type() {
@@ -83,25 +80,19 @@ export function createLedger() {
 
     hasPurged: () => purged.size > 0,
 
-    // A deleted reader's overwritten text has to go with the reader.
+    noteNews: rows => rows.forEach(news => announced.add(news.rowId)),
+
+    // A row's overwritten text goes with the row.
     notePurge(before, after) {
-      const stubs = keyBy(
-        after.filter(row => row.state === 'stub'),
-        'id',
-      );
-      Object.keys(stubs).forEach(id => purged.add(id));
-      for (const {tableName, rowId, text} of before) {
-        if (
-          tableName === 'readers' &&
-          stubs[rowId] &&
-          !stubs[rowId].mergedInto
-        ) {
-          givenUp.add(text);
-        }
-      }
+      after
+        .filter(row => row.state === 'stub')
+        .forEach(({id}) => purged.add(id));
+      before
+        .filter(({rowId}) => purged.has(rowId))
+        .forEach(({text}) => givenUp.add(text));
     },
 
-    // Text may go only when a user replaces or deletes it with it in view.
+    // Text, or a note's place, may go only when a user has it in view.
     noteAction(who, before, after) {
       const remaining = shownTexts(after);
       for (const text of shownTexts(before)) {
@@ -109,17 +100,23 @@ export function createLedger() {
           givenUp.add(text);
         }
       }
+      const dangled = danglingIn(before);
+      danglingIn(after)
+        .filter(pair => !dangled.includes(pair))
+        .forEach(pair => seenDangling.add(pair));
+
+      const earlier = indexOf(before);
+      deletions.push([]);
       for (const [table, rows] of Object.entries(after)) {
-        const earlier = keyBy(before[table], 'id');
         for (const row of table === 'conflicts' ? [] : rows) {
           // Two devices can make the same link.
           const old =
             earlier[row.id] ??
             (table === 'noteTags' ? {...row, deletedAt: 1} : row);
-          Object.keys(row)
-            .filter(field => !UNCOUNTED.includes(field))
-            .filter(field => valueOf(row, field) !== valueOf(old, field))
-            .forEach(field => noteChange(who, table, row, field));
+          noteChanges(who, table, row, old);
+          if (row.deletedAt && !old.deletedAt) {
+            deletions.at(-1).push(row.id);
+          }
           if (row.mergedInto) {
             merges.push([row.id, row.mergedInto]);
           }
@@ -134,21 +131,20 @@ export function createLedger() {
       return typed.filter(text => !givenUp.has(text) && !kept.has(text));
     },
 
+    // Notes whose feedback, reader, draft, section or tag went with nobody seeing.
+    lostPlaces: tables =>
+      danglingIn(tables).filter(pair => !seenDangling.has(pair)),
+
     // A field must end as some device left it, so a change that no other device
     // contested survives.
     lostChanges(tables) {
-      const rows = mapValues(tables, list => keyBy(list, 'id'));
-      return [...changes.values()].filter(({table, id, field, values}) => {
-        const row = rows[table][id];
-        const value = valueOf(row, field);
-        // A deleted row follows a merge only once it is back.
-        const isKept = Object.values(values).some(
-          left =>
-            leadsTo(left, value) || (row.deletedAt && leadsTo(value, left)),
-        );
-        const isBack =
-          field === 'deletedAt' && !value && mayBeBack(tables, row);
-        return !isKept && !isBack && !purged.has(id);
+      const rows = indexOf(tables);
+      return [...changes.values()].filter(({table, id, group, by}) => {
+        const values = valuesOf(table, rows[id], group);
+        const isKept = Object.values(by).some(left => isEqual(left, values));
+        const isBack = group[0] === 'deletedAt' && !values[0] && mayBeBack(id);
+        const hasYielded = group[0] === 'mergedInto' && leadsTo(id, id);
+        return !isKept && !isBack && !hasYielded && !purged.has(id);
       });
     },
   };

@@ -47,7 +47,8 @@ async function expectAnswers({db}) {
   expect(await db.read(tx => readAgreement(tx, {projectId}))).toMatchObject({
     cards: [
       {
-        tag: {name: 'pacing', fix: 'Start with the storm'},
+        tag: {name: 'pacing'},
+        fixes: [{text: 'Start with the storm'}],
         percent: 100,
         notes: 2,
       },

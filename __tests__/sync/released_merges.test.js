@@ -4,9 +4,9 @@ import {openDatabase} from '../../src/db/core/open';
 import {readReaders} from '../../src/db/readers';
 import {readRecentlyDeleted} from '../../src/db/recently_deleted';
 import {readConflicts, readNamesakeMerges} from '../../src/db/sync/conflicts';
-import {readFixes} from '../../src/db/tag_fixes';
 import {bytesOf, openOffline, restore} from '../backup/backups';
 import {nodeDriver} from '../support/database';
+import {readFixesOf} from '../support/fixes';
 import {makeTempDir, removeDir, startServer} from '../support/server';
 import {openDevice, syncInTurn} from './device';
 import {cardsSeen, notesSeen} from './seen';
@@ -26,8 +26,8 @@ describe.each(['0.2.0'])('what release %s stored', release => {
       device.db.read(tx => reader(tx, {projectId, ...args}));
     expect(await notesSeen(device)).toEqual(notes);
     expect(await cardsSeen(device, projectId)).toEqual(cards);
-    expect(JSON.stringify(await read(readFixes, {tag: 'pacing'}))).toMatch(
-      /Cut the ferry.*Start later/,
+    expect((await read(readFixesOf, {tag: 'pacing'}))[0].text).toBe(
+      'Cut the ferry\n\nStart later',
     );
     expect(await read(readReaders)).toContainEqual(
       expect.objectContaining({name: 'Reader B', email: 'b@example.com'}),

@@ -1,9 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
 import {MERGED_TABLES} from '../rules/tables';
 import {nameKey, tidyName} from '../rules/text';
-import {joinFix} from '../utils/fix_pieces';
 import {tellApart} from '../wording/namesakes';
 import {subprojectTitles} from '../wording/project_titles';
 import {byName} from '../utils/search_text';
@@ -50,7 +48,7 @@ export async function draftsOf(tx, projectId) {
 export const tagRowsOf = (tx, projectIds) =>
   tx.all(
     `SELECT t.id, t.projectId, home.key, home.name, home.color,
-      coalesce(t.fix, '') AS fix, t.id <> home.id AS isMerged
+      t.id <> home.id AS isMerged
     FROM tags t CROSS JOIN tags home ON home.id = ${homeSql('t.id')}
     WHERE t.projectId IN ${LIST} AND home.deletedAt IS NULL AND t.name IS NOT NULL
     ORDER BY isMerged, t.id`,
@@ -66,7 +64,6 @@ function tagOf(rows) {
     id: key,
     name,
     color,
-    fix: joinFix(sortBy(rows, 'projectId').map(row => row.fix)),
     rowIds: rows.map(row => row.id),
   };
 }

@@ -4,7 +4,7 @@ import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import {TYPED_FIELDS} from '../rules/tables';
 import {readDeviceValue, writeDeviceValue} from './core/device_values';
-import {purgedSql} from './core/rows';
+import {LIST, purgedSql} from './core/rows';
 
 // Forms that were left, or killed, before Save. Each is `{route, snapshot}`.
 const PREFIX = 'unsaved:';
@@ -45,24 +45,15 @@ export async function readIdsOfUnsaved(tx) {
   return rows.map(row => row.atom);
 }
 
-const purgedAmong = (tables, ids) =>
-  tables
-    .map(
-      table =>
-        `SELECT id FROM ${table} WHERE id IN (${ids}) AND ${purgedSql(table)}`,
-    )
-    .join(' UNION ALL ');
-
-// A form goes with the purge of its project, or of the row whose id ends its key.
-const HOLDERS = "json ->> '$.route.params.projectId', substr(key, -36)";
+const purgedIn = table =>
+  `SELECT id FROM ${table} WHERE deletedAt IS NOT NULL AND ${purgedSql(table)}`;
 
 // A feedback's form also loses the lines of purged notes, unless they were edited.
 async function dropPurgedLines(tx, key, form) {
   const {lines, original} = form.snapshot;
-  const purged = await tx.all(
-    purgedAmong(['notes'], 'SELECT value ->> 0 FROM json_each(?)'),
-    [JSON.stringify(original.lines.map(line => [line.noteId]))],
-  );
+  const purged = await tx.all(`${purgedIn('notes')} AND id IN ${LIST}`, [
+    JSON.stringify(original.lines.map(line => line.noteId)),
+  ]);
   if (purged.length > 0) {
     const [gone, kept] = partition(original.lines, line =>
       purged.some(({id}) => id === line.noteId),
@@ -80,10 +71,13 @@ async function dropPurgedLines(tx, key, form) {
   }
 }
 
+// A form goes with the purge of its project, or of a row that its key names.
 export async function dropPurgedForms(tx) {
   await tx.all(
     `DELETE FROM deviceValues WHERE key GLOB '${PREFIX}*'
-    AND EXISTS (${purgedAmong(Object.keys(TYPED_FIELDS), HOLDERS)})`,
+    AND EXISTS (
+      SELECT 1 FROM (${Object.keys(TYPED_FIELDS).map(purgedIn).join(' UNION ALL ')})
+      WHERE instr(key, id) OR id = json ->> '$.route.params.projectId')`,
   );
   const edits = await tx.all(
     `SELECT key, json FROM deviceValues WHERE key GLOB '${PREFIX}feedback:*'
