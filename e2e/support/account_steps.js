@@ -30,6 +30,20 @@ async function createAccount(request, receipt) {
         headers,
         data: {store: 'local', receipt: answer},
       }),
+    push: (table, {history, ...payload}) =>
+      request.post('/sync/push', {
+        headers,
+        data: {
+          items: [
+            {
+              table,
+              rowId: payload.id,
+              op: payload.deletedAt ? 'delete' : 'upsert',
+              payload,
+            },
+          ],
+        },
+      }),
     async rows(table) {
       const rows = [];
       let page = {hasMore: true, next: new Date(0).toISOString()};

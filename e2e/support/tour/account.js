@@ -1,20 +1,6 @@
 const {expect} = require('@playwright/test');
-const {
-  createAccount,
-  returnToApp,
-  startSignedIn,
-  submitSignIn,
-} = require('../account_steps');
-const {
-  act,
-  addFeedback,
-  button,
-  field,
-  sheet,
-  tab,
-  tap,
-  text,
-} = require('../steps');
+const {createAccount, returnToApp, submitSignIn} = require('../account_steps');
+const {act, button, field, tap, text} = require('../steps');
 const {SUMMARY, TITLE} = require('./names');
 
 async function visitSignIn(page, see, account) {
@@ -33,37 +19,24 @@ async function visitSignIn(page, see, account) {
   await tap(page, 'Back');
 }
 
-async function writeFix(device, fix) {
-  await tap(device, TITLE);
-  await tab(device, 'Agreement').click();
-  await tab(device, 'By tag').click();
-  await tap(device, /^tagw/);
-  await field(device, 'My fix').fill(fix);
-  await tap(device, 'Back');
-  await expect(text(device, 'Fix saved').first()).toBeVisible();
-}
-
-// Another device overwrites a text, and deletes the project that new work needs.
+// Another client overwrites a text, and deletes the project that it belongs to.
 async function visitSyncNews(page, see, account) {
-  const context = await page
-    .context()
-    .browser()
-    .newContext({baseURL: new URL(page.url()).origin});
-  const other = await context.newPage();
-  await startSignedIn(other, account);
+  await expect.poll(() => account.rows('projects')).not.toEqual([]);
   await page.context().setOffline(true);
-  await writeFix(page, SUMMARY);
-  await addFeedback(page, {reader: 'Reader B', notes: ['One more point']});
+  await act(page, TITLE, 'Rename or describe');
+  await field(page, 'Description').fill(SUMMARY);
+  await tap(page, 'Save');
   await see('Offline', text(page, 'Offline — changes will sync later'));
-  await tap(page, 'Back');
-  await writeFix(other, 'Cut it');
-  await tap(other, 'Back');
-  await act(other, TITLE, 'Delete');
-  await tap(sheet(other), 'Delete');
-  await expect
-    .poll(() => account.rows('projects'))
-    .toMatchObject([{deletedAt: expect.any(String)}]);
-  await context.close();
+  const project = (await account.rows('projects')).find(
+    row => row.title === TITLE,
+  );
+  const now = new Date().toISOString();
+  await account.push('projects', {
+    ...project,
+    description: 'Cut it',
+    updatedAt: now,
+    deletedAt: now,
+  });
 
   await page.context().setOffline(false);
   await see('Sync news', text(page, 'but new work needed'));
