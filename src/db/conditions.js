@@ -11,7 +11,7 @@ const numsOf = (catalog, facet, ids) => [
 ];
 
 // A WHERE clause for the notes that pass every set of filters given. It fits
-// `placements` and `taggings`. Only integers from the database are written into it.
+// each derived table. Only integers from the database are written into it.
 export function noteConditions(catalog, ...filterSets) {
   const inProjects = `project IN (${catalog.projects.map(({num}) => num)})`;
   const clauses = [inProjects];

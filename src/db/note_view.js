@@ -58,13 +58,8 @@ export async function resolveView(tx, view) {
   };
 }
 
-// Like `placements`, but of notes in their further sections.
-const FURTHER_PLACEMENTS = `(SELECT s.project, s.section,
-  p.state, p.rank, p.id, p.note, p.draft, p.reader, p.flagged
-  FROM spans s CROSS JOIN placements p ON p.note = s.note)`;
-
 const SOURCES = {
-  section: ['placements', FURTHER_PLACEMENTS],
+  section: ['placements', 'spans'],
   tag: ['taggings'],
 };
 
