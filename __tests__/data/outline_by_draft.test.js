@@ -12,6 +12,7 @@ import {readDraftOutline} from '../../src/db/outline';
 import {
   addSections,
   cutSection,
+  deleteSection,
   renameSection,
   setSectionDrafts,
 } from '../../src/db/sections';
@@ -119,6 +120,15 @@ test('a section can be cut from a draft that another was merged into', async () 
   await book.remove('D2', 'D3');
   await book.cut('Late', 'D3');
   expect(await book.outlines()).toEqual(['D1: Old Late', 'D3: New']);
+});
+
+test('a section starts with the one that was merged into it, unless the writer says otherwise', async () => {
+  const book = await openRevised();
+  const {ids, projectId} = book;
+  await book.run(tx => deleteSection(tx, projectId, ids.Late, ids.New));
+  expect(await book.outlines()).toEqual(['D1: Old New', 'D2: New', 'D3: New']);
+  await book.bound('New', 'D3');
+  expect(await book.outlines()).toEqual(['D1: Old', 'D2: ', 'D3: New']);
 });
 
 test('a cut holds when two devices each started the draft', async () => {

@@ -55,7 +55,10 @@ export async function readDraftOrder(tx, projectId) {
   const countBefore = (list, id) =>
     list.filter(row => places.get(row.id) < placeOf(id)).length;
 
-  function indexAdded(id) {
+  function indexAdded({addedIn: id}) {
+    if (!id) {
+      return 0;
+    }
     const home = all.find(row => row.id === id)?.home;
     return Math.min(countBefore(live, id), countBefore(live, home ?? id));
   }
@@ -65,10 +68,12 @@ export async function readDraftOrder(tx, projectId) {
     numbers: live.map(row => row.number),
     lastNumber: rows.at(-1)?.number ?? 0,
 
+    // A section starts with the earliest of those that were merged into it.
     // No order of drafts leaves a section in none: its cut lapses instead.
     // `isPastEnd` says that it began or ended in a draft that has no next.
-    boundsOf({addedIn, cutIn}) {
-      const added = addedIn ? indexAdded(addedIn) : 0;
+    boundsOf(section) {
+      const {addedIn, cutIn, merged} = section;
+      const added = Math.min(...[section, ...merged].map(indexAdded));
       const cut = cutIn ? countBefore(starts, cutIn) : -1;
       const first = Math.min(added, drafts.length - 1);
       return {

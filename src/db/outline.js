@@ -6,14 +6,13 @@ import {LIST} from './core/rows';
 import {readDraftsWithFeedback} from './readings';
 
 // A row for each note of a project; by section, one for each of its sections.
-function notesBy(facet, {project}) {
-  const own = `project = ${project?.num ?? 0}`;
-  const placed = `SELECT section, draft, reader, state FROM placements WHERE ${own}`;
-  return facet === 'draft'
-    ? placed
-    : `${placed} UNION ALL SELECT spans.section, placements.draft, placements.reader, placements.state
-      FROM spans CROSS JOIN placements USING (note) WHERE spans.${own}`;
-}
+const notesBy = (facet, {project}) =>
+  (facet === 'section' ? ['placements', 'spans'] : ['placements'])
+    .map(
+      table => `SELECT section, draft, reader, state FROM ${table}
+      WHERE project = ${project?.num ?? 0}`,
+    )
+    .join(' UNION ALL ');
 
 // A project's sections or drafts, each with its counts of notes and readers.
 export async function readOutline(tx, {projectId, facet}) {

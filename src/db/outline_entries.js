@@ -1,22 +1,27 @@
 import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
 import {hasSection} from '../rules/outline';
 import {nameKey} from '../rules/text';
 import {tellSectionsApart} from '../wording/namesakes';
-import {IS_LIVE} from './core/aliases';
 import {readDraftOrder} from './draft_order';
 
+// The live sections in order, each with the rows that were `merged` into it.
 export async function readSectionRows(tx, projectId) {
   const rows = await tx.all(
-    `SELECT id, num, name, "order", addedIn, cutIn, earlierNames FROM sections
-    WHERE projectId = ? AND ${IS_LIVE} ORDER BY "order", id`,
+    `SELECT id, num, name, "order", addedIn, cutIn, earlierNames, home
+    FROM sections LEFT JOIN aliases USING (id)
+    WHERE projectId = ? AND deletedAt IS NULL ORDER BY "order", id`,
     [projectId],
   );
-  return rows.map(row => ({
+  const [merged, live] = partition(rows, 'home');
+  const mergedInto = groupBy(merged, 'home');
+  return live.map(row => ({
     ...row,
     earlierNames: row.earlierNames ? JSON.parse(row.earlierNames) : undefined,
+    merged: mergedInto[row.id] ?? [],
   }));
 }
 

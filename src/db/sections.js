@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
+import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import {v7 as newId} from 'uuid';
 import {LIMITS} from '../rules/limits';
@@ -96,11 +97,15 @@ export async function moveSection(tx, projectId, id, index) {
 // `bounds` has the id, or null, of `addedIn`, `cutIn` or both.
 export async function setSectionDrafts(tx, projectId, id, bounds) {
   const order = await readDraftOrder(tx, projectId);
-  const stored = order.storedBounds(
+  const rows = await readSectionRows(tx, projectId);
+  const {addedIn, cutIn} = order.storedBounds(
     mapValues(bounds, draftId => draftOf(order, draftId)),
   );
+  // A merged row that starts earlier would keep the section in those drafts.
+  const merged = rows.find(row => row.id === id)?.merged ?? [];
   await saveRows(tx, 'sections', [
-    {id, ...pickBy(stored, (_, field) => field in bounds)},
+    {id, ...pick({addedIn, cutIn}, Object.keys(bounds))},
+    ...(addedIn ? merged.map(row => ({id: row.id, addedIn})) : []),
   ]);
 }
 
