@@ -26,7 +26,7 @@ const FIRST_COPY = [
 async function chooseFile(
   page,
   buffer,
-  {name = 'Draft.docx', opener = 'Import a Word file'} = {},
+  {name = 'Draft.docx', opener = 'Import a file'} = {},
 ) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -182,7 +182,7 @@ test('a letter in Files is taken as pasted text, and its tracked changes are men
     name: 'Letter.docx',
     opener: 'Import file',
   });
-  await tap(page, 'Import a Word file');
+  await tap(page, 'Import a file');
   await expect(text(page, 'This file has tracked changes.')).toBeVisible();
   await tap(page, 'Take as pasted text');
   await expectLines(page, [

@@ -34,7 +34,7 @@ beforeEach(async () => {
 test('two authors give a feedback each, and a restart loses neither', async () => {
   phone.pick = DRAFT;
   await press('Add feedback');
-  await press('Import a Word file');
+  await press('Import a file');
   await answer('Add as notes');
   await screen.findByDisplayValue('Très long 😀');
   await press('Add chapters');
@@ -61,7 +61,7 @@ test('a stored file offers the import, and becomes that reader’s feedback', as
   phone.pick = {...DRAFT, content: manuscript([{text: 'Lovely.'}])};
   await press('Files', 'tab');
   await press('Import file');
-  await press('Import a Word file');
+  await press('Import a file');
   await answer('Add as notes');
   await screen.findByDisplayValue('Lovely.');
   await press('Save');
@@ -75,10 +75,10 @@ test('a stored file offers the import, and becomes that reader’s feedback', as
 test('a file that is refused or backed out of is not stored', async () => {
   await press('Add feedback');
   phone.pick = {name: 'Draft.pdf', content: '%PDF-1.7'};
-  await press('Import a Word file');
+  await press('Import a file');
   await screen.findByText(/^That is a PDF/);
   phone.pick = DRAFT;
-  await press('Import a Word file');
+  await press('Import a file');
   await control('Reader B, 2 comments', 'checkbox');
   await answer('Cancel');
   expect(await read(readFiles, {projectId})).toEqual([]);

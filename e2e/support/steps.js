@@ -111,9 +111,15 @@ const expectLines = (page, values) =>
     )
     .toEqual(values);
 
+// Save may ask who it is from or what they read, and then records neither.
 async function saveFeedback(page) {
+  const asIs = button(sheet(page), /^(Save as Unknown|Don’t know yet)/);
   await tap(page, 'Save');
-  await expect(tab(page, 'Notes')).toBeVisible();
+  await expect(tab(page, 'Notes').or(asIs)).toBeVisible();
+  if (await asIs.isVisible()) {
+    await asIs.click();
+    await expect(tab(page, 'Notes')).toBeVisible();
+  }
 }
 
 async function addFeedback(page, {reader, draft, readAll, notes = []}) {

@@ -1,54 +1,33 @@
-import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
+import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import {v7 as newId} from 'uuid';
+import {BLANK_NOTE, NOTE_FIELDS, noteFieldsOf} from '../rules/note_fields';
 import {cleanText, stripUnstorable} from '../rules/text';
 import {changedFields} from '../utils/changed_fields';
-import {readCatalog, withReaderAndDraft} from './catalog';
+import {homeId, readCatalog, withReaderAndDraft} from './catalog';
 import {saveFormEdits} from './core/form_edits';
-import {reviveForWork} from './core/revival';
 import {idsWhere, isStub, LIST, liveRow, rowsById} from './core/rows';
-import {deleteRows, patchRows, saveRows} from './core/write';
+import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
 import {describeNotes} from './note_details';
 import {retagNotes} from './tags';
 
 // One reader's feedback is a row of `sessions`; each of its lines is a note.
-export const FEEDBACK_FIELDS = [
-  'readerId',
-  'draftId',
-  'sectionId',
-  'fileId',
-  'receivedOn',
-  'readAll',
-  'importedComments',
-];
-const LINE_FIELDS = [
-  'summary',
-  'comment',
-  'location',
-  'sectionId',
-  'priority',
-  'praise',
-];
-
 export const BLANK_FEEDBACK = {
   readerId: null,
   draftId: null,
   sectionId: null,
   fileId: null,
   readAll: false,
+  readSections: [],
   sourceText: '',
+  importedComments: '',
 };
 
-const BLANK_NOTE = {
-  comment: '',
-  location: '',
-  sectionId: null,
-  flagged: false,
-  priority: 'none',
-  status: 'open',
-  completedAt: null,
-};
+export const FEEDBACK_FIELDS = ['receivedOn', ...Object.keys(BLANK_FEEDBACK)];
+
+const LINE_ORDER = 'coalesce(n.position, 0), n.id';
 
 // All the feedback in a catalog's projects, oldest first, with their readers and drafts.
 export async function feedbackOf(tx, catalog) {
@@ -65,6 +44,17 @@ export async function countNotesIn(tx, {sessionId}) {
   return (await idsWhere(tx, 'notes', 'sessionId', sessionId)).length;
 }
 
+// Whether the project has notes whose reader is unknown.
+export async function hasUnknownFeedback(tx, {projectId}) {
+  const all = await feedbackOf(tx, await readCatalog(tx, {projectId}));
+  const unknown = all.filter(feedback => !feedback.reader);
+  const notes = await tx.all(
+    `SELECT 1 FROM notes WHERE sessionId IN ${LIST} AND deletedAt IS NULL LIMIT 1`,
+    [JSON.stringify(unknown.map(feedback => feedback.id))],
+  );
+  return notes.length > 0;
+}
+
 // A feedback as its form holds it, which is also what `saveFeedback` takes.
 export async function readFeedback(tx, {sessionId}) {
   const session = await liveRow(tx, 'sessions', sessionId);
@@ -77,52 +67,17 @@ export async function readFeedback(tx, {sessionId}) {
     `SELECT * FROM placements WHERE note IN (
       SELECT num FROM notes WHERE sessionId = ? AND deletedAt IS NULL)`,
     [sessionId],
+    {orderBy: LINE_ORDER},
   );
   return {
-    importedComments: '',
+    ...BLANK_FEEDBACK,
     ...session,
     lines: notes.map(note => ({
       noteId: note.id,
-      summary: note.summary,
-      comment: note.comment,
-      location: note.location,
-      priority: note.priority,
-      praise: note.state === 'praise',
-      sectionId: note.section?.id ?? null,
+      ...noteFieldsOf(note),
       tags: note.tags.map(tag => tag.name),
     })),
   };
-}
-
-// What the writer chose comes back if another device has deleted it meanwhile,
-// as does the feedback itself.
-async function reviveChosen(tx, form, original) {
-  const idsIn = (feedback, field) =>
-    [feedback, ...(feedback?.lines ?? [])].map(row => row?.[field]);
-  await reviveForWork(tx, 'sessions', [original?.id]);
-  for (const facet of ['reader', 'draft', 'section']) {
-    const field = `${facet}Id`;
-    await reviveForWork(
-      tx,
-      `${facet}s`,
-      difference(idsIn(form, field), idsIn(original, field)),
-    );
-  }
-}
-
-function saveSession(tx, id, form, original) {
-  const changes = changedFields(original, form, FEEDBACK_FIELDS);
-  if (changes.importedComments === '') {
-    delete changes.importedComments;
-  }
-  if ((form.sourceText ?? '') !== (original?.sourceText ?? '')) {
-    changes.sourceText = stripUnstorable(form.sourceText).trim();
-  }
-  return original
-    ? saveFormEdits(tx, 'sessions', [{id, seen: original, changes}])
-    : saveRows(tx, 'sessions', [
-        {...BLANK_FEEDBACK, ...changes, id, projectId: form.projectId},
-      ]);
 }
 
 // The notes that pointed at the feedback's file follow it to the new one, as do
@@ -155,10 +110,13 @@ export async function followReader(tx, sessionId, fileId, {readerId, draftId}) {
 // A file that was labelled as its feedback is stays so when that is corrected.
 export async function correctFile(tx, form, original) {
   const file = await liveRow(tx, 'files', form.fileId);
-  if (file?.readerId === original.readerId) {
+  const catalog = file && (await readCatalog(tx, file));
+  const follows = field =>
+    homeId(catalog, file[field]) === homeId(catalog, original[field]);
+  if (file && follows('readerId')) {
     await followReader(tx, original.id, file.id, {
       readerId: form.readerId,
-      draftId: file.draftId === original.draftId ? form.draftId : file.draftId,
+      draftId: follows('draftId') ? form.draftId : file.draftId,
     });
   }
 }
@@ -169,64 +127,121 @@ async function unlessPurged(tx, feedback) {
   return row && isStub('sessions', row) ? null : feedback;
 }
 
-// `opened` is what `readFeedback` gave when the form opened, if it edits.
-export async function saveFeedback(tx, form, opened) {
-  const original = opened ? await unlessPurged(tx, opened) : null;
-  const {projectId, fileId = null} = form;
-  const sessionId = original?.id ?? newId();
-  const before = keyBy(original?.lines, 'noteId');
-  const lines = form.lines
-    .filter(line => cleanText(line.summary) !== '')
-    .map(line => ({...line, noteId: line.noteId ?? newId()}));
+// A note that was joined to another records that, so that nothing restores it
+// beside the words that it gave.
+function removeNotes(tx, {original, lines}) {
   const kept = new Set(lines.map(line => line.noteId));
-
-  await reviveChosen(tx, form, original);
-  await saveSession(tx, sessionId, form, original);
-  if (original && original.fileId !== fileId) {
-    await followFile(tx, sessionId, original.fileId, fileId);
-  } else if (original && fileId) {
-    await correctFile(tx, form, original);
-  }
-  await deleteRows(
+  const homes = new Map(
+    lines.flatMap(({noteId, joined = []}) => joined.map(id => [id, noteId])),
+  );
+  return saveRows(
     tx,
     'notes',
-    Object.keys(before).filter(id => !kept.has(id)),
+    original.lines
+      .filter(({noteId}) => !kept.has(noteId))
+      .map(({noteId: id}) => ({
+        id,
+        deletedAt: timestamp(tx),
+        ...(homes.has(id) && {mergedInto: homes.get(id)}),
+      })),
   );
-  const [edited, added] = partition(
-    lines.map(line => {
-      const seen = before[line.noteId];
-      return {
-        id: line.noteId,
-        seen,
-        changes: changedFields(seen, line, LINE_FIELDS),
-      };
-    }),
-    'seen',
+}
+
+// Positions are written only when the stored order isn't the form's.
+async function keepOrder(tx, {id, lines}) {
+  const rows = await tx.all(
+    `SELECT id FROM notes n WHERE sessionId = ? AND deletedAt IS NULL
+    ORDER BY ${LINE_ORDER}`,
+    [id],
   );
-  await saveFormEdits(tx, 'notes', edited);
+  const stored = rows.map(row => row.id);
+  const wanted = intersection(
+    lines.map(line => line.noteId),
+    stored,
+  );
+  if (!isEqual(wanted, intersection(stored, wanted))) {
+    await saveRows(
+      tx,
+      'notes',
+      wanted.map((noteId, position) => ({id: noteId, position})),
+    );
+  }
+}
+
+function sessionEdit({id, original, ...form}) {
+  const changes = changedFields(original, form, FEEDBACK_FIELDS);
+  if ('sourceText' in changes) {
+    changes.sourceText = stripUnstorable(form.sourceText).trim();
+  }
+  const row = {...BLANK_FEEDBACK, projectId: form.projectId};
+  return {id, seen: original, changes, row};
+}
+
+function noteEdits({id: sessionId, projectId, fileId = null, original, lines}) {
+  const before = keyBy(original?.lines, 'noteId');
+  const row = {...BLANK_NOTE, projectId, sessionId, fileId};
+  return lines.map(({noteId: id, tags = [], ...line}) => {
+    const seen = before[id];
+    return {
+      id,
+      seen,
+      changes: changedFields(seen, line, Object.keys(NOTE_FIELDS)),
+      row,
+      retag: {noteId: id, projectId, before: seen?.tags ?? [], after: tags},
+    };
+  });
+}
+
+// An edit that has `seen` no row makes one, from its blank `row`.
+async function saveEdits(tx, table, edits) {
+  const [edited, added] = partition(edits, 'seen');
+  if (edited.length > 0) {
+    await saveFormEdits(tx, table, edited);
+  }
   await saveRows(
     tx,
-    'notes',
-    added.map(({id, changes}) => ({
-      ...BLANK_NOTE,
-      ...changes,
-      id,
-      projectId,
-      sessionId,
-      fileId,
-    })),
+    table,
+    added.map(({id, row, changes}) => ({...row, ...changes, id})),
   );
+}
+
+// Saves many forms in a few statements. One that edits has as its `original`
+// what `readFeedback` gave. Resolves to the forms with their and their notes' ids.
+export async function saveAllFeedback(tx, forms) {
+  const all = [];
+  for (const form of forms) {
+    const original = form.original && (await unlessPurged(tx, form.original));
+    const id = original?.id ?? newId();
+    const lines = form.lines
+      .filter(line => cleanText(line.summary) !== '')
+      .map(line => ({...line, noteId: line.noteId ?? newId()}));
+    all.push({...form, id, original, lines});
+  }
+  const edited = all.filter(form => form.original);
+  await saveEdits(tx, 'sessions', all.map(sessionEdit));
+  for (const form of edited) {
+    const {id, original, fileId = null} = form;
+    if (original.fileId !== fileId) {
+      await followFile(tx, id, original.fileId, fileId);
+    } else if (fileId) {
+      await correctFile(tx, form, original);
+    }
+    await removeNotes(tx, form);
+  }
+  const notes = all.flatMap(noteEdits);
+  await saveEdits(tx, 'notes', notes);
   await retagNotes(
     tx,
-    lines.map(({noteId, tags = []}) => ({
-      noteId,
-      projectId,
-      before: before[noteId]?.tags ?? [],
-      after: tags,
-    })),
+    notes.map(note => note.retag),
   );
-  return sessionId;
+  for (const form of edited) {
+    await keepOrder(tx, form);
+  }
+  return all;
 }
+
+export const saveFeedback = async (tx, form, original) =>
+  (await saveAllFeedback(tx, [{...form, original}]))[0].id;
 
 export async function deleteFeedback(tx, sessionId) {
   await deleteRows(

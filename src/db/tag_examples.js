@@ -1,6 +1,8 @@
 import clamp from 'lodash/clamp';
-import {readTags} from './tags';
+import uniq from 'lodash/uniq';
+import {homeId, readCatalog} from './catalog';
 import {LIST} from './core/rows';
+import {readTags} from './tags';
 
 // Learning takes the same time however many notes there are.
 const MOST_EXAMPLES = 1000;
@@ -15,7 +17,7 @@ export async function readTagExamples(tx, scope) {
     .slice(0, MOST_EXAMPLES);
   const each = clamp(Math.floor(MOST_EXAMPLES / rowIds.length), MOST_FOR_A_TAG);
   const rows = await tx.all(
-    `SELECT n.summary, n.sectionId, json_group_array(DISTINCT t.key) AS keys FROM tags t
+    `SELECT n.summary, n.sectionId, json_group_array(t.id) AS tagIds FROM tags t
     CROSS JOIN noteTags l ON l.num IN (
       SELECT k.num FROM noteTags k CROSS JOIN notes m ON m.id = k.noteId
       WHERE k.tagId = t.id AND k.deletedAt IS NULL AND m.deletedAt IS NULL
@@ -24,12 +26,13 @@ export async function readTagExamples(tx, scope) {
     WHERE t.id IN ${LIST} GROUP BY n.num`,
     [JSON.stringify(rowIds)],
   );
+  const catalog = await readCatalog(tx, scope);
   return {
     tags,
     examples: rows.map(row => ({
       text: row.summary,
-      sectionId: row.sectionId,
-      tags: JSON.parse(row.keys),
+      sectionId: homeId(catalog, row.sectionId),
+      tags: uniq(JSON.parse(row.tagIds).map(id => homeId(catalog, id))),
     })),
   };
 }

@@ -1,80 +1,141 @@
+import chunk from 'lodash/chunk';
+import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import {v7 as newId} from 'uuid';
+import {settlerOf, wholeForm, withDetailsOf} from '../intake/forms';
+import {inSections, sectionIdsOf} from '../rules/note_fields';
 import {nameKey} from '../rules/text';
-import {readCatalog} from './catalog';
-import {readMerges} from './merges';
+import {homeId, readCatalog} from './catalog';
+import {idsWhere} from './core/rows';
+import {deleteFile} from './files';
 import {followTags} from './tags';
-import {readUnsavedRoutes, writeUnsaved} from './unsaved';
+import {writeUnsaved} from './unsaved';
+
+const FORMS_AT_ONCE = 50;
 
 // A form edits a saved feedback, waits its turn after an import, or is the
 // project's new one.
 export const feedbackFormKey = ({projectId, sessionId, formId}) =>
   `feedback:${sessionId ?? formId ?? projectId}`;
 
+// A project's unsaved feedback forms, each with the `formId` of its route.
 export async function readKeptFeedback(tx, {projectId}) {
   const rows = await tx.all(
-    `SELECT json -> 'snapshot' AS snapshot FROM deviceValues
-    WHERE key GLOB 'unsaved:feedback:*' AND json ->> '$.route.params.projectId' = ?`,
+    `SELECT json FROM deviceValues WHERE key GLOB 'unsaved:feedback:*'
+      AND json ->> '$.route.params.projectId' = ? ORDER BY key`,
     [projectId],
   );
-  return rows.map(row => JSON.parse(row.snapshot));
+  return rows
+    .map(row => JSON.parse(row.json))
+    .map(({route, snapshot}) => ({
+      ...wholeForm(snapshot),
+      formId: route.params.formId,
+    }));
 }
 
-// The params of the forms that wait their turn, the first first.
-export async function readWaitingForms(tx, {projectId}) {
-  return (await readUnsavedRoutes(tx, {projectId}))
-    .map(route => route.params)
-    .filter(params => params.formId && params.projectId === projectId);
-}
-
-async function writeWaitingForm(tx, params, form) {
-  await writeUnsaved(tx, feedbackFormKey(params), form);
-  tx.touched.add('deviceValues');
-}
-
-export async function addWaitingForm(tx, snapshot) {
-  const params = {projectId: snapshot.projectId, formId: newId()};
-  await writeWaitingForm(tx, params, {
-    route: {name: 'FeedbackForm', params},
-    snapshot,
-  });
-  return params;
-}
-
-export const dropWaitingForm = (tx, params) =>
-  writeWaitingForm(tx, params, null);
-
-// Resolves to a function that gives a form's values, or its original, with each
-// reader, draft, section and tag as merges and renames have left it. With
-// `dropsDeleted`, one that has been deleted becomes none.
-export async function followMerges(
-  tx,
-  {projectId, tag_ids = []},
-  {dropsDeleted} = {},
-) {
-  const catalog = await readCatalog(tx, {projectId});
-  const follow = {tag: await followTags(tx, tag_ids)};
-  for (const facet of ['reader', 'draft', 'section']) {
-    const homeOf = await readMerges(tx, `${facet}s`);
-    const live = new Set(catalog[facet].map(entry => entry.id));
-    follow[facet] = id => {
-      const home = homeOf(id ?? null);
-      return dropsDeleted && !live.has(home) ? null : home;
-    };
-  }
-  return feedback =>
-    feedback && {
-      ...feedback,
-      readerId: follow.reader(feedback.readerId),
-      draftId: follow.draft(feedback.draftId),
-      sectionId: follow.section(feedback.sectionId),
-      lines: feedback.lines.map(line => ({
+// Resolves to a function that gives a form's lines under their tags' names now.
+export async function followTagNames(tx, {tag_ids: tagIds}) {
+  const nameNow = await followTags(tx, tagIds);
+  return form =>
+    form && {
+      ...form,
+      lines: form.lines.map(line => ({
         ...line,
-        sectionId: follow.section(line.sectionId),
-        tags: uniqBy(
-          (line.tags ?? []).map(name => follow.tag(name)),
-          nameKey,
-        ),
+        tags: uniqBy(line.tags.map(nameNow), nameKey),
       })),
     };
+}
+
+// Makes a function that gives a form with each reader, draft and section as
+// merges have left it. One that has been deleted becomes none.
+export function mergeFollower(catalog) {
+  const live = new Set(
+    [...catalog.reader, ...catalog.draft, ...catalog.section].map(({id}) => id),
+  );
+  const follow = id =>
+    live.has(homeId(catalog, id)) ? homeId(catalog, id) : null;
+  const followAll = ids => uniq(ids.map(follow).filter(Boolean));
+  return form =>
+    form && {
+      ...form,
+      readerId: follow(form.readerId),
+      draftId: follow(form.draftId),
+      sectionId: follow(form.sectionId),
+      readSections: followAll(form.readSections),
+      lines: form.lines.map(line => ({
+        ...line,
+        ...inSections(followAll(sectionIdsOf(line))),
+      })),
+    };
+}
+
+// The forms that wait their turn behind the one of `formId`, the first first.
+export async function readWaitingForms(tx, {projectId, formId}) {
+  const forms = (await readKeptFeedback(tx, {projectId})).filter(
+    form => form.formId && form.formId !== formId,
+  );
+  if (forms.length === 0) {
+    return [];
+  }
+  const catalog = await readCatalog(tx, {projectId});
+  return forms.map(mergeFollower(catalog)).map(settlerOf(catalog));
+}
+
+async function writeWaitingForms(tx, forms, valueOf) {
+  for (const [at, part] of chunk(forms, FORMS_AT_ONCE).entries()) {
+    await Promise.all(
+      part.map(({formId, ...snapshot}) => {
+        const params = {projectId: snapshot.projectId, formId};
+        const kept = {route: {name: 'FeedbackForm', params}, snapshot};
+        return writeUnsaved(tx, feedbackFormKey(params), valueOf(kept));
+      }),
+    );
+    tx.touched.add('deviceValues');
+    if (forms.length > FORMS_AT_ONCE) {
+      tx.onProgress?.((at * FORMS_AT_ONCE) / forms.length);
+    }
+  }
+}
+
+// Resolves to the forms, each with a `formId`.
+export async function addWaitingForms(tx, forms) {
+  const waiting = forms.map(form => ({
+    ...form,
+    formId: form.formId ?? newId(),
+  }));
+  await writeWaitingForms(tx, waiting, kept => kept);
+  return waiting;
+}
+
+export const dropWaitingForms = (tx, forms) =>
+  writeWaitingForms(tx, forms, () => null);
+
+// The draft and date of a form that closes go on to the rest of its import.
+export async function passOnDetails(tx, form) {
+  if (form.import_id) {
+    const catalog = await readCatalog(tx, form);
+    const waiting = await readWaitingForms(tx, {projectId: form.projectId});
+    await addWaitingForms(
+      tx,
+      waiting
+        .map(other => withDetailsOf(form, other, catalog))
+        .filter((other, at) => other !== waiting[at]),
+    );
+  }
+}
+
+// The files that were brought in for these forms go with the last that uses them.
+export async function dropUnusedFiles(tx, forms) {
+  for (const id of uniq(forms.flatMap(form => form.added_file_id ?? []))) {
+    const users = [
+      ...(await readKeptFeedback(tx, forms[0])).filter(
+        form => form.fileId === id,
+      ),
+      ...(await idsWhere(tx, 'sessions', 'fileId', id)),
+      ...(await idsWhere(tx, 'notes', 'fileId', id)),
+    ];
+    if (users.length === 0) {
+      await deleteFile(tx, id);
+    }
+  }
 }

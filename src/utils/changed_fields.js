@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import {cleanText} from '../rules/text';
 
@@ -6,7 +7,8 @@ import {cleanText} from '../rules/text';
 export function changedFields(before, after, fields) {
   const changed = pickBy(
     after,
-    (value, field) => fields.includes(field) && value !== before?.[field],
+    (value, field) =>
+      fields.includes(field) && !isEqual(value, before?.[field]),
   );
   for (const [field, value] of Object.entries(changed)) {
     changed[field] = typeof value === 'string' ? cleanText(value) : value;

@@ -76,8 +76,7 @@ async function visitChat(page, see) {
 }
 
 async function visitWord(page, see) {
-  const importWord = rows =>
-    chooseFile(page, 'Import a Word file', wordFile(rows));
+  const importWord = rows => chooseFile(page, 'Import a file', wordFile(rows));
   const comments = [
     SECTION,
     {author: READER, text: 'A brisk start.', passage: SUMMARY},
@@ -85,7 +84,7 @@ async function visitWord(page, see) {
     {author: READER, text: 'Who is speaking?'},
   ];
   await tap(page, 'Add feedback');
-  await chooseFile(page, 'Import a Word file', {
+  await chooseFile(page, 'Import a file', {
     ...wordFile([]),
     buffer: Buffer.from('%PDF-1.7'),
   });

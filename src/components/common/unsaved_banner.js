@@ -1,16 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {t} from '../../locales/i18n';
-import {confirm} from '../sheets/prompts';
+import {ask} from '../sheets/prompts';
 import Banner from './banner';
 import Button from './button';
 
+export const discardQuestion = () => ({
+  title: t('unsaved.discardTitle'),
+  message: t('unsaved.discardMessage'),
+  choices: [{id: 'yes', title: t('action.discard'), kind: 'danger'}],
+});
+
 export const askToDiscard = async form =>
-  (await confirm({
-    title: t('unsaved.discardTitle'),
-    message: t('unsaved.discardMessage'),
-    action: t('action.discard'),
-  })) && form.discard();
+  (await ask(discardQuestion())) && form.discard();
 
 function statusOf(form, message = t('unsaved.kept')) {
   if (form.keeping_failed) {
@@ -25,23 +27,24 @@ function statusOf(form, message = t('unsaved.kept')) {
     : {icon: 'edit', message};
 }
 
-// Goes at the foot of a form, where it moves nothing when it appears.
-export default observer(function UnsavedBanner({form, message, onDiscarded}) {
+// Goes at the foot of a form, where it moves nothing when it appears. By default
+// Discard asks, and then goes back.
+export default observer(function UnsavedBanner({
+  form,
+  message,
+  onDiscard,
+  children,
+}) {
   const navigation = useNavigation();
-
-  async function discard() {
-    if (await askToDiscard(form)) {
-      (onDiscarded ?? navigation.goBack)();
-    }
-  }
-
+  const discard = async () => (await askToDiscard(form)) && navigation.goBack();
   return (
     form.is_dirty && (
       <Banner {...statusOf(form, message)}>
+        {children}
         <Button
           kind="dangerLink"
           title={t('action.discard')}
-          onPress={discard}
+          onPress={onDiscard ?? discard}
         />
       </Banner>
     )

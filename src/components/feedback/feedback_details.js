@@ -1,40 +1,63 @@
 import {observer} from 'mobx-react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
+import {homeOf} from '../../rules/filters';
+import {
+  setDraft,
+  setReader,
+  setSection,
+} from '../../stores/use_cases/feedback_lines';
+import {sectionsIn} from '../../wording/form_sections';
 import SwitchRow from '../cells/switch_row';
+import Button from '../common/button';
 import Pill from '../common/pill';
 import ImportProgress from '../files/import_progress';
 import {nameIn, pickForForm} from '../sheets/pickers';
-import WordImport from '../word/word_import';
 import DayPill from './day_pill';
+import {askForPart} from './save_questions';
 import SignedReaderPill from './signed_reader_pill';
 import SourceFilePill from './source_file_pill';
+import {takePickedFile} from './take_in';
 
 // Whose feedback it is, and what it is on: the part of the form above its lines.
 export default observer(function FeedbackDetails({form, catalog}) {
-  function pickerFor(facet) {
-    const field = `${facet}Id`;
+  const {draftId, sectionId, readSections, new_draft: newDraft} = form;
+  const nameOf = facet =>
+    nameIn(catalog, facet, homeOf(catalog, facet, form[`${facet}Id`]));
+  const read = sectionsIn(catalog, draftId, readSections);
+
+  function pickerFor(facet, value, onPick) {
     const choose = t(`picker.choose.${facet}`);
-    const value = nameIn(catalog, facet, form[field]);
-    const pick = () =>
-      pickForForm(form, facet, form[field], id =>
-        form.setDetails({[field]: id}),
-      );
-    // New feedback is from someone, so that pill asks instead of saying "Unknown".
-    const texts =
-      facet === 'reader' && !form.readerId && !form.original
-        ? {text: choose, isActive: true}
-        : {icon: facet, text: value, label: `${choose}, ${value}`};
-    return <Pill onPress={pick} {...texts} />;
+    const texts = value
+      ? {icon: facet, text: value, label: `${choose}, ${value}`}
+      : {text: choose, isActive: true};
+    return (
+      <Pill
+        {...texts}
+        onPress={() => pickForForm(form, facet, form[`${facet}Id`], onPick)}
+      />
+    );
   }
 
+  // New feedback is from someone, so its pill asks instead of saying "Unknown".
+  const reader =
+    form.new_reader?.name ??
+    ((form.readerId || form.original) && nameOf('reader'));
   return (
     <View style={styles.details}>
-      <View style={styles.pills}>
-        {pickerFor('reader')}
+      <View style={styles.row}>
+        {pickerFor('reader', reader, id => setReader(form, id))}
         <SignedReaderPill form={form} readers={catalog.reader} />
-        {pickerFor('draft')}
-        {pickerFor('section')}
+        {pickerFor(
+          'draft',
+          newDraft ? t('feedback.newDraft', {name: newDraft}) : nameOf('draft'),
+          id => setDraft(form, catalog, id),
+        )}
+        {pickerFor(
+          'section',
+          sectionsIn(catalog, draftId, [sectionId]) ?? t('none.section'),
+          id => setSection(form, id),
+        )}
         <DayPill
           title={t('feedback.received')}
           day={form.receivedOn}
@@ -48,17 +71,40 @@ export default observer(function FeedbackDetails({form, catalog}) {
         isOn={form.readAll}
         onChange={readAll => form.setDetails({readAll})}
       />
-      <WordImport form={form} sections={catalog.section} />
+      <View style={[styles.row, styles.links]}>
+        <Button
+          actsOnce
+          kind="link"
+          icon="importFile"
+          title={t('word.import')}
+          disabled={form.work !== null}
+          onPress={() => takePickedFile(form)}
+        />
+        {catalog.section.length > 0 && !form.readAll && (
+          <Button
+            kind="link"
+            title={
+              read
+                ? t('feedback.readPartOf', {sections: read})
+                : t('feedback.readPart')
+            }
+            style={styles.part}
+            onPress={() => askForPart(form)}
+          />
+        )}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   details: {paddingTop: 4},
-  pills: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
   },
+  links: {justifyContent: 'space-between', marginHorizontal: -8},
+  part: {maxWidth: '100%'},
 });

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {formatDay} from '../../utils/dates';
-import {entryName} from '../../wording/entry_name';
+import {entryName, ownName} from '../../wording/entry_name';
 import MoreButton from '../cells/more_button';
 import AppText from '../common/app_text';
 import Icon from '../common/icon';
@@ -11,9 +11,9 @@ import {feedbackActions} from './feedback_actions';
 
 // One feedback, listed under its reader.
 export default function FeedbackRow({feedback}) {
-  const {id, projectId, reader, draft, receivedOn} = feedback;
+  const {id, projectId, reader, draft, receivedOn, subproject} = feedback;
   const actions = feedbackActions(useNavigation(), {projectId, sessionId: id});
-  const day = [formatDay(receivedOn), draft && entryName('draft', draft)]
+  const day = [subproject, formatDay(receivedOn), draft && ownName(draft)]
     .filter(Boolean)
     .join(' · ');
   const label = t('feedback.rowLabel', {

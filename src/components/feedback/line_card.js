@@ -1,15 +1,18 @@
 import {observer} from 'mobx-react';
 import {useLayoutEffect, useRef} from 'react';
 import {Keyboard, View} from 'react-native';
+import {withOverflowInComment} from '../../intake/lines';
 import {t} from '../../locales/i18n';
+import {fieldName, problemsOf} from '../../stores/models/FeedbackEditor';
+import {continueAfter} from '../../stores/use_cases/feedback_lines';
+import {typeSummary} from '../../stores/use_cases/pasting';
 import {cardStyle} from '../../theme/card';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
 import Button from '../common/button';
 import Input from '../common/input';
 import ProblemText from '../common/problem_text';
-import {askWhoseMessages} from './ask_whose';
-import LineControls, {LineComment} from './line_controls';
+import LineControls, {LineComment, LineTagFinder} from './line_controls';
 import LineMarks from './line_marks';
 import RunHeading from './run_heading';
 
@@ -17,35 +20,38 @@ import RunHeading from './run_heading';
 const NO_FOCUS_RING = {outlineWidth: 0};
 
 // At rest a line is its text and one row. `runLength` is set on the first line
-// of a run, which has the section above it, and `hintLength` likewise.
+// of a run, which has the section above it.
 export default observer(function LineCard({
   form,
+  catalog,
   line,
   number,
   runLength,
-  hintLength,
-  sections,
+  isActive,
+  isTagging,
+  wantsFocus,
+  holdsSuggestions,
   onPasted,
 }) {
   const styles = useStyles();
   const input = useRef();
-  const {wants_focus: wantsFocus, faulty_field: fault} = line;
-  const problem = line.summary_problem;
-  const isOpen = line.is_active || Boolean(fault);
-  const parts = {form, line, number};
+  const {key} = line;
+  const problems = problemsOf(line);
+  const isFaulty = Object.values(problems).some(Boolean);
+  const isOpen = isActive || isFaulty;
+  const hasFinder = isTagging || line.typed_tag !== '';
+  const parts = {form, catalog, draftId: form.draftId, line, number};
 
   useLayoutEffect(() => {
     if (wantsFocus) {
       input.current.focus();
-      line.update({wants_focus: false});
+      form.update({focus_key: null});
     }
-  }, [line, wantsFocus]);
+  }, [form, wantsFocus]);
 
   function change(text) {
-    const chat = form.typeSummary(line, text, sections);
-    if (chat) {
-      askWhoseMessages(form, chat);
-    } else if (!line.is_active) {
+    typeSummary(form, catalog, key, text);
+    if (form.active_key !== key) {
       // A paste has become lines, which the keyboard would cover.
       Keyboard.dismiss();
       onPasted(number - 1);
@@ -53,46 +59,47 @@ export default observer(function LineCard({
   }
 
   return (
-    <View>
-      <RunHeading
-        {...parts}
-        length={runLength}
-        hintLength={hintLength}
-        sections={sections}
-      />
+    <>
+      {runLength > 0 && <RunHeading {...parts} length={runLength} />}
       <View
         style={[
           styles.card,
-          line.is_active && styles.active,
-          fault && styles.invalid,
+          isActive && styles.active,
+          isFaulty && styles.invalid,
         ]}>
         <Input
           ref={input}
           multiline
+          longest={Infinity}
           scrollEnabled={false}
           enterKeyHint="next"
           label={t('feedback.line.summary', {number})}
-          placeholder={t(
-            number === 1 ? 'feedback.line.firstHint' : 'feedback.line.hint',
-          )}
-          aria-invalid={problem !== null}
+          placeholder={
+            line.summary === ''
+              ? t(`feedback.line.${number === 1 ? 'firstHint' : 'hint'}`)
+              : undefined
+          }
+          aria-invalid={problems.summary !== null}
           value={line.summary}
           style={[styles.summary, NO_FOCUS_RING]}
           onFocus={() => {
-            form.forgetPaste();
-            form.activate(line);
+            // After a new focus, the same text again is a paste of its own.
+            form.update({last_paste: null});
+            form.activate(key);
           }}
           onChangeText={change}
-          onReturn={cursor => form.continueAfter(line, cursor)}
-          onRevealed={form.revealOf(line.nameOf('summary'))}
+          onReturn={cursor => continueAfter(form, key, cursor)}
+          onRevealed={form.revealOf(fieldName(line, 'summary'))}
         />
-        <ProblemText problem={problem} style={styles.problem} />
-        {problem?.reason === 'too_long' && (
+        {problems.summary && (
+          <ProblemText problem={problems.summary} style={styles.problem} />
+        )}
+        {problems.summary?.reason === 'too_long' && (
           <Button
             kind="link"
             title={t('feedback.line.overflow')}
             style={styles.overflow}
-            onPress={line.moveOverflowToComment}
+            onPress={() => form.editLine(key, withOverflowInComment(line))}
           />
         )}
         {isOpen ? (
@@ -108,16 +115,16 @@ export default observer(function LineCard({
             </AppText>
           )
         )}
-        <LineMarks {...parts} isOpen={isOpen} />
-        {isOpen && (
-          <LineControls
-            {...parts}
-            startsRun={runLength > 0}
-            sections={sections}
-          />
-        )}
+        <LineMarks
+          {...parts}
+          isOpen={isOpen}
+          isTagging={isTagging}
+          holdsSuggestions={holdsSuggestions}
+        />
+        {hasFinder && <LineTagFinder {...parts} isTagging={isTagging} />}
+        {isOpen && <LineControls {...parts} startsRun={runLength > 0} />}
       </View>
-    </View>
+    </>
   );
 });
 

@@ -1,23 +1,35 @@
+import isEqual from 'lodash/isEqual';
 import {observer} from 'mobx-react';
-import {useContext, useState} from 'react';
+import {memo, useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
+import {sectionIdsOf} from '../../rules/note_fields';
+import {fieldName, problemsOf} from '../../stores/models/FeedbackEditor';
+import {
+  continueAfter,
+  finishTagging,
+  giveLine,
+  joinWithAbove,
+  removeLine,
+  setTag,
+} from '../../stores/use_cases/feedback_lines';
+import {sectionsIn} from '../../wording/form_sections';
 import Field from '../common/field';
 import IconButton from '../common/icon_button';
 import Input from '../common/input';
 import Pill from '../common/pill';
 import ProblemText from '../common/problem_text';
-import {pickPriority} from '../sheets/pickers';
+import {nameIn, pickForForm, pickPriority} from '../sheets/pickers';
 import TagFinder from '../tags/tag_finder';
-import {askToMoveLines, sectionNameOf} from './run_heading';
+import {askToMoveLines} from './run_heading';
 import {SuggesterContext} from './suggester_context';
 
 const named = (label, value) => (value ? `${label}, ${value}` : label);
 
 // What each further field of a line has in common.
 const bind = (form, line, field) => ({
-  onFocus: () => form.activate(line),
-  onRevealed: form.revealOf(line.nameOf(field)),
+  onFocus: () => form.activate(line.key),
+  onRevealed: form.revealOf(fieldName(line, field)),
 });
 
 export const LineComment = observer(function Comment({form, line, number}) {
@@ -32,75 +44,90 @@ export const LineComment = observer(function Comment({form, line, number}) {
         multiline
         label={t('feedback.line.comment', {number})}
         value={line.comment}
-        problem={line.comment_problem}
+        problem={problemsOf(line).comment}
         style={styles.comment}
-        onChangeText={comment => line.update({comment})}
+        onChangeText={comment => form.editLine(line.key, {comment})}
         {...bind(form, line, 'comment')}
       />
     )
   );
 });
 
-const LineTagFinder = observer(function Finder({form, line}) {
+// It stays in view for as long as it holds text.
+export const LineTagFinder = observer(function Finder({form, line, isTagging}) {
   const tags = useContext(SuggesterContext)?.tags ?? [];
+  const {key} = line;
 
   function take(name, {isChip} = {}) {
-    form.releaseSuggestions();
-    line.setTag(name, true);
-    line.update({typed_tag: '', is_tagging: !isChip});
+    setTag(form, key, name, true);
+    form.editLine(key, {typed_tag: ''});
+    form.update({held_key: null, active_key: key, is_tagging: !isChip});
   }
 
-  function finish() {
-    line.finishTagging();
-    form.focus(line);
+  function type(text) {
+    form.update({known_tags: tags});
+    form.editLine(key, {typed_tag: text});
   }
 
   return (
     <View style={styles.finder}>
       <TagFinder
-        autoFocus={line.is_tagging}
+        autoFocus={isTagging}
         tags={tags}
         listed={line.tags}
         text={line.typed_tag}
-        onChangeText={text => line.update({typed_tag: text, known_tags: tags})}
+        onChangeText={type}
         onPick={take}
-        onDone={finish}
+        onDone={() => [finishTagging(form), form.focus(key)]}
         {...bind(form, line, 'tag')}
+        onFocus={() => form.activate(key, true)}
       />
+      {form.has_tried_saving && line.typed_tag !== '' && (
+        <ProblemText problem={{message: t('feedback.line.typedTag')}} />
+      )}
     </View>
   );
 });
 
-// The controls of the line being worked on. They do not read the summary, so
-// typing that never draws them again.
-export default observer(function LineControls({
+// The controls of the line being worked on.
+const LineControls = observer(function Controls({
   form,
+  catalog,
+  draftId,
   line,
   number,
   startsRun,
-  sections,
 }) {
+  const {key} = line;
   const priority = line.priority !== 'none' && t(`priority.${line.priority}`);
+  const reader = line.reader && nameIn(catalog, 'reader', line.reader.id);
   const sectionLabel = t(
     startsRun ? 'feedback.line.ownSection' : 'feedback.line.section',
     {number},
   );
 
   async function choosePriority() {
-    line.update({
-      priority: (await pickPriority(line.priority)) ?? line.priority,
-    });
+    const chosen = await pickPriority(line.priority);
+    form.editLine(key, {priority: chosen ?? line.priority});
   }
 
+  const chooseReader = () =>
+    pickForForm(
+      form,
+      'reader',
+      line.reader ? line.reader.id : form.readerId,
+      id => giveLine(form, key, id),
+    );
+
   return (
-    <View>
-      {(line.is_tagging || line.typed_tag !== '') && (
-        <LineTagFinder form={form} line={line} />
-      )}
+    <>
       <View style={styles.row}>
         <Pill
           text={t('facet.section')}
-          label={named(sectionLabel, sectionNameOf(line, sections))}
+          label={named(
+            sectionLabel,
+            sectionsIn(catalog, draftId, sectionIdsOf(line)),
+          )}
           onPress={() => askToMoveLines(form, line, 1)}
         />
         <Pill
@@ -113,18 +140,25 @@ export default observer(function LineControls({
           placeholder={t('feedback.line.locationHint')}
           value={line.location}
           style={styles.location}
-          onChangeText={location => line.update({location})}
-          onReturn={() => form.continueAfter(line)}
+          onChangeText={location => form.editLine(key, {location})}
+          onReturn={() => continueAfter(form, key)}
           {...bind(form, line, 'location')}
         />
         <View style={styles.buttons}>
+          <IconButton
+            icon="reader"
+            size={18}
+            tone={reader ? 'accentText' : 'muted'}
+            label={named(t('feedback.line.reader', {number}), reader)}
+            onPress={chooseReader}
+          />
           {number > 1 && (
             <IconButton
               icon="join"
               size={18}
               tone="muted"
               label={t('feedback.line.join', {number})}
-              onPress={() => form.joinWithAbove(line)}
+              onPress={() => joinWithAbove(form, key)}
             />
           )}
           <IconButton
@@ -132,14 +166,25 @@ export default observer(function LineControls({
             size={18}
             tone="muted"
             label={t('feedback.line.remove', {number})}
-            onPress={() => form.remove(line)}
+            onPress={() => removeLine(form, key)}
           />
         </View>
       </View>
-      <ProblemText problem={line.location_problem} style={styles.problem} />
-    </View>
+      <ProblemText problem={problemsOf(line).location} style={styles.problem} />
+    </>
   );
 });
+
+// Typing a summary does not draw them again.
+const withoutSummary = props => ({
+  ...props,
+  line: {...props.line, summary: ''},
+});
+
+export default memo(
+  props => <LineControls {...props} />,
+  (a, b) => isEqual(withoutSummary(a), withoutSummary(b)),
+);
 
 const styles = StyleSheet.create({
   row: {

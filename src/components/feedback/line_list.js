@@ -3,6 +3,11 @@ import {observer} from 'mobx-react';
 import {useCallback, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
+import {runOf} from '../../stores/models/line_edits';
+import {
+  continueAfter,
+  removeUnmarked,
+} from '../../stores/use_cases/feedback_lines';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import Button from '../common/button';
 import Pages from '../common/pages';
@@ -14,16 +19,27 @@ import SetAside from './set_aside';
 // The list mounts all but its first lines a moment late, which a fast typist
 // would outrun. So its first lines reach past the one that is to take the
 // focus, and pages keep that number small.
-const FIRST_LINES = 7;
+const FIRST_LINES = 5;
 const PAGE = 200;
 
 const keyOf = line => line.key;
+
+// Maps the first line of each run to the run's length, if any has a section.
+function findRuns(lines) {
+  const runs = new Map();
+  let first;
+  for (const line of lines) {
+    first = first && runOf(line) === runOf(first) ? first : line;
+    runs.set(first, (runs.get(first) ?? 0) + 1);
+  }
+  return runs.size > 1 || runOf(first) ? runs : new Map();
+}
 
 const Footer = observer(function ListFooter({form, nextStart}) {
   return (
     <View>
       <View style={styles.actions}>
-        {nextStart < form.shown.length ? (
+        {nextStart ? (
           <Button
             kind="link"
             icon="forward"
@@ -35,15 +51,15 @@ const Footer = observer(function ListFooter({form, nextStart}) {
             kind="link"
             icon="add"
             title={t('feedback.addLine')}
-            onPress={() => form.continueAfter(form.shown.at(-1))}
+            onPress={() => continueAfter(form, form.shown.at(-1).key)}
           />
         )}
-        {form.written.length > 1 && form.unmarked.length > 0 && (
+        {form.has_chatter && (
           <Button
             kind="link"
             title={t('feedback.removeUntagged')}
             style={styles.remove}
-            onPress={form.removeUnmarked}
+            onPress={() => removeUnmarked(form)}
           />
         )}
       </View>
@@ -56,13 +72,13 @@ const Footer = observer(function ListFooter({form, nextStart}) {
 export default observer(function LineList({form, catalog}) {
   const list = useRef();
   const getScroller = useCallback(() => list.current.getNativeScrollRef(), []);
-  const {shown, runs, hint_runs: hintRuns} = form;
+  const {shown, active_key: activeKey, is_tagging: isTagging} = form;
+  const {focus_key: focusKey, held_key: heldKey} = form;
+  const runs = findRuns(shown);
   const count = shown.length;
   const shownCount = useRef(count);
   const index = Math.min(form.focus_index, count - 1);
   const start = index - (index % PAGE);
-  const hasSections =
-    runs.size > 1 || Boolean(shown[0].sectionId || shown[0].heading);
 
   // The field scrolls to the end of a paste, and the review starts at its top.
   const showPaste = useCallback(
@@ -103,13 +119,17 @@ export default observer(function LineList({form, catalog}) {
             form={form}
             line={item}
             number={start + at + 1}
-            runLength={hasSections ? runs.get(item) : undefined}
-            hintLength={hintRuns.get(item)}
-            sections={catalog.section}
+            catalog={catalog}
+            runLength={runs.get(item)}
+            isActive={item.key === activeKey}
+            isTagging={item.key === activeKey && isTagging}
+            wantsFocus={item.key === focusKey}
+            holdsSuggestions={item.key === heldKey}
             onPasted={showPaste}
           />
         )}
         initialNumToRender={FIRST_LINES + index - start}
+        maxToRenderPerBatch={FIRST_LINES}
         removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -123,7 +143,12 @@ export default observer(function LineList({form, catalog}) {
             <View />
           )
         }
-        ListFooterComponent={<Footer form={form} nextStart={start + PAGE} />}
+        ListFooterComponent={
+          <Footer
+            form={form}
+            nextStart={start + PAGE < count && start + PAGE}
+          />
+        }
       />
     </ScrollerContext>
   );

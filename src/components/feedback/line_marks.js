@@ -1,54 +1,53 @@
-import {observer} from 'mobx-react';
 import {useContext, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {isQuestion} from '../../intake/paste/sentences';
 import {t} from '../../locales/i18n';
+import {finishTagging, setTag} from '../../stores/use_cases/feedback_lines';
 import AppText from '../common/app_text';
 import IconButton from '../common/icon_button';
+import {nameIn} from '../sheets/pickers';
 import SuggestedTags from '../tags/suggested_tags';
 import {SuggesterContext} from './suggester_context';
 
-const Chips = observer(function LineChips({form, line, number}) {
+// "Not really" means little without its question.
+const saidIn = ({summary, comment}) =>
+  comment && isQuestion(comment) ? `${summary}\n${comment}` : summary;
+
+function Chips({form, line, number, holdsSuggestions}) {
   const latest = useContext(SuggesterContext);
   const [suggester, setSuggester] = useState(latest);
-  if (suggester !== latest && !line.holds_suggestions) {
+  if (suggester !== latest && !holdsSuggestions) {
     setSuggester(latest);
   }
-  return (
-    <View style={styles.chips}>
-      <SuggestedTags
-        isOneRow
-        suggester={suggester}
-        label={t('feedback.line.suggested', {number})}
-        text={line.said}
-        sectionId={line.sectionId}
-        chosen={line.tags}
-        onChange={(name, isOn) => form.tapTag(line, name, isOn)}
-      />
-    </View>
-  );
-});
 
-// The one row that every line shows: its heart, its tags and what else is set.
-export default observer(function LineMarks({form, line, number, isOpen}) {
-  const isTagging = line.is_tagging || line.typed_tag !== '';
-  const details = isOpen
-    ? ''
-    : [
-        line.priority !== 'none' && t(`priority.${line.priority}`),
-        line.location,
-      ]
-        .filter(Boolean)
-        .join('\n');
-
-  function toggleTagging() {
-    if (isTagging) {
-      line.finishTagging();
-    } else {
-      form.activate(line);
-      line.update({is_tagging: true});
-    }
+  // The finger goes from a chip to the next line's, so those hold still.
+  function tap(name, isOn) {
+    form.update({held_key: form.neighbourOf(line.key, 1)?.key});
+    setTag(form, line.key, name, isOn);
   }
 
+  return (
+    <SuggestedTags
+      isOneRow
+      suggester={suggester}
+      label={t('feedback.line.suggested', {number})}
+      text={saidIn(line)}
+      sectionId={line.sectionId}
+      chosen={line.tags}
+      style={styles.chips}
+      onChange={tap}
+    />
+  );
+}
+
+// The one row that every line shows: its heart, its tags and what else is set.
+export default function LineMarks({catalog, isOpen, isTagging, ...props}) {
+  const {form, line, number} = props;
+  const details = [
+    line.reader && nameIn(catalog, 'reader', line.reader.id),
+    !isOpen && line.priority !== 'none' && t(`priority.${line.priority}`),
+    !isOpen && line.location,
+  ].filter(Boolean);
   return (
     <View style={styles.row}>
       <IconButton
@@ -59,16 +58,16 @@ export default observer(function LineMarks({form, line, number, isOpen}) {
         checked={line.praise}
         isFilled={line.praise}
         tone={line.praise ? 'praise' : 'muted'}
-        onPress={() => line.update({praise: !line.praise})}
+        onPress={() => form.editLine(line.key, {praise: !line.praise})}
       />
-      <Chips form={form} line={line} number={number} />
-      {details !== '' && (
+      <Chips {...props} />
+      {details.length > 0 && (
         <AppText
           type="small"
           tone="muted"
           numberOfLines={2}
           style={styles.details}>
-          {details}
+          {details.join('\n')}
         </AppText>
       )}
       <IconButton
@@ -77,11 +76,13 @@ export default observer(function LineMarks({form, line, number, isOpen}) {
         tone={isTagging ? 'accentText' : 'muted'}
         label={t('feedback.line.tags', {number})}
         aria-expanded={isTagging}
-        onPress={toggleTagging}
+        onPress={() =>
+          isTagging ? finishTagging(form) : form.activate(line.key, true)
+        }
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},

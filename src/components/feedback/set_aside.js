@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
+import {bringBackLine} from '../../stores/use_cases/feedback_lines';
 import {themedStyles} from '../../theme/theme';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
@@ -12,7 +13,7 @@ import Pages from '../common/pages';
 const PAGE = 50;
 const LONGEST_NAME = 80;
 
-const Piece = observer(function SetAsidePiece({form, line}) {
+function Piece({form, line}) {
   const styles = useStyles();
   const text = line.summary || line.comment || line.location;
   const title = t('feedback.aside.bringBack');
@@ -31,11 +32,11 @@ const Piece = observer(function SetAsidePiece({form, line}) {
         kind="link"
         title={title}
         label={`${title} ${Array.from(text).slice(0, LONGEST_NAME).join('')}`}
-        onPress={() => form.bringBack([line])}
+        onPress={() => bringBackLine(form, line.key)}
       />
     </View>
   );
-});
+}
 
 // What a paste, an import or the writer left out of the notes.
 export default observer(function SetAside({form}) {

@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {t} from '../../locales/i18n';
+import {LIMITS} from '../../rules/limits';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import AppText from '../common/app_text';
@@ -46,7 +47,11 @@ const Panel = observer(function OpenPanel({form}) {
           kind="dangerLink"
           title={t('feedback.clearShort')}
           label={t('feedback.clearSource')}
-          onPress={form.clearSource}
+          onPress={() =>
+            form.undoably(t('feedback.sourceCleared'), () =>
+              form.update({sourceText: ''}),
+            )
+          }
         />
       </View>
       <ProblemText problem={form.source_problem} style={styles.bar} />
@@ -54,6 +59,7 @@ const Panel = observer(function OpenPanel({form}) {
         <Input
           autoFocus
           multiline
+          longest={LIMITS.sourceText}
           label={t('feedback.source')}
           value={form.sourceText}
           style={[styles.text, styles.input]}

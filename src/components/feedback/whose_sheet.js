@@ -1,7 +1,11 @@
+import partition from 'lodash/partition';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {newReader} from '../../intake/authors';
 import {t} from '../../locales/i18n';
-import {cleanText} from '../../rules/text';
+import {cleanText, nameKey} from '../../rules/text';
+import {closeMatches} from '../../utils/close_names';
+import {ownName} from '../../wording/entry_name';
 import {fieldProblem} from '../../wording/field_problem';
 import Row from '../cells/row';
 import AppText from '../common/app_text';
@@ -9,99 +13,164 @@ import Button from '../common/button';
 import Field from '../common/field';
 import Icon from '../common/icon';
 import IconButton from '../common/icon_button';
+import Pill from '../common/pill';
 import ProblemText from '../common/problem_text';
 import Sheet, {useCloseSheet} from '../sheets/sheet';
 
-// With no name, an author is the unknown reader.
-const problemOf = ({name, isOn}) =>
-  isOn && cleanText(name) !== '' ? fieldProblem('readers', 'name', name) : null;
+const MOST_OFFERS = 2;
 
-function Author({author, choice, onChange}) {
-  const name = author.name || t('none.reader');
-  const problem = problemOf(choice);
+// With no name, an author is the unknown reader.
+const problemOf = ({reader, isOn}) =>
+  isOn && reader ? fieldProblem('readers', 'name', reader.name) : null;
+
+function readerNamed(typed, readers) {
+  const name = cleanText(typed);
+  const known = readers.find(reader => nameKey(reader.name) === nameKey(name));
+  return name === '' ? null : (known ?? newReader(name));
+}
+
+function describe({label, reader, fresh, known, wasLeftOut}, kind) {
+  const name = reader ? ownName(reader) : t('none.reader');
+  const isOther =
+    !reader?.anonymous && nameKey(label) !== nameKey(reader?.name ?? '');
+  const counted = known > 0 ? 'new' : 'count';
+  return {
+    title: (isOther && label) || name,
+    detail: [
+      t(`feedback.whose.${counted}`, {context: kind, count: fresh}),
+      known > 0 && t('feedback.whose.known', {count: known}),
+      wasLeftOut && t('feedback.whose.leftOut'),
+      isOther && t('feedback.whose.as', {name}),
+    ]
+      .filter(Boolean)
+      .join(', '),
+  };
+}
+
+function Author({author, kind, readers, onChange}) {
+  const {reader, isOn, typed} = author;
+  const {title, detail} = describe(author, kind);
+  const problem = problemOf(author);
+  const isNew =
+    reader && !reader.anonymous && !readers.some(({id}) => id === reader.id);
+  const offers = isOn && isNew ? closeMatches(readers, reader.name) : [];
   return (
     <View>
       <Row
         role="checkbox"
-        checked={choice.isOn}
-        title={name}
-        detail={author.detail}
+        checked={isOn}
+        title={title}
+        detail={detail}
         lead={
           <Icon
-            name={choice.isOn ? 'checked' : 'unchecked'}
-            tone={choice.isOn ? 'accentText' : 'muted'}
+            name={isOn ? 'checked' : 'unchecked'}
+            tone={isOn ? 'accentText' : 'muted'}
           />
         }
-        onPress={() => onChange({isOn: !choice.isOn})}>
+        onPress={() => onChange({isOn: !isOn})}>
         <IconButton
           icon="edit"
           tone="muted"
           size={18}
-          label={t('feedback.whose.rename', {name})}
-          onPress={() => onChange({isRenaming: true, isOn: true})}
+          label={t('feedback.whose.rename', {name: title})}
+          onPress={() => onChange({typed: reader?.name ?? '', isOn: true})}
         />
       </Row>
-      {(choice.isRenaming || problem) && (
+      {(typed !== undefined || problem) && (
         <Field
-          autoFocus={choice.isRenaming}
+          autoFocus={typed !== undefined}
           selectTextOnFocus
           autoCorrect={false}
-          label={t('feedback.whose.nameOf', {name})}
-          value={choice.name}
+          label={t('feedback.whose.nameOf', {name: author.label || title})}
+          value={typed ?? reader.name}
           problem={problem}
           style={styles.name}
-          onChangeText={typed => onChange({name: typed, isRenaming: true})}
+          onChangeText={text =>
+            onChange({typed: text, reader: readerNamed(text, readers)})
+          }
         />
+      )}
+      {offers.length > 0 && (
+        <View style={styles.offers}>
+          {offers.slice(0, MOST_OFFERS).map(known => (
+            <Pill
+              key={known.id}
+              icon="reader"
+              text={t('feedback.whose.sameAs', {name: ownName(known)})}
+              onPress={() => onChange({reader: known, typed: undefined})}
+            />
+          ))}
+        </View>
       )}
     </View>
   );
 }
 
-// Asks whose comments or messages to take, and what each reader is called.
-export default function WhoseSheet({title, message, authors}) {
+// Asks whose remarks to take, and which reader each author is. The answer is
+// `{authors, leftOut}`, or `{areCharacters}`.
+export default function WhoseSheet({message, mayBeCharacters, ...props}) {
+  const {kind, readers} = props;
   const close = useCloseSheet();
-  const [choices, setChoices] = useState(() =>
-    authors.map(({name}) => ({name, isOn: true})),
+  const {height} = useWindowDimensions();
+  const [all, setAll] = useState(() =>
+    props.authors.map(author => ({...author, isOn: !author.wasLeftOut})),
   );
-  const chosen = authors.flatMap((author, index) =>
-    choices[index].isOn
-      ? {...author, name: cleanText(choices[index].name)}
-      : [],
+  const [authors, leftOut] = partition(all, 'isOn');
+  const renderAuthor = ({item, index}) => (
+    <Author
+      author={item}
+      kind={kind}
+      readers={readers}
+      onChange={changes =>
+        setAll(
+          all.map((one, at) => (at === index ? {...one, ...changes} : one)),
+        )
+      }
+    />
   );
-  const changeAt = index => changes =>
-    setChoices(
-      choices.map((choice, at) =>
-        at === index ? {...choice, ...changes} : choice,
-      ),
-    );
   return (
-    <Sheet title={title} holdsText={choices.some(choice => choice.isRenaming)}>
-      {message && <AppText>{message}</AppText>}
-      {authors.length > 1 && (
-        <AppText tone="muted">{t('feedback.whose.hint')}</AppText>
-      )}
-      <View>
-        {authors.map((author, index) => (
-          <Author
-            key={index}
-            author={author}
-            choice={choices[index]}
-            onChange={changeAt(index)}
-          />
-        ))}
-      </View>
-      <ProblemText
-        problem={
-          chosen.length === 0 ? {message: t('feedback.whose.none')} : null
+    <Sheet
+      hasList
+      title={t('feedback.whose.title', {context: kind})}
+      holdsText={all.some(author => author.typed !== undefined)}>
+      <FlatList
+        data={all}
+        renderItem={renderAuthor}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.list, {maxHeight: height * 0.6}]}
+        ListHeaderComponent={
+          <>
+            {message !== '' && <AppText style={styles.text}>{message}</AppText>}
+            {all.length > 1 && (
+              <AppText tone="muted" style={styles.text}>
+                {t('feedback.whose.hint')}
+              </AppText>
+            )}
+          </>
         }
       />
+      {authors.length === 0 && (
+        <ProblemText problem={{message: t('feedback.whose.none')}} />
+      )}
       <Button
         title={t('feedback.whose.add')}
-        disabled={chosen.length === 0 || choices.some(problemOf)}
-        onPress={() => close(chosen)}
+        disabled={authors.length === 0 || all.some(problemOf)}
+        onPress={() => close({authors, leftOut})}
       />
+      {mayBeCharacters && (
+        <Button
+          kind="secondary"
+          title={t('feedback.whose.characters')}
+          onPress={() => close({areCharacters: true})}
+        />
+      )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({name: {paddingVertical: 8}});
+const styles = StyleSheet.create({
+  list: {flexGrow: 0, flexShrink: 1},
+  text: {paddingBottom: 10},
+  name: {paddingVertical: 8},
+  offers: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+});

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {v7 as newId} from 'uuid';
-import {isWordFile} from '../../intake/word/file_kinds';
 import {t} from '../../locales/i18n';
+import {isImportable} from '../../stores/use_cases/sources';
 import Button from '../common/button';
 
 // Opens a form of its own, so that other unsaved feedback stays as it is.
@@ -14,7 +14,7 @@ export default function WordOffer({file}) {
       wordFileId: file.id,
     });
   return (
-    isWordFile(file) && (
+    isImportable(file) && (
       <Button
         actsOnce
         kind={file.notes > 0 ? 'secondary' : 'primary'}

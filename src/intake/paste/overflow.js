@@ -12,8 +12,8 @@ const CHARACTER =
 const SENTENCE_REACH = LIMITS.summary / 2;
 const WORD_REACH = 40;
 
-// Each `{offset, length}` at which a start of the text fits a summary.
-function findCuts(text) {
+// Each `{offset, length}` at which a start of the text fits the limit.
+function findCuts(text, limit) {
   const indent = text.length - text.trimStart().length;
   const cuts = [{offset: indent, length: 0}];
   let length = 0;
@@ -21,7 +21,7 @@ function findCuts(text) {
     const isSpace = character.trim() === '';
     // Between two dots, nothing of the character is trimmed away.
     length += isSpace ? character.length : textLength(`.${character}.`) - 2;
-    if (length > LIMITS.summary && !isSpace) {
+    if (length > limit && !isSpace) {
       break;
     }
     cuts.push({offset: indent + index + character.length, length});
@@ -30,13 +30,13 @@ function findCuts(text) {
 }
 
 // `summary + overflow` is the text. Spaces at the cut stay with the summary.
-export function splitOverflow(text) {
-  if (textLength(text) <= LIMITS.summary) {
+export function splitOverflow(text, limit = LIMITS.summary) {
+  if (textLength(text) <= limit) {
     return {summary: text, overflow: ''};
   }
-  const cuts = findCuts(text);
+  const cuts = findCuts(text, limit);
   const lastWithin = (reach, isGood) =>
-    cuts.findLast(cut => cut.length >= LIMITS.summary - reach && isGood(cut));
+    cuts.findLast(cut => cut.length >= limit - reach && isGood(cut));
   const sentenceEnds = new Set(findSentenceEnds(text));
   const {offset} =
     lastWithin(SENTENCE_REACH, cut => sentenceEnds.has(cut.offset)) ??

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import {checksumOf} from '../../utils/checksum';
 import {squeezeSpaces} from '../paste/lines';
 
@@ -15,6 +16,9 @@ export const markOf = ({author, text, date, passage}) =>
 
 export const splitMarks = stored => stored?.split(' ').filter(Boolean) ?? [];
 
+// The part of a mark that stands for who said what.
+export const wordsOf = mark => mark.split('.', 1)[0];
+
 // From surest to least sure: all is the same; the passage has been edited; another
 // program has changed the date. On another draft, that last is a remark made again.
 const LIKENESSES = [
@@ -28,27 +32,22 @@ function parse({mark, ...rest}) {
   return {said, date, passage, ...rest};
 }
 
-// Pairs comments with `stored` ones, and gives those that found one. Each of both
-// has a `mark`. A stored one pairs once, since a reader may say "typo" ten times.
-export function findKnown(comments, stored) {
+// Pairs remarks with `stored` ones, and gives those that found one. Each of both
+// has a `mark`, and a remark may have had `formerMarks`. A stored one pairs once,
+// since a reader may say "typo" ten times.
+export function findKnown(remarks, stored) {
   const left = new Set(stored.map(parse));
   const known = new Set();
   for (const keyOf of LIKENESSES) {
-    if (left.size === 0) {
-      break;
-    }
-    const byKey = new Map();
-    for (const one of left) {
-      const key = keyOf(one);
-      byKey
-        .set(key, byKey.get(key) ?? [])
-        .get(key)
-        .push(one);
-    }
-    for (const comment of comments.filter(one => !known.has(one))) {
-      const key = keyOf(parse({mark: comment.mark}));
-      if (key && left.delete(byKey.get(key)?.pop())) {
-        known.add(comment);
+    const byKey = groupBy([...left], one => `:${keyOf(one)}`);
+    const pairs = mark => {
+      const key = keyOf(parse({mark}));
+      return key && left.delete(byKey[`:${key}`]?.pop());
+    };
+    for (const remark of left.size > 0 ? remarks : []) {
+      const {mark, formerMarks = []} = remark;
+      if (!known.has(remark) && [mark, ...formerMarks].some(pairs)) {
+        known.add(remark);
       }
     }
   }

@@ -1,22 +1,28 @@
-import {useMemo} from 'react';
+import {reaction} from 'mobx';
+import {useEffect, useMemo} from 'react';
 import EmptyState from '../../components/common/empty_state';
 import FormStatus from '../../components/feedback/form_status';
 import LineList from '../../components/feedback/line_list';
+import {askAndSave} from '../../components/feedback/save_questions';
 import SourcePanel, {
   SourceButton,
 } from '../../components/feedback/source_panel';
 import FormSuggester from '../../components/feedback/suggester_context';
+import {
+  takePendingPaste,
+  takeStoredFile,
+} from '../../components/feedback/take_in';
 import FormHeader from '../../components/header/form_header';
 import {t} from '../../locales/i18n';
 import {useCatalog} from '../../stores/use_cases/catalog';
 import {
-  nextWaitingForm,
-  saveFeedbackForm,
+  nextFormAfter,
   useFeedbackForm,
 } from '../../stores/use_cases/feedback_form';
 
+// With the route's `wordFileId`, it starts by importing that stored file.
 export default function FeedbackForm({navigation, route}) {
-  const {projectId, sessionId} = route.params;
+  const {projectId, sessionId, wordFileId} = route.params;
   const form = useFeedbackForm(route.params);
   const catalog = useCatalog({projectId});
   const sourceButton = useMemo(
@@ -24,24 +30,42 @@ export default function FeedbackForm({navigation, route}) {
     [form],
   );
 
-  async function goOnOr(leave) {
-    const next = form.leads_on && (await nextWaitingForm(projectId));
+  useEffect(
+    () =>
+      reaction(
+        () => Boolean(form?.pending_paste),
+        isPending => isPending && form.waitFor(takePendingPaste(form)),
+        {fireImmediately: true},
+      ),
+    [form],
+  );
+
+  useEffect(() => {
+    if (form && wordFileId) {
+      navigation.setParams({wordFileId: undefined});
+      form.waitFor(takeStoredFile(form, wordFileId));
+    }
+  }, [form, navigation, wordFileId]);
+
+  // New notes are shown in Notes. An edit goes back to where it was opened.
+  async function leave({hasNewNotes}) {
+    const next = await nextFormAfter(form);
     // Save may have waited for a file, and the writer gone elsewhere.
     if (form.is_left) {
       return;
     }
     if (next) {
       navigation.replace('FeedbackForm', next);
+    } else if (hasNewNotes) {
+      navigation.popTo('Project', {screen: 'Notes'}, {merge: true});
     } else {
-      leave();
+      navigation.goBack();
     }
   }
 
   async function save() {
-    if (form && (await saveFeedbackForm(form))) {
-      await goOnOr(() =>
-        navigation.popTo('Project', {screen: 'Notes'}, {merge: true}),
-      );
+    if (form && catalog && (await askAndSave(form, catalog))) {
+      await leave({hasNewNotes: !form.original});
     }
   }
 
@@ -67,10 +91,7 @@ export default function FeedbackForm({navigation, route}) {
           <FormSuggester form={form}>
             <LineList form={form} catalog={catalog} />
           </FormSuggester>
-          <FormStatus
-            form={form}
-            onDiscarded={() => goOnOr(navigation.goBack)}
-          />
+          <FormStatus form={form} catalog={catalog} onClosed={leave} />
         </>
       )}
     </>

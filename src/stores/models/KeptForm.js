@@ -88,6 +88,7 @@ export const KeptForm = types
         self.showFault(fault);
         return fault ? null : close(job, options);
       },
+      close,
       // Closes the form without saving it, after `job` if there is one.
       discard: (job = () => {}, options = {}) => close(job, options),
     };

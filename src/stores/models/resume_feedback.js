@@ -1,8 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
+import {FEEDBACK_FIELDS} from '../../db/feedback';
+import {newLine} from '../../intake/lines';
+import {NOTE_FIELDS, TYPED_NOTE_FIELDS} from '../../rules/note_fields';
 
-const LINE_TEXT = ['summary', 'comment', 'location'];
+const LINE_FIELDS = [...Object.keys(NOTE_FIELDS), 'tags'];
 
 const changedIn = (values, before, fields) =>
   fields.filter(field => !isEqual(values[field], before[field]));
@@ -23,25 +26,25 @@ function resumeLine(line, before, now) {
   const outdated = changedIn(
     now,
     before,
-    changedIn(line, before, LINE_TEXT),
+    changedIn(line, before, TYPED_NOTE_FIELDS),
   ).filter(field => line[field] !== now[field]);
   const {values, original} = overlay(
     {...line, ...pick(before, outdated)},
     before,
     now,
-    Object.keys(now),
+    LINE_FIELDS,
   );
-  const earlier = {
-    ...pick(line, [...LINE_TEXT, 'sectionId']),
+  const earlier = newLine({
+    ...pick(line, [...TYPED_NOTE_FIELDS, 'sectionId', 'alsoIn']),
     aside: 'earlier',
-  };
+  });
   return {lines: outdated.length > 0 ? [values, earlier] : [values], original};
 }
 
 // Lays a form that was left unsaved over its feedback as that now stands. If the
 // feedback is gone, the whole form becomes a new one.
-export function resumeFeedback(kept, now, fields) {
-  const asNew = line => ({...line, noteId: null});
+export function resumeFeedback(kept, now) {
+  const asNew = line => ({...line, noteId: null, joined: []});
   if (!now) {
     return {
       ...kept,
@@ -60,11 +63,12 @@ export function resumeFeedback(kept, now, fields) {
       return resumed.lines;
     }
     // Its note was deleted or moved, so only words typed here are left to keep.
-    return !noteId || changedIn(line, before[noteId], LINE_TEXT).length > 0
+    return !noteId ||
+      changedIn(line, before[noteId], TYPED_NOTE_FIELDS).length > 0
       ? asNew(line)
       : [];
   });
-  const {values, original} = overlay(kept, kept.original, now, fields);
+  const {values, original} = overlay(kept, kept.original, now, FEEDBACK_FIELDS);
   return {
     ...values,
     lines: [...lines, ...now.lines.filter(line => !before[line.noteId])],
