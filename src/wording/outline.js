@@ -22,7 +22,8 @@ export function outlineOf(catalog, draftId, notedIds = new Set()) {
   const sections = catalog.section.filter(
     section => hasSection(section, draft) || notedIds.has(section.id),
   );
-  if (!draft || draft.isCurrent) {
+  const isAsToday = one => one.isToday && nameInDraft(one, draft) === one.name;
+  if (!draft || draft.isCurrent || sections.every(isAsToday)) {
     return sections;
   }
   const renamed = tellSectionsApart(
