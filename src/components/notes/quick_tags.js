@@ -11,7 +11,7 @@ const NO_TAGS = [];
 // One suggester serves all of a list's cards.
 export const SuggesterContext = createContext();
 
-// Under an untagged note, to tag it in one tap.
+// Under an untagged note, to tag it in one tap. An answer goes by its question too.
 export default function QuickTags({note}) {
   const suggester = useContext(SuggesterContext);
   return (
@@ -20,7 +20,11 @@ export default function QuickTags({note}) {
         key={note.id}
         suggester={suggester}
         label={t('tags.suggestedFor', {name: note.summary})}
-        text={note.summary}
+        text={
+          note.comment.endsWith('?')
+            ? `${note.summary}\n${note.comment}`
+            : note.summary
+        }
         sectionId={note.section?.id}
         chosen={NO_TAGS}
         style={styles.chips}
