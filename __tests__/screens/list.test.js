@@ -1,3 +1,4 @@
+import {NavigationContext} from '@react-navigation/native';
 import {act, render, screen} from '@testing-library/react-native';
 import times from 'lodash/times';
 import {Text} from 'react-native';
@@ -31,4 +32,26 @@ test('a list can shrink past the rows that it has stopped drawing', async () => 
   screen.rerender(listOf(times(40), nearer));
   screen.rerender(listOf([...times(24), 26, 27, 25, 39], nearer));
   expect(screen.getByText('Row 27')).toBeOnTheScreen();
+});
+
+test('a covered list is drawn again only once it shows', async () => {
+  let onFocus;
+  let isFocused = true;
+  const navigation = {
+    isFocused: () => isFocused,
+    addListener(_type, listener) {
+      onFocus = listener;
+    },
+  };
+  const screenOf = places => (
+    <NavigationContext value={navigation}>{listOf(places)}</NavigationContext>
+  );
+  render(screenOf([1]));
+  await screen.findByText('Row 1');
+  isFocused = false;
+  screen.rerender(screenOf([2]));
+  expect(screen.queryByText('Row 2')).toBeNull();
+  isFocused = true;
+  act(() => onFocus());
+  expect(screen.getByText('Row 2')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
+import {NavigationContext} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
-import {memo} from 'react';
+import {memo, useContext, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {COLUMN, GUTTER} from '../../theme/metrics';
 
@@ -13,6 +14,20 @@ const A_SCREENFUL_AT_ONCE = {initialDrawBatchSize: 20};
 
 const idOf = item => item.id;
 
+// A covered list keeps the props that it had: drawing it would measure its rows.
+function useWhileShown(props) {
+  const navigation = useContext(NavigationContext);
+  const [shown, setShown] = useState(props);
+  if (shown !== props && navigation?.isFocused() !== false) {
+    setShown(props);
+  }
+  useEffect(
+    () => navigation?.addListener('focus', () => setShown(props)),
+    [navigation, props],
+  );
+  return shown;
+}
+
 // A long list in the app's column, with room below it for a floating button.
 export default memo(function List(props) {
   return (
@@ -24,7 +39,7 @@ export default memo(function List(props) {
       contentContainerStyle={styles.content}
       overrideProps={A_SCREENFUL_AT_ONCE}
       style={styles.column}
-      {...props}
+      {...useWhileShown(props)}
     />
   );
 });
