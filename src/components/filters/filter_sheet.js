@@ -1,4 +1,3 @@
-import {observer} from 'mobx-react';
 import {useCallback, useMemo, useState} from 'react';
 import {t} from '../../locales/i18n';
 import {FACETS, liveFilters} from '../../rules/filters';
@@ -42,8 +41,7 @@ function offeredReaders(readers, catalog, filters) {
   );
 }
 
-// Each tap applies at once, so the screen behind is ready when the sheet closes.
-export default observer(function FilterSheet({view, facet, search}) {
+function Values({view, facet, search}) {
   const [query, setQuery] = useState('');
   const [args] = useState(() => ({...view.filtered, search, facet}));
   const catalog = useCatalog(view.scope);
@@ -73,7 +71,7 @@ export default observer(function FilterSheet({view, facet, search}) {
   );
 
   return (
-    <Sheet hasList title={t(`facet.${facet}`)} closeTitle={t('action.done')}>
+    <>
       {options?.length > LONG_LIST && (
         <Field
           hideLabel
@@ -90,6 +88,18 @@ export default observer(function FilterSheet({view, facet, search}) {
           onPress={toggle}
         />
       )}
+    </>
+  );
+}
+
+// Each tap applies at once, so the screen behind is ready when the sheet closes.
+export default function FilterSheet(props) {
+  return (
+    <Sheet
+      hasList
+      title={t(`facet.${props.facet}`)}
+      closeTitle={t('action.done')}>
+      <Values {...props} />
     </Sheet>
   );
-});
+}

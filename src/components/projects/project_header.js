@@ -7,12 +7,11 @@ import IconButton from '../common/icon_button';
 import HeaderOptions from '../header/header_options';
 import {editProjectAction} from './project_actions';
 
-// Setting a header draws the whole stack again, so it waits for a new title.
 export default memo(function ProjectHeader({projectId, title}) {
   const navigation = useNavigation();
   const opening = screen => () => navigation.navigate(screen, {projectId});
   const actions = [
-    menuAction('sharedPlan.title', 'export', opening('SharePlan')),
+    menuAction('screen.SharePlan', 'export', opening('SharePlan')),
     editProjectAction(navigation, projectId),
     menuAction('tags.manage', 'tag', opening('Tags')),
   ];
@@ -20,7 +19,7 @@ export default memo(function ProjectHeader({projectId, title}) {
     <HeaderOptions title={title}>
       <IconButton
         icon="section"
-        label={t('outline.title')}
+        label={t('screen.Outline')}
         onPress={opening('Outline')}
       />
       <MoreButton name={title} actions={actions} />
