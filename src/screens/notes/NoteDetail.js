@@ -1,5 +1,4 @@
 import {observer} from 'mobx-react';
-import {useEffect} from 'react';
 import {View} from 'react-native';
 import {menuAction} from '../../components/cells/menu_action';
 import Row from '../../components/cells/row';
@@ -30,13 +29,6 @@ export default observer(function NoteDetail({navigation, route}) {
     label: t(NOTE_FIELDS[field].label),
     ...form.bind(field),
   });
-
-  // Its feedback can be edited from here.
-  useEffect(() => {
-    if (note) {
-      form?.follow(note);
-    }
-  }, [form, note]);
 
   async function save() {
     if (form?.original && (await askAndSaveNote(form, projectId))) {

@@ -1,5 +1,4 @@
 import isEmpty from 'lodash/isEmpty';
-import isMatch from 'lodash/isMatch';
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
@@ -77,12 +76,8 @@ export const textForm = (table, fields) =>
         }
         self.typed = typed;
       },
-      // Takes the row's new text in the fields that the user has left alone.
-      follow(row) {
-        const texts = omit(pick(row, fields), Object.keys(self.typed));
-        if (self.original && !isMatch(self.original, texts)) {
-          self.original = {...self.original, ...texts};
-        }
+      resumeOver(original) {
+        Object.assign(self, resume({kept: self, original}));
       },
       takeEarlier(field) {
         self.type(field, self.earlier[field]);

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {
   countHiddenNotes,
   countNotesOnlyInSubprojects,
@@ -83,10 +85,22 @@ export const reassign = (ids, field, id) =>
 
 const Form = textForm('notes', TYPED_NOTE_FIELDS);
 
-export const useNoteForm = noteId =>
-  useForm(Form, `note:${noteId}`, async tx => ({
+export function useNoteForm(noteId) {
+  const navigation = useNavigation();
+  const form = useForm(Form, `note:${noteId}`, async tx => ({
     original: await readNote(tx, {noteId}),
   }));
+  // The note's feedback can be edited on a screen above this one.
+  useEffect(
+    () =>
+      navigation.addListener('focus', async () => {
+        const note = form && (await readOnce(readNote, {noteId}));
+        return note && form.resumeOver(note);
+      }),
+    [form, navigation, noteId],
+  );
+  return form;
+}
 
 export const saveNote = (form, tagNames) =>
   form.submit(async tx => {
