@@ -1,11 +1,15 @@
 import Sqlite from 'better-sqlite3';
+import memoize from 'lodash/memoize';
 import {openDatabase} from '../../src/db/core/open';
 
-export function nodeDriver(file = ':memory:') {
+// The app's own drivers prepare each statement anew, so timings must too.
+export function nodeDriver(file = ':memory:', {reusesStatements} = {}) {
   const sqlite = new Sqlite(file);
+  const compile = sql => sqlite.prepare(sql);
+  const prepare = reusesStatements ? memoize(compile) : compile;
   return {
     async execute(sql, params) {
-      const statement = sqlite.prepare(sql);
+      const statement = prepare(sql);
       if (statement.reader) {
         return statement.all(params);
       }
@@ -16,4 +20,5 @@ export function nodeDriver(file = ':memory:') {
   };
 }
 
-export const openTestDatabase = options => openDatabase(nodeDriver(), options);
+export const openTestDatabase = options =>
+  openDatabase(nodeDriver(':memory:', {reusesStatements: true}), options);
