@@ -126,6 +126,19 @@ test('a feedback returns with the reader and sections that it had, and no others
   ]);
 });
 
+test('a project returns with the readers that were deleted after it', async () => {
+  await novel.add('Reader A', lines('A1'));
+  await novel.add('Reader B', lines('B1'));
+  await novel.run(tx => deleteReader(tx, novel.ids['Reader A']));
+  await novel.run(tx => deleteProject(tx, novel.projectId));
+  await novel.run(tx => deleteReader(tx, novel.ids['Reader B']));
+  await restore('projects');
+  expect(await notesSeen(device)).toEqual([
+    'A1 | - | - | - | -',
+    'B1 | Reader B | - | - | -',
+  ]);
+});
+
 describe('a section, draft, tag or reader', () => {
   let before;
   beforeEach(async () => {

@@ -4,7 +4,6 @@ import {addTagToNotes} from '../../src/db/notes';
 import {
   deleteTag,
   followTags,
-  readTagIds,
   readTags,
   recolorTag,
   renameTag,
@@ -98,7 +97,10 @@ describe('a filter', () => {
 
 test('a form’s tag names follow a merge and its Undo, and a deleted one stays', async () => {
   const novel = await openTagged();
-  const tagIds = await novel.db.read(tx => readTagIds(tx, novel.projectId));
+  const tagIds = (await novel.read(readTags)).map(tag => [
+    tag.id,
+    tag.rowIds[0],
+  ]);
   const namesNow = async () =>
     ['Slow', 'voice', 'new'].map(
       await novel.db.read(tx => followTags(tx, tagIds)),

@@ -22,10 +22,10 @@ function shownTexts(tables) {
   return new Set([...typed, ...shown.conflicts.map(row => row.text)]);
 }
 
-// Each note that shows and names a row that is dead, as "note row".
-function danglingIn(tables) {
+// Each of these notes that names a row that is dead, as "note row".
+function danglingIn(tables, notes = tables.notes) {
   const rows = indexOf(tables);
-  return shownRows(tables).notes.flatMap(note =>
+  return notes.flatMap(note =>
     Object.values(placesOf(rows, tables, note))
       .flat()
       .filter(row => row.deletedAt)
@@ -92,7 +92,7 @@ export function createLedger() {
         .forEach(({text}) => givenUp.add(text));
     },
 
-    // Text, or a note's place, may go only when a user has it in view.
+    // Text, or a note's place, may go only when a user has it at hand.
     noteAction(who, before, after) {
       const remaining = shownTexts(after);
       for (const text of shownTexts(before)) {
@@ -133,7 +133,9 @@ export function createLedger() {
 
     // Notes whose feedback, reader, draft, section or tag went with nobody seeing.
     lostPlaces: tables =>
-      danglingIn(tables).filter(pair => !seenDangling.has(pair)),
+      danglingIn(tables, shownRows(tables).notes).filter(
+        pair => !seenDangling.has(pair),
+      ),
 
     // A field must end as some device left it, so a change that no other device
     // contested survives.

@@ -1,5 +1,4 @@
 import keyBy from 'lodash/keyBy';
-import maxBy from 'lodash/maxBy';
 import {MERGED_TABLES} from '../rules/tables';
 import {nameKey, tidyName} from '../rules/text';
 import {tellApart} from '../wording/namesakes';
@@ -14,34 +13,6 @@ export const CATALOG_TABLES = ['projects', ...MERGED_TABLES];
 // True of a project `p` whose contents show.
 export const PROJECT_SHOWS = `p.deletedAt IS NULL AND (p.parentId IS NULL OR EXISTS (
   SELECT 1 FROM projects WHERE id = p.parentId AND deletedAt IS NULL))`;
-
-export const sectionsOf = (tx, projectId) =>
-  tx.all(
-    `SELECT id, num, projectId, name, "order" FROM sections
-    WHERE projectId = ? AND ${IS_LIVE} ORDER BY "order", id`,
-    [projectId],
-  );
-
-// Two devices can each flag a draft, or delete the flagged one. The later flag
-// counts, and not a later rename or move.
-export async function draftsOf(tx, projectId) {
-  const drafts = await tx.all(
-    `SELECT id, num, projectId, label AS name, isCurrent,
-      iif(history IS NULL, updatedAt, coalesce(history ->> '$.times.isCurrent', '')) AS chosenAt
-    FROM drafts WHERE projectId = ? AND ${IS_LIVE} ORDER BY number, id`,
-    [projectId],
-  );
-  const flagged = drafts.filter(draft => draft.isCurrent);
-  const current = maxBy(flagged, 'chosenAt') ?? drafts.at(-1);
-  return drafts.map(({id, num, name}, index) => ({
-    id,
-    num,
-    projectId,
-    name,
-    number: index + 1,
-    isCurrent: id === current.id,
-  }));
-}
 
 // Every row of these projects' tags. A merged row comes last, and has the key,
 // name and color of its home.

@@ -1,4 +1,4 @@
-import {readMerges as readAllMerges} from './core/aliases';
+import {readMerges} from './core/aliases';
 import {deleteRows, patchRows, timestamp} from './core/write';
 
 const UNMERGED = {mergedInto: '', mergedAt: ''};
@@ -20,13 +20,7 @@ export const unmergeRows = (tx, table, ids) =>
 // Reads pass over a merge that yields. This ends it, so that taking back the
 // other one does not put it into effect.
 export async function breakCircles(tx) {
-  for (const {table, id} of (await readAllMerges(tx)).yielding) {
+  for (const {table, id} of (await readMerges(tx)).yielding) {
     await patchRows(tx, table, [id], UNMERGED);
   }
-}
-
-// Resolves to a function from an id to the row that now stands for it.
-export async function readMerges(tx) {
-  const homes = new Map((await readAllMerges(tx)).aliases);
-  return id => homes.get(id) ?? id;
 }

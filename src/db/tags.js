@@ -138,14 +138,8 @@ export const recolorTag = async (tx, scope, key, color) =>
 export const deleteTag = async (tx, scope, key) =>
   deleteRows(tx, 'tags', idsOf(await rowsWithKeys(tx, scope, [key])));
 
-// A form holds tags by name. It keeps these `[key, row id]` pairs from when it
-// opened, so that `followTags` can tell what became of each.
-export async function readTagIds(tx, projectId) {
-  const rows = uniqBy(await tagRowsOf(tx, [projectId]), 'key');
-  return rows.map(row => [row.key, row.id]);
-}
-
-// Resolves to a function from a tag's name then to its name now.
+// Resolves to a function from a tag's name then to its name now. An older
+// release's unsaved form holds `[key, row id]` pairs from when it opened.
 export async function followTags(tx, tagIds = []) {
   const ids = new Map(tagIds);
   const [row] = await tx.all(

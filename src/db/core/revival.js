@@ -65,6 +65,12 @@ const selectPointers = table => {
     ${purgedSql(table)} AS isPurged`;
 };
 
+// Readers are outside any project, so they can be deleted after one that needs them.
+const READERS_LEFT = `SELECT DISTINCT s.readerId FROM sessions s
+  JOIN readers r ON r.id = ${homeSql('s.readerId')}
+  WHERE s.projectId IN (SELECT id FROM projects WHERE ? IN (id, parentId) AND deletedAt IS NULL)
+    AND s.deletedAt IS NULL AND r.deletedAt >= ?`;
+
 const idsIn = value => (value?.[0] === '[' ? JSON.parse(value) : (value ?? []));
 
 // Sort before and after every time.
@@ -102,6 +108,10 @@ export function createRevival(tx, {mayReturn, hasContents}) {
     }
     await follow(table, rows, holdersOf(table));
     await follow(table, rows, LABELS, row => row.deletedAt);
+    for (const {id, deletedAt} of table === 'projects' ? rows : []) {
+      const feedback = await tx.all(READERS_LEFT, [id, deletedAt]);
+      await follow('sessions', feedback, LABELS);
+    }
   }
 
   // A note's reader and draft are its feedback's, so with `isSetAnew` a feedback
@@ -213,5 +223,3 @@ export async function reviveForEdits(tx, table, work) {
   }
   await addNews(tx, 'deletedAt', revival.returned);
 }
-
-export const reviveForWork = () => {};

@@ -65,13 +65,13 @@ function mergeFields(table, versions) {
       editTime(mine, name),
       theirEditTime(table, group, versions),
     ];
-    // An optional field that this device never received says nothing.
-    const known = group.filter(field => field in mine);
-    if (
-      doesMineWin(table, group, versions, edited) &&
-      differIn(table, known, mine, theirs)
-    ) {
-      for (const field of group.filter(one => one in mine || one in theirs)) {
+    if (doesMineWin(table, group, versions, edited)) {
+      // An optional field that this device never received says nothing by itself.
+      const known = group.filter(field => field in mine);
+      const ended = differIn(table, known, mine, theirs)
+        ? group.filter(field => field in theirs)
+        : [];
+      for (const field of [...known, ...ended]) {
         row[field] = valueOf(table, mine, field);
       }
     }
@@ -83,10 +83,6 @@ function mergeFields(table, versions) {
   // A note that was joined to another stays deleted, whatever a backup held.
   if (table === 'notes' && row.mergedInto) {
     row.deletedAt ??= theirs.deletedAt ?? mine.deletedAt;
-  }
-  // A merge that was taken back stays on record.
-  if (mine.mergedInto === '') {
-    row.mergedInto ??= '';
   }
   if (mine.importedComments && theirs.importedComments) {
     row.importedComments = joinMarks(
