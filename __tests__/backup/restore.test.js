@@ -10,8 +10,17 @@ import {createReader, mergeReaders} from '../../src/db/readers';
 import {LIMITS} from '../../src/rules/limits';
 import {nodeDriver} from '../support/database';
 import {makeTempDir, removeDir} from '../support/server';
-import {addFile, addNotes, addProject} from '../sync/device';
+import {
+  addFile,
+  addNotes,
+  addProject,
+  openDevices,
+  serverForTests,
+  syncInTurn,
+} from '../sync/device';
 import {backUp, bytesOf, everything, openOffline, restore} from './backups';
+
+const server = serverForTests();
 
 let device, projectId, noteIds, fileId, backup;
 
@@ -193,6 +202,19 @@ test('work whose project row is missing shows under a stand-in, which replaces n
     {title: 'Recovered project', notes: 2},
   ]);
   expect(await restore(device, lacking)).toMatchObject({isEmpty: true});
+});
+
+test('sync puts the real project in its stand-in’s place', async () => {
+  const [first, second] = await openDevices(server, 2);
+  await restore(first, backup);
+  await first.edit('projects', projectId, {description: 'A sea story'});
+  await restore(second, edited({'rows/projects.jsonl': () => ''}));
+  await syncInTurn(second, first, second);
+  for (const one of [first, second]) {
+    expect(await one.all('SELECT title, description FROM projects')).toEqual([
+      {title: 'Novel', description: 'A sea story'},
+    ]);
+  }
 });
 
 test('a subproject is not counted as a project', async () => {

@@ -16,8 +16,6 @@ import Sync from './Sync';
 import {refreshSyncStatus} from './SyncStatus';
 import {reportUnexpected, watchUnexpected} from './unexpected_errors';
 
-export {reportCrash};
-
 // React Query knows of a browser's focus and network, but not of a phone's.
 function followDevice() {
   onlineManager.setEventListener(setOnline =>

@@ -9,7 +9,7 @@ import WithHeader from '../../components/header/with_header';
 import {SheetsOfModal} from '../../components/sheets/prompts';
 import {t} from '../../locales/i18n';
 import {ROUTES} from '../../rules/routes';
-import {reportCrash} from '../../stores/services';
+import {reportCrash} from '../../stores/CrashReports';
 import Crashed from '../startup/Crashed';
 
 const NoticesWhileFocused = () => useIsFocused() && <NoticeBar />;
