@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {openDatabase} from '../../src/db/core/open';
 import {deleteFile} from '../../src/db/files';
-import {deleteNotes, reassignNote, updateNotes} from '../../src/db/notes';
+import {deleteNotes, reassignNotes, updateNotes} from '../../src/db/notes';
 import {isAtFreeLimit, readProjects} from '../../src/db/projects';
 import {createReader, mergeReaders} from '../../src/db/readers';
 import {LIMITS} from '../../src/rules/limits';
@@ -87,7 +87,7 @@ test('a merged reader, and a feedback whose note has moved, stay away', async ()
   await addNotes(device, projectId, ['Misfiled']);
   backup = await backUp(device);
   const {id} = (await live('notes')).at(-1);
-  await device.change(tx => reassignNote(tx, id, {readerId: a}));
+  await device.change(tx => reassignNotes(tx, [id], {readerId: a}));
   await device.change(tx => mergeReaders(tx, b, a));
   expect(await restore(device, backup)).toMatchObject({isEmpty: true});
 });
