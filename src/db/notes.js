@@ -205,6 +205,3 @@ export async function reassignNotes(tx, ids, changes) {
   }
   return count;
 }
-
-export const reassignNote = (tx, id, changes) =>
-  reassignNotes(tx, [id], changes);
