@@ -10,11 +10,17 @@ const inNewProject = createSuggester({tags: [], examples: []});
 const taught = (...pairs) =>
   inNewProject(pairs.map(([tag, text]) => ({text, tags: [tag]})));
 
-test('a project with well-used tags keeps all three places for them', () => {
-  const {suggest} = taught(
-    ...range(60).map(at => [`tag${at % 3}`, `word${at}`]),
+test('no tag is offered on an empty line, or only to fill a place', () => {
+  const {suggest} = inNewProject(
+    range(60).map(at => ({
+      text: `word${at}`,
+      sectionId: 'one',
+      tags: [`tag${at % 3}`],
+    })),
   );
-  expect(suggest('Stilted dialogue').sort()).toEqual(['tag0', 'tag1', 'tag2']);
+  expect(suggest(' ', [], 'one')).toEqual([]);
+  expect(suggest('Stilted dialogue')).toEqual([]);
+  expect(suggest('Stilted word4')).toEqual(['tag1']);
 });
 
 test('a tag that a long line names is offered for it', () => {
@@ -46,7 +52,7 @@ describe('a new project', () => {
     'is offered its own “%s” in place of pacing',
     name => {
       const {suggest} = taught(['aunt', 'Who is she'], [name, 'Chapter 2']);
-      expect(suggest('The middle drags')).toEqual([name, 'aunt']);
+      expect(suggest('The middle drags')).toEqual([name]);
     },
   );
 
@@ -57,7 +63,7 @@ describe('a new project', () => {
       ['zzz', 'Sluggish'],
       ['zzz', 'Slow, I skimmed'],
     );
-    expect(suggest('The middle drags')).toEqual(['zzz', 'aunt']);
+    expect(suggest('The middle drags')).toEqual(['zzz']);
   });
 
   test('has no tag that fits pushed out by a topic', () => {
@@ -97,7 +103,7 @@ test('any text gets up to three different names, and none that it has', () => {
   fc.assert(
     fc.property(fc.array(word), words => {
       const names = suggest(words.join(' '), ['Plot']);
-      expect(new Set(names).size).toBe(3);
+      expect([...new Set(names)].slice(0, 3)).toEqual(names);
       expect(names).not.toContain('plot');
     }),
     {seed: 1},
@@ -157,6 +163,6 @@ test('a text with no telling word gets the tag that its section has', () => {
     {text: 'Terns', sectionId: 'one', tags: ['birds']},
     {text: 'Lanterns', sectionId: 'two', tags: ['motif']},
   ]);
-  expect(suggest('Hmm')[0]).toBe('birds');
+  expect(suggest('Hmm')).toEqual([]);
   expect(suggest('Hmm', [], 'two')[0]).toBe('motif');
 });

@@ -1,9 +1,10 @@
-import {readPaste} from '../../src/intake/paste/read_paste';
+import {fileRemarks} from '../../src/intake/filing';
+import {pasteRemarks} from '../../src/intake/paste/read_paste';
 import {readNamed} from '../support/pastes';
 
 const read = (text, ...names) =>
   readNamed(text, ['Opening', ...names]).lines.map(line => [
-    line.sectionId,
+    line.place,
     line.summary,
   ]);
 
@@ -14,7 +15,7 @@ const between = (line, ...names) =>
 const TITLED = ['Chapter 7: The Storm', '7. The Storm', 'VII. The Storm'];
 const WRAPPED = 'The middle third sags, and I lost track of the plot in';
 
-describe.each(['Chapter 7', 'Ch 7', 'Chapter Seven', '7', ...TITLED])(
+describe.each(['Chapter Seven', '7', ...TITLED])(
   'a section called %s',
   name => {
     test.each([
@@ -29,6 +30,7 @@ describe.each(['Chapter 7', 'Ch 7', 'Chapter Seven', '7', ...TITLED])(
       'Chapter 07',
       '- Chapter 7',
       '=== Chapter 7 ===',
+      '📖 Chapter 7',
       'Part 2, Chapter 7',
       'Notes on chapter 7:',
       'Chapter 7 The Return',
@@ -47,23 +49,27 @@ describe.each(['Chapter 7', 'Ch 7', 'Chapter Seven', '7', ...TITLED])(
       'Ch. 7 - too slow',
       'Chapter 7—too slow',
       'Chapter 7. Too slow.',
-      '**Chapter 7:** too slow',
       'Ch 7, p. 112: typo',
+      'Ch7 p.82 typo',
+      'Ch 7, the dinner scene: too long',
       'Chapter 7: 8/10',
-      'Chapter 7 (3/5)',
-      'Chapter 7: Dull',
-      'Chapter 7 👍',
-    ])('is set by %s, which stays a note', line => {
+      'Ch 7: Dull',
+    ])('is the label of %s, which ends the heading above', line => {
       expect(between(line, name)).toEqual([
         [name, line],
-        [name, 'Slow'],
+        [null, 'Slow'],
       ]);
     });
   },
 );
 
 test.each([...TITLED, 'The Storm'])('%s is named by its title', name => {
-  for (const heading of ['The Storm', '7. The Storm', 'Ch. 7 – the storm']) {
+  for (const heading of [
+    'The Storm',
+    '7. The Storm',
+    'Ch. 7 – the storm',
+    'Notes on the storm',
+  ]) {
     expect(between(heading, name)).toEqual([[name, 'Slow']]);
   }
 });
@@ -92,38 +98,72 @@ test('a whole name outranks a part of another', () => {
 });
 
 test.each([
-  ['Chapter 7', ['Chapter 17', 'Part 7', 'Chapter 7.5', 'Chapter 7a']],
-  ['Chapter 7.5', ['Chapter 7']],
-  ['Part 7', ['Chapter 7', '7. The Storm']],
-  ['Chapter 31: too slow', ['Chapter 3']],
-  ['Chapter 31: The Storm', ['Chapter 7: The Storm']],
-  ['Epilogue', ['Chapter 7']],
-  ['Chapters 7-8', ['Chapter 7', 'Chapter 8']],
-  ['Chapter 7', ['Chapter 7: Dawn', 'Chapter 7: Dusk']],
-  ['Anna', ['1. Anna', '3. Anna']],
-])('%s stays a note and ends the section above, among %j', (line, names) => {
-  expect(between(line, ...names)).toEqual([
-    [null, line],
-    [null, 'Slow'],
-  ]);
+  [
+    'Chapter 7',
+    ['Chapter 17', 'Part 7', 'Chapter 7.5', 'Chapter 7a'],
+    '+Chapter 7',
+  ],
+  ['Part 7', ['Chapter 7', '7. The Storm'], '+Part 7'],
+  ['Notes on ch 31', ['Chapter 3'], '+Chapter 31'],
+  ['Chapter 31: Aftermath', ['Chapter 3'], '+Chapter 31: Aftermath'],
+  ['Epilogue', ['Chapter 7'], '+Epilogue'],
+  ['Chapters 7-9', ['Ch 7', 'Ch 8'], 'Ch 7; Ch 8; +Chapter 9'],
+  ['Chapter 2: Low Tide', ['2. Salt', '3. Low Tide'], '3. Low Tide'],
+  ['Sc. 5a', ['5. INT. CAR', '5A. EXT. ROAD'], '5A. EXT. ROAD'],
+  ['Chapter 7', ['Chapter 7: Dawn', 'Chapter 7: Dusk'], null],
+  ['Anna', ['1. Anna', '3. Anna'], null],
+])('%s, among %j, is no note and means %s', (line, names, place) => {
+  expect(between(line, ...names)).toEqual([[place, 'Slow']]);
+});
+
+test.each(['Chapter 7 (3/5)', 'Chapter 7 👍', '## Chapter 7: too slow'])(
+  '%s is a heading and a note',
+  line => {
+    expect(between(line, '7').map(([place]) => place)).toEqual(['7', '7']);
+  },
+);
+
+test.each([
+  ['Ch 3: slow\nI skimmed.\n\nOdd title.', [3, 3, 0]],
+  ['Ch 3: slow\n- the dog\nOdd title.', [3, 3, 0]],
+  ['- Ch 3: slow\n  - the dog\n- Odd title', [3, 3, 0]],
+  ['Chapter 2\n- Ch 3: typo\n- the dog', [3, 2]],
+  ['Chapter 2\nCh 2: slow\n\nThe dog is odd.', [2, 2]],
+  ['Chapter 2\nGood.\n\nChapter 3 musings\nThe dog is odd.', [2, 3, 3]],
+  ['2 - hooked\n7 - who?\n14: best bit', [2, 7, 14]],
+  ['1 - hooked\n2 - who?\n3 - best bit', [0, 0, 0]],
+  ['12 - teh\n47 - comma', [0, 0]],
+  ['Typos by page\n3 - teh\n12 - comma', [0, 0, 0]],
+])('the labels of %j reach %j', (text, numbers) => {
+  expect(readNamed(text).lines.map(line => line.place)).toEqual(
+    numbers.map(number => (number ? `Chapter ${number}` : null)),
+  );
 });
 
 test.each([
-  'Chapter 7 is where I stopped',
-  'Chapter 7, however, drags.',
-  'Chapter 7’s ending: weak',
-  'chapter 7 sags',
-])('%s files only itself', line => {
-  expect(between(line, 'Chapter 7: The Storm')).toEqual([
-    ['Chapter 7: The Storm', line],
-    ['Opening', 'Slow'],
-  ]);
+  ['Chapters 2–4: slow', [2, 3, 4]],
+  ['ch 3 and 17 repeat', [3, 17]],
+  ['8-10 - skimmed', [8, 9, 10]],
+  ['I skimmed chapters 7 to 9.', [7, 8, 9]],
+  ['Chapters two through four sag.', [2, 3, 4]],
+  ['Ch. 3, 5 & 9 - typos', [3, 5, 9]],
+  ['He is Bosun in chapter 3 and Skipper in chapter 20.', [3, 20]],
+  ['Move it from chapter 3 to chapter 9.', [3, 9]],
+  ['Chapter 12 repeats chapter 4.', [12]],
+  ['Ch 3 - 4 people talk at once', [3]],
+  ['Chapter 7 - 8/10', [7]],
+  ['Cut chapter 9 and 10 pages more.', [9]],
+  ['By the third chapter I was lost.', [3]],
+])('%s is about chapters %j', (text, numbers) => {
+  expect(readNamed(text).lines[0].sectionIds).toEqual(
+    numbers.map(number => `Chapter ${number}`),
+  );
 });
 
 test.each([
   'This undoes chapter 7.',
+  'Chapter 7 already told us this.',
   'What about chapter 7?',
-  'Notes on The Storm',
   'The Storm was the best part',
   'The storm. What a scene.',
   'The storm!',
@@ -183,16 +223,12 @@ test('a split paragraph follows the headings inside it', () => {
   ]);
 });
 
-test.each([
-  'Overall thoughts',
-  'General:',
-  '**Final notes**',
-  'Characters',
-  '## The mother',
-  '\nSENSE OF PLACE',
-])('%j ends the section above it, and is set aside', line => {
-  expect(between(line)).toEqual([[null, 'Slow']]);
-});
+test.each(['Overall thoughts', 'General:', '**Final notes**'])(
+  '%j ends the section above it, and is set aside',
+  line => {
+    expect(between(line)).toEqual([[null, 'Slow']]);
+  },
+);
 
 test.each([
   'Overall: I loved it',
@@ -221,7 +257,7 @@ test.each([
 test('the section that the writer chose holds through topics and mentions', () => {
   const text = 'Overall: tense\n\nPros:\n- It echoes chapter 2\n\nThe dog: odd';
   const {lines} = readNamed(text, ['Ch 2', 'Ch 7'], {sectionId: 'Ch 7'});
-  expect(lines.map(line => line.sectionId)).toEqual(['Ch 7', 'Ch 7', 'Ch 7']);
+  expect(lines.map(line => line.place)).toEqual(['Ch 7', 'Ch 7', 'Ch 7']);
 });
 
 test('a remark above a list stays a note, and sets the section', () => {
@@ -236,8 +272,8 @@ test('a character is not the chapter that is named after her', () => {
     read('Ines: too calm\n\nThe cast:\nInes\nShe is flat.', '3. Ines'),
   ).toEqual([
     [null, 'Ines: too calm'],
-    [null, 'Ines'],
-    [null, 'She is flat.'],
+    [null, 'The cast: Ines'],
+    [null, 'The cast: She is flat.'],
   ]);
 });
 
@@ -245,16 +281,20 @@ test('chapters that start again are told apart by their part', () => {
   const sections = ['Part I', 'Chapter 1', 'Part II', 'Chapter 1'].map(
     (name, index) => ({id: `s${index}`, name}),
   );
-  const text = 'Part 2\nChapter 1\nSlow\nPart One, ch. 1\nFast';
-  expect(readPaste(text, {sections}).lines.map(line => line.sectionId)).toEqual(
-    ['s3', 's1'],
-  );
+  const text = 'Part 2\nChapter 1\nSlow\nChapter 1 of Part One\nFast';
+  const {remarks} = pasteRemarks(text, {sections});
+  expect(fileRemarks(remarks, sections)).toMatchObject([
+    {summary: 'Part 2', aside: 'heading'},
+    {summary: 'Slow', sectionIds: ['s3']},
+    {summary: 'Fast', sectionIds: ['s1']},
+  ]);
 });
 
 test.each([
   ['I gave up in chapter seven.', 'Ch 7'],
-  ['Unlike ch.2, ch.7 moves.', 'Ch 2'],
-  ['Chs 2 to 7 could be one.', 'Ch 2'],
+  ['Chs 2 to 7 could be one.', 'Ch 2; Ch 7'],
+  ['Chapter I is slow.', 'Ch 1'],
+  ['The chapter I was dreading is fine.', null],
   ['The 2nd chapter has no hook.', 'Ch 2'],
   ['Low Tide: too long', '9. Low Tide'],
   ['Cut the prologue.', 'Prologue: Ash'],
@@ -279,9 +319,9 @@ test.each([
 });
 
 test('a paragraph that goes from chapter to chapter is split', () => {
-  expect(read('Ch 1 drags. Cut it. Ch 2 flies.', '1', '2')).toEqual([
+  expect(read('Ch 1 drags. Cut it. But I cried in ch 2.', '1', '2')).toEqual([
     ['1', 'Ch 1 drags. Cut it.'],
-    ['2', 'Ch 2 flies.'],
+    ['2', 'But I cried in ch 2.'],
   ]);
 });
 
@@ -289,15 +329,7 @@ test.each([
   ['Typo on pg 31, line 4', 'pg 31, line 4'],
   ['pp. 8–12 drag', 'pp. 8–12'],
   ['p. 9\nteh', 'p. 9'],
-  ['It took 20 pages to start', ''],
+  ['It took 20 pages to start', undefined],
 ])('%j has the location %j', (text, location) => {
-  expect(readPaste(text).lines.map(line => line.location)).toEqual([location]);
-});
-
-test('a place within a chapter still names the chapter', () => {
-  const line = 'Ch 7, the dinner scene: too long';
-  expect(between(line, 'Chapter 7')).toEqual([
-    ['Chapter 7', line],
-    ['Chapter 7', 'Slow'],
-  ]);
+  expect(readNamed(text).lines.map(line => line.location)).toEqual([location]);
 });

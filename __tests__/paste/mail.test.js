@@ -36,7 +36,7 @@ test.each([
   `${ON} wrote:\nIs it slow?`,
   `________________\n${HEADERS}\n\nIs it slow?`,
   'Le 2 mai 2026 à 10:00, W <w@example.com> a écrit :\nTrop lent ?',
-  'Lähettäjä: W <w@example.com>\nLähetetty: 2.5.2026 10:00\n\nOnko se hidas?',
+  'Regards,\nReader A\n\nReader A (she/her)\nwww.example.com',
 ])('%j below the feedback is set aside', bottom => {
   expect(summaries(`${NOTE}\n\n${bottom}`)).toEqual([NOTE]);
 });
@@ -55,32 +55,50 @@ test.each([
 
 test('each piece says why it was set aside, and where it stood', () => {
   const text = `Hi! ${NOTE}\n\nBest,\nReader A\nOh, and the cat vanishes.\n\n${ON} wrote:\n> One.\n>\n> Two.`;
-  const {lines, setAside} = readNamed(text);
-  expect(lines.map(line => line.summary)).toEqual([
-    NOTE,
-    'Oh, and the cat vanishes.',
+  expect(readNamed(text).remarks).toEqual([
+    {summary: 'Hi!', aside: 'greeting'},
+    {summary: NOTE},
+    {summary: 'Best,\nReader A', aside: 'signOff'},
+    {summary: 'Oh, and the cat vanishes.'},
+    {summary: `${ON} wrote:`, aside: 'header'},
+    {summary: 'One.\n\nTwo.', aside: 'quoted'},
   ]);
-  expect(
-    setAside.map(({reason, index, text: piece}) => [reason, index, piece]),
-  ).toEqual([
-    ['greeting', 0, 'Hi!'],
-    ['signOff', 1, 'Best,\nReader A'],
-    ['header', 2, `${ON} wrote:`],
-    ['quoted', 2, 'One.\n\nTwo.'],
-  ]);
+});
+
+test.each(['FYI it sags.', 'It sags, see below.'])(
+  '%j is not swapped for the writer’s message',
+  text => {
+    expect(summaries(`${text}\n\n${ON} wrote:\n> Is it slow?`)).toEqual([text]);
+    expect(summaries(`${text}\n\n${HEADERS}\n\nIs it slow?`)).toEqual([text]);
+  },
+);
+
+test.each([
+  ['It sags.\n\nLove,\nReader A xx', 'Reader A'],
+  ['It sags.\n\nThanks, Reader A', 'Reader A'],
+  ['From: "Reader A" <a@example.com>\nSubject: Book\n\nIt sags.', 'Reader A'],
+  [
+    'Reader A\nMay 2, 2026, 9:12 AM (2 days ago)\nto me\n\nIt sags.',
+    'Reader A',
+  ],
+  ['[1/2/26, 10:00] Reader A: it sags', 'Reader A'],
+  ['From: a@example.com\nSubject: Book\n\nIt sags.\n\nBest Wishes', ''],
+  [`It sags.\n\n${HEADERS}\n\nHere it is.\n\nLove,\nThe Writer`, ''],
+])('%j is signed by %j', (text, name) => {
+  expect(readNamed(text).signedBy).toBe(name);
 });
 
 test('a postscript is outside the last chapter', () => {
   const {lines} = readNamed(
     'Chapter 2\nSlow.\n\nYours,\nReader A\nPS Nice title',
   );
-  expect(lines.map(line => line.sectionId)).toEqual(['Chapter 2', null]);
+  expect(lines.map(line => line.place)).toEqual(['Chapter 2', null]);
 });
 
 test.each([
-  `From my aunt\n\n----- Forwarded message -----\n${HEADERS}\n\nHi,\n${NOTE}\n\n${ON} wrote:\n> Read it`,
+  `----- Forwarded message -----\n${HEADERS}\n\nHi,\n${NOTE}\n\n${ON} wrote:\n> Read it`,
   `Begin forwarded message:\n\n> From: Reader A <a@example.com>\n> Subject: book\n>\n> ${NOTE}`,
-  `FYI\n\n${HEADERS}\n\n${NOTE}`,
+  `From: Reader B <b@example.com>\nSubject: FW: book\n\n${HEADERS}\n\n${NOTE}`,
   `${ON} wrote:\n> ${NOTE}\n>\n>> Read it\n\nSent from my tablet`,
 ])('the message passed on in %j is the feedback', text => {
   expect(summaries(text)).toEqual([NOTE]);
@@ -89,9 +107,9 @@ test.each([
 describe('questions', () => {
   const read = text =>
     readNamed(text).lines.map(line => [
-      line.comment,
+      line.comment ?? '',
       line.summary,
-      line.sectionId,
+      line.place,
     ]);
 
   test('that are quoted go in the comment of their answers', () => {
@@ -114,6 +132,14 @@ describe('questions', () => {
     expect(read('Q: Best bit\nA: Chapter 3')).toEqual([
       ['Q: Best bit', 'Chapter 3', 'Chapter 3'],
     ]);
+  });
+
+  test('that are numbered may be answered by a chapter', () => {
+    expect(
+      read(
+        '1. Favourite chapter?\nCh 4\n2. Least liked?\nCh 2\n3. Did you cry?\nNo',
+      ).map(line => line[2]),
+    ).toEqual(['Chapter 4', 'Chapter 2', null]);
   });
 
   test('that the reader asks are notes', () => {

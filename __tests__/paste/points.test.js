@@ -14,7 +14,7 @@ describe('lines', () => {
   });
 
   test.each(
-    '- -- * + • – — · ▸ ❖ 1. 1) (1) a) (a) B) (iv) ii. b. 1.) ## （1）'
+    '- -- * + • – — · ▸ ❖ ⁌ ⁍ ◦ ❥ ⦿ ▪️ 1. 1) (1) a) (a) B) (iv) ii. b. 1.) ## （1）'
       .split(' ')
       .concat('- 1.', '> > -', '\uf0b7\t', '\uf076', 'o\t', '* [x]'),
   )('the marker %s goes', marker => {
@@ -25,6 +25,12 @@ describe('lines', () => {
     'a marker may touch its text: %s',
     line => expect(summaries(line)).toEqual(['Too slow']),
   );
+
+  test('Markdown’s marks go, and a link keeps its address', () => {
+    expect(
+      summaries('**So _very_ slow**, see [this](https://example.com/_a_)'),
+    ).toEqual(['So very slow, see this (https://example.com/_a_)']);
+  });
 
   test('an empty list item goes', () => {
     expect(summaries('1. Good\n2.\n3. Bad')).toEqual(['Good', 'Bad']);
@@ -38,7 +44,8 @@ describe('lines', () => {
     'A. Smith would not say that',
     '-ly adverbs abound',
     '+1 for the dog',
-    '*Loved* it',
+    '***** or f*** it',
+    'a_b_c is its name',
     'p. 4 has a typo',
     '# of characters is too high',
     '(s)he is unclear',
@@ -48,6 +55,27 @@ describe('lines', () => {
     '§ 4 is unclear',
     '?!',
   ])('%s has no marker', line => expect(summaries(line)).toEqual([line]));
+});
+
+test.each([
+  ['The ending\nToo neat.', ['The ending: Too neat.']],
+  [
+    'Dialogue\n- stiff\n- samey\n\nIt sags.',
+    ['Dialogue: stiff', 'Dialogue: samey', 'It sags.'],
+  ],
+  ['## The aunt\n\nA joy.', ['The aunt: A joy.']],
+  ['A few things:\n- stiff', ['stiff']],
+  ['Slow start\nIt sags.', ['Slow start', 'It sags.']],
+])('a note keeps the subject above it: %j', (text, lines) => {
+  expect(summaries(text)).toEqual(lines);
+});
+
+test.each([
+  'Ch 3, the feast goes on for far longer than anybody could want it to\nch 7, who speaks',
+  '21:14 the feast goes on for far longer than anybody could want it to\n21:15 who speaks',
+  '2 - the feast goes on for far longer than anybody could want it to\n9 - who speaks',
+])('rows that open alike are not joined: %j', text => {
+  expect(summaries(text)).toEqual(text.split('\n'));
 });
 
 describe('hard-wrapped lines', () => {

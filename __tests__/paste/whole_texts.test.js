@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import countBy from 'lodash/countBy';
 import {LIMITS} from '../../src/rules/limits';
 import {isStorable, textLength} from '../../src/rules/text';
-import {hasTooManyRows, readPaste} from '../../src/intake/paste/read_paste';
+import {hasTooManyRows, pasteRemarks} from '../../src/intake/paste/read_paste';
+import {readNamed} from '../support/pastes';
 import {works} from '../support/shared_works';
 
 const quote = (text, prefix) => text.replace(/^/gm, prefix);
@@ -24,14 +25,8 @@ const NUMBERING = /(?<!\S)(?:\d{1,3}\.|\(?(?:\d{1,3}|[a-z]|[ivx]+)\))(?!\S)/g;
 const wordsOf = text => text.match(/[\p{L}\p{N}]+/gu) ?? [];
 
 // The words of a paste, list numbers aside, that its reading has too few of.
-function lostWords(text, {lines, setAside, headings}) {
-  const kept = countBy(
-    [
-      ...lines.flatMap(line => [line.summary, line.comment, line.location]),
-      ...setAside.map(piece => piece.text),
-      ...headings,
-    ].flatMap(wordsOf),
-  );
+function lostWords(text, {remarks}) {
+  const kept = countBy(remarks.flatMap(Object.values).flatMap(wordsOf));
   const pasted = countBy(wordsOf(text.normalize('NFC').replace(NUMBERING, '')));
   return Object.keys(pasted).filter(word => !(kept[word] >= pasted[word]));
 }
@@ -42,11 +37,11 @@ function lostWords(text, {lines, setAside, headings}) {
     return work.feedback.map(({text}) => ({
       text,
       sections,
-      read: readPaste(text, {sections}),
+      read: pasteRemarks(text, {sections}),
     }));
   });
   const summaries = reviews.flatMap(({read}) =>
-    read.lines.map(line => line.summary),
+    read.remarks.filter(line => !line.aside).map(line => line.summary),
   );
 
   test('lose no word', () => {
@@ -62,12 +57,6 @@ function lostWords(text, {lines, setAside, headings}) {
   test('leave at most 5% of lines too long', () => {
     const long = summaries.filter(line => textLength(line) > LIMITS.summary);
     expect(long.length / summaries.length).toBeLessThanOrEqual(0.05);
-  });
-
-  test.each(RETYPINGS)('read the same with %s', (_name, retype) => {
-    for (const {text, sections, read} of reviews) {
-      expect(readPaste(retype(text), {sections})).toEqual(read);
-    }
   });
 });
 
@@ -107,6 +96,7 @@ const ROWS = [
 
 test('a paste of far more rows than a feedback holds is known at once', () => {
   expect(hasTooManyRows('a\n'.repeat(10_001))).toBe(true);
+  expect(hasTooManyRows('Ch 1. '.repeat(30_000))).toBe(true);
   expect(hasTooManyRows('a\n\n\n\n\n'.repeat(10_000))).toBe(false);
 });
 
@@ -118,8 +108,8 @@ test.each([
   ['digits', '1'],
   ['quote marks', '>'],
 ])('a long run of %s is read', (_name, unit) => {
-  const {lines} = readPaste(`Odd${unit.repeat(90_000)}name`);
-  expect(lines.at(-1).summary.slice(-4)).toBe('name');
+  const {remarks} = pasteRemarks(`Odd${unit.repeat(90_000)}name`);
+  expect(remarks.at(-1).summary.slice(-4)).toBe('name');
 });
 
 describe('generated text', () => {
@@ -139,13 +129,13 @@ describe('generated text', () => {
   test('loses no word', () => {
     fc.assert(
       fc.property(email, text => {
-        expect(lostWords(text, readPaste(text, {sections}))).toEqual([]);
+        expect(lostWords(text, pasteRemarks(text, {sections}))).toEqual([]);
       }),
       options,
     );
   });
 
-  test('loses no word of a mail, a chat or a table', () => {
+  test('loses no word of a mail', () => {
     const row = fc.tuple(
       fc.constantFrom('', '', '', '\n', '> ', '>> ', '- '),
       fc.constantFrom(...ROWS),
@@ -155,11 +145,8 @@ describe('generated text', () => {
       .map(rows => rows.map(parts => parts.join('')).join('\n'));
     fc.assert(
       fc.property(paste, text => {
-        const read = readPaste(text, {sections, senders: ['Reader A']});
+        const read = pasteRemarks(text, {sections, hasNoSpeakers: true});
         expect(lostWords(text, read)).toEqual([]);
-        for (const {index} of read.setAside) {
-          expect(index).toBeLessThanOrEqual(read.lines.length);
-        }
       }),
       {...options, numRuns: 1000},
     );
@@ -168,8 +155,8 @@ describe('generated text', () => {
   test('reads the same however it is typed', () => {
     fc.assert(
       fc.property(email, fc.constantFrom(...RETYPINGS), (text, [, retype]) => {
-        expect(readPaste(retype(text), {sections})).toEqual(
-          readPaste(text, {sections}),
+        expect(pasteRemarks(retype(text), {sections})).toEqual(
+          pasteRemarks(text, {sections}),
         );
       }),
       options,
@@ -185,8 +172,7 @@ describe('generated text', () => {
     const anything = fc.string({unit, maxLength: 100, size: 'max'});
     fc.assert(
       fc.property(anything, anything, (text, name) => {
-        for (const {summary} of readPaste(text, {sections: [{id: 'any', name}]})
-          .lines) {
+        for (const {summary} of readNamed(text, [name]).lines) {
           expect(summary).toMatch(/^\S(?:.*\S)?$/);
           expect(isStorable(summary)).toBe(true);
         }

@@ -1,17 +1,16 @@
-import {findChapters} from '../../src/intake/word/chapters';
-import {linesOf} from '../../src/intake/word/comment_lines';
 import {readWord} from '../../src/intake/word/read_word';
+import {wordRemarks} from '../../src/intake/word/remarks';
+import {asSections, CHAPTERS} from '../support/pastes';
 import {docx, heading, marked, p, run, sourceOf, style, styleXml} from './docx';
 
 const REMARK = Symbol('a paragraph with a comment');
 const PROSE = p('They walked on until the light went.');
-const PAGE_BREAK = p('<w:r><w:br w:type="page"/></w:r>');
 const centered = text => p(text, '<w:jc w:val="center"/>');
 const bold = text => p(run(text, '<w:b/>'));
 
 // Where each comment is filed: a section's name, "+name" for a chapter that the
 // project lacks, or null.
-async function filed(rows, names = [], styles) {
+async function filed(rows, names = [], parts = {}) {
   const body = rows.map((row, id) =>
     row === REMARK
       ? p(marked(id, 'It rained.'))
@@ -22,14 +21,10 @@ async function filed(rows, names = [], styles) {
   const comments = rows.flatMap((row, id) =>
     row === REMARK ? {id, text: 'Hm.'} : [],
   );
-  const file = await readWord(sourceOf(docx({body, comments, styles})));
-  const chapters = findChapters(
-    file.titleLines,
-    names.map(name => ({id: name, name})),
+  const file = await readWord(sourceOf(docx({body, comments, ...parts})));
+  return wordRemarks(file, asSections(names)).remarks.map(
+    ({sectionIds: [id], missing: [name]}) => id ?? (name ? `+${name}` : null),
   );
-  return file.comments
-    .flatMap(comment => linesOf(comment, chapters))
-    .map(line => line.sectionId ?? (line.heading ? `+${line.heading}` : null));
 }
 
 const THREE = ['Chapter 1', 'Chapter 2', 'Chapter 3'];
@@ -97,14 +92,12 @@ test.each([
     ['1. Arrival', '+Frost', '3. Thaw'],
   ],
   [
-    'titles on new pages',
+    'centered titles',
     [
-      PAGE_BREAK,
       centered('Arrival'),
       REMARK,
       centered('* * *'),
       REMARK,
-      PAGE_BREAK,
       centered('Thaw'),
       REMARK,
     ],
@@ -156,6 +149,24 @@ test.each([
     ],
     THREE,
     ['Chapter 2', 'Chapter 3'],
+  ],
+  [
+    'a subheading that is another chapter’s title',
+    [
+      heading('Chapter 1'),
+      heading('Thaw', 2),
+      REMARK,
+      heading('Anna', 2),
+      REMARK,
+    ],
+    TITLED,
+    ['1. Arrival', '1. Arrival'],
+  ],
+  [
+    'a title under another number',
+    [heading('Chapter 2: Thaw'), REMARK, heading('Chapter 3: Anna'), REMARK],
+    TITLED,
+    ['3. Thaw', '2. Anna'],
   ],
   [
     'a book’s title above its chapters',
@@ -252,15 +263,68 @@ test('a translated style, and one that is based on it', async () => {
     p('Tau', style('Mine')),
     REMARK,
   ];
-  expect(await filed(rows, [], styles)).toEqual(['+Ankunft', '+Tau']);
+  expect(await filed(rows, [], {styles})).toEqual(['+Ankunft', '+Tau']);
 });
 
-test('headings that Word numbers', async () => {
-  const styles = styleXml(
-    'Heading1',
-    'heading 1',
-    '<w:numPr><w:numId w:val="1"/></w:numPr>',
+describe('headings that Word numbers', () => {
+  const inList = id =>
+    `<w:numPr><w:ilvl w:val="0"/><w:numId w:val="${id}"/></w:numPr>`;
+  const design = (id, start, notation, text) =>
+    `<w:abstractNum w:abstractNumId="${id}"><w:lvl w:ilvl="0"><w:start w:val="${start}"/><w:numFmt w:val="${notation}"/><w:lvlText w:val="${text}"/></w:lvl></w:abstractNum>`;
+  const list = (id, designId, more = '') =>
+    `<w:num w:numId="${id}"><w:abstractNumId w:val="${designId}"/>${more}</w:num>`;
+  const parts = {
+    styles: styleXml('Heading1', 'heading 1', inList(1)),
+    numbering: [
+      design(0, 12, 'upperRoman', 'Chapter %1'),
+      design(1, 1, 'none', ''),
+      list(1, 0),
+      list(2, 1),
+      list(
+        3,
+        0,
+        '<w:lvlOverride w:ilvl="0"><w:startOverride w:val="17"/></w:lvlOverride>',
+      ),
+    ].join(''),
+  };
+  const listed = (text, id) => p(text, style('Heading1') + inList(id));
+  const deleted = heading(
+    '<w:del><w:r><w:delText>Frost</w:delText></w:r></w:del>',
   );
-  const rows = [heading(''), REMARK, heading('Anna'), REMARK];
-  expect(await filed(rows, THREE, styles)).toEqual(['Chapter 1', 'Chapter 2']);
+
+  test.each([
+    [
+      'from the start of their list',
+      [heading(''), REMARK, heading('Anna'), REMARK],
+      ['Chapter 12', 'Chapter 13'],
+    ],
+    [
+      'past an unnumbered one',
+      [listed('Dedication', 2), REMARK, heading('Anna'), REMARK],
+      ['+Dedication', 'Chapter 12'],
+    ],
+    [
+      'past a blank one',
+      [listed('Chapter 3', 2), REMARK, listed('', 2), REMARK],
+      ['Chapter 3', 'Chapter 3'],
+    ],
+    [
+      'past a deleted one',
+      [heading('Anna'), deleted, REMARK, heading('Thaw'), REMARK],
+      ['Chapter 12', 'Chapter 13'],
+    ],
+    [
+      'anew',
+      [heading(''), PROSE, listed('', 3), REMARK, listed('', 3), REMARK],
+      ['Chapter 17', 'Chapter 18'],
+    ],
+  ])('count %s', async (_, rows, expected) => {
+    expect(await filed(rows, CHAPTERS, parts)).toEqual(expected);
+  });
+
+  test('are offered under the number that Word shows', async () => {
+    expect(await filed([heading('Anna'), REMARK], [], parts)).toEqual([
+      '+Chapter 12: Anna',
+    ]);
+  });
 });

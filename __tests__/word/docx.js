@@ -85,7 +85,14 @@ const styleXml = (id, name, format = '', more = '') =>
 
 // A file's parts by path. A comment is `{id, author, date, text, parent, done}`;
 // without `threads` the last two are left out, as Google Docs does.
-function docxParts({body, comments = [], threads = true, styles, footnotes}) {
+function docxParts({
+  body,
+  comments = [],
+  threads = true,
+  styles,
+  numbering,
+  footnotes,
+}) {
   const hasComments = comments.length > 0;
   const beside = Object.entries({
     styles: part(
@@ -99,6 +106,7 @@ function docxParts({body, comments = [], threads = true, styles, footnotes}) {
       hasComments &&
       threads &&
       part('w15:commentsEx', comments.map(threadXml).join('')),
+    numbering: numbering && part('w:numbering', numbering),
     footnotes: footnotes && part('w:footnotes', footnotes),
   }).filter(([, xml]) => xml);
   return {

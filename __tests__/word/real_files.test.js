@@ -2,9 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sortBy from 'lodash/sortBy';
 import {squeezeSpaces} from '../../src/intake/paste/lines';
-import {findChapters} from '../../src/intake/word/chapters';
-import {linesOf} from '../../src/intake/word/comment_lines';
 import {readWord} from '../../src/intake/word/read_word';
+import {wordRemarks} from '../../src/intake/word/remarks';
 import {sourceOf} from './docx';
 
 // Files from real programs, kept outside the project.
@@ -42,16 +41,20 @@ testIfThere(
 testIfThere(
   'a manuscript’s comments go to its chapters, added or not',
   async () => {
-    const {comments, titleLines} = await readWord(
+    const file = await readWord(
       sourceOf(bytesOf('novel/draft2_reader_c.docx')),
     );
     const names = String(bytesOf('novel/contents.txt')).trim().split('\n');
     const listed = JSON.parse(bytesOf('novel/draft2_reader_c.json'));
     for (const sections of [names.map(name => ({id: name, name})), []]) {
-      const chapters = findChapters(titleLines, sections);
-      const lines = comments.flatMap(comment => linesOf(comment, chapters));
       expect(
-        lines.map(line => [line.summary, line.sectionId ?? line.heading]),
+        wordRemarks(file, sections).remarks.map(
+          ({summary, sectionIds, missing}) => [
+            summary,
+            ...sectionIds,
+            ...missing,
+          ],
+        ),
       ).toEqual(listed.map(({text, section}) => [text, section]));
     }
   },

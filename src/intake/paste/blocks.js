@@ -1,122 +1,79 @@
-import {isBare, readHeading, readLeadIn} from './headings';
-import {hasWords, isDivider, squeezeSpaces} from './lines';
-import {
-  isMarkedAsQuestion,
-  markerReader,
-  stripAnswerMarker,
-  stripMarkers,
-} from './markers';
-import {endsWithStop, isQuestion, startsWithCapital} from './sentences';
-import {continuesAbove, hasWrapWidth, joinWrapped} from './wrapping';
+import {isHeading, readPlace, withNumberLabels} from './headings';
+import {hasWords, isDivider} from './lines';
+import {markerReader} from './markers';
+import {isQuestion} from './sentences';
+import {continuesAbove, joinWrapped} from './wrapping';
 
 const HASHES = /^#{1,6}(?= )/;
-const EMPHASIZED = /^(?:\*\*?|__?)[^*_]+(?:\*\*?|__?):?$/;
 const UNDERLINE = /^(?:-{3,}|={3,})$/;
 
-const isPlain = row => !row.aside && !row.isPrompt && !row.table;
-
-// Takes the markers off, and sets aside rules and empty list items.
-function readMarkers(rows) {
+// Takes the markers off, which stay in `line`. A rule or an empty list item
+// `isBlank`.
+export function readMarkers(rows) {
   const readMarker = markerReader();
   return rows.map((row, index) => {
-    const line = row.text;
-    if (row.isPrompt) {
-      readMarker(line);
-    }
-    if (!isPlain(row)) {
+    const [above, line, below] = [rows[index - 1], row.text, rows[index + 1]];
+    const {content: text, number} = readMarker(line);
+    if (row.aside || row.isPrompt) {
       return {...row, line};
     }
-    const {content, number} = readMarker(row.raw);
-    const above = rows[index - 1];
-    const squeezed = squeezeSpaces(content);
-    const text =
-      above && isMarkedAsQuestion(above.text)
-        ? stripAnswerMarker(squeezed)
-        : squeezed;
-    const mayAnswer = !above || above.isPrompt || isQuestion(above.text);
     if (isDivider(line) || text === '') {
       const isEmpty = isDivider(line) ? line.length > 1 : number !== 1;
+      const mayAnswer = !above || above.isPrompt || isQuestion(above.text);
       const isAnswer = mayAnswer && !UNDERLINE.test(line);
-      return {
-        ...row,
-        line,
-        aside: isEmpty && !isAnswer ? 'divider' : undefined,
-      };
+      return {...row, line, isBlank: isEmpty && !isAnswer};
     }
     const level = HASHES.exec(line)?.[0].length;
+    const isMarked =
+      Boolean(level) ||
+      row.isBold ||
+      text.endsWith(':') ||
+      (below?.afterGap === false && UNDERLINE.test(below.text));
     const isItem = !level && text !== line;
-    const isNumbered = stripMarkers(line) !== line;
-    return {...row, line, text, number, level, isItem, isNumbered};
+    return {...row, line, text, number, level, isItem, isMarked};
   });
 }
 
-// The "7." of "7. The Storm" may be a chapter's number.
-function readNumberedName({line, isNumbered, isItem}, finder) {
-  const title = isNumbered && stripMarkers(line);
-  if (!title) {
-    return null;
-  }
-  return [line, `chapter ${line}`, ...(isItem ? [] : [title])]
-    .map(name => readHeading(name, finder))
-    .find(heading => heading?.form === 'name');
-}
+// Whether a row is an item of a list that belongs to the row `lead`.
+export const isItemOf = (lead, row) =>
+  Boolean(row?.isItem) &&
+  (!lead.isItem ||
+    row.indent.length > lead.indent.length ||
+    (lead.number !== undefined && row.number === undefined));
 
-// A short line without a full stop, between sentences.
-const standsAmongProse = (row, above, below) =>
-  !row.isItem &&
-  !row.isMessage &&
-  (!above || !isPlain(above) || endsWithStop(above.line)) &&
-  Boolean(below) &&
-  startsWithCapital(below.line) &&
-  (endsWithStop(below.line) || hasWrapWidth(below.line));
-
-function readLayout(row, above, below, finder) {
-  const isMarked =
-    Boolean(row.level) ||
-    row.text.endsWith(':') ||
-    EMPHASIZED.test(row.text) ||
-    (below?.afterGap === false && UNDERLINE.test(below.line));
-  const leadsList =
-    Boolean(below?.isItem) &&
-    (!row.isItem ||
-      below.indent.length > row.indent.length ||
-      (row.number !== undefined && below.number === undefined));
-  const heading =
-    readNumberedName(row, finder) ??
-    readHeading(row.text, finder, isMarked || leadsList) ??
-    (standsAmongProse(row, above, below) ? readLeadIn(row.text, finder) : null);
-  // In a list of names, one may also be a chapter's title.
-  const isListed = heading?.isTitle && row.isItem && !leadsList;
-  return {...row, isMarked, leadsList, heading: isListed ? null : heading};
-}
+const isPlain = row => !row.aside && !row.isPrompt;
 
 const canJoin = (above, row) =>
-  isPlain(above) &&
-  isPlain(row) &&
+  [above, row].every(one => isPlain(one) && !one.level && !one.isMessage) &&
   !row.afterGap &&
   !row.isItem &&
-  !row.level &&
-  !row.isMessage &&
-  !above.level &&
+  row.turn === above.turn &&
   hasWords(row.line);
 
-// Paragraphs and list items, with their wrapped lines joined and their headings
+// Paragraphs and list items, with their wrapped lines joined and their `place`
 // read. What earlier steps noted on a block's first row stays on the block.
 export function readBlocks(sourceRows, finder) {
-  const rows = readMarkers(sourceRows).map((row, index, all) =>
-    isPlain(row)
-      ? readLayout(row, all[index - 1], all[index + 1], finder)
-      : row,
-  );
+  const marked = readMarkers(sourceRows);
+  const placed = marked.flatMap((source, index) => {
+    const isAfterRule =
+      marked[index - 1]?.isBlank && !marked[index - 2]?.isMarked;
+    const row = {
+      ...source,
+      afterGap: source.afterGap || isAfterRule,
+      leadsList: isItemOf(source, marked[index + 1]),
+    };
+    return row.isBlank
+      ? []
+      : {...row, place: isPlain(row) && readPlace(row, finder)};
+  });
+  const rows = withNumberLabels(placed, finder);
   const groups = [];
   rows.forEach((row, index) => {
     const group = groups.at(-1);
     const goesOn =
       group &&
       canJoin(rows[index - 1], row) &&
-      !isBare(group[0].heading) &&
-      // "12. teh" under "9. a long line" is the next entry, in turn or not.
-      !(row.isNumbered && group[0].isNumbered && !group[0].isItem) &&
+      !isHeading(group[0]) &&
       continuesAbove(rows, index, group.length > 1);
     if (goesOn) {
       group.push(row);
@@ -124,13 +81,8 @@ export function readBlocks(sourceRows, finder) {
       groups.push([row]);
     }
   });
-  // Some programs copy paragraphs with no blank line between them. Between two
-  // headings, though, such lines are rather a list.
-  const hasGaps = rows.slice(1).some(row => row.afterGap);
-  const lastHeading = groups.findLastIndex(([first]) => first.heading);
-  return groups.map(([first, ...rest], index) => ({
+  return groups.map(([first, ...rest]) => ({
     ...first,
     text: joinWrapped([first.text, ...rest.map(row => row.line)]),
-    opensParagraph: first.afterGap || (!hasGaps && index >= lastHeading),
   }));
 }

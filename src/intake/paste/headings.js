@@ -1,7 +1,7 @@
 import {LIMITS} from '../../rules/limits';
-import {findMentions, opensWith} from './mentions';
+import {hasWords} from './lines';
+import {findMentions} from './mentions';
 import {withoutPlaces} from './pages';
-import {keyWords} from './section_keys';
 import {endsWithStop, isQuestion} from './sentences';
 import {
   isNeutral,
@@ -12,162 +12,153 @@ import {
 } from './vocabulary';
 
 const LONGEST_HEADING = LIMITS.sectionName + 40;
-const MOST_SEPARATORS = 4;
-const MOST_OTHER_WORDS = 6;
+const MOST_WORDS = 8;
 
-// What stands between a section's name and a note on the same line.
-const SEPARATOR = /[:：]|[-–—] |[–—](?!\d)|\.[*_]{0,2} /g;
-// "Chapter 7!!" says something, so it stays as a note.
-const REACTION = /[!?\p{So}]|[:;]-?[()]/u;
-const BEFORE_NOTE = /^[*_ ]*[-–—:,.].*[\p{L}\d]/u;
-const ASIDE = /^[*_ ]*\([^()]*\)[*_: ]*$/;
+const NOTES_ON = /^(?:\w+ )?(?:notes|comments|thoughts|feedback) on /i;
+const BEFORE_NOTE = /^(.{0,60}?)(?:[:：] ?| [-–—] |—)\S/;
+// What parts a chapter from its note without a colon: "Ch 7. Slow", "Ch7 p.82".
+const AFTER_NUMBER = /^(?:\. | ?[-–—]|,? \(?(?:pp?|pg|page)\.? ?\d)/i;
+// "Chapter 7!!" and "Chapter 7 👍" say something.
+const REACTION = /^\P{L}*[\d!\p{So}]\P{L}*$/u;
+const DECORATION = /^[^\p{L}\d]+|[-=:~# ]+$/gu;
+const NUMBER_LABEL = /^(\d{1,3})(?: ?[-–] ?(\d{1,3}))?(?::| ?[-–—]) (?=\D)/;
 
-const hasNumber = name => keyWords(name).some(word => /^\d/.test(word));
-
-// A line that is a section's name and nothing else.
+// A section's name that has no number: "The Storm", "Notes on the Method".
 function readName(line, finder) {
-  const [section] = finder.all(line);
-  if (!section) {
-    return null;
-  }
-  const adds = holds => holds(line) && !holds(section.name);
-  if (adds(endsWithStop) && !hasNumber(line)) {
-    return null;
-  }
-  const isTitle =
-    !finder.isWhole(line) &&
-    !/^\d{1,3}\W/.test(line) &&
-    findMentions(line, finder).length === 0;
-  const form = adds(text => REACTION.test(text)) ? 'note' : 'name';
-  return {name: line, form, isTitle};
+  const named = line.replace(NOTES_ON, '');
+  const isBare = named !== line && finder.all(named).length === 0;
+  const about = isBare ? named.replace(/^the /i, '') : named;
+  const [section] = finder.all(about);
+  return section && (!endsWithStop(line) || endsWithStop(section.name))
+    ? {about, form: 'name', isTitle: !finder.isWhole(about)}
+    : null;
 }
 
-// "Notes on the Introduction", for a section that has no number.
-function readWordedName(line, finder) {
-  const words = wordsOf(withoutPlaces(line));
-  const first = words.findIndex(word => !isNeutral(word));
-  const end = words.findLastIndex(word => !isNeutral(word)) + 1;
-  const name = [first, first - 1]
-    .filter(start => start >= 0)
-    .map(start => words.slice(start, end).join(' '))
-    .find(core => /\D/.test(core) && finder.isWhole(core));
-  const isWorded = name && !endsWithStop(line) && !REACTION.test(line);
-  return isWorded ? {name, form: 'worded'} : null;
-}
-
-// The words after a chapter's number, without its title if they repeat that.
-function wordsAfter(rest, {name}, finder) {
-  const title = new Set(wordsOf(finder.all(name)[0]?.name ?? ''));
-  const words = wordsOf(withoutPlaces(rest));
-  const own = words.filter(word => !isNeutral(word));
-  const isTitle =
-    own.every(word => title.has(word)) &&
-    finder.all(`${name} ${withoutPlaces(rest).replace(/\(.*/, '')}`).length > 0;
-  return isTitle ? [] : words;
-}
-
-// "Chapter 6 sags" and "Cried at chapter 9" have a verb.
-const hasVerb = ([first = ''], [next = '']) =>
-  (!isNeutral(first) && first.endsWith('ed')) ||
-  (!isNeutral(next) && /(?:ed|(?<!ing|ion)s)$/.test(next));
-
-// The form of a line with the words `before` and `after` a section's number,
-// and the text `rest` after it. Unless the words are all neutral or a title,
-// only the layout can show that the line heads those below it.
-function formOf({line, rest, before, after}, isLaidOut) {
-  const others = [...before, ...after];
-  const isLabel = BEFORE_NOTE.test(rest);
-  const isReaction = REACTION.test(line);
-  const isTopic = before.length === 0 && namesTopic(after) && !isLabel;
-  if (others.every(isNeutral) || isTopic) {
-    // "And chapter 9." goes on from the line above. "On to chapter 9!" doesn't.
-    if (before.length === 1 && line.endsWith('.') && !isLaidOut) {
-      return null;
+// What follows the mentions that open a line, if only neutral words stand before
+// each, as in "Notes on Part 2, Chapter 7".
+function restAfter(line, mentions) {
+  let end = 0;
+  for (const mention of mentions) {
+    if (!wordsOf(line.slice(end, mention.start)).every(isNeutral)) {
+      break;
     }
-    return isReaction && before.length < 2 ? 'note' : 'worded';
+    end = mention.end;
   }
-  if (endsWithStop(line)) {
-    return null;
-  }
-  const isQuiet = !makesRemark(others) && !isReaction;
-  if (isQuiet && before.every(isNeutral) && isTitleCase(rest)) {
-    return isLaidOut || /^(?:the|an?)$/.test(after[0]) ? 'worded' : 'note';
-  }
-  if (isLaidOut) {
-    const leadsIn = before.length === 0 || isNeutral(before.at(-1));
-    const isPlain = leadsIn && isQuiet && !isLabel && !hasVerb(before, after);
-    return isPlain ? 'worded' : 'note';
-  }
-  return before.length === 0 && ASIDE.test(rest) ? 'note' : null;
+  return end > 0 ? line.slice(end) : null;
 }
 
-// A section with other words around it.
-function readWorded(line, finder, isLaidOut) {
-  const [mention, another] = findMentions(line, finder);
-  if (!mention) {
-    return readWordedName(line, finder);
+const opensWith = (line, [{start}]) => !hasWords(line.slice(0, start));
+
+// The form of a line that is a heading with `after` its number, or null.
+function formOf(line, after, isFirst, finder) {
+  const rest = withoutPlaces(after);
+  const words = wordsOf(rest);
+  if (
+    /\p{L}|\d{4}/u.test(rest) &&
+    (finder.isWhole(line) || finder.all(rest).length > 0)
+  ) {
+    return 'name';
   }
-  const rest = line.slice(mention.end);
-  const before = wordsOf(line.slice(0, mention.start));
-  const after = wordsAfter(rest, mention, finder);
-  const isShort = before.length + after.length <= MOST_OTHER_WORDS;
+  if (isFirst && /^\p{L}/u.test(line) && REACTION.test(rest)) {
+    return BEFORE_NOTE.test(rest) ? 'label' : 'lead';
+  }
+  if (isFirst && !hasWords(after) && !isQuestion(line)) {
+    return 'name';
+  }
+  // The outline may lack its title. "Ch 7: Dull" is rather a note.
+  const isTitle =
+    isTitleCase(rest) &&
+    !makesRemark(words) &&
+    !endsWithStop(line) &&
+    (words.length > 1 || !/^ch(?![a-z])/i.test(line));
+  const isTopic = namesTopic(words) && !BEFORE_NOTE.test(rest);
+  return !isQuestion(line) && (words.every(isNeutral) || isTopic || isTitle)
+    ? 'worded'
+    : null;
+}
+
+// The section before a note on the same line: "Ch 7: slow", "Low Tide: long".
+export function readLabel(text, finder) {
+  const line = text.slice(0, LONGEST_HEADING);
+  const mentions = findMentions(line, finder);
+  const rest = restAfter(line, mentions);
+  const [opened, place = ''] = BEFORE_NOTE.exec(rest ?? line) ?? [];
+  if (rest === null) {
+    const name = /\p{L}/u.test(place) && readName(place, finder);
+    // "Anna: flat" is about Anna, though a chapter may have her name.
+    const isPerson = name?.isTitle && !place.includes(' ');
+    return name && !isPerson ? {...name, form: 'label'} : null;
+  }
+  // "Ch 7, the dinner: long" and "Ch 7 (Low Tide) - long" say where, no more.
+  const words = wordsOf(withoutPlaces(place));
+  const isPlace =
+    opened &&
+    (words.every(isNeutral) || (/^,|^ \(/.test(place) && !makesRemark(words)));
+  const isLabel = opensWith(line, mentions)
+    ? isPlace || AFTER_NUMBER.test(rest)
+    : isPlace && /[:：]/.test(opened);
+  const about =
+    line.slice(0, line.length - rest.length) + (isPlace ? place : '');
+  return isLabel ? {about, form: 'label'} : null;
+}
+
+// Null, or the place that a row names for itself and others: `{about, form}`.
+// - 'name' is a heading, and 'worded' one with other words that are no note;
+// - 'lead' is a heading that is a note too: "Chapter 7 (8/10)";
+// - 'label' opens a note, and reaches no further than its paragraph.
+export function readPlace(row, finder) {
+  const {text, line, isItem, isMarked, leadsList} = row;
+  if (text.length > LONGEST_HEADING) {
+    return readLabel(text, finder);
+  }
+  // The "7." of "7. The Storm" is a chapter's number, not a list's.
+  const [, title] = /^\d{1,3}[a-z]?\. (.+)/i.exec(line) ?? [];
+  if (title && (finder.isWhole(line) || (!isItem && readName(title, finder)))) {
+    return {about: line, form: 'name'};
+  }
+  const mentions = findMentions(text, finder);
+  if (mentions.length === 0) {
+    const name = readName(text, finder);
+    // In a list of names, one may also be a chapter's title.
+    const isListed = name?.isTitle && isItem && !leadsList;
+    return isListed ? null : (name ?? readLabel(text, finder));
+  }
+  const about = text.replace(DECORATION, '');
+  const rest = restAfter(text, mentions);
   const form =
-    isShort &&
-    !another &&
-    !isQuestion(line) &&
-    formOf({line, rest, before, after}, isLaidOut);
-  return form ? {name: mention.name, isSeveral: mention.isSeveral, form} : null;
-}
-
-// The "Ch 7" of "Ch 7, the dinner scene: too long".
-function readNameAndPlace(label, finder) {
-  const [mention] = findMentions(label, finder);
-  const rest = mention && opensWith(label, mention) && label.slice(mention.end);
-  const isPlace = rest && /^,? /.test(rest) && !makesRemark(wordsOf(rest));
-  return isPlace ? {name: mention.name, isSeveral: mention.isSeveral} : null;
-}
-
-// The section before a note on the same line, as in "Ch 7: too slow".
-function readLabel(line, finder) {
-  const separators = Array.from(
-    line.slice(0, LONGEST_HEADING).matchAll(SEPARATOR),
-  ).slice(0, MOST_SEPARATORS);
-  for (const {0: separator, index} of separators.reverse()) {
-    const label = line.slice(0, index);
-    const isColon = /[:：]/.test(separator);
-    // "Anna. She never listens." and "7:30 is too early" are prose.
-    const isProse =
-      /^\d+$/.test(label) || (separator.startsWith('.') && !hasNumber(label));
-    const worded = !isProse && readWorded(label, finder, false);
-    // So is "In chapter 7 - and only there - she smiles".
-    const isWorded = worded && (isColon || !/^(?:in|at|and|so) /i.test(label));
-    const heading =
-      (!isProse && readName(label, finder)) ||
-      (isWorded && worded) ||
-      (isColon && readNameAndPlace(label, finder));
-    if (heading) {
-      return {...heading, form: 'note'};
-    }
+    rest !== null && formOf(text, rest, opensWith(text, mentions), finder);
+  const isBrief =
+    mentions.length === 1 &&
+    wordsOf(text).length <= MOST_WORDS &&
+    !endsWithStop(text);
+  if (form || (isBrief && isMarked)) {
+    return {about, form: form || 'lead'};
   }
-  return null;
+  const standsOut =
+    isBrief &&
+    (leadsList || (row.afterGap && !isItem && !makesRemark(wordsOf(text))));
+  return readLabel(text, finder) ?? (standsOut ? {about, form: 'label'} : null);
 }
 
-// Null, or the section that a line sets for those below it: `{name, form,
-// isTitle, isSeveral}`. The form is 'name' for a name alone, 'worded' for one
-// with words that say nothing, and 'note' if the line also makes a remark.
-// `isLaidOut` says that the line looks like a heading, or stands above a list.
-export function readHeading(line, finder, isLaidOut = false) {
-  const whole =
-    line.length <= LONGEST_HEADING &&
-    (readName(line, finder) ?? readWorded(line, finder, isLaidOut));
-  return whole || readLabel(line, finder);
-}
+export const isHeading = ({place}) => Boolean(place) && place.form !== 'label';
 
-// A line that would be a heading above a list. Above prose that is less sure,
-// so it sets the section but stays as a note.
-export function readLeadIn(line, finder) {
-  const heading = readHeading(line, finder, true);
-  return heading?.form === 'worded' ? {...heading, form: 'note'} : null;
+// "7 - who is he" and "8-10: skimmed" name chapters if the outline has them all,
+// and they rise with gaps, as the numbers of a list don't.
+export function withNumberLabels(rows, finder) {
+  const labels = rows.map(row => !row.aside && NUMBER_LABEL.exec(row.text));
+  const found = labels.filter(Boolean);
+  const steps = found.slice(1).map(([, first], at) => first - found[at][1]);
+  const isKnown = number => !number || finder.all(`ch ${number}`).length === 1;
+  const introducesPages = (row, at) =>
+    !labels[at] && labels[at + 1] && /\b(?:page|line)s?\b/i.test(row.text);
+  const areChapters =
+    (found.some(label => label[2]) || steps.some(step => step > 1)) &&
+    steps.every(step => step >= 0) &&
+    found.every(label => label.slice(1).every(isKnown)) &&
+    !rows.some((row, at) => isHeading(row) || introducesPages(row, at));
+  return rows.map((row, at) => {
+    const [, first, last] = (areChapters && labels[at]) || [];
+    const about = last ? `Chapters ${first}-${last}` : `Chapter ${first}`;
+    return first ? {...row, place: {about, form: 'label'}} : row;
+  });
 }
-
-export const isBare = heading => Boolean(heading) && heading.form !== 'note';

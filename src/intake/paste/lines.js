@@ -8,6 +8,10 @@ const LIGATURE = /[\ufb00-\ufb06]/g;
 const MARGIN = /^[\s>\u200e\u200f\u202a-\u202e]*/;
 // ">50%", ">= 3" and ">:(" are not quoted.
 const AFTER_GREATER_THAN = /^(?:\d{1,9}(?![\d.)])|\d\.\d|[=_$£€]|[:.][(<])/;
+const LINK = /\[([^[\]]{1,200})\]\((https?:[^\s()]{1,500})\)/g;
+const EMPHASIS =
+  /(?<![^\s(["“])(\*{1,3}|_{1,2})(?=_?[^\s*_])(.{1,300}?)(?<!\s)\1(?![\p{L}\p{N}])/gu;
+const WHOLLY_EMPHASIZED = /^([*_]{1,2})[^\s*_][^*_]*\1:?$/;
 
 export const squeezeSpaces = text => text.replace(/\s+/g, ' ');
 
@@ -41,13 +45,18 @@ const readLines = text =>
 // The lines of pasted text, without indentation or quoting. Blank ones stay.
 export const splitLines = text => readLines(text).map(line => line.raw);
 
+const withoutMarkdown = text =>
+  text.replace(LINK, '$1 ($2)').replace(EMPHASIS, '$2').replace(EMPHASIS, '$2');
+
 // The lines that hold something. `depth` counts the quote marks before one, and
-// `afterGap` says that it opens a paragraph.
+// `afterGap` says that a blank line is above it.
 export function readRows(text) {
   const lines = readLines(text);
-  return lines.flatMap((line, index) => {
+  return lines.flatMap(({raw, depth, indent}, index) => {
     const above = lines[index - 1];
-    const afterGap = !above?.raw || above.depth !== line.depth;
-    return line.raw ? {...line, text: squeezeSpaces(line.raw), afterGap} : [];
+    const afterGap = !above?.raw || above.depth !== depth;
+    const isBold = WHOLLY_EMPHASIZED.test(raw);
+    const plain = squeezeSpaces(withoutMarkdown(raw));
+    return raw ? {text: plain, depth, indent, afterGap, isBold} : [];
   });
 }

@@ -1,15 +1,13 @@
-import sumBy from 'lodash/sumBy';
-import {LIMITS} from '../../rules/limits';
-import {markGreeting} from './greetings';
+import {endsMessage, markCourtesies} from './courtesies';
 import {isDivider} from './lines';
-import {readMailHeader} from './mail_headers';
-import {markQuotes} from './quotes';
-import {endsMessage, markSignOffs} from './sign_offs';
+import {readMailHeader, senderIn} from './mail_headers';
+import {hasMarker} from './markers';
 
 // How many messages within messages are looked into.
 const DEEPEST = 8;
-const POINTS_BELOW =
-  /\b(?:fyi|forwarding|forwarded|(?:see|comments|notes|answers|thoughts|feedback|replies|responses) (?:are |is )?(?:below|inline))\b/i;
+const LONGEST_PROMPT = 1000;
+
+const isSaid = row => Boolean(row) && !row.aside && !isDivider(row.text);
 
 function setAside(rows, reason) {
   for (const row of rows) {
@@ -34,15 +32,52 @@ function markHeaders(rows, depth) {
       continue;
     }
     const isQuoted = !isOwn || rows[header.end]?.depth > depth;
-    const isNext = header.isForwarded || !isQuoted;
-    if (isNext && !(isTop && isOwn && !top)) {
+    if ((header.isForwarded || !isQuoted) && !(isTop && isOwn && !top)) {
       return {top, next: header, end: index};
     }
     setAside(rows.slice(index, header.end), 'header');
+    row.sender = isTop && senderIn(header.from);
     top ??= isTop ? header : null;
     index = header.end;
   }
   return {top, next: null, end: rows.length};
+}
+
+// The end of a quote, from its last paragraph or question on, is a prompt if the
+// reader answers it. The rest is set aside, bar a passage that they lead up to.
+function markQuote(quoted, above, below) {
+  const start = quoted.findLastIndex(
+    (row, at) =>
+      at === 0 ||
+      row.afterGap ||
+      hasMarker(row) ||
+      quoted[at - 1].text.endsWith('?'),
+  );
+  const [first, ...rest] = quoted.slice(start);
+  const text = [first, ...rest].map(row => row.text).join(' ');
+  const isAnswered =
+    isSaid(below) &&
+    text.length <= LONGEST_PROMPT &&
+    (text.includes('?') || above?.aside !== 'header');
+  if (!(isSaid(above) && above.text.endsWith(':'))) {
+    setAside(isAnswered ? quoted.slice(0, start) : quoted, 'quoted');
+  }
+  if (isAnswered) {
+    Object.assign(first, {text, isPrompt: true});
+    rest.forEach(row => (row.isInPrompt = true));
+  }
+}
+
+function markQuotes(rows, depth) {
+  const isQuoted = row => row?.depth > depth && !row.aside;
+  for (let start = 0, end = 0; start < rows.length; start = end += 1) {
+    while (isQuoted(rows[end])) {
+      end += 1;
+    }
+    if (end > start) {
+      markQuote(rows.slice(start, end), rows[start - 1], rows[end]);
+    }
+  }
 }
 
 function markMessage(rows, level) {
@@ -58,46 +93,30 @@ function markMessage(rows, level) {
     row.followsQuote = above?.depth > depth && !endsMessage(above);
   });
   const own = message.filter(row => row.depth === depth && !row.aside);
-  markSignOffs(own, markGreeting(own) || Boolean(top || next));
+  markCourtesies(own, Boolean(top || next));
 
-  const said = own.filter(row => !row.aside && !isDivider(row.text));
-  const quoted = message.filter(row => row.depth > depth && !row.aside);
-  const isBrief = sumBy(said, row => row.text.length) <= LIMITS.summary;
-  const isForward = next?.isForwarded || top?.isForwarding;
-  const passesOn =
-    said.length === 0 ||
-    (isBrief &&
-      !said.some(row => row.followsQuote) &&
-      (isForward || POINTS_BELOW.test(said.at(-1).text)));
-
-  if (passesOn && (next || quoted.length > 0)) {
-    setAside(said, 'coverNote');
-  }
-  if (passesOn && !next) {
-    markMessage(quoted, level + 1);
+  const saysNothing = !own.some(isSaid);
+  if (saysNothing && !next) {
+    markMessage(
+      message.filter(row => row.depth > depth && !row.aside),
+      level + 1,
+    );
     return;
   }
   markQuotes(message, depth);
   const isSameSender = top?.from && top.from === next?.from;
-  if (passesOn || isForward || isSameSender) {
+  if (saysNothing || next?.isForwarded || top?.isForwarding || isSameSender) {
     markMessage(below, level + 1);
   } else {
     setAside(below, 'quoted');
   }
 }
 
-// Gives each row that is no feedback the reason to set it `aside`, and marks a
-// quoted question with `isPrompt`. A message that is forwarded, or quoted with
-// nothing said about it, is the feedback.
+// The same rows, where each that is no feedback has the reason to set it `aside`,
+// and a quoted question `isPrompt`. A message that is forwarded, or quoted with
+// nothing said about it, is feedback too.
 export function readMail(sourceRows) {
   const rows = sourceRows.map(row => ({...row}));
   markMessage(rows, 0);
-  return rows.flatMap(row => {
-    if (row.isPartOfPrompt) {
-      return [];
-    }
-    return row.greeting
-      ? [{...row, text: row.greeting, aside: 'greeting'}, row]
-      : row;
-  });
+  return rows;
 }

@@ -1,8 +1,8 @@
 const BULLETS = [
   // Word's bullets arrive as characters of the private use area. Several in a
   // row are a rating.
-  /[•‣⁃∙·・⦁❖➢➤➔\u25a0-\u25fc\uf020-\uf0ff](?![•\u25a0-\u25fc])/uy,
-  /(?:[-–—]{1,3}|[*+>→]|\[[ xX]\]|☐)(?=\s|$)/uy,
+  /[•‣⁃⁌⁍∙⋅·・･⦁⦾⦿☙❥❧❖❑❒✦✧\u25a0-\u25ff\u2794-\u27be\u2b1b-\u2b2f\uf020-\uf0ff]\ufe0f?(?![•\u25a0-\u25ff])/uy,
+  /(?:[-–—]{1,3}|[*+>→⇒]|\[[ xX]\]|☐)(?=\s|$)/uy,
   /[o§Øü](?=\t(?!\d)|\s+\p{Lu})/uy,
   // A dash may touch its text, but "-5 degrees" and "-ly adverbs" keep theirs.
   /[-–]{1,2}(?=\p{L})(?!(?:ly|ing|ed|er|est|ness|tion|ish|s)\b)/uy,
@@ -43,11 +43,9 @@ function stripAll(text, patterns) {
 
 export const stripBullets = text => stripAll(text, BULLETS);
 
-export const isMarkedAsQuestion = text => /^Q\d{0,2}[:.)] /.test(text);
-
-export const stripAnswerMarker = text => text.replace(/^A\d{0,2}[:.)] /, '');
-
 export const stripMarkers = text => stripAll(text, MARKERS);
+
+export const hasMarker = row => stripMarkers(row.text) !== row.text;
 
 // Gives a function that takes the markers off each text in turn, as `{content,
 // number}`. A number that is not the next of a list stays: it may be a page.

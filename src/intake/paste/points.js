@@ -1,6 +1,6 @@
 import {LIMITS} from '../../rules/limits';
 import {textLength} from '../../rules/text';
-import {findMentions, opensWith} from './mentions';
+import {findMentions} from './mentions';
 import {splitSentences} from './sentences';
 
 const VERY_SHORT = 25;
@@ -21,18 +21,11 @@ function staysWith(point, sentence) {
   if (sentence.isItem || point.text.length > 2 * LIMITS.summary) {
     return false;
   }
-  // A sentence that names another chapter is filed on its own.
-  const turnsAway = point.name
-    ? sentence.name && sentence.name !== point.name
-    : sentence.opens && !point.asks;
   const belongs =
     isVeryShort(point.text) ||
-    (isVeryShort(sentence.text) && (!sentence.name || point.asks));
-  return !turnsAway && belongs && fits(point.text + sentence.text);
+    (isVeryShort(sentence.text) && (!sentence.names || point.asks));
+  return belongs && fits(point.text + sentence.text);
 }
-
-const staysInParagraph = (point, sentence) =>
-  !(sentence.opens && point.name && sentence.name !== point.name);
 
 // The points of one paragraph. One that fits a note is a single point, unless
 // it goes from chapter to chapter. A longer one is split into its sentences.
@@ -41,16 +34,15 @@ export function splitPoints({text, number}, finder) {
   if (isShort && findMentions(text, finder).length < 2) {
     return [text];
   }
-  const stays = isShort ? staysInParagraph : staysWith;
   const points = [];
   for (const found of splitSentences(text, number)) {
-    const [mention] = findMentions(found.text, finder);
-    const opens = mention && opensWith(found.text, mention);
-    const sentence = {...found, name: mention?.name, opens};
+    const names = findMentions(found.text, finder)[0]?.names.join();
+    const sentence = {...found, names};
     const point = points.at(-1);
-    if (point && stays(point, sentence)) {
+    const turnsAway = point?.names && names && names !== point.names;
+    if (point && !turnsAway && (isShort || staysWith(point, sentence))) {
       point.text += sentence.text;
-      point.name ??= sentence.name;
+      point.names ??= names;
       point.asks = sentence.asks;
     } else {
       points.push(sentence);

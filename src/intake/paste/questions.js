@@ -1,73 +1,49 @@
-import {isBare} from './headings';
-import {isMarkedAsQuestion} from './markers';
+import {isItemOf} from './blocks';
+import {isHeading} from './headings';
 import {isQuestion} from './sentences';
 
 const LONGEST_QUESTION = 500;
 
+const Q = /^Q\d{0,2}[:.)] /;
+const A = /^A\d{0,2}[:.)] /;
 const ASKS_FOR_SECTION =
-  /\b(?:which|what|any|favou?rite|best|worst|weakest|strongest)\b.{0,20}\b(?:chapter|part|section)s?\b(?! \d)|\b(?:where|when|point|far) (?:did|do|would|were) you\b|^chapters (?:that|which|I|to)\b/i;
+  /\b(?:which|what|any|favou?rite|best|worst|weakest|strongest)\b.{0,20}\b(?:chapter|part|section)s?\b(?! \d)|\b(?:where|when|point|far) (?:did|do|would|were) you\b/i;
 const ASKS_READER = /\byour?\b/i;
 const SHORT_ANSWER =
   /^(?:(?:yes|yep|yeah|nope|mostly|not really|sort of|kind of)\b|no(?:[,.!]|$)|[\d★*][\d★☆*/. ]{0,9}$)/i;
 
-const asks = block =>
-  block.isPrompt ||
-  (!block.aside &&
-    !block.table &&
-    !block.heading &&
-    block.text.length <= LONGEST_QUESTION &&
-    (isQuestion(block.text) ||
-      isMarkedAsQuestion(block.text) ||
-      (block.text.endsWith(':') && ASKS_FOR_SECTION.test(block.text))));
+const asks = ({text, isPrompt, aside, place}) =>
+  isPrompt ||
+  (!aside &&
+    !place &&
+    text.length <= LONGEST_QUESTION &&
+    (isQuestion(text) ||
+      Q.test(text) ||
+      (text.endsWith(':') && ASKS_FOR_SECTION.test(text))));
 
-// The paragraph under a question. An answer to a quoted one may ask back.
+// The paragraph under a question. An answer to a quoted one may ask back. A
+// section's name is an answer, unless it has notes of its own below it.
 function findAnswers(blocks, index) {
   const question = blocks[index];
   const answers = [];
   for (let at = index + 1; at < blocks.length; at += 1) {
-    const block = blocks[at];
+    const [block, next] = [blocks[at], blocks[at + 1]];
     const isFirst = answers.length === 0;
     const asksAnew = asks(block) && (block.isPrompt || !question.isPrompt);
-    if (block.aside || asksAnew || (block.afterGap && !isFirst)) {
+    const hasNotes = next && !next.afterGap && !next.place && !asks(next);
+    const heads =
+      isHeading(block) &&
+      (block.isMarked || hasNotes) &&
+      !(isFirst && ASKS_FOR_SECTION.test(question.text) && !block.leadsList);
+    const isSibling = block.isItem && !isItemOf(question, block);
+    const isApart =
+      !isFirst && (block.afterGap || block.turn !== answers[0].turn);
+    if (block.aside || asksAnew || heads || isSibling || isApart) {
       break;
     }
     answers.push(block);
   }
-  // The next item of the same list answers nothing.
-  const [first] = answers;
-  const isSibling =
-    question.isItem &&
-    first?.isItem &&
-    first.indent === question.indent &&
-    (first.number === undefined) === (question.number === undefined);
-  return isSibling ? [] : answers;
-}
-
-// Whether a section's name under a question answers it, or heads more notes.
-function isNamedInAnswer({question, answers, next}, index, isWriters) {
-  const block = answers[index];
-  // The reader's own next question is a note.
-  const below = answers[index + 1] ?? (!isWriters && !next?.afterGap && next);
-  const hasNotes = below && !below.heading;
-  const isFirst = index === 0;
-  if ((hasNotes && block.leadsList) || answers[index - 1]?.heading) {
-    return false;
-  }
-  if (
-    ASKS_FOR_SECTION.test(question.text) ||
-    isMarkedAsQuestion(question.text)
-  ) {
-    return isFirst || !hasNotes;
-  }
-  if (!isBare(block.heading)) {
-    return isWriters;
-  }
-  const isClose = question.isPrompt || (!block.afterGap && !question.isItem);
-  const isListed = isFirst || answers[index - 1].ownName;
-  // In a numbered questionnaire, the list that it seems to lead is the questions.
-  const isPlaced =
-    (isClose && !block.leadsList) || (isWriters && !block.afterGap);
-  return isPlaced && isListed && !hasNotes && !block.isMarked;
+  return answers;
 }
 
 const looksAsked = ({question, answers: [first]}) =>
@@ -75,56 +51,42 @@ const looksAsked = ({question, answers: [first]}) =>
   ASKS_FOR_SECTION.test(question.text) ||
   SHORT_ANSWER.test(first.text);
 
-// Readers ask questions too, and those are notes. It takes several that look
-// like the writer's, and few that don't, to make a questionnaire.
-function isQuestionnaire(pairs) {
-  const asked = pairs.filter(looksAsked).length;
-  return asked >= 2 && asked >= pairs.length / 2;
-}
-
-// Moves the writer's questions into the `comment` of their answers, and takes
-// the `heading` from a section's name that is given as an answer.
+// Moves the writer's questions into the `comment` of their answers. Readers ask
+// questions too, and those are notes: it takes several that look like the
+// writer's, and few that don't, to make a questionnaire.
 export function attachQuestions(blocks) {
   const pairs = blocks.flatMap((question, index) => {
     const answers = asks(question) ? findAnswers(blocks, index) : [];
-    const next = blocks[index + 1 + answers.length];
-    return answers.length > 0 ? {question, answers, next} : [];
+    return answers.length > 0 ? {question, answers} : [];
   });
-  const unquoted = pairs.filter(
-    ({question}) => !question.isPrompt && !question.isMessage,
-  );
-  const inQuestionnaire = new Set(isQuestionnaire(unquoted) ? unquoted : []);
-  const moved = new Set();
+  const plain = pairs.filter(({question}) => !question.isPrompt);
+  const asked = plain.filter(looksAsked).length;
+  const isQuestionnaire = asked >= 2 && asked >= plain.length / 2;
   for (const pair of pairs) {
     const {question, answers} = pair;
-    // It is itself an answer, which asks back.
-    if (question.comment) {
-      continue;
-    }
+    const [first] = answers;
+    const isReply =
+      SHORT_ANSWER.test(first.text) ||
+      (first.place && ASKS_FOR_SECTION.test(question.text));
     const isWriters =
-      question.isPrompt ||
-      isMarkedAsQuestion(question.text) ||
-      (inQuestionnaire.has(pair) && (looksAsked(pair) || !answers[0].afterGap));
-    for (const [index, block] of answers.entries()) {
-      const isNamed = block.heading && isNamedInAnswer(pair, index, isWriters);
-      if (isNamed) {
-        const {isTitle, name} = block.heading;
-        const isSection = !isTitle || ASKS_FOR_SECTION.test(question.text);
-        Object.assign(block, {heading: null, ownName: isSection && name});
-      }
-      const isReply = isNamed || (index === 0 && SHORT_ANSWER.test(block.text));
-      if (isWriters && !isBare(block.heading)) {
+      first.turn === question.turn &&
+      (question.isPrompt ||
+        Q.test(question.text) ||
+        (isQuestionnaire && (looksAsked(pair) || !first.afterGap)) ||
+        (isReply && ASKS_FOR_SECTION.test(question.text)));
+    // A question that has a comment is itself an answer, which asks back.
+    if (!question.comment && (isWriters || isReply)) {
+      question.isMoved = isWriters;
+      for (const block of isWriters ? answers : [first]) {
         block.comment = question.text;
-        moved.add(question);
-      } else if (isReply) {
-        block.comment = question.text;
+        block.text = block.text.replace(A, '');
+        const isName =
+          block.place?.isTitle && !ASKS_FOR_SECTION.test(question.text);
+        block.place = block.place && !isName && {...block.place, form: 'label'};
       }
     }
   }
-  return blocks.flatMap(block => {
-    if (moved.has(block) && !block.aside) {
-      return [];
-    }
-    return block.isPrompt ? {aside: 'quoted', ...block} : block;
-  });
+  return blocks
+    .filter(block => !block.isMoved)
+    .map(block => (block.isPrompt ? {...block, aside: 'quoted'} : block));
 }

@@ -1,67 +1,12 @@
+import uniq from 'lodash/uniq';
 import {LIMITS} from '../../rules/limits';
-import {findAuthor} from './author';
 import {readBlocks} from './blocks';
-import {readChat} from './chat';
-import {fileBlocks} from './filing';
 import {readRows} from './lines';
 import {readMail} from './mail';
 import {attachQuestions} from './questions';
+import {toRemarks} from './remarks';
 import {sectionFinder} from './section_finder';
-import {keyWords} from './section_keys';
-import {readTables, unwrapCells} from './tables';
-
-// Neighbouring rows with one of these reasons come back together.
-const WHOLE_PIECES = ['header', 'quoted', 'signOff', 'signature', 'coverNote'];
-
-const kindOf = ({heading}) => keyWords(heading.name)[0];
-
-// A heading leaves the lines only if one below it shows its section, or if it is
-// a part above its first chapter. One with more than a name is set aside.
-function resolveHeadings(entries) {
-  let below = null;
-  let shownBelow = new Set();
-  const resolve = entry => {
-    if (entry.aside) {
-      return entry;
-    }
-    const next = below;
-    below = entry;
-    if (!entry.heading) {
-      shownBelow.add(entry.sectionId);
-      return entry;
-    }
-    const isShown = entry.sectionId !== null && shownBelow.has(entry.sectionId);
-    const isPart =
-      next?.heading && kindOf(next) === 'chapter' && kindOf(entry) === 'part';
-    shownBelow = new Set();
-    if (isShown && entry.heading.form === 'name') {
-      return entry;
-    }
-    return {...entry, heading: null, aside: (isShown || isPart) && 'heading'};
-  };
-  return [...entries].reverse().map(resolve).reverse();
-}
-
-function collect(entries) {
-  const [lines, setAside, headings] = [[], [], []];
-  entries.forEach((entry, at) => {
-    const {text, aside: reason, sectionId, comment = '', location = ''} = entry;
-    if (entry.heading) {
-      headings.push(text);
-    } else if (!reason) {
-      const {goesOn} = entry;
-      lines.push({summary: text, comment, location, sectionId, goesOn});
-    } else if (
-      WHOLE_PIECES.includes(reason) &&
-      entries[at - 1]?.aside === reason
-    ) {
-      setAside.at(-1).text += (entry.afterGap ? '\n\n' : '\n') + text;
-    } else {
-      setAside.push({text, reason, index: lines.length, sectionId});
-    }
-  });
-  return {lines, setAside, headings};
-}
+import {readSpeakers} from './speakers';
 
 // Headings, quotes and a chat's times make more rows than lines, but not this many.
 const MOST_ROWS = 5 * LIMITS.feedbackLines;
@@ -76,67 +21,41 @@ export const hasTooManyRows = text =>
   countIn(text, /\S.*/g) > MOST_ROWS ||
   countIn(text, /\w[.!?] /g) > MOST_SENTENCES;
 
-// Reads a reader's pasted feedback. Each piece of it ends up in one of:
-// - `lines`: `{summary, comment, location, sectionId, goesOn}`, one for each
-//   point, where `goesOn` says that it is in the paragraph of the line above;
-// - `setAside`: `{text, reason, index, sectionId}`, which stood before
-//   `lines[index]`;
-// - `headings`: the names of sections that the lines below them now have.
-// The `author` is whoever signed or sent it, if that shows.
-// Lines above the first heading get `sectionId`. For a chat, the result's
-// `senders` are all who wrote, and the option names those whose messages to take.
-export function readPaste(
+const splitGreeting = row =>
+  row.greeting ? [{...row, text: row.greeting, aside: 'greeting'}, row] : row;
+
+function remarksOf(sourceRows, finder) {
+  const rows = sourceRows.filter(row => !row.isInPrompt).flatMap(splitGreeting);
+  return toRemarks(attachQuestions(readBlocks(rows, finder)), finder);
+}
+
+// Reads pasted feedback into `remarks`, each `{summary, author, comment, location,
+// about, aside}`. `speakers` are their authors, which `mayBeCharacters` if they
+// were only labels. `signedBy` is who signed or sent it, or ''. `readers` and
+// `tags` are names.
+export function pasteRemarks(
   text,
-  {sections = [], sectionId = null, senders} = {},
+  {sections = [], readers = [], tags = [], hasNoSpeakers} = {},
 ) {
   const finder = sectionFinder(sections);
-  const rows = readRows(unwrapCells(text));
-  const chat = readChat(rows, senders);
+  const rows = readRows(text);
   // A single line may be dictated or typed, so nothing of it is set aside.
-  const ownRows = chat?.rows ?? (rows.length > 1 ? readMail(rows) : rows);
-  const blocks = attachQuestions(
-    readBlocks(readTables(ownRows, finder), finder),
-  );
-  const entries = resolveHeadings(fileBlocks(blocks, finder, sectionId));
-  const author = chat ? (chat.senders[0] ?? '') : findAuthor(ownRows);
-  return {...collect(entries), senders: chat?.senders ?? [], author};
+  const mail = rows.length > 1 ? readMail(rows) : rows;
+  const talk =
+    !hasNoSpeakers && readSpeakers(rows, mail, {finder, readers, tags});
+  const remarks = remarksOf(talk ? talk.rows : mail, finder);
+  const said = remarks.filter(remark => remark.author && !remark.aside);
+  const speakers = uniq(said.map(remark => remark.author));
+  const mayBeCharacters = speakers.length > 0 && !talk.isChat;
+  // The last name wins: a forwarded message stands below the note that passes it on.
+  const sender = talk
+    ? speakers.length === 1 && !mayBeCharacters && speakers[0]
+    : mail.findLast(row => row.sender)?.sender;
+  return {remarks, speakers, mayBeCharacters, signedBy: sender || ''};
 }
 
-function toRemarks({lines, setAside}, sections, author) {
-  const asideAt = index =>
-    setAside
-      .filter(piece => piece.index === index && piece.reason !== 'sender')
-      .map(piece => ({summary: piece.text, aside: piece.reason}));
-  return [
-    ...lines.flatMap(({summary, comment, location, sectionId}, index) => {
-      const about = sections.find(({id}) => id === sectionId)?.name;
-      return [
-        ...asideAt(index),
-        {summary, comment, location, ...(about && {about}), ...author},
-      ];
-    }),
-    ...asideAt(lines.length),
-  ];
+// Gives a function from one written answer of a questionnaire to its remarks.
+export function answerReader(sections = []) {
+  const finder = sectionFinder(sections);
+  return text => remarksOf(readRows(text), finder);
 }
-
-export function pasteRemarks(text, {sections = []} = {}) {
-  const read = readPaste(text, {sections});
-  const remarksOf = author =>
-    toRemarks(readPaste(text, {sections, senders: [author]}), sections, {
-      author,
-    });
-  return {
-    remarks:
-      read.senders.length > 0
-        ? read.senders.flatMap(remarksOf)
-        : toRemarks(read, sections),
-    speakers: read.senders,
-    mayBeCharacters: false,
-    signedBy: read.senders.length > 1 ? '' : read.author,
-  };
-}
-
-export const answerReader =
-  (sections = []) =>
-  text =>
-    toRemarks(readPaste(text, {sections}), sections);

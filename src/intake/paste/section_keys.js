@@ -50,6 +50,8 @@ export function keyWords(name) {
 
 // "7 The Storm" and "VII. The Storm" are numbered; "One Last Thing" is not.
 const OPENS_WITH_NUMBER = /^(?:\d|[a-z-]+(?:$|[.:)]| [-–—]))/i;
+// A screenplay numbers its scenes.
+const SLUG_LINE = /^(?:int|ext) /;
 
 // What a section answers to: its whole name, then its number or title alone.
 // A bare number is least sure, since "3 Days Later" has one too.
@@ -59,9 +61,9 @@ export function sectionKeys(name) {
   const bareNumber = OPENS_WITH_NUMBER.test(name) && readNumber(words[0]);
   if (bareNumber) {
     const title = words.slice(1).join(' ');
-    const labels = [`chapter ${bareNumber}`, `section ${bareNumber}`];
-    const titled = labels.map(label => `${label} ${title}`.trimEnd());
-    return {whole, parts: [], guesses: [title, ...labels, ...titled]};
+    const kinds = SLUG_LINE.test(title) ? ['scene'] : ['chapter', 'section'];
+    const labels = kinds.map(kind => `${kind} ${bareNumber}`);
+    return {whole, parts: [], guesses: [title, ...labels]};
   }
   if (/^\d/.test(words[1] ?? '')) {
     const parts = [words.slice(0, 2).join(' '), words.slice(2).join(' ')];

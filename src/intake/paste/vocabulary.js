@@ -38,6 +38,16 @@ const TOPICS = wordSet(`
   typos grammar spelling continuity pov strengths weaknesses pros cons likes
   dislikes nitpicks`);
 
+// Labels that recur in letters, forms and minutes.
+const FIELDS = wordSet(`
+  typo suggestion example fix original change quote title tone tension romance
+  opening beginning middle end description imagery plus minus pro con query
+  answer rating score verdict page scene para paragraph item ps nb edit update
+  date time subject sent cc present attendees apologies agenda action decision
+  all everyone group what where when also but concern concerns praise strength
+  weakness positive negative positives negatives problem issue idea instead try
+  before after result reason clarity conflict stakes logic research q`);
+
 const SMALL_WORD = /^(?:of|the|an?|and|in|to|at|on|for)$/;
 
 export const isTitleCase = text =>
@@ -59,3 +69,13 @@ const onlyFrom = set => words =>
 export const namesWholeWork = onlyFrom(GENERAL);
 
 export const namesTopic = onlyFrom(TOPICS);
+
+// A surname may be any word, so mostly the first word tells. "A" is an initial.
+export function namesNoPerson(words) {
+  const [first] = words.filter(word => word !== 'the');
+  const sets = [NEUTRAL, REMARKING, GENERAL, TOPICS, FIELDS];
+  return (
+    (first !== 'a' && sets.some(set => set.has(first))) ||
+    TOPICS.has(words.at(-1))
+  );
+}

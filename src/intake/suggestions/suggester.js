@@ -10,7 +10,7 @@ const MOST_TOPICS = 2;
 // A project is new until its notes have been tagged this often.
 const NEW_PROJECT_USES = 50;
 
-// In a new project, a tag that fits less than this shares a word by chance.
+// A tag that fits less than this shares a word by chance.
 const LEAST_FIT = 0.03;
 
 // A tag that leans this much on a topic stands for it, whatever it is called.
@@ -34,7 +34,7 @@ function countIn(tags, unsaved) {
 }
 
 // The project's own tags that fit come first. A new project is then offered
-// common topics that it has no tag for; any other, only where places are left.
+// common topics that it has no tag for.
 function suggestFrom(tags, examples, termsOf) {
   const {rank, weightOf} = learnRanking(tags, examples);
   const isNew = sumBy(tags, 'notes') < NEW_PROJECT_USES;
@@ -46,24 +46,23 @@ function suggestFrom(tags, examples, termsOf) {
     ),
   );
   const isCalledFor = ([topic, weight]) =>
+    isNew &&
     weight >= CUE_WEIGHTS.call &&
     !named.has(topic) &&
     weightOf(topic) < STANDS_FOR_TOPIC;
 
   return function suggest(text, except = [], sectionId) {
+    if (text.trim() === '') {
+      return [];
+    }
     const terms = inSection(termsOf(text), sectionId);
     const skipped = except.map(nameKey);
-    const enough = SUGGESTIONS + skipped.length;
-    const ranked = rank(terms).slice(0, enough);
+    const fitting = rank(terms).filter(({fit}) => fit >= LEAST_FIT);
     const topics = orderBy([...terms.topics].filter(isCalledFor), '1', 'desc');
-    const own = [...ranked.map(({tag}) => tag), ...tags.slice(0, enough)];
-    const fitting = ranked.filter(({fit}) => fit >= LEAST_FIT);
-    const candidates = new Set([
-      ...(isNew ? fitting.map(({tag}) => tag) : own),
+    return [
+      ...fitting.map(({tag}) => tag),
       ...topics.slice(0, MOST_TOPICS).map(([name]) => ({id: name, name})),
-      ...own,
-    ]);
-    return [...candidates]
+    ]
       .filter(tag => !skipped.includes(tag.id))
       .slice(0, SUGGESTIONS)
       .map(tag => tag.name);

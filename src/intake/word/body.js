@@ -22,18 +22,17 @@ async function readNotes(parse, parts, comments, references) {
   return found;
 }
 
-// Walks through the document, and calls `onParagraph({index, text, format})`
-// for each paragraph with words or a number. Gives `{anchors, hasChanges}`.
+// Walks through the document, and calls `onParagraph({index, text, format,
+// numbering})` for each paragraph with words or a number. Gives `{anchors, hasChanges}`.
 export async function readBody(
   parse,
   parts,
-  {comments, withStyle, onParagraph},
+  {comments, withStyle, count, onParagraph},
 ) {
   const references = new Map();
   // A text box puts paragraphs inside a paragraph.
   const nested = [];
   let index = 0;
-  let isAfterPageBreak = false;
   let hasChanges = false;
   const tracker = trackAnchors(comments, () => index);
   const current = () => nested[nested.length - 1];
@@ -42,25 +41,28 @@ export async function readBody(
     tracker.addText(text);
     const paragraph = current();
     if (paragraph && paragraph.text.length <= LIMITS.sourceText) {
-      if (!paragraph.hasWords && text.trim() !== '') {
-        paragraph.hasWords = true;
-        paragraph.followsBreak = isAfterPageBreak;
-        isAfterPageBreak = false;
-      }
+      paragraph.hasWords ||= text.trim() !== '';
       paragraph.text += text;
     }
   }
 
+  function onChange(isRemoval) {
+    hasChanges = true;
+    if (isRemoval && current()) {
+      current().hasRemoval = true;
+    }
+  }
+
   function endParagraph() {
-    const {text, own, hasWords, followsBreak, endsPage} = nested.pop();
+    const {text, own, hasWords, hasRemoval} = nested.pop();
     const format = withStyle(own);
     tracker.addText('\n');
-    if (hasWords || format.isNumbered) {
-      const startsPage = format.startsPage || followsBreak;
-      onParagraph({index, text: text.trim(), format: {...format, startsPage}});
+    // A paragraph that a tracked change deletes takes no number.
+    const numbering = hasWords || !hasRemoval ? count(format) : '';
+    if (hasWords || numbering) {
+      onParagraph({index, text: text.trim(), format, numbering});
       index += 1;
     }
-    isAfterPageBreak ||= endsPage || (!hasWords && format.startsPage);
   }
 
   const open = {
@@ -68,7 +70,6 @@ export async function readBody(
     // Formatting that starts after the first word is emphasis within the line.
     ...formatHandlers(() => !current()?.hasWords && current()?.own),
     p: () => nested.push({text: '', own: {}}),
-    sectPr: () => current() && (current().endsPage = true),
   };
   for (const kind of NOTE_KINDS) {
     open[`${kind}Reference`] = attributes =>
@@ -78,12 +79,7 @@ export async function readBody(
     parts.document,
     withText(
       {open, close: {p: endParagraph}},
-      {
-        onText,
-        onRemoved: tracker.addRemoved,
-        onPageBreak: () => (isAfterPageBreak = true),
-        onChange: () => (hasChanges = true),
-      },
+      {onText, onRemoved: tracker.addRemoved, onChange},
     ),
   );
   // A spreadsheet or a slide show is packed the same way.

@@ -13,8 +13,8 @@ const isChapter = section => keyWords(section.name).includes('chapter');
 
 // Gives each line a name that a section can have, and that no other line has.
 function withNames(lines) {
-  const plainName = ({text, kind, number, hasTitle}) =>
-    kind === '' && !hasTitle ? t('word.chapter', {number}) : text;
+  const plainName = ({text, kind, number, title}) =>
+    kind === '' && !title ? t('word.chapter', {number}) : text;
   const totals = countBy(lines, line => `${plainName(line)}.`);
   const used = new Map();
   let group = null;
@@ -39,6 +39,21 @@ function withNames(lines) {
   });
 }
 
+// The sections that a line can mean, the likeliest first. A title that one
+// section has outranks the number, unless it is a subheading.
+function candidatesFor(
+  {name, text, group, label = '', title, isSubheaded},
+  finder,
+) {
+  const isTelling = !isSubheaded && finder.all(title).length === 1;
+  const inGroup = group && label && `${group}, ${label}`;
+  return (
+    [name, text, isTelling && title, inGroup, label, title]
+      .map(one => finder.all(one || ''))
+      .find(found => found.length > 0) ?? []
+  );
+}
+
 // A file's chapters in order, each `{paragraph, name, sectionId}`. One that the
 // project lacks has no `sectionId`, and a part that it lacks has no name either.
 export function findChapters(titleLines, sections) {
@@ -46,22 +61,16 @@ export function findChapters(titleLines, sections) {
   const lines = withNames(pickChapterLines(titleLines, finder));
   const hasOnlyGroups = lines.every(isGroup);
   const takenIn = new Map();
-  let aboveId;
   return lines.map(line => {
-    const found = [
-      finder.one(line.name, aboveId),
-      finder.forChapterLine(line.text, aboveId),
-      ...finder.all(line.text),
-      line.otherName && finder.one(line.otherName, aboveId),
-    ].filter(one => one && !(isGroup(line) && isChapter(one)));
-    // The first chapter of a second part is not that of the first.
+    const found = candidatesFor(line, finder).filter(
+      one => !(isGroup(line) && isChapter(one)),
+    );
+    // Namesakes go in turn, and the first chapter of a second part is not that
+    // of the first.
     const section =
       found.find(one => !takenIn.has(one)) ??
       found.find(one => takenIn.get(one) === line.group);
-    if (section) {
-      takenIn.set(section, line.group);
-      aboveId = section.id;
-    }
+    takenIn.set(section, line.group);
     const isOffered = section || hasOnlyGroups || !isGroup(line);
     return {
       paragraph: line.index,

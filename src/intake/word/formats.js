@@ -1,10 +1,8 @@
-import {attribute, isOn} from './xml';
+import {attribute, isOn, valueOf} from './xml';
 
 const BODY_LEVEL = 9;
 const TITLE_LEVEL = -1;
 const MOST_ANCESTORS = 10;
-
-const valueOf = attributes => attribute(attributes, 'val');
 
 // Handlers that write, to what `target()` gives, the formatting that may mark a
 // chapter. Styles and paragraphs say it in the same elements.
@@ -22,8 +20,8 @@ export function formatHandlers(target) {
     jc: sets('isCentered', alignment => alignment === 'center'),
     b: sets('isBold', isOn),
     caps: sets('isCapitals', isOn),
-    pageBreakBefore: sets('startsPage', isOn),
-    numId: sets('isNumbered', id => id !== '0'),
+    numId: sets('listId', id => id !== '0' && id),
+    ilvl: sets('listLevel', Number),
     pStyle: sets('styleId', id => id),
     basedOn: sets('styleId', id => id),
   };

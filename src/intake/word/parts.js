@@ -9,6 +9,7 @@ const BESIDE_DOCUMENT = [
   'comments',
   'commentsExtended',
   'styles',
+  'numbering',
   'footnotes',
   'endnotes',
 ];

@@ -15,8 +15,8 @@ const SYMBOLS = new Map([
 const SKIPPED = ['Choice', 'tabs', 'rt', 'pPrChange', 'rPrChange'];
 
 // Adds to `handlers` those that turn runs into text. What a tracked change
-// deleted or moved away goes to `onRemoved`.
-export function withText(handlers, {onText, onRemoved, onPageBreak, onChange}) {
+// deleted or moved away goes to `onRemoved`, after `onChange(true)`.
+export function withText(handlers, {onText, onRemoved, onChange}) {
   let isInText = false;
   let removals = 0;
   const emit = text => (removals > 0 ? onRemoved : onText)?.(text);
@@ -26,14 +26,7 @@ export function withText(handlers, {onText, onRemoved, onPageBreak, onChange}) {
 
   function startRemoval() {
     removals += 1;
-    onChange?.();
-  }
-
-  function breakLine(attributes) {
-    emit('\n');
-    if (attribute(attributes, 'type') === 'page') {
-      onPageBreak?.();
-    }
+    onChange?.(true);
   }
 
   return merge(
@@ -44,12 +37,12 @@ export function withText(handlers, {onText, onRemoved, onPageBreak, onChange}) {
         t: startText,
         delText: startText,
         tab: () => emit('\t'),
-        br: breakLine,
-        cr: breakLine,
+        br: () => emit('\n'),
+        cr: () => emit('\n'),
         noBreakHyphen: () => emit('-'),
         sym: attributes =>
           emit(SYMBOLS.get(attribute(attributes, 'char')?.toUpperCase()) ?? ''),
-        ins: () => onChange?.(),
+        ins: () => onChange?.(false),
         del: startRemoval,
         moveFrom: startRemoval,
       },

@@ -11,79 +11,73 @@ const ENDS_SENTENCE = /[.,;:…"”»]$/;
 // "7." and "Chapter 7. In which the cat comes back." are no sentences.
 const LABEL_THEN_STOP = /^(?:\S+ )?\S+[.:](?: |$)/;
 // In "Chapter<tab>7" the number is the chapter's own.
-const PAGE_NUMBER = /(?:\t|\.{3}|…) ?\d+$/;
-const ONLY_LABEL = /^\p{L}+\.?\t\d+$/u;
-
+const PAGE_NUMBER = /(?<!^\p{L}+\.?)(?:\t|\.{3}|…) ?\d+$/u;
 // "Chapter 2 was the hardest" only mentions one.
 const GOES_ON = /^\S+ \S*[\p{L}\p{N}] \p{Ll}/u;
 const CAPTIONS = ['figure', 'fig', 'table'];
 
-// "Chapter 7: Fog" is `{kind: 'chapter', number: 7}`, and "VII" has the kind ''.
+// "Chapter 7: Fog" is `{kind: 'chapter', label: 'chapter 7', number: 7, title:
+// 'fog'}`, and "VII" has the kind ''.
 function readLabel(text) {
   const {kind, parts, guesses} = sectionKeys(text);
   const [label = '', title] = kind ? parts : [guesses[1], guesses[0]];
   const number = parseFloat(label.split(' ')[1]);
   if (number <= HIGHEST_NUMBER && !CAPTIONS.includes(kind)) {
-    return {kind: kind ?? '', number, hasTitle: title !== ''};
+    return {kind: kind ?? '', label, number, title};
   }
-  const words = keyWords(text);
-  const isChapter =
-    isUnnumbered(words[0]) &&
-    (words.length === 1 || /^\S+ ?[-–—:.]/.test(text));
-  return isChapter
-    ? {kind: 'chapter', hasTitle: words.length > 1}
-    : {hasTitle: true};
+  const [first, ...rest] = keyWords(text);
+  return isUnnumbered(first) &&
+    (rest.length === 0 || /^\S+ ?[-–—:.]/.test(text))
+    ? {kind: 'chapter', label: first, title: rest.join(' ')}
+    : {title: text};
 }
 
 // How a line stands out from the text, or '' if it doesn't. A manuscript's
 // chapter lines all have one look.
-function lookOf(text, {isCentered, isBold, isCapitals, startsPage}) {
-  const marks = [
+function lookOf(text, {isCentered, isBold, isCapitals}) {
+  const isShouted = /\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text);
+  return [
     isCentered && 'centered',
     isBold && 'bold',
-    (isCapitals || (/\p{Lu}{2}/u.test(text) && !/\p{Ll}/u.test(text))) &&
-      'capitals',
-  ];
-  return marks.filter(Boolean).join() || (startsPage ? 'page' : '');
+    (isCapitals || isShouted) && 'capitals',
+  ]
+    .filter(Boolean)
+    .join();
+}
+
+// "Chapter 7" and "Fog" give "Chapter 7: Fog", and "7" and "Fog" give "7. Fog".
+export function withTitle(label, title) {
+  const bare = label.trim().replace(/[.:)\s–—-]+$/, '');
+  return title
+    ? `${bare}${/\p{L} /u.test(bare) || isUnnumbered(bare.toLowerCase()) ? ':' : '.'} ${title}`
+    : bare;
+}
+
+function isProse(raw, text, {kind, title}) {
+  const isSentence = ENDS_SENTENCE.test(text);
+  return (
+    PAGE_NUMBER.test(raw) ||
+    OPENS_SPEECH.test(text) ||
+    (isSentence && (kind === undefined || !LABEL_THEN_STOP.test(text))) ||
+    Boolean(kind && title && GOES_ON.test(text))
+  );
 }
 
 // A paragraph as a line that may open a chapter, or null if it is prose or
-// belongs to a table of contents.
-export function asTitleLine({index, text: raw, format}) {
-  const {level = null, isContents, isNumbered, startsPage} = format;
-  const isHeading = level !== null;
+// belongs to a table of contents. `numbering` is what Word puts before it.
+export function asTitleLine({index, text: raw, format, numbering}) {
+  const {level = null, isContents} = format;
   if (raw.length > LONGEST_LINE || isContents) {
     return null;
   }
-  const text = cleanText(squeezeSpaces(raw.replace(/[:.]?\s*\n\s*/, ': ')));
-  if (!hasWords(text) && !(isHeading && isNumbered)) {
-    return null;
-  }
-  const isSentence = ENDS_SENTENCE.test(text);
-  const isListed = PAGE_NUMBER.test(raw) && !ONLY_LABEL.test(raw);
-  if (
-    !isHeading &&
-    (isListed ||
-      OPENS_SPEECH.test(text) ||
-      (isSentence && !LABEL_THEN_STOP.test(text)))
-  ) {
-    return null;
-  }
-  const label = readLabel(text);
-  const isProse =
-    label.kind === undefined
-      ? isSentence
-      : label.kind && label.hasTitle && GOES_ON.test(text);
-  if (!isHeading && isProse) {
-    return null;
-  }
-  return {
-    index,
-    text,
-    level,
-    isCounted: isHeading && Boolean(isNumbered),
-    startsPage: Boolean(startsPage),
-    look: lookOf(text, format),
-    ...label,
-  };
+  const typed = cleanText(squeezeSpaces(raw.replace(/[:.]?\s*\n\s*/, ': ')));
+  const isCounted =
+    numbering &&
+    (level !== null || /\p{L}/u.test(numbering)) &&
+    !readLabel(typed).kind;
+  const text = isCounted ? withTitle(numbering, typed) : typed;
+  const label = hasWords(text) && readLabel(text);
+  return label && (level !== null || !isProse(raw, text, label))
+    ? {index, text, level, look: lookOf(text, format), ...label}
+    : null;
 }

@@ -11,36 +11,13 @@ export function attribute(attributes, name) {
   ];
 }
 
+export const valueOf = attributes => attribute(attributes, 'val');
+
 // A switch is on unless its value says otherwise.
 export const isOn = value => !['0', 'false', 'off'].includes(value);
 
 // Far deeper than text boxes within text boxes ever go.
 const DEEPEST = 200;
-const FIRST_TAG = /<(?:\w+:)?(\w+)/;
-
-// Most of a Word file's tags set fonts and spacing. A pattern drops those that
-// nothing reads far sooner than the parser gets through them.
-const tagsOtherThan = names =>
-  new RegExp(
-    `</?\\w+:(?!(?:${names.join('|')})[\\s/>])\\w+(?:\\s[^<>]*|/)?>`,
-    'g',
-  );
-
-// What is then left between two runs of one paragraph.
-const TEXT_SEAM = /<\/(\w+):t><\1:t(?: xml:space="preserve")?>/g;
-
-// Passes text on in pieces that end with a whole tag.
-function atTagEnds(onXml) {
-  let rest = '';
-  return text => {
-    const end = text.lastIndexOf('>') + 1;
-    if (end > 0) {
-      onXml(rest + text.slice(0, end));
-      rest = '';
-    }
-    rest += text.slice(end);
-  };
-}
 
 // Streams one XML entry of a zip through `handlers`, which are `{open, close,
 // text, skipped}`: the first two by element name, and `skipped` the names of
@@ -50,7 +27,6 @@ export async function parseEntry(source, entry, handlers, onBytes) {
   const close = new Map(Object.entries(handlers.close ?? {}));
   const skipped = new Set(handlers.skipped);
   let root;
-  let unread;
   let depth = 0;
   let skipDepth = Infinity;
 
@@ -63,6 +39,7 @@ export async function parseEntry(source, entry, handlers, onBytes) {
         }
         if (depth < skipDepth) {
           const name = localName(fullName);
+          root ??= name;
           open.get(name)?.(attributes);
           skipDepth = skipped.has(name) ? depth : Infinity;
         }
@@ -83,15 +60,8 @@ export async function parseEntry(source, entry, handlers, onBytes) {
     },
     {xmlMode: true},
   );
-  const write = atTagEnds(xml => {
-    root ??= FIRST_TAG.exec(xml)?.[1];
-    unread ??=
-      root &&
-      tagsOtherThan([root, ...open.keys(), ...close.keys(), ...skipped]);
-    parser.write(unread ? xml.replace(unread, '').replace(TEXT_SEAM, '') : xml);
-  });
   await unpackText(source, entry, (text, bytes) => {
-    write(text);
+    parser.write(text);
     onBytes?.(bytes);
   });
   // The parser would mend XML that is cut short, and so hide the loss.
