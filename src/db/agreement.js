@@ -3,144 +3,145 @@ import keyBy from 'lodash/keyBy';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import {hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
-import {RANKS, STATE} from '../rules/note_states';
 import {hasSection} from '../rules/outline';
-import {countTag} from './agreement_cards';
+import {cardOf, isCounted} from './agreement_cards';
 import {readCatalog} from './catalog';
+import {noteConditions} from './conditions';
 import {latestFixes, readFixes} from './fixes';
 import {readReadings, whoRead} from './readings';
-import {quotable, readersOf, readPassing, readQuotes, readTally} from './tally';
+import {
+  countReaders,
+  quotable,
+  readQuotes,
+  readTally,
+  writersIn,
+} from './tally';
+
+// The least urgency.
+const OPEN_AND_HIGH = 0;
 
 // The drafts that have a note or a reading in view.
-function draftsIn(catalog, readings, notes) {
-  const nums = new Set(readings.map(({draft}) => draft?.num));
-  notes.forEach(note => nums.add(note.draft));
+function draftsIn(catalog, readings, distinct) {
+  const nums = new Set([
+    ...readings.map(({draft}) => draft?.num),
+    ...distinct.map(note => note.text),
+  ]);
   return catalog.draft.filter(draft => nums.has(draft.num));
-}
-
-// The last draft of each project, if several of one are counted together.
-function latestOf(drafts) {
-  const latest = Object.values(keyBy(drafts, 'projectId'));
-  return drafts.length > latest.length ? latest : null;
-}
-
-function isIn(drafts) {
-  const nums = new Set(drafts?.map(draft => draft.num));
-  return note => nums.has(note.draft);
 }
 
 // The map's rows: the sections with notes, and the others that one of `drafts`
 // has. No draft stands for today's outline.
-function rowsOf({notes, places}, read, drafts) {
-  const noted = new Set();
-  notes.forEach(note => note.sections.forEach(num => noted.add(num)));
-  const isInOutline = section =>
-    section && drafts.some(draft => hasSection(section, draft));
-  return [...places.values()]
-    .filter(({num, section}) => noted.has(num) || isInOutline(section))
-    .map(({num, section}) => ({
+const rowsOf = (places, read, drafts) =>
+  places
+    .filter(
+      ({section, groups}) =>
+        groups.length > 0 ||
+        (section && drafts.some(draft => hasSection(section, draft))),
+    )
+    .map(({section, groups}) => ({
       section,
       readers: read.countOf(section),
-      hasNotes: noted.has(num),
+      hasNotes: groups.length > 0,
     }));
-}
 
-// Returns a function that gives a counted tag's own figure in the `latest`
-// drafts. Where nobody raised it there, `fate` says whether anyone could have.
-function latestCounter(catalog, latest, readings, notes) {
-  const isLatest = isIn(latest);
+// Null unless several drafts of one project are counted together. `latest` are
+// the last of each project, and `figureOf` gives a card's own figure in those.
+// Where nobody raised it there, its `fate` says whether anyone could have.
+function poolOf(catalog, drafts, readings, {places, distinct}) {
+  const latestOf = keyBy(drafts, 'projectId');
+  const latest = Object.values(latestOf);
+  if (latest.length === drafts.length) {
+    return null;
+  }
+  const nums = new Set(latest.map(draft => draft.num));
+  distinct.forEach(note => (note.isLatest = nums.has(note.text)));
   const read = whoRead(
     catalog,
     readings.filter(({draft}) => latest.includes(draft)),
-    notes.filter(isLatest),
+    writersIn(places, note => note.isLatest),
   );
-  const draftOf = keyBy(latest, 'projectId');
-  return ({card, problems, praise}) => {
-    const readers = readersOf(problems.filter(isLatest)).size;
-    const fates = (readers > 0 ? [] : card.cells)
+  const keep = note => note.isLatest && isCounted(note);
+  function figureOf(tag, {cells}) {
+    const {readers, liked} = countReaders([tag], keep);
+    const fates = (readers > 0 ? [] : cells)
       .filter(cell => cell.readers > 0)
-      .map(({section}) => read.fateOf(section, draftOf[section?.projectId]));
-    return {
-      readers,
-      liked: readersOf(praise.filter(isLatest)).size,
-      of: read.readers.size,
-      fate: ['unread', 'read', 'cut'].find(f => fates.includes(f)) ?? 'read',
-    };
-  };
+      .map(({section}) => read.fateOf(section, latestOf[section?.projectId]));
+    const fate = ['unread', 'read', 'cut'].find(one => fates.includes(one));
+    return {readers, liked, of: read.readers.size, fate: fate ?? 'read'};
+  }
+  return {latest, keep, figureOf};
 }
 
-// Everything that Agreement and a shared plan are made from. `counted` has what
-// `countTag` gives for each tag that shows, and for the untagged notes.
+async function countNotes(tx, catalog, filters) {
+  const {where, params} = noteConditions(catalog, filters);
+  const sql = `SELECT count(*) AS notes FROM placements WHERE ${where}`;
+  return (await tx.all(sql, params))[0].notes;
+}
+
+// Everything that Agreement and a shared plan are made from.
 export async function countAgreement(tx, view) {
   const catalog = await readCatalog(tx, view);
   const filters = liveFilters(catalog, view.filters);
   const scope = scopeOf(filters);
-  const [tally, readings, fixes, passing] = await Promise.all([
-    readTally(tx, catalog, scope),
-    readReadings(tx, catalog, scope),
+  const [tally, readings, fixes, notes] = await Promise.all([
+    readTally(tx, catalog, filters),
+    readReadings(tx, catalog, filters),
     readFixes(tx, catalog),
-    isEqual(scope, filters) ? null : readPassing(tx, catalog, filters),
+    countNotes(tx, catalog, filters),
   ]);
-  const read = whoRead(catalog, readings, tally.notes);
-  const context = {passing, places: tally.places, readers: read.readers.size};
-  const drafts = draftsIn(catalog, readings, tally.notes);
-  const latest = latestOf(drafts);
-  const countLatest =
-    latest && latestCounter(catalog, latest, readings, tally.notes);
+  const {tags, places, distinct} = tally;
+  const read = whoRead(catalog, readings, writersIn(places));
+  const drafts = draftsIn(catalog, readings, distinct);
+  const pool = poolOf(catalog, drafts, readings, tally);
   // A writer cuts from the open notes, and must still see what works.
   const keepsWorks = isEqual({...scope, status: 'open'}, filters);
-  const counted = [...catalog.tag, {id: NONE}]
-    .filter(tag => tally.byTag.has(tag.id))
+  const shown = [...catalog.tag, {id: NONE}]
+    .filter(tag => tags.get(tag.id).notes.length > 0)
     .map(tag => {
-      const count = countTag(tally.byTag.get(tag.id), context);
-      Object.assign(count.card, {
+      const card = cardOf(tags.get(tag.id), read.readers.size);
+      return Object.assign(card, {
         tag,
         fixes: latestFixes(fixes.get(tag.id)),
-        latest: countLatest && countLatest(count),
+        latest: pool && pool.figureOf(tags.get(tag.id), card),
       });
-      return count;
     })
     .filter(
-      ({card, isShown}) =>
-        isShown || (keepsWorks && card.onlyPraise && card.tag.id !== NONE),
+      ({tag, isShown, onlyPraise}) =>
+        isShown || (keepsWorks && onlyPraise && tag.id !== NONE),
     );
-  const [[untagged = null], tagged] = partition(
-    counted.map(({card}) => card),
-    card => card.tag.id === NONE,
-  );
+  const [[untagged = null], tagged] = partition(shown, ['tag.id', NONE]);
   const [works, cards] = partition(tagged, 'onlyPraise');
   const chosen = filters.draft.map(id => catalog.draft.find(d => d.id === id));
+  const outlines = chosen.length > 0 ? chosen : [null, ...drafts];
   const agreement = {
     isFiltered: hasFilters(filters),
     hasSections: catalog.section.length > 0,
-    readers: context.readers,
-    notes: passing?.size ?? tally.notes.length,
+    readers: read.readers.size,
+    notes,
     drafts,
-    latest,
+    latest: pool && pool.latest,
     // The catalog is in order of name, and these sorts keep that for ties.
     cards: orderBy(cards, ['readers', 'open'], ['desc', 'desc']),
     works: orderBy(works, 'liked', 'desc'),
     untagged,
-    rows: rowsOf(tally, read, chosen.length > 0 ? chosen : [null, ...drafts]),
+    rows: rowsOf(places, read, outlines),
   };
-  return {agreement, catalog, filters, tally, passing, counted};
+  return {agreement, catalog, filters, tags, places, pool, shown};
 }
 
 // The cards and the section map, which are two layouts of the same counts.
-// `cards` are the tags with a problem, and `works` those with only praise.
+// `cards` are the tags with a problem, and `works` those with only praise. A card
+// quotes from the latest draft if it can.
 export async function readAgreement(tx, view) {
-  const {agreement, counted} = await countAgreement(tx, view);
-  const isLatest = isIn(agreement.latest);
-  const lists = counted.map(({card, problems, praise}) => {
-    const notes = problems.length > 0 ? problems : praise;
-    const latest = notes.filter(isLatest);
-    return quotable(latest.length > 0 ? latest : notes, card.cells);
+  const {agreement, tags, pool, shown} = await countAgreement(tx, view);
+  const choices = shown.map(({tag, readers, latest, cells}) => {
+    const hasLatest = latest?.[readers > 0 ? 'readers' : 'liked'] > 0;
+    return quotable(tags.get(tag.id), hasLatest ? pool.keep : isCounted, cells);
   });
-  const quotes = await readQuotes(tx, lists);
-  counted.forEach(({card}, at) => {
-    const [{state, rank}] = lists[at];
+  const quotes = await readQuotes(tx, choices);
+  shown.forEach((card, at) => {
     card.quote = quotes[at];
-    card.isHigh = state === STATE.open && RANKS[rank] === 'high';
+    card.isHigh = choices[at].urgency === OPEN_AND_HIGH;
   });
   return agreement;
 }

@@ -1,67 +1,48 @@
-import partition from 'lodash/partition';
 import {percentOf} from '../rules/percent';
-import {countThatAre, isPraise, locate, readersOf} from './tally';
+import {countReaders, countStates, isPraise, locate} from './tally';
 
-// In place of a reader, and so unlike each of them.
-const SEVERAL = -1;
-
-// The `num`s of the sections where one reader praises what another faults, in
-// one draft of one project.
-function sectionsAtOdds(problems, praise) {
-  const likersIn = new Map();
-  for (const {reader, draft, sections} of praise) {
-    const likers = likersIn.get(draft) ?? new Map();
-    likersIn.set(draft, likers);
-    for (const num of sections) {
-      likers.set(
-        num,
-        (likers.get(num) ?? reader) === reader ? reader : SEVERAL,
-      );
-    }
-  }
-  const nums = new Set();
-  for (const {reader, draft, sections} of problems) {
-    for (const num of sections) {
-      if ((likersIn.get(draft)?.get(num) ?? reader) !== reader) {
-        nums.add(num);
-      }
-    }
-  }
-  return nums;
+// Whether one reader praises what another faults, in one draft of one project.
+function areAtOdds(notes) {
+  const praise = notes.filter(isPraise);
+  // Equal notes are one object, so repeats cost nothing.
+  const likes = praise.length > 1 ? [...new Set(praise)] : praise;
+  return likes.some(like =>
+    notes.some(
+      note =>
+        note.text === like.text &&
+        note.reader !== like.reader &&
+        !isPraise(note),
+    ),
+  );
 }
 
-// Counts one tag's `notes`, which pass the section, draft and reader filters.
-// The other filters let through those `passing`, and narrow only the problems,
-// so that no view hides that someone liked what the writer is about to cut.
-export function countTag(notes, {passing, places, readers}) {
-  const [praise, allProblems] = partition(notes, isPraise);
-  const passes = list =>
-    passing ? list.filter(note => passing.has(note.num)) : list;
-  const problems = passes(allProblems);
-  const [raisers, likers] = [problems, praise].map(readersOf);
-  const onlyLiked = [...likers].filter(reader => !raisers.has(reader));
-  const card = {
-    readers: raisers.size,
-    percent: percentOf(raisers.size, readers),
-    liked: likers.size,
+// The status, priority, flag and tag filters narrow only the problems, so that no
+// view hides that someone liked what the writer is about to cut.
+export const isCounted = note => note.isShown || isPraise(note);
+
+// The figures of one tag, out of so many `readers`.
+export function cardOf(tag, readers) {
+  const all = countStates(tag, () => true);
+  const shown = countStates(tag, note => note.isShown);
+  const counts = countReaders([tag], isCounted);
+  return {
+    readers: counts.readers,
+    percent: percentOf(counts.readers, readers),
+    liked: counts.liked,
     // The bar's second part, which leaves out those who fill the first.
-    likedPercent: percentOf(onlyLiked.length, readers),
+    likedPercent: percentOf(counts.liked - counts.both, readers),
+    isShown: shown.problems + shown.praise > 0,
     // A card with no problem to show opens its praise.
-    notes: problems.length > 0 ? passes(notes).length : praise.length,
-    open: countThatAre(problems, 'open'),
-    complete: countThatAre(problems, 'complete'),
-    declined: countThatAre(problems, 'declined'),
-    onlyPraise: allProblems.length === 0,
-    isFinished:
-      allProblems.length > 0 && countThatAre(allProblems, 'open') === 0,
-    isDeclined:
-      allProblems.length > 0 &&
-      countThatAre(allProblems, 'declined') === allProblems.length,
-    disputed: [...sectionsAtOdds(allProblems, praise)]
-      .map(num => places.get(num))
-      .sort((a, b) => a.place - b.place)
-      .map(({section}) => section),
-    ...locate(problems, praise, places),
+    notes: shown.problems > 0 ? shown.problems + shown.praise : all.praise,
+    open: shown.open,
+    complete: shown.complete,
+    declined: shown.declined,
+    onlyPraise: all.problems === 0,
+    isFinished: all.problems > 0 && all.open === 0,
+    isDeclined: all.problems > 0 && all.declined === all.problems,
+    disputed: tag.groups
+      .filter(group => areAtOdds(group.notes))
+      .map(group => group.section),
+    ...locate(tag, isCounted),
   };
-  return {card, problems, praise, isShown: passes(notes).length > 0};
 }

@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
-import partition from 'lodash/partition';
 import {allows, hasFilters, liveFilters, NONE} from '../rules/filters';
 import {percentOf} from '../rules/percent';
 import {homeId, readCatalog, storedIds} from './catalog';
@@ -10,13 +9,14 @@ import {patchRows} from './core/write';
 import {readFixes} from './fixes';
 import {readDraftsWithFeedback, readReadings, whoRead} from './readings';
 import {
-  countThatAre,
+  countReaders,
+  countStates,
   isPraise,
   locate,
   quotable,
-  readersOf,
   readQuotes,
   readTally,
+  writersIn,
 } from './tally';
 
 // What still needs work comes first. The last three share a place, so that good
@@ -49,36 +49,34 @@ export async function giveDraft(tx, projectId, draftId) {
   return ids.length;
 }
 
-// What one draft's readers read, and what they say of each tag.
-function roundOf(catalog, draft, {notes, byTag, places}, readings) {
-  const isOwn = note => note.draft === draft.num;
+// What one draft's readers read, and what they say of a tag.
+function roundOf(catalog, draft, places, readings) {
+  const isOwn = note => note.text === draft.num;
+  const isProblem = note => note.text === draft.num && !isPraise(note);
   const read = whoRead(
     catalog,
     readings.filter(reading => reading.draft === draft),
-    notes.filter(isOwn),
+    writersIn(places, isOwn),
   );
-  function sayingOf(key) {
-    const own = byTag.get(key)?.filter(isOwn) ?? [];
-    const [praise, problems] = partition(own, isPraise);
-    const raisers = readersOf(problems);
-    const side = {
-      readers: raisers.size,
-      of: read.readers.size,
-      percent: percentOf(raisers.size, read.readers.size),
-      ...locate(problems, [], places),
+  function sayingOf(tag) {
+    const {readers, liked} = countReaders([tag], isOwn);
+    const {cells, placed} = locate(tag, isProblem);
+    const of = read.readers.size;
+    return {
+      side: {readers, of, percent: percentOf(readers, of), cells, placed},
+      sections: cells.map(cell => cell.section),
+      liked,
     };
-    const sections = side.cells.map(cell => cell.section);
-    return {side, sections, problems, praise, raisers};
   }
-  return {draft, ...read, sayingOf};
+  return {...read, draft, isOwn, isProblem, sayingOf};
 }
 
 // `fates` are those of the sections where it was raised, in the later draft.
 function verdictOf(was, is, fates) {
-  if (was.problems.length === 0) {
+  if (was.side.readers === 0) {
     return 'new';
   }
-  if (is.problems.length === 0) {
+  if (is.side.readers === 0) {
     const ifRead = fates.read ? 'not_raised_again' : 'section_cut';
     return fates.unread ? 'not_reread' : ifRead;
   }
@@ -90,44 +88,37 @@ function verdictOf(was, is, fates) {
 // The evidence is about the draft that first raised it: how many of its raisers
 // read the other draft, how many read it where they had raised it, and what
 // became of their notes.
-function evidenceOf({raisers, problems}, other, places) {
-  const readThere = problems.filter(({reader, sections}) =>
-    sections.some(
-      num => !num || other.hasRead(reader, places.get(num).section),
-    ),
-  );
-  const countReaders = readers =>
-    [...readers].filter(reader => other.readers.has(reader)).length;
+function evidenceOf(tag, {isProblem}, other) {
+  const readBoth = note => isProblem(note) && other.readers.has(note.reader);
+  const readThere = (note, {section}) =>
+    readBoth(note) && (!section || other.hasRead(note.reader, section));
+  const {problems, complete, declined} = countStates(tag, isProblem);
   return {
-    raisers: raisers.size,
-    readBoth: countReaders(raisers),
-    readThere: countReaders(readersOf(readThere)),
-    notes: problems.length,
-    complete: countThatAre(problems, 'complete'),
-    declined: countThatAre(problems, 'declined'),
+    raisers: countReaders([tag], isProblem).readers,
+    readBoth: countReaders([tag], readBoth).readers,
+    readThere: countReaders(tag.groups, readThere).readers,
+    notes: problems,
+    complete,
+    declined,
   };
 }
 
 // Whether someone who had not praised a tag in any earlier draft now praises it
 // where it was raised, or in a note with no section.
-async function isNewlyPraised(tx, catalog, later, key, was, is) {
-  const raisedIn = new Set([0, ...was.sections.map(section => section?.num)]);
-  const likers = readersOf(
-    is.praise.filter(note => note.sections.some(num => raisedIn.has(num))),
-  );
-  if (likers.size === 0) {
-    return false;
-  }
+async function isNewlyPraised(tx, catalog, key, groups, after) {
   const {where, params} = noteConditions(catalog, {
     status: 'praise',
-    draft: catalog.draft.slice(0, later.number - 1).map(draft => draft.id),
+    draft: catalog.draft
+      .slice(0, after.draft.number - 1)
+      .map(draft => draft.id),
   });
   const already = await tx.all(
     `SELECT DISTINCT reader FROM taggings WHERE tag = ? AND ${where}`,
     [key, ...params],
   );
-  already.forEach(({reader}) => likers.delete(reader));
-  return likers.size > 0;
+  const hadLiked = new Set(already.map(row => row.reader));
+  const isNew = note => after.isOwn(note) && !hadLiked.has(note.reader);
+  return countReaders(groups, isNew).liked > 0;
 }
 
 // What the writer meant to do before a draft, or else means to do now.
@@ -141,37 +132,41 @@ const fixBefore = (fixes, draft) =>
 // again" where they were.
 async function readRows(tx, catalog, [earlier, later], {tag: chosen, ...rest}) {
   const filters = {...rest, draft: [earlier.id, later.id]};
-  const [tally, readings, fixes] = await Promise.all([
+  const [{tags, places}, readings, fixes] = await Promise.all([
     readTally(tx, catalog, filters),
     readReadings(tx, catalog, filters),
     readFixes(tx, catalog),
   ]);
-  const before = roundOf(catalog, earlier, tally, readings);
-  const after = roundOf(catalog, later, tally, readings);
+  const [before, after] = [earlier, later].map(draft =>
+    roundOf(catalog, draft, places, readings),
+  );
   const rows = [];
-  const toQuote = [];
-  for (const tag of catalog.tag.filter(({id}) => allows(chosen, id))) {
-    const [was, is] = [before.sayingOf(tag.id), after.sayingOf(tag.id)];
-    if (was.problems.length + is.problems.length === 0) {
+  const choices = [];
+  for (const entry of catalog.tag.filter(({id}) => allows(chosen, id))) {
+    const tag = tags.get(entry.id);
+    const [was, is] = [before.sayingOf(tag), after.sayingOf(tag)];
+    if (was.side.readers + is.side.readers === 0) {
       continue;
     }
     const fates = groupBy(was.sections, one => after.fateOf(one, later));
     let verdict = verdictOf(was, is, fates);
-    if (
-      verdict === 'not_raised_again' &&
-      (await isNewlyPraised(tx, catalog, later, tag.id, was, is))
-    ) {
-      verdict = 'now_praised';
+    if (verdict === 'not_raised_again' && is.liked > 0) {
+      const there = tag.groups.filter(
+        ({section}) => !section || was.sections.includes(section),
+      );
+      if (await isNewlyPraised(tx, catalog, entry.id, there, after)) {
+        verdict = 'now_praised';
+      }
     }
     const evidence =
       verdict === 'new'
-        ? evidenceOf(is, before, tally.places)
-        : evidenceOf(was, after, tally.places);
+        ? evidenceOf(tag, after, before)
+        : evidenceOf(tag, before, after);
     rows.push({
-      tag,
+      tag: entry,
       earlier: was.side,
       later: is.side,
-      liked: readersOf(is.praise).size,
+      liked: is.liked,
       verdict,
       unread: verdict === 'not_reread' ? fates.unread : [],
       evidence,
@@ -179,20 +174,20 @@ async function readRows(tx, catalog, [earlier, later], {tag: chosen, ...rest}) {
       isProgress:
         verdict === 'now_praised' ||
         (verdict === 'not_raised_again' && evidence.complete > 0),
-      fix: fixBefore(fixes.get(tag.id), later),
+      fix: fixBefore(fixes.get(entry.id), later),
     });
-    toQuote.push(
-      quotable(was.problems, was.side.cells),
-      is.problems.length > 0 ? quotable(is.problems, is.side.cells) : is.praise,
+    // The later draft's is praise if it has no problem.
+    choices.push(
+      quotable(tag, before.isProblem, was.side.cells),
+      quotable(tag, after.isOwn, is.side.cells),
     );
   }
-  const quotes = await readQuotes(tx, toQuote);
+  const quotes = await readQuotes(tx, choices);
   rows.forEach((row, at) => {
     [row.earlier.quote, row.later.quote] = quotes.slice(2 * at, 2 * at + 2);
   });
-  const untagged = tally.byTag.get(NONE) ?? [];
   return {
-    untagged: untagged.filter(note => note.draft === later.num).length,
+    untagged: tags.get(NONE).notes.filter(after.isOwn).length,
     rows: orderBy(
       rows,
       [row => VERDICT_ORDER[row.verdict], 'later.readers', 'earlier.readers'],

@@ -1,3 +1,4 @@
+import flatMap from 'lodash/flatMap';
 import sortBy from 'lodash/sortBy';
 import {FACETS} from '../rules/filters';
 import {STATE} from '../rules/note_states';
@@ -24,35 +25,34 @@ async function readRespondents(tx, catalog, filters) {
   );
 }
 
-// The first `limit` of these notes in the order of the work, as cards show them.
-// `shownIn` are the sections of each that pass the filters, in order.
-async function readList(tx, catalog, places, notes, limit) {
-  const placed = notes.map(({num, rank, sections}) => ({
-    num,
-    rank,
-    at: sortBy(
-      sections.map(section => places.get(section)),
-      'place',
-    ),
-  }));
-  const first = new Map(
-    sortBy(placed, ({at}) => at[0].place, 'rank')
-      .slice(0, limit)
-      .map(({num, at}) => [num, at.map(({section}) => section)]),
-  );
+// The first `limit` notes that `isListed(note, num)` takes, in the order of the
+// work and as cards show them. `shownIn` are the sections of each among `groups`.
+async function readList(tx, catalog, groups, isListed, limit) {
+  const shownIn = new Map();
+  for (const {section, notes, nums} of groups) {
+    nums.forEach((num, at) => {
+      if (isListed(notes[at], num)) {
+        shownIn.set(num, (shownIn.get(num) ?? new Set()).add(section));
+      }
+    });
+  }
+  const first = [...shownIn.keys()].slice(0, limit);
   const described =
-    first.size === 0
+    first.length === 0
       ? []
       : await describeNotes(
           tx,
           catalog,
           `SELECT * FROM placements WHERE note IN ${LIST}`,
-          [JSON.stringify([...first.keys()])],
+          [JSON.stringify(first)],
           {orderBy: 'p.rank, p.id', extras: {num: 'p.note'}},
         );
   return {
-    isShortened: first.size < notes.length,
-    notes: described.map(note => ({...note, shownIn: first.get(note.num)})),
+    isShortened: first.length < shownIn.size,
+    notes: described.map(note => ({
+      ...note,
+      shownIn: [...shownIn.get(note.num)],
+    })),
   };
 }
 
@@ -60,26 +60,26 @@ async function readList(tx, catalog, places, notes, limit) {
 // Without `withNotes`, the only notes are those that won't change while the rest
 // of their tag will. `filters` holds entries, with null for "none".
 export async function readPlan(tx, {limit, withNotes = false, ...view}) {
-  const {agreement, catalog, filters, tally, passing} = await countAgreement(
+  const {agreement, catalog, filters, tags, places} = await countAgreement(
     tx,
     view,
   );
+  const groups = flatMap(places, 'groups');
   const underDeclinedTag = new Set(
     agreement.cards
-      .filter(card => card.isDeclined)
-      .flatMap(card => tally.byTag.get(card.tag.id)),
+      .filter(card => card.isDeclined && !withNotes)
+      .flatMap(card => tags.get(card.tag.id).groups)
+      .flatMap(group => group.nums),
   );
-  const isListed = note =>
-    (withNotes ||
-      (note.state === STATE.declined && !underDeclinedTag.has(note))) &&
-    (!passing || passing.has(note.num));
-  const listed = tally.notes.filter(isListed);
   const listOf = state =>
     readList(
       tx,
       catalog,
-      tally.places,
-      listed.filter(note => note.state === STATE[state]),
+      withNotes || state === 'declined' ? groups : [],
+      (note, num) =>
+        note.state === STATE[state] &&
+        note.isShown &&
+        !underDeclinedTag.has(num),
       limit,
     );
   const [readers, open, declined, praise] = await Promise.all([

@@ -65,37 +65,44 @@ export async function readReadings(tx, catalog, filters = {}) {
 // it. Sections that are in the same drafts share one set.
 function wholeReadersBy(readings) {
   const whole = readings.filter(reading => reading.readAll);
-  const rounds = Object.values(groupBy(whole, r => r.draft?.id ?? r.projectId));
-  const readersIn = memoize(
-    places => new Set(places.flatMap(at => rounds[at].map(r => r.reader))),
-    String,
+  const rounds = Object.values(
+    groupBy(whole, ({projectId, draft}) => draft?.id ?? projectId),
   );
-  return section =>
+  const roundsOf = groupBy(rounds, '0.projectId');
+  const readersIn = memoize(
+    some => new Set(some.flat().map(reading => reading.reader)),
+    some => some.map(([first]) => first.draft?.id ?? first.projectId).join(),
+  );
+  return memoize(section =>
     readersIn(
-      [...rounds.keys()].filter(at => wholeCovers(rounds[at][0], section)),
-    );
+      (section ? (roundsOf[section.projectId] ?? []) : rounds).filter(
+        ([first]) => wholeCovers(first, section),
+      ),
+    ),
+  );
 }
 
-// Each of `notes` is `{reader, sections}`, with sections by `num`. In the
-// result, `readers` is the set of all who read anything.
-export function whoRead(catalog, readings, notes = []) {
+// `writers` has the `readers` with a note in each `section`.
+// In the result, `readers` is the set of all who read anything.
+export function whoRead(catalog, readings, writers = []) {
   const wholeReadersOf = wholeReadersBy(readings);
-  const readers = new Set(readings.map(reading => reading.reader));
-  const inPart = new Map([[0, new Set()]]);
-  catalog.section.forEach(({num}) => inPart.set(num, new Set()));
+  const inPart = new Map(
+    [...catalog.section, null].map(one => [one, new Set()]),
+  );
   for (const {reader, sections} of readings) {
-    sections.forEach(({num}) => inPart.get(num).add(reader));
+    sections.forEach(section => inPart.get(section).add(reader));
   }
-  for (const {reader, sections} of notes) {
-    readers.add(reader);
-    sections.forEach(num => inPart.get(num)?.add(reader));
+  for (const {section, readers} of writers) {
+    readers.forEach(reader => inPart.get(section).add(reader));
   }
-  const partReadersOf = section => inPart.get(section?.num ?? 0);
+  const readers = new Set(readings.map(reading => reading.reader));
+  inPart.forEach(set => set.forEach(reader => readers.add(reader)));
 
   function countOf(section) {
     const whole = wholeReadersOf(section);
-    const others = [...partReadersOf(section)].filter(one => !whole.has(one));
-    return whole.size + others.length;
+    let count = whole.size;
+    inPart.get(section).forEach(reader => (count += whole.has(reader) ? 0 : 1));
+    return count;
   }
 
   // Whether what was once said of a section could have been said again: `read`,
@@ -105,29 +112,30 @@ export function whoRead(catalog, readings, notes = []) {
     if (!section && catalog.section.length > 0) {
       return wholeReadersOf(null).size > 0 ? 'read' : 'unread';
     }
-    if (countOf(section) > 0) {
+    if (wholeReadersOf(section).size + inPart.get(section).size > 0) {
       return 'read';
     }
     return section && !hasSection(section, draft) ? 'cut' : 'unread';
   }
 
   const hasRead = (reader, section) =>
-    wholeReadersOf(section).has(reader) || partReadersOf(section).has(reader);
+    wholeReadersOf(section).has(reader) || inPart.get(section).has(reader);
 
-  return {readers, readersOf: () => readers, countOf, fateOf, hasRead};
+  return {readers, countOf, fateOf, hasRead};
 }
 
 // The drafts that anyone has read, in order.
 export async function readDraftsWithFeedback(tx, catalog) {
-  const [noted, readings] = await Promise.all([
-    tx.all(
-      `SELECT id FROM drafts d WHERE projectId IN ${LIST} AND EXISTS (
-        SELECT 1 FROM sessions s
-        WHERE draftId = d.id AND deletedAt IS NULL AND ${HAS_NOTES})`,
-      [projectsOf(catalog)],
-    ),
-    readReadings(tx, catalog),
-  ]);
+  const hasFeedback = condition => `EXISTS (SELECT 1 FROM sessions s
+    WHERE draftId = d.id AND deletedAt IS NULL AND ${condition})`;
+  const rows = await tx.all(
+    `SELECT id, ${hasFeedback(HAS_NOTES)} AS hasNotes FROM drafts d
+    WHERE projectId IN ${LIST} AND ${hasFeedback('true')}`,
+    [projectsOf(catalog)],
+  );
+  const noted = rows.filter(row => row.hasNotes);
+  const readings =
+    noted.length < rows.length ? await readReadings(tx, catalog) : [];
   const ids = new Set([
     ...noted.map(({id}) => homeId(catalog, id)),
     ...readings.map(({draft}) => draft?.id),

@@ -2,12 +2,12 @@
 // pinned `within` one tag.
 import partition from 'lodash/partition';
 import {liveFilters, scopeOf} from '../rules/filters';
-import {countTag} from './agreement_cards';
+import {cardOf} from './agreement_cards';
 import {readCatalog} from './catalog';
 import {noteConditions} from './conditions';
 import {readFixFields} from './fixes';
 import {readReadings, whoRead} from './readings';
-import {readersOf, readPassing, readTally} from './tally';
+import {isPraise, readTally} from './tally';
 
 async function resolveView(tx, {within, ...view}) {
   const catalog = await readCatalog(tx, view);
@@ -15,56 +15,47 @@ async function resolveView(tx, {within, ...view}) {
   for (const facet of ['section', 'draft']) {
     filters[facet] = within[facet].length > 0 ? within[facet] : filters[facet];
   }
-  return {catalog, filters, tag: within.tag[0]};
+  return {catalog, filters, key: within.tag[0]};
 }
 
 // The tag's card, with its fixes' `fields`, its `likers` as entries, the readers
 // that it is counted `of`, and how many of those are `silent` on the sections chosen.
 export async function readTagSummary(tx, view) {
-  const {catalog, filters, tag} = await resolveView(tx, view);
-  const scope = scopeOf(filters);
-  const {where, params} = noteConditions(catalog, scope);
-  const [{byTag, places}, passing, writers, readings, fields] =
-    await Promise.all([
-      readTally(tx, catalog, {...scope, tag: [tag]}),
-      readPassing(tx, catalog, filters, {tag: [tag]}),
-      tx.all(`SELECT DISTINCT reader FROM placements WHERE ${where}`, params),
-      readReadings(tx, catalog, scope),
-      readFixFields(tx, catalog, tag),
-    ]);
-  const {readers} = whoRead(
-    catalog,
-    readings,
-    writers.map(({reader}) => ({reader, sections: []})),
-  );
-  const {card, praise} = countTag(byTag.get(tag) ?? [], {
-    passing,
-    places,
-    readers: readers.size,
-  });
-  const likers = readersOf(praise);
+  const {catalog, filters, key} = await resolveView(tx, view);
+  const {where, params} = noteConditions(catalog, scopeOf(filters));
+  const [{tags}, writers, readings, fields] = await Promise.all([
+    readTally(tx, catalog, filters, [key]),
+    tx.all(`SELECT DISTINCT reader FROM placements WHERE ${where}`, params),
+    readReadings(tx, catalog, filters),
+    readFixFields(tx, catalog, key),
+  ]);
+  const {readers} = whoRead(catalog, readings);
+  writers.forEach(({reader}) => readers.add(reader));
+  const tag = tags.get(key);
+  const praise = tag.notes.filter(isPraise);
+  const likers = new Set(praise.map(note => note.reader));
   return {
-    ...card,
+    ...cardOf(tag, readers.size),
     of: readers.size,
-    silent: scope.section.length > 0 ? readers.size - writers.length : 0,
+    silent: filters.section.length > 0 ? readers.size - writers.length : 0,
     likers: [...catalog.reader, null].filter(one => likers.has(one?.num ?? 0)),
-    hidesPraise: praise.some(note => !passing.has(note.num)),
+    hidesPraise: praise.some(note => !note.isShown),
     fields,
   };
 }
 
 // The ids of the tag's open notes: its `own`, and those `shared` with `others`.
 export async function readOpenNotesOfTag(tx, view) {
-  const {catalog, filters, tag} = await resolveView(tx, view);
+  const {catalog, filters, key} = await resolveView(tx, view);
   const {where, params} = noteConditions(catalog, filters, {
-    tag: [tag],
+    tag: [key],
     status: 'open',
   });
   const rows = await tx.all(
     `SELECT id, (SELECT json_group_array(tag) FROM taggings
       WHERE note = p.note AND tag <> ?) AS tags
     FROM placements p WHERE ${where}`,
-    [tag, ...params],
+    [key, ...params],
   );
   const [own, shared] = partition(rows, row => row.tags === '[]');
   const keys = new Set(shared.flatMap(row => JSON.parse(row.tags)));
