@@ -2,7 +2,7 @@
 // with none of the app's code. A book is:
 //   {sections: [id], drafts: [id], current: id, bounds: {id: {addedIn, cutIn}},
 //    fixes: {key: [{draft, text}]},
-//    feedback: [{id, reader, draft, sections: [id], readAll, isOfDeletedReader}],
+//    feedback: [{id, reader, draft, sections: [id], readAll}],
 //    notes: [{id, feedback, summary, reader, draft, sections: [id], tags: [key],
 //      praise, status, flagged, priority}]}
 // where null is "none", `status` is open, complete or declined, and notes are in
@@ -64,8 +64,7 @@ const feedbackIn = (book, filters) =>
   book.feedback.filter(
     item =>
       isOfChosen(item, filters) &&
-      (!item.isOfDeletedReader ||
-        book.notes.some(note => note.feedback === item.id)),
+      (item.reader || book.notes.some(note => note.feedback === item.id)),
   );
 
 const covers = (book, item, place) =>

@@ -32,20 +32,20 @@ function coversChosen(catalog, sectionIds) {
 }
 
 // What the feedback that passes the section, draft and reader filters records
-// beside its notes, as `{projectId, reader, draft, readAll, sections}`. A deleted
-// reader is the unknown one only where they left notes.
+// beside its notes, as `{projectId, reader, draft, readAll, sections}`. One whose
+// reader is unknown or deleted counts only while it has notes.
 export async function readReadings(tx, catalog, filters = {}) {
   const {section = [], draft = [], reader = []} = filters;
   const rows = await tx.all(
     `SELECT DISTINCT projectId, readerId, draftId, sectionId, readAll,
-      readSections, readerId IS NULL OR ${HAS_NOTES} AS needsNoReader
+      readSections, ${HAS_NOTES} AS hasNotes
     FROM sessions s WHERE projectId IN ${LIST} AND deletedAt IS NULL
       AND (readAll OR sectionId IS NOT NULL OR readSections <> '[]')`,
     [projectsOf(catalog)],
   );
   const sections = keyBy(catalog.section, 'id');
   return withReaderAndDraft(catalog, rows)
-    .filter(row => row.reader || row.needsNoReader)
+    .filter(row => row.reader || row.hasNotes)
     .filter(
       row => allows(draft, row.draft?.id) && allows(reader, row.reader?.id),
     )
@@ -86,22 +86,24 @@ function wholeReadersBy(readings) {
 // In the result, `readers` is the set of all who read anything.
 export function whoRead(catalog, readings, writers = []) {
   const wholeReadersOf = wholeReadersBy(readings);
-  const inPart = new Map(
-    [...catalog.section, null].map(one => [one, new Set()]),
+  const inPart = memoize(
+    () => new Set(),
+    section => section?.num,
   );
   for (const {reader, sections} of readings) {
-    sections.forEach(section => inPart.get(section).add(reader));
+    sections.forEach(section => inPart(section).add(reader));
   }
   for (const {section, readers} of writers) {
-    readers.forEach(reader => inPart.get(section).add(reader));
+    const set = inPart(section);
+    readers.forEach(reader => set.add(reader));
   }
   const readers = new Set(readings.map(reading => reading.reader));
-  inPart.forEach(set => set.forEach(reader => readers.add(reader)));
+  writers.forEach(some => some.readers.forEach(reader => readers.add(reader)));
 
   function countOf(section) {
     const whole = wholeReadersOf(section);
     let count = whole.size;
-    inPart.get(section).forEach(reader => (count += whole.has(reader) ? 0 : 1));
+    inPart(section).forEach(reader => (count += whole.has(reader) ? 0 : 1));
     return count;
   }
 
@@ -112,14 +114,14 @@ export function whoRead(catalog, readings, writers = []) {
     if (!section && catalog.section.length > 0) {
       return wholeReadersOf(null).size > 0 ? 'read' : 'unread';
     }
-    if (wholeReadersOf(section).size + inPart.get(section).size > 0) {
+    if (wholeReadersOf(section).size + inPart(section).size > 0) {
       return 'read';
     }
     return section && !hasSection(section, draft) ? 'cut' : 'unread';
   }
 
   const hasRead = (reader, section) =>
-    wholeReadersOf(section).has(reader) || inPart.get(section).has(reader);
+    wholeReadersOf(section).has(reader) || inPart(section).has(reader);
 
   return {readers, countOf, fateOf, hasRead};
 }
