@@ -11,7 +11,7 @@ import {TAG_COLORS} from '../theme/tag_colors';
 import {readCatalog, tagRowsOf} from './catalog';
 import {noteConditions} from './conditions';
 import {homeSql} from './core/aliases';
-import {LIST} from './core/rows';
+import {idsOf, LIST} from './core/rows';
 import {deleteRows, patchRows, saveRows} from './core/write';
 import {mergePatch} from './merges';
 
@@ -77,11 +77,7 @@ export async function untagNotes(tx, noteIds, key) {
     WHERE l.noteId IN ${LIST} AND l.deletedAt IS NULL AND t.key = ?`,
     [JSON.stringify(noteIds), key],
   );
-  await deleteRows(
-    tx,
-    'noteTags',
-    links.map(link => link.id),
-  );
+  await deleteRows(tx, 'noteTags', idsOf(links));
 }
 
 // Writes only the difference, so a tag added elsewhere meanwhile stays. Each of
@@ -113,8 +109,6 @@ async function rowsWithKeys(tx, scope, keys) {
   return rows.filter(row => keys.includes(row.key) && !row.isMerged);
 }
 
-const idsOf = rows => rows.map(row => row.id);
-
 // Renaming onto another tag merges the two, under that one's spelling and color.
 export async function renameTag(tx, scope, key, name) {
   const newKey = nameKey(name);
@@ -138,8 +132,8 @@ export const recolorTag = async (tx, scope, key, color) =>
 export const deleteTag = async (tx, scope, key) =>
   deleteRows(tx, 'tags', idsOf(await rowsWithKeys(tx, scope, [key])));
 
-// Resolves to a function from a tag's name then to its name now. An older
-// release's unsaved form holds `[key, row id]` pairs from when it opened.
+// Resolves to a function from a tag's name then to its name now. A form
+// holds tags by name, and these `[key, row id]` pairs from when it opened.
 export async function followTags(tx, tagIds = []) {
   const ids = new Map(tagIds);
   const [row] = await tx.all(

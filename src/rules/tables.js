@@ -208,6 +208,10 @@ export const TYPED_FIELDS = {
   fixes: ['text'],
 };
 
+// The names may be any client's.
+export const isTypedField = (table, field) =>
+  Object.hasOwn(TYPED_FIELDS, table) && TYPED_FIELDS[table].includes(field);
+
 // Where each thing that goes by a name stores it.
 export const NAME_FIELDS = {
   section: {table: 'sections', field: 'name'},

@@ -6,7 +6,7 @@ import {isPurged, isSwept} from '../../rules/row_states';
 import {stampAfter, timestamp} from '../core/edits';
 import {baseOf, enqueue, readItems} from '../core/queue_items';
 import {restoreRows as bringBack} from '../core/revival';
-import {LIST, rowsById, storeRows} from '../core/rows';
+import {idsOf, LIST, rowsById, storeRows} from '../core/rows';
 import {RETURNING} from '../sync/deleted_rows';
 import {resetUploads, setLocalPath} from '../sync/transfers';
 import {countShown} from './contents';
@@ -26,8 +26,6 @@ const ORDER = [
   'noteTags',
   'conflicts',
 ];
-
-const idsOf = rows => rows.map(row => row.id);
 
 // Whether the row on this device is deleted in a way that a restore reverses. A
 // note that was joined to another would give its point twice.

@@ -14,10 +14,15 @@ import {
   valueOf,
 } from '../../rules/history';
 import {isPurged} from '../../rules/row_states';
-import {OPTIONAL_FIELDS, TABLES, TYPED_FIELDS} from '../../rules/tables';
+import {
+  isTypedField,
+  OPTIONAL_FIELDS,
+  TABLES,
+  TYPED_FIELDS,
+} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
 import {baseOf, enqueue, readItems} from './queue_items';
-import {rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
+import {idsOf, rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
 
 // One time for a whole transaction, so rows that were deleted together share it.
 export const timestamp = tx =>
@@ -42,7 +47,7 @@ const WITHOUT_TEXT = mapValues(TABLES, (schema, table) =>
 );
 
 function check(table, row, changed, isNew) {
-  const hasText = changed.some(field => TYPED_FIELDS[table]?.includes(field));
+  const hasText = changed.some(field => isTypedField(table, field));
   const schemas = isNew || hasText ? TABLES : WITHOUT_TEXT;
   const [problem] = findProblems(schemas[table], row);
   if (problem) {
@@ -103,7 +108,7 @@ function applyPatch(tx, table, patch, previous, item) {
 }
 
 async function applyPatches(tx, table, patches) {
-  const ids = patches.map(patch => patch.id);
+  const ids = idsOf(patches);
   const [rows, items] = await Promise.all([
     rowsById(tx, table, ids),
     readItems(tx, table, ids),

@@ -4,7 +4,7 @@ import {findLostTexts} from '../../rules/lost_text';
 import {isPurged} from '../../rules/row_states';
 import {NAME_FIELDS} from '../../rules/tables';
 import {changedFields} from '../../utils/changed_fields';
-import {FIELDS, rowsById} from './rows';
+import {FIELDS, idsOf, rowsById} from './rows';
 import {saveRows} from './write';
 
 // A project's or reader's form has the whole row, and can bring it back from a
@@ -30,14 +30,7 @@ function overwrittenTexts(table, {seen, changes, stored}) {
 // comes back, or the words just typed would go nowhere.
 export async function saveFormEdits(tx, table, allEdits) {
   const changed = allEdits.filter(edit => !isEmpty(edit.changes));
-  const rows = keyBy(
-    await rowsById(
-      tx,
-      table,
-      changed.map(edit => edit.id),
-    ),
-    'id',
-  );
+  const rows = keyBy(await rowsById(tx, table, idsOf(changed)), 'id');
   const edits = changed.map(edit => ({...edit, stored: rows[edit.id] ?? {}}));
   await saveRows(
     tx,

@@ -4,8 +4,6 @@ import {editRows} from './edits';
 
 // What the app changes by itself is synced as an overwritten field, so that each
 // device can say why a row is back (`deletedAt`) or merged (`mergedInto`).
-export const NEWS_FIELDS = ['deletedAt', 'mergedInto'];
-
 // Each of `entries` is `{table, row}`.
 export const addNews = (tx, field, entries) =>
   editRows(

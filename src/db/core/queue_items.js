@@ -9,7 +9,7 @@ import {FIELDS, LIST} from './rows';
 // Resolves to a map from row ids to their items.
 export async function readItems(tx, table, rowIds) {
   const items = await tx.all(
-    `SELECT id, rowId, base, sent FROM syncQueue
+    `SELECT id, rowId, op, base, sent FROM syncQueue
     WHERE "table" = ? AND rowId IN ${LIST}`,
     [table, JSON.stringify(rowIds)],
   );

@@ -77,6 +77,8 @@ export async function selectRows(tx, table, where, params) {
   return rows.map(row => decode(table, row));
 }
 
+export const idsOf = rows => rows.map(row => row.id);
+
 export const rowsById = (tx, table, ids) =>
   selectRows(tx, table, `id IN ${LIST}`, [JSON.stringify(ids)]);
 
@@ -93,7 +95,7 @@ export async function idsWhere(tx, table, column, value) {
     `SELECT id FROM ${table} WHERE ${column} = ? AND deletedAt IS NULL`,
     [value],
   );
-  return rows.map(row => row.id);
+  return idsOf(rows);
 }
 
 // Stores whole rows or stubs as they are, and leaves local columns alone. The

@@ -1,28 +1,29 @@
+import {holdersOf, needsOfWork} from '../../rules/needs';
 import {MERGED_TABLES} from '../../rules/tables';
 import {editRows, timestamp} from './edits';
-import {reviveForEdits, workIn} from './revival';
-import {LIST} from './rows';
+import {reviveForEdits} from './revival';
+import {idsOf, LIST} from './rows';
 
 export {timestamp};
 
-// `kindsOf(edit)` gives the work in an edit of a row that is not deleted.
-const saveAsWork = (tx, table, patches, kindsOf) =>
+// A row that returns, like an edit that is undone, may name what the writer
+// deleted long ago, so it needs only its holders.
+function needsOfEdit(table, {row, previous}, isUndo) {
+  const needs = row.deletedAt ? [] : needsOfWork(table, row, previous);
+  const isBack = isUndo || previous?.deletedAt;
+  const set = needs.filter(({why}) => why === 'set' && !isBack);
+  const merged = row.mergedInto ? needs.filter(({why}) => why === 'own') : [];
+  return needs.length > 0 ? [...holdersOf(row), ...set, ...merged] : [];
+}
+
+// The one way in which a user's change reaches a synced table. A patch is an id
+// with the fields to change, or with every field for a new row.
+export const saveRows = (tx, table, patches, {isUndo} = {}) =>
   editRows(tx, table, patches, edits =>
     reviveForEdits(
       tx,
-      table,
-      edits
-        .filter(({row}) => !row.deletedAt)
-        .flatMap(edit => kindsOf(edit).map(kind => ({kind, row: edit.row}))),
+      edits.flatMap(edit => needsOfEdit(table, edit, isUndo)),
     ),
-  );
-
-// The one way in which a user's change reaches a synced table. A patch is an id
-// with the fields to change, or with every field for a new row. A row that
-// returns may name what the writer deleted long ago, so it needs only its holders.
-export const saveRows = (tx, table, patches) =>
-  saveAsWork(tx, table, patches, ({row, previous}) =>
-    previous?.deletedAt ? ['typed'] : workIn(table, row, previous),
   );
 
 export const patchRows = (tx, table, ids, fields) =>
@@ -41,16 +42,13 @@ export async function deleteRows(tx, table, ids) {
         [JSON.stringify(ids)],
       )
     : [];
-  const all = new Set([...ids, ...merged.map(row => row.id)]);
+  const all = new Set([...ids, ...idsOf(merged)]);
   await patchRows(tx, table, [...all], {deletedAt: timestamp(tx)});
 }
 
-// Undo puts back labels as they were, dead or not, but no row without its holders.
 export async function reverseChange(tx, reversals) {
   for (const {table, patches} of reversals) {
-    await saveAsWork(tx, table, patches, ({row, previous}) =>
-      workIn(table, row, previous).length > 0 ? ['typed'] : [],
-    );
+    await saveRows(tx, table, patches, {isUndo: true});
   }
 }
 

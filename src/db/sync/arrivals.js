@@ -5,15 +5,15 @@ import {LIST} from '../core/rows';
 //   stub      the purged form of a row that is still whole here
 //   deletion  a row that was live here, and that another device deleted
 //   made      a reader, section or draft that is new to this device
-//   any other kind is another device's work, as `workIn` names it
+//   any other kind is why another device's work needs the row (rules/needs.js)
 
-// Each entry is `{kind, id}`, with a `stub` if it is one.
-export async function noteArrivals(tx, table, entries) {
+// Each entry is `{kind, table, id}`, with a `stub` if it is one.
+export async function noteArrivals(tx, entries) {
   if (entries.length > 0) {
     await tx.all(
       `INSERT OR REPLACE INTO arrivals
-      SELECT value ->> 'kind', ?, value ->> 'id', value ->> 'stub' FROM json_each(?)`,
-      [table, JSON.stringify(entries)],
+      SELECT value ->> 'kind', value ->> 'table', value ->> 'id', value ->> 'stub' FROM json_each(?)`,
+      [JSON.stringify(entries)],
     );
   }
 }
@@ -25,12 +25,14 @@ export const forgetStubs = (tx, table, ids) =>
     [table, JSON.stringify(ids)],
   );
 
-export const readArrivals = (tx, kind) =>
-  tx.all('SELECT "table", id, stub FROM arrivals WHERE kind = ?', [kind]);
+export async function readArrivals(tx, kind) {
+  const rows = await tx.all('SELECT * FROM arrivals WHERE kind = ?', [kind]);
+  return rows.map(row => ({...row, stub: JSON.parse(row.stub)}));
+}
 
-export const readArrivedWork = tx =>
+export const readArrivedNeeds = tx =>
   tx.all(
-    `SELECT kind, "table", id FROM arrivals
+    `SELECT kind AS why, "table", id FROM arrivals
     WHERE kind NOT IN ('stub', 'deletion', 'made')`,
   );
 

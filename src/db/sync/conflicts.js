@@ -3,13 +3,13 @@ import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import {isPurged, rowState} from '../../rules/row_states';
-import {NAMED_BY, TABLES, TYPED_FIELDS} from '../../rules/tables';
+import {isTypedField, NAMED_BY, TABLES} from '../../rules/tables';
 import {PROJECT_SHOWS} from '../catalog';
 import {homeSql} from '../core/aliases';
 import {editRows} from '../core/edits';
 import {saveFormEdits} from '../core/form_edits';
 import {restoreRows} from '../core/revival';
-import {rowsById} from '../core/rows';
+import {idsOf, rowsById} from '../core/rows';
 import {deleteRows} from '../core/write';
 import {unmergeRows} from '../merges';
 
@@ -25,8 +25,7 @@ const PARAGRAPHS = [
 // A text that was kept before, and perhaps dismissed, is not kept again.
 export async function keepLostTexts(tx, conflicts) {
   if (conflicts.length > 0) {
-    const ids = conflicts.map(conflict => conflict.id);
-    const kept = keyBy(await rowsById(tx, 'conflicts', ids), 'id');
+    const kept = keyBy(await rowsById(tx, 'conflicts', idsOf(conflicts)), 'id');
     const added = uniqBy(conflicts, 'id').filter(({id}) => !kept[id]);
     await editRows(tx, 'conflicts', added);
   }
@@ -49,8 +48,9 @@ const selectConflicts = (tx, condition) =>
 async function withTargets(tx, conflicts, idOf) {
   const rows = {};
   for (const [table, own] of Object.entries(groupBy(conflicts, 'tableName'))) {
-    const found =
-      table in TYPED_FIELDS ? await rowsById(tx, table, own.map(idOf)) : [];
+    const found = Object.hasOwn(TABLES, table)
+      ? await rowsById(tx, table, own.map(idOf))
+      : [];
     Object.assign(rows, keyBy(found, 'id'));
   }
   return conflicts.map(one => ({...one, target: rows[idOf(one)]}));
@@ -90,7 +90,7 @@ function describeConflict({target, ...conflict}) {
 // holds now, or null if that was deleted.
 export async function readConflicts(tx) {
   const rows = (await selectConflicts(tx, 'true')).filter(
-    ({tableName, field}) => TYPED_FIELDS[tableName]?.includes(field),
+    ({tableName, field}) => isTypedField(tableName, field),
   );
   // A merged row's text is offered to its home, but a tag holds its own fix.
   const placeOf = one => (one.field === 'fix' ? one.rowId : one.homeId);
@@ -132,11 +132,7 @@ export const readRevivals = tx => readNews(tx, 'deletedAt', 'live');
 export const readNamesakeMerges = tx => readNews(tx, 'mergedInto', 'merged');
 
 export const dismissConflicts = (tx, conflicts) =>
-  deleteRows(
-    tx,
-    'conflicts',
-    conflicts.map(conflict => conflict.id),
-  );
+  deleteRows(tx, 'conflicts', idsOf(conflicts));
 
 export async function separateNamesakes(tx, merges) {
   for (const {tableName, rowId} of uniqBy(merges, 'rowId')) {

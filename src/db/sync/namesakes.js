@@ -3,7 +3,7 @@ import {NAMED_BY} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
 import {IS_LIVE} from '../core/aliases';
 import {addNews} from '../core/news';
-import {selectRows} from '../core/rows';
+import {idsOf, selectRows} from '../core/rows';
 import {removeInto} from '../merges';
 import {readArrivals} from './arrivals';
 
@@ -27,7 +27,7 @@ export async function mergeNamesakes(tx) {
       [table],
     );
     const unsent = new Set(items.map(item => item.rowId));
-    const arrived = new Set(arrivals.map(({id}) => id));
+    const arrived = new Set(idsOf(arrivals));
     const namesakes = groupBy(
       unsent.size > 0 ? await selectRows(tx, table, IS_LIVE) : [],
       row => [row.projectId, nameKey(row[NAMED_BY[table]])],

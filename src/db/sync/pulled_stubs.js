@@ -7,7 +7,7 @@ import {holderOf, isSwept} from '../../rules/row_states';
 import {TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {stampAfter} from '../core/edits';
 import {dequeue, enqueue, readItems} from '../core/queue_items';
-import {rowsById, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
+import {idsOf, rowsById, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
 import {noteArrivals} from './arrivals';
 
 // The backend has purged these rows, so this device may hold their last copy. A
@@ -23,7 +23,7 @@ async function withStubs(tx, arrivals, handle) {
   for (const table of Object.keys(TABLES)) {
     const stubs = arrivals
       .filter(arrival => arrival.table === table)
-      .map(({stub}) => JSON.parse(stub));
+      .map(({stub}) => stub);
     const stubsById = keyBy(stubs, 'id');
     for (const part of chunk(Object.keys(stubsById), ROWS_PER_STATEMENT)) {
       const rows = sortBy(await rowsById(tx, table, part), row =>
@@ -59,20 +59,12 @@ export async function deleteForStubs(tx, arrivals) {
       standing[isLive ? 'add' : 'delete'](row.id);
       return !isLive && !row.deletedAt;
     });
-    const items = await readItems(
-      tx,
-      table,
-      deleted.map(row => row.id),
-    );
+    const items = await readItems(tx, table, idsOf(deleted));
     const onlyLooksNew = row =>
       items.get(row.id)?.base === null &&
       row.updatedAt <= stubs[row.id].updatedAt &&
       !wasRetyped(table, row);
-    await dequeue(
-      tx,
-      table,
-      deleted.filter(onlyLooksNew).map(row => row.id),
-    );
+    await dequeue(tx, table, idsOf(deleted.filter(onlyLooksNew)));
     await storeRows(
       tx,
       table,
@@ -80,8 +72,7 @@ export async function deleteForStubs(tx, arrivals) {
     );
     await noteArrivals(
       tx,
-      table,
-      deleted.map(({id}) => ({kind: 'deletion', id})),
+      deleted.map(({id}) => ({kind: 'deletion', table, id})),
     );
   });
 }
@@ -95,11 +86,7 @@ export const applyStubs = (tx, arrivals) =>
       updatedAt: stampAfter(stubs[row.id], row.updatedAt),
     }));
     await storeRows(tx, table, [...gone.map(({id}) => stubs[id]), ...kept]);
-    await dequeue(
-      tx,
-      table,
-      gone.map(row => row.id),
-    );
+    await dequeue(tx, table, idsOf(gone));
     await enqueue(
       tx,
       table,

@@ -4,6 +4,7 @@ import {purgedRow} from '../../rules/row_states';
 import {STUB} from '../../rules/tables';
 import {
   FIELDS,
+  idsOf,
   LIST,
   purgedSql,
   ROWS_PER_STATEMENT,
@@ -21,7 +22,7 @@ const stripQueueItems = (tx, table, stubs) =>
       base = iif(base IS NULL, NULL, json_object(
         'updatedAt', base ->> 'updatedAt', 'deletedAt', NULL))
     WHERE "table" = ? AND rowId IN ${LIST}`,
-    [table, JSON.stringify(stubs.map(stub => stub.id))],
+    [table, JSON.stringify(idsOf(stubs))],
   );
 
 // Turns what was deleted long ago into stubs, as the backend does when sync is

@@ -4,7 +4,7 @@ import partition from 'lodash/partition';
 import takeWhile from 'lodash/takeWhile';
 import {LIMITS} from '../../rules/limits';
 import {enqueue} from '../core/queue_items';
-import {FIELDS, LIST, rowsById, storeRows} from '../core/rows';
+import {FIELDS, idsOf, LIST, rowsById, storeRows} from '../core/rows';
 import {moveCursor} from './position';
 import {finishPull} from './pull';
 import {isSameRow, storeRemoteRows} from './remote_rows';
@@ -16,7 +16,7 @@ const OLDEST = 'FROM syncQueue WHERE NOT failed ORDER BY id LIMIT ?';
 
 const rowIdsOf = items => items.map(item => item.rowId);
 
-const listOfIds = items => JSON.stringify(items.map(item => item.id));
+const listOfIds = items => JSON.stringify(idsOf(items));
 
 // Resolves to a function from an item to what `read` gave for its row.
 async function readForItems(items, read) {

@@ -1,11 +1,12 @@
 import keyBy from 'lodash/keyBy';
+import map from 'lodash/map';
 import partition from 'lodash/partition';
 import {hasHistory, historyAfterEdit, isSameValue} from '../../rules/history';
 import {lostFields} from '../../rules/lost_text';
+import {needsOfWork} from '../../rules/needs';
 import {isPurged, isSwept} from '../../rules/row_states';
 import {baseOf, dequeue, enqueue, readItems} from '../core/queue_items';
-import {workIn} from '../core/revival';
-import {FIELDS, rowsById, storeRows} from '../core/rows';
+import {FIELDS, idsOf, rowsById, storeRows} from '../core/rows';
 import {forgetStubs, noteArrivals} from './arrivals';
 import {keepLostTexts} from './conflicts';
 import {mergeVersions} from './merge_versions';
@@ -44,21 +45,21 @@ const hasNewText = (table, {mine, theirs, base}) =>
       (!base && wasRetyped(table, theirs))
     : lostFields(table, {winner: mine, loser: theirs, base}).length > 0;
 
-// What another device did to a row, as kinds of arrival. Its work matters only
-// if this device has deleted something.
+// What another device did to a row. Its work matters only if this device has
+// deleted something.
 function arrivalsOf(table, outcome, hasDeletions) {
   const {mine, theirs, row} = outcome;
+  const as = (kind, holds) => (holds ? [{kind, table, id: row.id}] : []);
   if (theirs.deletedAt) {
-    return mine && !mine.deletedAt && row.deletedAt ? ['deletion'] : [];
+    return as('deletion', mine && !mine.deletedAt && row.deletedAt);
   }
-  const kinds = !mine && NAMESAKE_TABLES.includes(table) ? ['made'] : [];
-  if (hasDeletions && mine && hasNewText(table, outcome)) {
-    kinds.push('typed');
-  }
-  if (hasDeletions && !(mine && isPurged(mine) && row.deletedAt)) {
-    kinds.push(...workIn(table, row, mine));
-  }
-  return kinds;
+  const isUnknown = mine && isPurged(mine) && row.deletedAt;
+  const needs = hasDeletions && !isUnknown ? needsOfWork(table, row, mine) : [];
+  return [
+    ...as('made', !mine && NAMESAKE_TABLES.includes(table)),
+    ...as('own', hasDeletions && mine && hasNewText(table, outcome)),
+    ...needs.map(need => ({...need, kind: need.why})),
+  ];
 }
 
 async function storeOutcomes(tx, table, outcomes) {
@@ -66,20 +67,12 @@ async function storeOutcomes(tx, table, outcomes) {
   const changed = outcomes.filter(
     ({mine, row}) => !mine || !isSameRow(table, mine, row),
   );
-  await storeRows(
-    tx,
-    table,
-    changed.map(({row}) => row),
-  );
+  await storeRows(tx, table, map(changed, 'row'));
   const [done, unsent] = partition(
     outcomes.filter(({item}) => item),
     ({row, theirs}) => row === theirs,
   );
-  await dequeue(
-    tx,
-    table,
-    done.map(({row}) => row.id),
-  );
+  await dequeue(tx, table, map(done, 'row.id'));
   await enqueue(
     tx,
     table,
@@ -93,7 +86,7 @@ async function storeOutcomes(tx, table, outcomes) {
 
 // Stores rows as the backend holds them, with any unsent edit moved onto each.
 export async function storeRemoteRows(tx, table, rows) {
-  const ids = rows.map(row => row.id);
+  const ids = idsOf(rows);
   const stored = keyBy(await rowsById(tx, table, ids), 'id');
   const items = await readItems(tx, table, ids);
   const [purged, versions] = partition(
@@ -109,14 +102,14 @@ export async function storeRemoteRows(tx, table, rows) {
   await forgetStubs(tx, table, ids);
   await storeOutcomes(tx, table, outcomes);
   const hasDeletions = await hasUnsentDeletions(tx);
-  await noteArrivals(tx, table, [
-    ...purged.map(({theirs: stub}) => ({kind: 'stub', id: stub.id, stub})),
-    ...outcomes.flatMap(outcome =>
-      arrivalsOf(table, outcome, hasDeletions).map(kind => ({
-        kind,
-        id: outcome.row.id,
-      })),
-    ),
+  await noteArrivals(tx, [
+    ...purged.map(({theirs: stub}) => ({
+      kind: 'stub',
+      table,
+      id: stub.id,
+      stub,
+    })),
+    ...outcomes.flatMap(outcome => arrivalsOf(table, outcome, hasDeletions)),
   ]);
   if (table === 'files') {
     await storeRemotePaths(tx, rows);
