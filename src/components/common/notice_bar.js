@@ -8,14 +8,14 @@ import AppText from './app_text';
 import IconButton from './icon_button';
 import Touchable from './touchable';
 
-function Bar({message, undo, onDismiss}) {
+function Bar({message, isFailure, undo, onDismiss}) {
   const styles = useStyles();
-  const tone = undo ? 'onChip' : 'onDanger';
+  const tone = isFailure ? 'onDanger' : 'onChip';
   return (
-    <View style={undo ? styles.undo : styles.failure}>
+    <View style={isFailure ? styles.failure : styles.news}>
       <View style={styles.row}>
         <AppText
-          role={undo ? 'status' : 'alert'}
+          role={isFailure ? 'alert' : 'status'}
           tone={tone}
           style={styles.message}>
           {message}
@@ -27,26 +27,15 @@ function Bar({message, undo, onDismiss}) {
             </AppText>
           </Touchable>
         )}
-        <IconButton
-          icon="close"
-          size={18}
-          tone={tone}
-          label={t('action.dismiss')}
-          onPress={onDismiss}
-        />
-      </View>
-    </View>
-  );
-}
-
-function Progress({label, percent}) {
-  const styles = useStyles();
-  return (
-    <View style={styles.undo}>
-      <View style={styles.row}>
-        <AppText role="status" tone="onChip" style={styles.message}>
-          {t(label, {percent})}
-        </AppText>
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            size={18}
+            tone={tone}
+            label={t('action.dismiss')}
+            onPress={onDismiss}
+          />
+        )}
       </View>
     </View>
   );
@@ -55,11 +44,13 @@ function Progress({label, percent}) {
 export default observer(function NoticeBar({failuresOnly}) {
   const {failure, progress, shown_offer: offer} = Notices;
   if (progress !== null) {
-    return <Progress {...progress} />;
+    return <Bar message={t(progress.label, {percent: progress.percent})} />;
   }
   return (
     <>
-      {failure && <Bar message={failure} onDismiss={Notices.clearFailure} />}
+      {failure && (
+        <Bar isFailure message={failure} onDismiss={Notices.clearFailure} />
+      )}
       {offer && !failuresOnly && (
         <Bar
           message={offer.message}
@@ -72,7 +63,7 @@ export default observer(function NoticeBar({failuresOnly}) {
 });
 
 const useStyles = themedStyles(colors => ({
-  undo: {backgroundColor: colors.chip},
+  news: {backgroundColor: colors.chip},
   failure: {backgroundColor: colors.danger},
   row: {
     ...COLUMN,

@@ -5,7 +5,11 @@ import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {useRecentlyDeleted} from '../../stores/use_cases/recently_deleted';
 
-function Entries({kinds}) {
+export default function RecentlyDeleted() {
+  const kinds = useRecentlyDeleted();
+  if (!kinds) {
+    return null;
+  }
   return kinds.some(({entries}) => entries.length > 0) ? (
     <GroupedList
       groups={kinds.map(({table, entries}) => ({
@@ -21,9 +25,4 @@ function Entries({kinds}) {
       message={t('deleted.emptyMessage', {days: LIMITS.daysBeforePurge})}
     />
   );
-}
-
-export default function RecentlyDeleted() {
-  const kinds = useRecentlyDeleted();
-  return kinds ? <Entries kinds={kinds} /> : null;
 }
