@@ -67,7 +67,7 @@ async function visitChat(page, see) {
   await tap(page, 'Rename Reader B');
   await see('Whose messages', field(page, /^Reader’s name for/));
   await tap(page, 'Add as notes');
-  await see('Section hint', button(page, /^Move to Chapter 3/));
+  await see('Pasted lines', button(page, 'Undo'));
   await tap(page, 'Close');
   await see('Unsaved feedback', button(page, 'Continue'));
   await tap(page, 'Continue');
