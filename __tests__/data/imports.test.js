@@ -45,7 +45,7 @@ const freshIn = async (remarks, options) =>
 test('a tracker gives one feedback for each reader and draft, with all that its rows say', async () => {
   const fixes = [{tag: 'pacing', text: 'Cut it'}];
   const saved = await save([
-    remark('Slow', {draft: '2', sectionNames: ['Chapter 2'], flagged: true}),
+    remark('Slow', {draft: 'Draft 2', sectionNames: ['Chapter 2'], flagged: true}),
     remark('Drags', {
       draft: 'Draft 1',
       tags: ['pacing'],

@@ -4,7 +4,6 @@ import memoize from 'lodash/memoize';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import uniqBy from 'lodash/uniqBy';
-import {t} from '../locales/i18n';
 import {LIMITS} from '../rules/limits';
 import {nameKey} from '../rules/text';
 import {ownName} from '../wording/entry_name';
@@ -65,13 +64,8 @@ export const wholeForm = form => ({
 // What one import's forms have in common, unless a column gave a form its own.
 const SHARED_DETAILS = ['draftId', 'receivedOn'];
 
-const draftName = cell =>
-  /^\d+$/.test(cell) ? t('feedback.draftNumber', {number: cell}) : cell;
-
-export const findDraft = (catalog, cell) =>
-  catalog.draft.find(draft =>
-    [cell, draftName(cell)].map(nameKey).includes(nameKey(ownName(draft))),
-  );
+export const findDraft = (catalog, name) =>
+  catalog.draft.find(draft => nameKey(ownName(draft)) === nameKey(name));
 
 // Makes a function that brings a form up to date with the catalog: the reader,
 // draft and sections that it waits for may have been added by now.
@@ -128,7 +122,7 @@ export function formsOf(authors, catalog, chosen) {
     cell
       ? {
           draftId: findDraft(catalog, cell)?.id ?? null,
-          new_draft: findDraft(catalog, cell) ? '' : draftName(cell),
+          new_draft: findDraft(catalog, cell) ? '' : cell,
         }
       : {draftId: chosen.draftId, new_draft: ''},
   );
