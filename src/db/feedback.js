@@ -4,11 +4,12 @@ import keyBy from 'lodash/keyBy';
 import partition from 'lodash/partition';
 import {v7 as newId} from 'uuid';
 import {BLANK_NOTE, NOTE_FIELDS, noteFieldsOf} from '../rules/note_fields';
+import {isPurged} from '../rules/row_states';
 import {cleanText, stripUnstorable} from '../rules/text';
 import {changedFields} from '../utils/changed_fields';
 import {homeId, readCatalog, withReaderAndDraft} from './catalog';
 import {saveFormEdits} from './core/form_edits';
-import {idsWhere, isStub, LIST, liveRow, rowsById} from './core/rows';
+import {idsWhere, LIST, liveRow, rowsById} from './core/rows';
 import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
 import {describeNotes} from './note_details';
 import {retagNotes} from './tags';
@@ -124,7 +125,7 @@ export async function correctFile(tx, form, original) {
 // A feedback that was purged since its form opened is saved as a new one.
 async function unlessPurged(tx, feedback) {
   const [row] = await rowsById(tx, 'sessions', [feedback.id]);
-  return row && isStub('sessions', row) ? null : feedback;
+  return row && isPurged(row) ? null : feedback;
 }
 
 // A note that was joined to another records that, so that nothing restores it

@@ -1,9 +1,10 @@
+import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
+import {computed} from 'mobx';
 import {observer} from 'mobx-react';
-import {useCallback, useRef} from 'react';
+import {useCallback, useMemo, useRef} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
-import {runOf} from '../../stores/models/line_edits';
 import {
   continueAfter,
   removeUnmarked,
@@ -22,18 +23,17 @@ import SetAside from './set_aside';
 const FIRST_LINES = 5;
 const PAGE = 200;
 
-const keyOf = line => line.key;
+const keyOf = row => row.key;
 
-// Maps the first line of each run to the run's length, if any has a section.
-function findRuns(lines) {
-  const runs = new Map();
-  let first;
-  for (const line of lines) {
-    first = first && runOf(line) === runOf(first) ? first : line;
-    runs.set(first, (runs.get(first) ?? 0) + 1);
-  }
-  return runs.size > 1 || runOf(first) ? runs : new Map();
-}
+// Each row watches its own line, so that typing draws neither the list nor the rest.
+const LineRow = observer(function Row({lineKey, ...props}) {
+  const {form} = props;
+  const state = useMemo(
+    () => computed(() => form.stateOf(lineKey), {equals: isEqual}),
+    [form, lineKey],
+  ).get();
+  return state.line && <LineCard {...props} {...state} />;
+});
 
 const Footer = observer(function ListFooter({form, nextStart}) {
   return (
@@ -72,10 +72,8 @@ const Footer = observer(function ListFooter({form, nextStart}) {
 export default observer(function LineList({form, catalog}) {
   const list = useRef();
   const getScroller = useCallback(() => list.current.getNativeScrollRef(), []);
-  const {shown, active_key: activeKey, is_tagging: isTagging} = form;
-  const {focus_key: focusKey, held_key: heldKey} = form;
-  const runs = findRuns(shown);
-  const count = shown.length;
+  const {rows} = form;
+  const count = rows.length;
   const shownCount = useRef(count);
   const index = Math.min(form.focus_index, count - 1);
   const start = index - (index % PAGE);
@@ -112,19 +110,15 @@ export default observer(function LineList({form, catalog}) {
       <FlatList
         key={start}
         ref={list}
-        data={shown.slice(start, start + PAGE)}
+        data={rows.slice(start, start + PAGE)}
         keyExtractor={keyOf}
         renderItem={({item, index: at}) => (
-          <LineCard
+          <LineRow
             form={form}
-            line={item}
-            number={start + at + 1}
             catalog={catalog}
-            runLength={runs.get(item)}
-            isActive={item.key === activeKey}
-            isTagging={item.key === activeKey && isTagging}
-            wantsFocus={item.key === focusKey}
-            holdsSuggestions={item.key === heldKey}
+            lineKey={item.key}
+            number={start + at + 1}
+            runLength={item.runLength}
             onPasted={showPaste}
           />
         )}

@@ -1,3 +1,4 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {reaction} from 'mobx';
 import {useEffect, useMemo} from 'react';
 import EmptyState from '../../components/common/empty_state';
@@ -19,6 +20,14 @@ import {
   nextFormAfter,
   useFeedbackForm,
 } from '../../stores/use_cases/feedback_form';
+
+function isOverNotes(navigation) {
+  const below = navigation.getState().routes.at(-2);
+  return (
+    below?.name === 'Project' &&
+    (getFocusedRouteNameFromRoute(below) ?? 'Notes') === 'Notes'
+  );
+}
 
 // With the route's `wordFileId`, it starts by importing that stored file.
 export default function FeedbackForm({navigation, route}) {
@@ -56,7 +65,7 @@ export default function FeedbackForm({navigation, route}) {
     }
     if (next) {
       navigation.replace('FeedbackForm', next);
-    } else if (hasNewNotes) {
+    } else if (hasNewNotes && !isOverNotes(navigation)) {
       navigation.popTo('Project', {screen: 'Notes'}, {merge: true});
     } else {
       navigation.goBack();

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
@@ -12,7 +13,7 @@ import {noteFieldsOf, TYPED_NOTE_FIELDS} from '../../rules/note_fields';
 import {fieldProblem} from '../../wording/field_problem';
 import {offerUndo} from '../changes';
 import {KeptForm} from './KeptForm';
-import {isMarked, mapSome, shownOf} from './line_edits';
+import {isMarked, mapSome, rowsOf, shownOf} from './line_edits';
 
 const problems = new WeakMap();
 
@@ -121,18 +122,32 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
         ? fieldName(line, faultOf(line))
         : self.source_problem && 'sourceText';
     },
-    lineOf: key => self.lines.find(line => line.key === key),
+    get by_key() {
+      return keyBy(self.lines, 'key');
+    },
+    lineOf: key => self.by_key[key],
+    stateOf: key => ({
+      line: self.lineOf(key),
+      isActive: key === self.active_key,
+      isTagging: key === self.active_key && self.is_tagging,
+      wantsFocus: key === self.focus_key,
+      holdsSuggestions: key === self.held_key,
+    }),
     neighbourOf: (key, step) =>
       self.shown[self.shown.findIndex(line => line.key === key) + step],
   }))
-  // Typing changes neither of these, so it draws nothing that shows them.
+  // Typing changes none of these, so it draws nothing that shows them.
   .views(self => {
+    const rows = computed(() => rowsOf(self.shown), {equals: isEqual});
     const wanted = computed(() => namesWanted([self]), {equals: isEqual});
     const tagged = computed(
       () => self.shown.filter(line => line.tags.length > 0),
       {equals: (a, b) => isEqual(map(a, 'tags'), map(b, 'tags'))},
     );
     return {
+      get rows() {
+        return rows.get();
+      },
       get wanted() {
         return wanted.get();
       },

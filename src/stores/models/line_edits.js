@@ -23,6 +23,19 @@ const isUnused = line => isBlank(line) && !isMarked(line);
 // Neighbours that have one of these show it once, above them all.
 export const runOf = line => [...sectionIdsOf(line), ...line.missing].join();
 
+// Each line's key. If any has a section, the first of a run has the run's length.
+export function rowsOf(lines) {
+  const runs = lines.map(runOf);
+  const hasSections = runs.some(Boolean);
+  let first;
+  return lines.map(({key}, at) => {
+    const row = {key, runLength: 0};
+    first = runs[at] === runs[at - 1] ? first : row;
+    first.runLength += Number(hasSections);
+    return row;
+  });
+}
+
 export const mapSome = (lines, isChosen, changes) =>
   lines.map(line => (isChosen(line) ? {...line, ...changes} : line));
 
