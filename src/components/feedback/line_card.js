@@ -30,7 +30,6 @@ export default observer(function LineCard({
   isActive,
   isTagging,
   wantsFocus,
-  holdsSuggestions,
   onPasted,
 }) {
   const styles = useStyles();
@@ -115,12 +114,7 @@ export default observer(function LineCard({
             </AppText>
           )
         )}
-        <LineMarks
-          {...parts}
-          isOpen={isOpen}
-          isTagging={isTagging}
-          holdsSuggestions={holdsSuggestions}
-        />
+        <LineMarks {...parts} isOpen={isOpen} isTagging={isTagging} />
         {hasFinder && <LineTagFinder {...parts} isTagging={isTagging} />}
         {isOpen && <LineControls {...parts} startsRun={runLength > 0} />}
       </View>

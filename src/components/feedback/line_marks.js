@@ -13,10 +13,10 @@ import {SuggesterContext} from './suggester_context';
 const saidIn = ({summary, comment}) =>
   comment && isQuestion(comment) ? `${summary}\n${comment}` : summary;
 
-function Chips({form, line, number, holdsSuggestions}) {
+function Chips({form, line, number}) {
   const latest = useContext(SuggesterContext);
   const [suggester, setSuggester] = useState(latest);
-  if (suggester !== latest && !holdsSuggestions) {
+  if (suggester !== latest && form.held_key !== line.key) {
     setSuggester(latest);
   }
 

@@ -131,7 +131,6 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
       isActive: key === self.active_key,
       isTagging: key === self.active_key && self.is_tagging,
       wantsFocus: key === self.focus_key,
-      holdsSuggestions: key === self.held_key,
     }),
     neighbourOf: (key, step) =>
       self.shown[self.shown.findIndex(line => line.key === key) + step],
