@@ -45,7 +45,11 @@ const freshIn = async (remarks, options) =>
 test('a tracker gives one feedback for each reader and draft, with all that its rows say', async () => {
   const fixes = [{tag: 'pacing', text: 'Cut it'}];
   const saved = await save([
-    remark('Slow', {draft: 'Draft 2', sectionNames: ['Chapter 2'], flagged: true}),
+    remark('Slow', {
+      draft: 'Draft 2',
+      sectionNames: ['Chapter 2'],
+      flagged: true,
+    }),
     remark('Drags', {
       draft: 'Draft 1',
       tags: ['pacing'],
@@ -149,6 +153,16 @@ describe('a later copy', () => {
     await save(first.map(one => ({...one, draft: 'Older'})));
     const later = [first[1], remark('Slow.', {date: '2026-09-01T10:00:00Z'})];
     expect(await freshIn(later)).toEqual([['Reader A', 'Slow.']]);
+  });
+
+  test('is not a second questionnaire that repeats an answer', async () => {
+    const answers = (...texts) => texts.map(text => remark(text, {date: ''}));
+    await save(
+      answers('Yes', 'The aunt', 'Slow').map(one => ({...one, draft: 'Older'})),
+    );
+    expect(await freshIn(answers('Yes', 'The cook', 'Fast'))).toEqual([
+      ['Reader A', 'Yes', 'The cook', 'Fast'],
+    ]);
   });
 
   test('gives a new author’s comment to them, and not to the chosen reader', async () => {

@@ -57,6 +57,19 @@ test('two authors give a feedback each, and a restart loses neither', async () =
   );
 });
 
+test('Save waits for comments that are still being taken', async () => {
+  phone.pick = {...DRAFT, content: manuscript([{text: 'Lovely.'}])};
+  await press('Add feedback');
+  await press('Import a file');
+  await control('Add as notes');
+  const gate = {};
+  read(() => new Promise(resolve => (gate.open = resolve)));
+  await answer('Add as notes');
+  await press('Save');
+  gate.open();
+  expect(await control('Lovely., Reader A')).toBeOnTheScreen();
+});
+
 test('a stored file offers the import, and becomes that reader’s feedback', async () => {
   phone.pick = {...DRAFT, content: manuscript([{text: 'Lovely.'}])};
   await press('Files', 'tab');

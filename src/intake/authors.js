@@ -1,11 +1,12 @@
 import countBy from 'lodash/countBy';
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import {v7 as newId} from 'uuid';
 import {cleanText, nameKey} from '../rules/text';
-import {findKnown, splitMarks, wordsOf} from './word/marks';
+import {findKnown, isDated, splitMarks, wordsOf} from './word/marks';
 
 // These go in a feedback's marks too, and a few are enough to know an author by.
 const LEFT_OUT = '-';
@@ -140,12 +141,12 @@ export function sortByAuthor(
     const marked = own.filter(remark => remark.mark);
     const copies = label === undefined && chosen ? [] : copiesOf(marked);
     const reader = readerFor(own[0], copies);
-    const sameReader = (reader && byReader[reader.id]) ?? [];
+    // In another file on another draft, only a date tells a repeat from a copy.
+    const elsewhere = difference(reader && byReader[reader.id], copies)
+      .flatMap(one => one.stored)
+      .filter(({mark, isOtherDraft}) => !isOtherDraft || isDated(mark));
     const known = withSavedNotes(
-      findKnown(
-        marked,
-        uniq([...copies, ...sameReader]).flatMap(one => one.stored),
-      ),
+      findKnown(marked, [...copies.flatMap(one => one.stored), ...elsewhere]),
       marked,
       notesByReader[reader?.id],
       draftIdOf,

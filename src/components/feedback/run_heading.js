@@ -25,9 +25,12 @@ export default function RunHeading({
   const sections = sectionsIn(catalog, draftId, sectionIdsOf(line));
   const missing =
     line.missing.length > 0 &&
-    t('feedback.line.notAdded', {heading: line.missing.join(', ')});
+    t('feedback.line.notAdded', {
+      heading: line.missing.join(', '),
+      count: line.missing.length,
+    });
   const name =
-    [sections, missing].filter(Boolean).join(', ') || t('none.section');
+    [sections, missing].filter(Boolean).join(' · ') || t('none.section');
   return (
     <Touchable
       label={`${t('feedback.line.section', {number})}, ${name}`}

@@ -89,7 +89,7 @@ async function askAbout(form, found) {
     : {isText: true};
   return table?.isText
     ? askAboutMessage(form, text)
-    : table && askWhose(form, {...table, kind: 'rows', sourceText: text});
+    : table && askWhose(form, {...table, sourceText: text});
 }
 
 async function askAboutFile(form, file) {

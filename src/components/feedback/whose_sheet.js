@@ -1,9 +1,10 @@
 import partition from 'lodash/partition';
 import {useState} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 import {newReader} from '../../intake/authors';
 import {t} from '../../locales/i18n';
 import {cleanText, nameKey} from '../../rules/text';
+import {themedStyles} from '../../theme/theme';
 import {closeMatches} from '../../utils/close_names';
 import {ownName} from '../../wording/entry_name';
 import {fieldProblem} from '../../wording/field_problem';
@@ -48,6 +49,7 @@ function describe({label, reader, fresh, known, wasLeftOut}, kind) {
 }
 
 function Author({author, kind, readers, onChange}) {
+  const styles = useStyles();
   const {reader, isOn, typed} = author;
   const {title, detail} = describe(author, kind);
   const problem = problemOf(author);
@@ -110,6 +112,7 @@ function Author({author, kind, readers, onChange}) {
 // `{authors, leftOut}`, or `{areCharacters}`.
 export default function WhoseSheet({message, mayBeCharacters, ...props}) {
   const {kind, readers} = props;
+  const styles = useStyles();
   const close = useCloseSheet();
   const {height} = useWindowDimensions();
   const [all, setAll] = useState(() =>
@@ -168,9 +171,19 @@ export default function WhoseSheet({message, mayBeCharacters, ...props}) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   list: {flexGrow: 0, flexShrink: 1},
   text: {paddingBottom: 10},
   name: {paddingVertical: 8},
-  offers: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
-});
+  // They cover their row's rule, so as to read as part of it.
+  offers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    marginTop: -6,
+    paddingLeft: 34,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.sheet,
+  },
+}));

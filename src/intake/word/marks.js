@@ -19,6 +19,8 @@ export const splitMarks = stored => stored?.split(' ').filter(Boolean) ?? [];
 // The part of a mark that stands for who said what.
 export const wordsOf = mark => mark.split('.', 1)[0];
 
+export const isDated = mark => !mark.includes('..');
+
 // From surest to least sure: all is the same; the passage has been edited; another
 // program has changed the date. On another draft, that last is a remark made again.
 const LIKENESSES = [

@@ -205,6 +205,9 @@ const describeAll = ({feedbacks, notes, shortened}) =>
     .filter(Boolean)
     .join(' ');
 
+const hasOpenQuestion = ({pending_paste: paste, lines}) =>
+  paste !== '' || lines.some(line => line.typed_tag !== '');
+
 // Saves this form and those that wait, as they are. Undo leaves them all waiting.
 export function saveAllForms(form) {
   const {values} = form;
@@ -213,7 +216,7 @@ export function saveAllForms(form) {
       tx.onProgress(0);
       const catalog = await readCatalog(tx, values);
       const waiting = (await readWaitingForms(tx, form.params))
-        .filter(other => !other.pending_paste)
+        .filter(other => !hasOpenQuestion(other))
         .map(other => withDetailsOf(values, other, catalog));
       const forms = [{...values, formId: form.params.formId}, ...waiting];
       await dropWaitingForms(tx, waiting);

@@ -2,6 +2,7 @@
 // draft. One goes into the open form, and the others wait their turn.
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
 import {v7 as newId} from 'uuid';
 import {addMissing, readAuthors} from '../../db/imports';
 import {
@@ -141,8 +142,10 @@ export async function takeIn(open, source, file = {}) {
   if (!done || open.is_left) {
     return Boolean(done);
   }
+  const known = sumBy(source.authors, 'known');
   const message = [
     own && describeAdded(own.lines),
+    known > 0 && t('feedback.whose.known', {count: known}),
     others.length > 0 &&
       t(own ? 'feedback.paste.waiting' : 'feedback.paste.later', {
         count: others.length,

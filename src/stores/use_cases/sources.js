@@ -1,5 +1,5 @@
-// Each source is read into `{remarks}`, with what else it can tell: a `kind` if it
-// may have several authors, its `sourceText`, who it is `signedBy`, its `chapters`.
+// Each source is read into `{remarks}`, with what else it can tell: its `kind`, its
+// `sourceText`, who it is `signedBy`, its `chapters`.
 import {keptBytes} from '../../device/file_bytes';
 import {readTextFile} from '../../intake/read_text_file';
 import {
@@ -63,12 +63,7 @@ export async function readMessage(form, text, options) {
       ? {
           ...remark,
           author,
-          mark: markOf({
-            author,
-            text: remark.summary,
-            date: '',
-            passage: form.draftId ?? '',
-          }),
+          mark: markOf({author, text: remark.summary, date: '', passage: ''}),
         }
       : remark;
   return (
