@@ -25,6 +25,7 @@ async function startApp(env = {}, root = ROOT) {
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );
+  process.once('exit', () => server.kill());
   const url = await new Promise((resolve, reject) => {
     server.stdout.on('data', chunk => {
       const [address] = String(chunk).match(/http:\/\/localhost:\d+/) ?? [];
