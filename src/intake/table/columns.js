@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize';
 import {nameKey} from '../../rules/text';
 import {unguarded} from '../../wording/csv_notes';
 import {isSectionName} from '../filing';
+import {mayBeName} from '../paste/speakers';
 import {
   isAddress,
   isNonAnswer,
@@ -33,8 +34,6 @@ export const ROLES = [
 ];
 
 const SAMPLED_CELLS = 200;
-
-const mayBeName = label => /^\p{Lu}\S*( \p{Lu}\S*){0,3}$/u.test(label);
 
 export const holdsNotes = ({role}) => role === 'note' || role === 'ownNotes';
 
