@@ -14,7 +14,6 @@ import {reportUnexpected} from './unexpected_errors';
 const IDLE = {
   is_running: false,
   error_code: null,
-  rows_received: 0,
   refused: 0,
 };
 
@@ -79,13 +78,10 @@ const Sync = types
       connect(api) {
         schedule?.stop();
         self.update(IDLE);
-        const onReceived = rows =>
-          self.update({rows_received: self.rows_received + rows});
         schedule =
           api &&
           startSchedule({
-            cycle: signal =>
-              runCycle({db: Database.db, api, signal, onReceived}),
+            cycle: signal => runCycle({db: Database.db, api, signal}),
             onState: follow,
           });
       },

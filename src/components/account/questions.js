@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import {showToast} from '../../device/toast';
 import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
@@ -11,18 +12,15 @@ import {ask, confirm} from '../sheets/prompts';
 import {confirmErase} from './confirm_erase';
 
 // More would push the choices out of sight.
-const FILES_NAMED = 5;
-
-function listFiles(names) {
-  const named = names.slice(0, FILES_NAMED).map(name => `“${name}”`);
-  const count = names.length - named.length;
-  const list = named.join(', ');
-  return count > 0 ? t('owner.andMore', {list, count}) : list;
-}
+const SHORT_LIST = {length: 200, omission: '…'};
 
 async function describeUpload(isAnothers) {
   const {fileNames, hasDeleted} = await loadLeftBehind();
   const count = fileNames.length;
+  const list = truncate(
+    fileNames.map(name => `“${name}”`).join(', '),
+    SHORT_LIST,
+  );
   const paragraphs = [
     [
       t(isAnothers ? 'owner.anothers' : 'owner.nobodys'),
@@ -30,7 +28,7 @@ async function describeUpload(isAnothers) {
       hasDeleted && t('owner.dropsDeleted'),
     ],
     [
-      count > 0 && t('owner.cannotCarry', {count, list: listFiles(fileNames)}),
+      count > 0 && t('owner.cannotCarry', {count, list}),
       count > 0 && isAnothers && t('owner.openFirst', {count}),
     ],
   ];

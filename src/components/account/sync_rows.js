@@ -10,11 +10,9 @@ import Row from '../cells/row';
 import {askAboutData} from './questions';
 import {describeProblem, showProblem} from './request_problem';
 
-function describeState({syncedAt}) {
+function describeState() {
   if (Sync.is_running) {
-    return syncedAt
-      ? t('sync.running')
-      : t('sync.first', {count: Sync.rows_received});
+    return t('sync.running');
   }
   if (!Sync.is_online) {
     return t('sync.waiting');
@@ -66,7 +64,7 @@ const Status = observer(function () {
           icon="sync"
           tone="accentText"
           title={t('sync.now')}
-          detail={describeState(status)}
+          detail={describeState()}
           onPress={() => Sync.syncNow().catch(showProblem)}
         />
       </>

@@ -1,8 +1,4 @@
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import without from 'lodash/without';
 import {observer} from 'mobx-react';
@@ -77,20 +73,11 @@ const documentTitle = {
       .join(' · '),
 };
 
-function navigationTheme(colors) {
-  const base = colors.isDark ? DarkTheme : DefaultTheme;
-  const {
-    accentText: primary,
-    page: background,
-    bar: card,
-    text,
-    border,
-  } = colors;
-  return {
-    ...base,
-    colors: {...base.colors, primary, background, card, text, border},
-  };
-}
+const navigationTheme = ({isDark, page}) => ({
+  ...DefaultTheme,
+  dark: isDark,
+  colors: {...DefaultTheme.colors, background: page},
+});
 
 // Every screen and sheet has a notice bar, so the speaking is done here, once.
 const SpokenNotices = observer(function Spoken() {
