@@ -10,6 +10,7 @@ const {
 const {launchOptions} = require('./support/browser');
 const {
   button,
+  chooseReader,
   createProject,
   field,
   paste,
@@ -74,6 +75,7 @@ test('a browser killed during saves and syncs loses no confirmed note, and halve
     await tap(page, 'Add feedback');
     // A save that the kill undid has left its lines in the form.
     if ((await field(page, 'Note 1').inputValue()) === '') {
+      await chooseReader(page, `Reader ${round}`);
       await paste(
         page,
         'Note 1',

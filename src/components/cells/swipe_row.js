@@ -95,7 +95,8 @@ export default function SwipeRow({id, onDelete, style, children}) {
 }
 
 const styles = StyleSheet.create({
-  row: {userSelect: 'none'},
+  // A browser would take the swipe for a selection, or for its own gesture.
+  row: {userSelect: 'none', touchAction: 'pan-y pinch-zoom'},
   cover: {position: 'absolute', inset: 0, alignItems: 'flex-end'},
   gap: {flex: 1, alignItems: 'flex-end', overflow: 'hidden'},
   button: {flex: 1, width: BUTTON_WIDTH - 8, paddingHorizontal: 4},

@@ -68,13 +68,13 @@ export default function Sheet({
   const styles = useStyles();
   const close = useCloseSheet();
   useBrowserBack(holdsText);
-  const Body = hasList ? View : ScrollView;
   return (
     <ActionSheet
       // In a browser a closing sheet would swallow the next keys typed.
       animated={!IS_WEB}
       closeOnTouchBackdrop={!holdsText}
       closeOnPressBack={IS_WEB || !holdsText}
+      drawUnderStatusBar={false}
       defaultOverlayOpacity={0.45}
       testIDs={TEST_IDS}
       containerStyle={styles.sheet}
@@ -94,9 +94,16 @@ export default function Sheet({
           onPress={() => close()}
         />
       </View>
-      <Body keyboardShouldPersistTaps="handled" style={styles.body}>
-        <View style={styles.content}>{children}</View>
-      </Body>
+      {hasList ? (
+        <View style={[styles.body, styles.content]}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.body}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
       <NoticeBar failuresOnly />
     </ActionSheet>
   );
@@ -121,10 +128,5 @@ const useStyles = themedStyles(colors => ({
   },
   title: {flexGrow: 1, flexShrink: 1, flexBasis: 190, marginVertical: 4},
   body: {flexGrow: 0, flexShrink: 1},
-  content: {
-    flexShrink: 1,
-    gap: 10,
-    paddingHorizontal: GUTTER,
-    paddingBottom: GUTTER,
-  },
+  content: {gap: 10, paddingHorizontal: GUTTER, paddingBottom: GUTTER},
 }));
