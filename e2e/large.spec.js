@@ -1,4 +1,3 @@
-const {loadBrowser} = require('../bench/support/load_browser');
 const {test, expect} = require('./support/fixtures');
 const {
   button,
@@ -126,7 +125,9 @@ test('20,000 notes keep under 100 rows mounted, and a map of 60 sections keeps i
   page,
   baseURL,
 }) => {
-  await loadBrowser(page, baseURL, {notes: 20_000});
+  const {generateProject} = await import('../bench/project.mjs');
+  const {restoreInto} = await import('../bench/restore.mjs');
+  await restoreInto(page, baseURL, generateProject({notes: 20_000, seed: 1}));
   await tap(page, 'Long novel, 20,000 notes');
   await showsItsTopAfterAFilter(page);
   await scrollsToItsEnd(page);

@@ -29,6 +29,8 @@ test('a finger’s long press opens a note’s menu, and its swipe uncovers Dele
   for (let x = 280; x > 140; x -= 20) {
     await touch('touchMove', {x, y});
   }
+  // Lifted at speed, it would start a fling, which the next tap only stops.
+  await page.waitForTimeout(200);
   await touch('touchEnd');
   await button(page, 'Delete').tap();
   await expect(button(page, 'One')).toBeHidden();
