@@ -2,6 +2,7 @@ import {observer} from 'mobx-react';
 import EvictionBanner from '../../components/backup/eviction_banner';
 import IconButton from '../../components/common/icon_button';
 import HeaderOptions from '../../components/header/header_options';
+import OpenExample from '../../components/projects/open_example';
 import ProjectList from '../../components/projects/project_list';
 import {t} from '../../locales/i18n';
 import Account from '../../stores/Account';
@@ -48,8 +49,9 @@ export default observer(function Projects({navigation}) {
             message: t(`projects.empty.${reason}.message`),
           }
         }
-        create={{title: t('projects.create'), onPress: create}}
-      />
+        create={{title: t('projects.create'), onPress: create}}>
+        <OpenExample />
+      </ProjectList>
     </>
   );
 });
