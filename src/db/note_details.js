@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import pick from 'lodash/pick';
 import {FACETS, NONE} from '../rules/filters';
 import {inSections} from '../rules/note_fields';
 import {STATES} from '../rules/note_states';
@@ -50,29 +52,42 @@ export async function describeNotes(
   const places = indexOf(catalog);
   const entryOf = (facet, key) =>
     catalog[facet][places[facet].get(key)] ?? null;
-  const entriesOf = (facet, keys) =>
-    keys
-      .filter(key => places[facet].has(key))
-      .sort((a, b) => places[facet].get(a) - places[facet].get(b))
-      .map(key => entryOf(facet, key));
+  const entriesOf = (facet, json) =>
+    JSON.parse(json)
+      .map(key => places[facet].get(key))
+      .sort((a, b) => a - b)
+      .map(place => catalog[facet][place])
+      .filter(Boolean);
   const subprojects = subprojectTitles(catalog);
   return rows.map(row => {
     const state = STATES[row.state];
-    const sections = entriesOf(
-      'section',
-      row.sections ? JSON.parse(row.sections) : [row.section],
-    );
-    return Object.assign(row, inSections(sections.map(({id}) => id)), {
+    const section = entryOf('section', row.section);
+    const sections = row.sections
+      ? entriesOf('section', row.sections)
+      : compact([section]);
+    const {sectionId, alsoIn} = inSections(sections.map(({id}) => id));
+    return {
+      id: row.id,
+      projectId: row.projectId,
+      subproject: subprojects.get(row.projectId) ?? null,
+      summary: row.summary,
+      comment: row.comment,
+      location: row.location,
+      priority: row.priority,
+      status: row.status,
+      completedAt: row.completedAt,
       state,
       flagged: row.flagged === 1,
       declined: row.declined === 1,
       praise: state === 'praise',
-      subproject: subprojects.get(row.projectId) ?? null,
+      sectionId,
+      alsoIn,
+      section,
       sections,
-      section: entryOf('section', row.section),
       draft: entryOf('draft', row.draft),
       reader: entryOf('reader', row.reader),
-      tags: entriesOf('tag', JSON.parse(row.tags)),
-    });
+      tags: entriesOf('tag', row.tags),
+      ...(more.length && pick(row, Object.keys(extras))),
+    };
   });
 }

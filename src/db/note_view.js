@@ -13,8 +13,14 @@ import {readCatalog} from './catalog';
 import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
 
-// SQLite limits an expression's depth; this many words already pin a note down.
+// SQLite limits an expression's depth and a pattern's length. This much already
+// pins a note down.
 const MOST_SEARCH_WORDS = 50;
+const LONGEST_WORD = 2000;
+
+// GLOB skips through a text faster than `instr` does.
+const patternOf = word =>
+  `*${word.slice(0, LONGEST_WORD).replace(/[*?[]/g, '[$&]')}*`;
 
 // A text with a 1 at the `num` of each note found. So a view's statements share
 // one search, and none has to index a list of thousands.
@@ -25,8 +31,11 @@ async function findNotes(tx, catalog, search = '') {
   }
   const [{found}] = await tx.all(
     `SELECT json_group_array(num) AS found FROM notes WHERE projectId IN ${LIST}
-    ${words.map(() => 'AND instr(searchText, ?)').join(' ')}`,
-    [JSON.stringify(catalog.projects.map(({id}) => id)), ...words],
+    ${words.map(() => 'AND searchText GLOB ?').join(' ')}`,
+    [
+      JSON.stringify(catalog.projects.map(({id}) => id)),
+      ...words.map(patternOf),
+    ],
   );
   const nums = JSON.parse(found);
   const marks = new Array((max(nums) ?? 0) + 1).fill('0');
