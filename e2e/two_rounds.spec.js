@@ -133,9 +133,7 @@ test('a novel goes through two drafts with a cut, an insert, Renumber and a late
     await tap(page, 'Back');
     await tab(page, 'Notes').click();
     await expect(
-      button(page, 'Prologue, Cut in Draft 2').or(
-        page.getByRole('heading', {name: /Prologue.*Cut in Draft 2/}),
-      ),
+      page.getByRole('heading', {name: /^Prologue ?, Cut in Draft 2$/}),
     ).toBeVisible();
   });
 
@@ -154,12 +152,10 @@ test('a novel goes through two drafts with a cut, an insert, Renumber and a late
     await expectNames(cells(page, 'ending'), [
       'ending in Chapter 17, 2 of 3 readers',
     ]);
-    await filterBy(page, 'draft', 'Draft 1');
-    await expectNames(cells(page, 'ending'), [
-      'ending in Chapter 16, 2 of 3 readers',
-    ]);
-    await tap(page, 'Clear filters');
     await tab(page, 'Notes').click();
+    await filterBy(page, 'reader', 'Reader D');
+    await expect(button(page, /^Ch 16: it ends.*was Chapter 16/)).toBeVisible();
+    await tap(page, 'Clear filters');
   });
 
   await enter(

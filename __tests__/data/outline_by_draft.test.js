@@ -21,6 +21,7 @@ import {
   draftMark,
   formerName,
   outlineOf,
+  sectionIn,
   sectionsText,
 } from '../../src/wording/outline';
 import {openNovel} from '../support/novel';
@@ -188,6 +189,19 @@ test('a cut chapter is told from the one that took its number', async () => {
     'Chapter 2',
   ]);
   expect(shown(outlineOf(catalog, null))).toEqual(['Chapter 1']);
+});
+
+test('a run that lost a chapter reads rightly in either draft', async () => {
+  const names = ['1. Sun', '2. Rain', '3. Snow'];
+  const book = await openBook(names, ['D1', 'D2']);
+  await book.workOn('D2');
+  await book.cut('2. Rain', 'D2');
+  await book.rename('3. Snow', '2. Snow');
+  const {section, draft} = await book.catalog();
+  const earlier = section.map(one => sectionIn(one, draft[0]));
+  expect(sectionsText(section)).toBe('Sections 1–2 and 1 cut');
+  expect(sectionsText(earlier)).toBe('Sections 1–3');
+  expect(formerName(section[2], draft[0])).toBe('was Section 3');
 });
 
 test('a picker also lists a section where the draft has notes', async () => {

@@ -66,6 +66,7 @@ export async function readOutlineEntries(tx, projectId) {
       index,
       ...bounds,
       ...namesFor(row, order, current),
+      isCut: cutIn !== null && cutIn.number <= current.number,
       isToday: !current || hasSection(bounds, current),
     };
   });

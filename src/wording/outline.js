@@ -1,20 +1,19 @@
 import last from 'lodash/last';
+import partition from 'lodash/partition';
 import {t} from '../locales/i18n';
 import {hasSection, nameInDraft} from '../rules/outline';
 import {entryName} from './entry_name';
 import {tellSectionsApart} from './namesakes';
 
-const underName = (section, draft) => ({
-  ...section,
-  name: nameInDraft(section, draft),
-  apart: undefined,
-});
-
 // A section under the name that it has in this draft.
-export const sectionIn = (section, draft) =>
-  nameInDraft(section, draft) === section.name
-    ? section
-    : underName(section, draft);
+export function sectionIn(section, draft) {
+  const name = nameInDraft(section, draft);
+  const isCut = section.isCut && !hasSection(section, draft);
+  if (name === section.name) {
+    return isCut === section.isCut ? section : {...section, isCut};
+  }
+  return {...section, name, isCut, apart: undefined};
+}
 
 // The sections of a draft, under its names, and also those in `notedIds`.
 export function outlineOf(catalog, draftId, notedIds = new Set()) {
@@ -29,7 +28,7 @@ export function outlineOf(catalog, draftId, notedIds = new Set()) {
   const renamed = tellSectionsApart(
     sections
       .filter(section => section.projectId === draft.projectId)
-      .map(section => underName(section, draft)),
+      .map(section => ({...sectionIn(section, draft), apart: undefined})),
   );
   return sections.map(section =>
     section.projectId === draft.projectId ? renamed.shift() : section,
@@ -46,13 +45,23 @@ export function draftMark({addedIn, cutIn, apart}) {
     : null;
 }
 
-// For a note on `draft` that shows under today's name of its section.
+const NUMBERED = /^(?:(\p{L}+)(\.?) )?(\d+)(?:$|[.:)]? (.*))/u;
+
+// For a note on `draft` that shows under today's name of its section. A title
+// that has not changed is left out.
 export function formerName(section, draft) {
   const name = nameInDraft(section, draft);
-  return name === section.name ? null : t('outline.was', {name});
+  if (name === section.name) {
+    return null;
+  }
+  const [, word = t('outline.section.word'), dot = '', number, title] =
+    NUMBERED.exec(name) ?? [];
+  const isRenumbered = title && title === NUMBERED.exec(section.name)?.[4];
+  return t('outline.was', {
+    name: isRenumbered ? `${word}${dot} ${number}` : name,
+  });
 }
 
-const NUMBERED = /^(?:(\p{L}+)(\.?) )?(\d+)(?:$|[.:)]? )/u;
 const COUNTABLE = /^(?:chapter|scene|part|act|track|section|episode|book)$/i;
 
 function runsOf(items, follows) {
@@ -69,7 +78,8 @@ function runsOf(items, follows) {
 // "Chapters 3, 8–10", if one word and a number tell each of them.
 function byNumbers(sections) {
   const found = sections.map(
-    ({name, apart, owner}) => !apart && !owner && NUMBERED.exec(name),
+    ({name, apart, owner}) =>
+      (!apart || apart.by === 'cut') && !owner && NUMBERED.exec(name),
   );
   if (!found.every(match => match && match[1] === found[0][1])) {
     return null;
@@ -90,6 +100,14 @@ export function sectionsText(sections, outline = []) {
   const nameOf = section => entryName('section', section);
   if (sections.length < 2) {
     return nameOf(sections[0]);
+  }
+  // Others have taken the numbers of those that were cut.
+  const [cut, kept] = partition(sections, 'isCut');
+  if (cut.length > 0) {
+    return t(kept.length > 0 ? 'outline.andCut' : 'outline.allCut', {
+      names: sectionsText(kept, outline),
+      count: cut.length,
+    });
   }
   const byNames = () => {
     const places = new Map(outline.map(({id}, place) => [id, place]));
