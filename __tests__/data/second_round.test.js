@@ -171,6 +171,9 @@ describe('a changed outline', () => {
     const entry = {id: ids[chapter(20)], projectId, name: chapter(20)};
     await book.run(tx => renameSection(tx, entry, chapter(21)));
     expect(await book.lines()).toEqual(['In “Chapter 21” (was Chapter 20)']);
+    expect(await book.lines(book.only('Draft 1'))).toEqual([
+      'In “Chapter 20” (now Chapter 21)',
+    ]);
   });
 });
 

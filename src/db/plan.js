@@ -2,6 +2,7 @@ import flatMap from 'lodash/flatMap';
 import sortBy from 'lodash/sortBy';
 import {FACETS} from '../rules/filters';
 import {STATE} from '../rules/note_states';
+import {namerFor} from '../wording/agreement_text';
 import {countAgreement} from './agreement';
 import {withReaderAndDraft} from './catalog';
 import {LIST} from './core/rows';
@@ -99,6 +100,7 @@ export async function readPlan(tx, {limit, withNotes = false, ...view}) {
     },
     readers,
     outline: catalog.section,
+    named: namerFor(catalog, filters),
     agreement,
     open,
     declined,

@@ -9,6 +9,7 @@ import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import {allows, hasFilters, NO_FILTERS, NONE} from '../rules/filters';
 import {RANKS, STATE, STATES} from '../rules/note_states';
+import {namerFor} from '../wording/agreement_text';
 import {noteConditions} from './conditions';
 
 const NO_SPANS = [];
@@ -122,9 +123,10 @@ export async function readTally(tx, catalog, filters, keys) {
     ),
     readSpans(tx, catalog, {draft, reader}),
   ]);
+  const named = namerFor(catalog, filters);
   const places = [...catalog.section, null]
     .filter(entry => allows(section, entry?.id))
-    .map(entry => ({section: entry, groups: []}));
+    .map(entry => ({section: named(entry), groups: []}));
   return gather(rows, spans, places, packing);
 }
 

@@ -1,8 +1,9 @@
+import last from 'lodash/last';
 import max from 'lodash/max';
 import orderBy from 'lodash/orderBy';
 import {t} from '../locales/i18n';
 import {entryName, ownName} from './entry_name';
-import {draftMark, formerName, sectionsText} from './outline';
+import {draftMark, formerName, sectionIn, sectionsText} from './outline';
 
 const MOST_LISTED = 5;
 
@@ -15,14 +16,27 @@ export function someOf(items, textOf, most = MOST_LISTED) {
   return count > 0 ? t('agreement.andMore', {names, count}) : names;
 }
 
+// Returns a function that gives a section under the name that it has in the one
+// draft that `filters` choose, if they do, with its name today as `now`.
+export function namerFor(catalog, filters) {
+  const [draft, another] = catalog.draft.filter(({id}) =>
+    filters.draft.includes(id),
+  );
+  return section => {
+    const named = section && draft && !another && sectionIn(section, draft);
+    return named && named !== section ? {...named, now: section.name} : section;
+  };
+}
+
 // What became of a section since the notes on `drafts` were written, if anything.
-export const sectionMark = (section, drafts = []) =>
-  section &&
-  ((section.cutIn && draftMark(section)) ||
-    drafts
-      .map(draft => formerName(section, draft))
-      .filter(Boolean)
-      .at(-1));
+export function sectionMark(section, drafts = []) {
+  if (!section || section.cutIn) {
+    return section && draftMark(section);
+  }
+  return section.now
+    ? t('agreement.now', {name: section.now})
+    : last(drafts.map(draft => formerName(section, draft)).filter(Boolean));
+}
 
 export function withMarks(name, ...marks) {
   const shown = marks.filter(Boolean).join(', ');

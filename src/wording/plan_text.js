@@ -112,9 +112,9 @@ function noteLine(note, spanOf, {latest}, {nameOf, typed}) {
 }
 
 // A note is listed under its first section, and each of its others points there.
-function noteBlocks(notes, {agreement, outline}, wording) {
+function noteBlocks(notes, {agreement, outline, named}, wording) {
   const idOf = section => section?.id;
-  const spanOf = note => sectionsText(note.sections, outline);
+  const spanOf = note => sectionsText(note.sections.map(named), outline);
   const listed = groupBy(notes, note => idOf(note.shownIn[0]));
   const pointing = groupBy(
     notes.flatMap(note => note.shownIn.slice(1).map(({id}) => ({id, note}))),

@@ -11,7 +11,6 @@ import NoteList from '../../components/notes/note_list';
 import {SuggesterContext} from '../../components/notes/quick_tags';
 import SelectionBar from '../../components/notes/selection_bar';
 import TagDecisions from '../../components/notes/tag_decisions';
-import {nameIn} from '../../components/sheets/pickers';
 import {t} from '../../locales/i18n';
 import {
   hasFilters,
@@ -27,6 +26,8 @@ import {useCatalog} from '../../stores/use_cases/catalog';
 import {loadNoteIds} from '../../stores/use_cases/notes';
 import {useSuggester} from '../../stores/use_cases/suggestions';
 import {COLUMN, GUTTER} from '../../theme/metrics';
+import {namerFor} from '../../wording/agreement_text';
+import {entryName} from '../../wording/entry_name';
 
 // The list must hold exactly the notes that were counted where it was opened.
 const QUERY_FROM = {
@@ -58,6 +59,18 @@ function pinsOf(catalog, {tag, section, draft, laterDraft}) {
   );
 }
 
+// A comparison's two drafts are the list's headings.
+function titleOf(catalog, within, filters) {
+  const named = namerFor(catalog, filters);
+  const names = Object.entries(within)
+    .filter(([, ids]) => ids.length === 1)
+    .map(([facet, [id]]) => {
+      const entry = catalog[facet].find(one => one.id === id);
+      return entryName(facet, facet === 'section' ? named(entry) : entry);
+    });
+  return names.join(' · ');
+}
+
 // The notes behind one card, cell or row.
 export default observer(function NoteGroup({route}) {
   const view = viewOf(route.params.projectId);
@@ -83,12 +96,7 @@ const Group = observer(function Notes({view, catalog, params}) {
     return null;
   }
 
-  const title = Object.entries({
-    ...within,
-    ...(params.laterDraft && {draft: []}),
-  })
-    .flatMap(([facet, ids]) => ids.map(id => nameIn(catalog, facet, id)))
-    .join(' · ');
+  const title = titleOf(catalog, within, liveFilters(catalog, query.filters));
   const empty = isUntagged ? 'notes.allTagged' : 'notes.groupEmpty';
   const decisions = isOfTag ? (
     <TagDecisions
