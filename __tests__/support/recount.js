@@ -179,8 +179,13 @@ function recountCard(book, filters, tag) {
   const of = whoRead(book, filters).length;
   const drafts = draftsRead(book, filters);
   const latest = drafts.length > 1 && drafts.at(-1);
-  const leading = raised.length > 0 ? raised : liked;
-  const inLatest = leading.filter(note => note.draft === latest);
+  const isLatest = note => note.draft === latest;
+  const [quoted] = [
+    [raised, raised.filter(isLatest)],
+    [liked, liked.filter(isLatest)],
+    [raised, raised],
+    [liked, liked],
+  ].filter(([, candidates]) => candidates.length > 0);
   const kind = tasks.length > 0 ? 'problem' : 'works';
   return {
     tag,
@@ -203,7 +208,7 @@ function recountCard(book, filters, tag) {
     ),
     isFinished: tasks.length > 0 && thatAre(tasks, 'open').length === 0,
     latest: latest ? recountLatest(book, filters, latest, raised, liked) : null,
-    quote: quoteOf(filters, leading, inLatest.length > 0 ? inLatest : leading),
+    quote: quoteOf(filters, ...quoted),
     fix: recountFix(book, tag),
   };
 }

@@ -131,11 +131,11 @@ export async function countAgreement(tx, view) {
 
 // The cards and the section map, which are two layouts of the same counts.
 // `cards` are the tags with a problem, and `works` those with only praise. A card
-// quotes from the latest draft if it can.
+// quotes from the latest draft if it can: a problem, or else praise.
 export async function readAgreement(tx, view) {
   const {agreement, tags, pool, shown} = await countAgreement(tx, view);
-  const choices = shown.map(({tag, readers, latest, cells}) => {
-    const hasLatest = latest?.[readers > 0 ? 'readers' : 'liked'] > 0;
+  const choices = shown.map(({tag, latest, cells}) => {
+    const hasLatest = latest && latest.readers + latest.liked > 0;
     return quotable(tags.get(tag.id), hasLatest ? pool.keep : isCounted, cells);
   });
   const quotes = await readQuotes(tx, choices);

@@ -28,18 +28,20 @@ function Round({draft, side, tone}) {
   return (
     <>
       <View style={styles.roundLine}>
-        <AppText type="detail" tone="muted" style={styles.shrinking}>
-          {[entryName('draft', draft), whereText(side, [draft])]
-            .filter(Boolean)
-            .join(' · ')}
+        <AppText type="label" style={styles.shrinking}>
+          {t('comparison.round', {
+            draft: entryName('draft', draft),
+            share: shareText(side),
+          })}
         </AppText>
-        <AppText aria-hidden type="label" style={styles.rigid}>
-          {shareText(side)}
+        <AppText type="detail" tone="muted" style={styles.shrinking}>
+          {whereText(side, [draft])}
         </AppText>
       </View>
       <Meter percent={side.percent} tone={tone} style={styles.meter} />
       {side.quote && (
         <AppText tone={side.readers > 0 ? 'text' : 'praise'} numberOfLines={2}>
+          {side.readers === 0 && `${t('agreement.praise')} `}
           {quoted(side.quote)}
         </AppText>
       )}
@@ -117,7 +119,6 @@ export default memo(function ComparisonRow({row, earlier, later, onOpen}) {
 const useStyles = themedStyles(colors => ({
   card: {paddingTop: 2, paddingBottom: 10},
   title: {flexGrow: 1, maxWidth: '100%', marginBottom: -8},
-  rigid: {flexShrink: 0},
   shrinking: {flexShrink: 1},
   verdict: {
     maxWidth: '100%',
@@ -135,9 +136,7 @@ const useStyles = themedStyles(colors => ({
   not_reread: {borderStyle: 'dashed'},
   progress: {borderColor: colors.success},
   roundLine: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: 12,
+    ...TITLE_LINE,
     marginTop: 8,
   },
   meter: {marginVertical: 2},

@@ -21,24 +21,35 @@ import TagTitle, {TITLE_LINE} from './tag_title';
 import TappableCard from './tappable_card';
 import {praiseIfOnly} from './use_open_notes';
 
+// A quote is the latest draft's, a problem before praise, or says that it isn't.
+function Quote({card: {quote, isHigh, isFinished, latest, ...card}, lines}) {
+  const isOld = latest?.readers === 0 && latest.liked === 0;
+  const isPraise =
+    !card.onlyPraise && (latest && !isOld ? latest : card).readers === 0;
+  return (
+    <AppText
+      tone={(isPraise && 'praise') || (isFinished ? 'muted' : 'text')}
+      numberOfLines={lines}>
+      {isOld && `${t('agreement.earlier')} `}
+      {isHigh && (
+        <AppText type="strong" tone="danger">
+          {t('agreement.high')}{' '}
+        </AppText>
+      )}
+      {isPraise && `${t('agreement.praise')} `}
+      {quoted(quote)}
+    </AppText>
+  );
+}
+
 // Two lines: the writer's fix, or else a reader's words. A fix for an earlier
 // draft shares them with a quote, since it may not have worked.
-function Words({card: {fixes, quote, isHigh, isFinished}}) {
+function Words({card}) {
+  const {fixes} = card;
   const isAnswered = fixes.some(fix => !fix.earlier);
   return (
     <>
-      {!isAnswered && (
-        <AppText
-          tone={isFinished ? 'muted' : 'text'}
-          numberOfLines={fixes.length > 0 ? 1 : 2}>
-          {isHigh && (
-            <AppText type="strong" tone="danger">
-              {t('agreement.high')}{' '}
-            </AppText>
-          )}
-          {quoted(quote)}
-        </AppText>
-      )}
+      {!isAnswered && <Quote card={card} lines={fixes.length > 0 ? 1 : 2} />}
       {fixes.length > 0 && (
         <AppText
           type="label"
@@ -59,16 +70,19 @@ function Standing({card, agreement: {drafts, latest}}) {
     ? outcomesOf(card).join(' · ')
     : whereText(card, drafts);
   return (
-    <View style={TITLE_LINE}>
-      {Boolean(text) && (
-        <AppText
-          type="detail"
-          tone={isDone ? 'success' : 'muted'}
-          style={styles.shrinking}>
-          {text}
+    <View style={styles.standing}>
+      <AppText
+        type="detail"
+        tone={isDone ? 'success' : 'muted'}
+        numberOfLines={1}
+        style={styles.where}>
+        {text}
+      </AppText>
+      {latest && (
+        <AppText type="label" style={styles.latest}>
+          {latestText(card, latest)}
         </AppText>
       )}
-      {latest && <AppText type="label">{latestText(card, latest)}</AppText>}
     </View>
   );
 }
@@ -150,5 +164,7 @@ const useStyles = themedStyles(colors => ({
   untagged: {borderColor: colors.outline, borderStyle: 'dashed'},
   meter: {marginTop: 3, marginBottom: 3},
   marks: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 10},
-  shrinking: {flexShrink: 1},
+  standing: {flexDirection: 'row', gap: 10},
+  where: {flex: 1},
+  latest: {maxWidth: '70%'},
 }));
