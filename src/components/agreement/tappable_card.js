@@ -21,9 +21,9 @@ const useStyles = themedStyles(colors => ({
   card: {
     ...cardStyle(colors),
 
-    marginVertical: 3,
+    marginVertical: 4,
     paddingHorizontal: 12,
-    paddingVertical: 7,
+    paddingVertical: 9,
   },
   pressed: {opacity: 0.5},
 }));
