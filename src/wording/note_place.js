@@ -1,16 +1,21 @@
 import {t} from '../locales/i18n';
-import {sectionIn, sectionsText} from './outline';
+import {formerName, sectionIn, sectionsText} from './outline';
 
-// A note's sections as `name`, under the names of `draft` or else today's, and as
-// `former`, if its own draft called them otherwise.
-export function placeOf(note, outline, draft) {
+// A note's sections as `name`: today's, with the `former` one that its own draft
+// had for them. A list of one `draft` goes by that draft's names alone.
+export function placeOf({sections, draft: own}, outline, draft) {
   const textIn = which =>
     sectionsText(
-      note.sections.map(section => sectionIn(section, which)),
+      sections.map(section => sectionIn(section, which)),
       outline,
     );
-  const name = textIn(draft);
-  const isRenamed = note.sections.some(section => section.otherNames);
-  const own = isRenamed ? textIn(note.draft) : name;
-  return {name, former: own === name ? null : t('outline.was', {name: own})};
+  const former =
+    !draft && sections.map(section => formerName(section, own)).find(Boolean);
+  return {
+    name: textIn(draft),
+    former:
+      former && sections.length > 1
+        ? t('outline.was', {name: textIn(own)})
+        : former,
+  };
 }
