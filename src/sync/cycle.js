@@ -14,7 +14,7 @@ async function exchangeRows(parts) {
 
 // One round of sync: pull, push, upload. Once `signal` aborts it stores nothing
 // more, so a late reply cannot reach data that has changed hands.
-export async function runCycle({db, api, signal, onReceived}) {
+export async function runCycle({db, api, signal}) {
   const transaction = job =>
     db.transaction(tx => {
       if (signal?.aborted) {
@@ -22,7 +22,7 @@ export async function runCycle({db, api, signal, onReceived}) {
       }
       return job(tx);
     });
-  const parts = {transaction, api, signal, onReceived};
+  const parts = {transaction, api, signal};
 
   try {
     await exchangeRows(parts);

@@ -15,7 +15,7 @@ async function startOver(tx, position, epoch) {
 }
 
 // Pulls to the end, and merges what it brings with what is unsent.
-export async function pullRows({transaction, api, signal, onReceived}) {
+export async function pullRows({transaction, api, signal}) {
   let position = await transaction(readPosition);
   async function ask() {
     // A page that is sure to be discarded may as well be short.
@@ -41,7 +41,6 @@ export async function pullRows({transaction, api, signal, onReceived}) {
         page.hasMore && ask(),
         page.rows.length > 0 && transaction(tx => storePage(tx, page)),
       ]);
-      onReceived?.(page.rows.length);
     } else {
       position = await transaction(tx => startOver(tx, position, page.epoch));
       coming = await ask();

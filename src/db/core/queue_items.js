@@ -32,6 +32,7 @@ const differencesIn = (table, base, row) =>
 // Each entry is `{row, base, sent}`. An item that is replaced gets a new id, so
 // the reply to a push cannot be taken for an answer to a later edit.
 export const enqueue = (tx, table, entries) =>
+  entries.length > 0 &&
   tx.all(
     `INSERT OR REPLACE INTO syncQueue ("table", rowId, op, base, sent)
     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
@@ -49,6 +50,7 @@ export const enqueue = (tx, table, entries) =>
   );
 
 export const dequeue = (tx, table, rowIds) =>
+  rowIds.length > 0 &&
   tx.all(`DELETE FROM syncQueue WHERE "table" = ? AND rowId IN ${LIST}`, [
     table,
     JSON.stringify(rowIds),

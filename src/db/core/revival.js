@@ -82,7 +82,7 @@ export async function revive(tx, firstNeeds, {mayReturn, hasContents}) {
   const outcome = {returned: [], isProjectGone: false};
   const passed = new Set();
   const isUnpassed = need => {
-    const key = [need.id, need.why, need.since].join();
+    const key = `${need.id} ${need.why} ${need.since}`;
     return !passed.has(key) && passed.add(key);
   };
   const returns = (need, row) =>

@@ -7,13 +7,15 @@ import {idsOf, LIST} from './rows';
 export {timestamp};
 
 // A row that returns, like an edit that is undone, may name what the writer
-// deleted long ago, so it needs only its holders.
+// deleted long ago, so it needs only its holders. A new row is live,
+// and its holders are among its references.
 function needsOfEdit(table, {row, previous}, isUndo) {
   const needs = row.deletedAt ? [] : needsOfWork(table, row, previous);
-  const isBack = isUndo || previous?.deletedAt;
-  const set = needs.filter(({why}) => why === 'set' && !isBack);
-  const merged = row.mergedInto ? needs.filter(({why}) => why === 'own') : [];
-  return needs.length > 0 ? [...holdersOf(row), ...set, ...merged] : [];
+  if (!previous) {
+    return needs.filter(({why}) => why !== 'own');
+  }
+  const isBack = isUndo || previous.deletedAt;
+  return isBack && needs.length > 0 ? holdersOf(row) : needs;
 }
 
 // The one way in which a user's change reaches a synced table. A patch is an id
