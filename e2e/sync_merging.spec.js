@@ -28,12 +28,6 @@ const expectOnServer = (account, table, rows) =>
 
 const setOnline = (page, isOnline) => page.context().setOffline(!isOnline);
 
-const expectAfterSync = (page, check) =>
-  expect(async () => {
-    await returnToApp(page);
-    await check();
-  }).toPass();
-
 // Leaves both profiles in a project whose third chapter has a note.
 async function shareNovel({page, other, request}) {
   const account = await createAccount(request, 'premium');
@@ -73,16 +67,17 @@ test('offline notes follow a chapter’s merge, and a reader that both added is 
   await expectOnServer(account, 'sections', [{mergedInto: expect.any(String)}]);
 
   await setOnline(other, true);
-  const expectReaders = count =>
-    expectAfterSync(page, () =>
-      expectNames(button(page, /^Chapter \d,/), [
-        'Chapter 1, No notes',
-        `Chapter 2, 3 notes, 3 open, ${count} readers`,
-      ]),
-    );
-  await expectReaders(2);
+  async function expectReaders(count, mergedInto) {
+    await expectOnServer(account, 'readers', [{mergedInto}]);
+    await returnToApp(page);
+    await expectNames(button(page, /^Chapter \d,/), [
+      'Chapter 1, No notes',
+      `Chapter 2, 3 notes, 3 open, ${count} readers`,
+    ]);
+  }
+  await expectReaders(2, expect.any(String));
   await tap(other, 'Keep apart');
-  await expectReaders(3);
+  await expectReaders(3, '');
 });
 
 test('a form that was open while its project was deleted brings it back', async ({
@@ -113,7 +108,7 @@ test('a form that was open while its project was deleted brings it back', async 
       'The project “Novel” had been deleted, but new work needed it, so it is back.',
     ),
   ).toBeVisible();
-  await expectAfterSync(page, () =>
-    expect(button(page, 'Novel, 2 notes')).toBeVisible(),
-  );
+  await expectOnServer(account, 'projects', [{deletedAt: null}]);
+  await returnToApp(page);
+  await expect(button(page, 'Novel, 2 notes')).toBeVisible();
 });
