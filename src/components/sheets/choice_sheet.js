@@ -40,22 +40,26 @@ function search(options, name, {findIds, searchedText}) {
   };
 }
 
-// Ends a choice of several, and offers to make a run of it.
+// Fills the gaps to make a run, or else starts again. One or the other is always
+// offered, so that the rows don't move between taps.
 function SeveralButtons({options, ticked, onChange}) {
   const close = useCloseSheet();
   const ids = options.map(({id}) => id);
   const isTicked = new Set(ticked);
   const chosen = ids.filter(id => isTicked.has(id));
   const run = ids.slice(ids.indexOf(chosen[0]), ids.indexOf(chosen.at(-1)) + 1);
+  const between = run.length - chosen.length;
   return (
     <>
-      {run.length > chosen.length && (
-        <Button
-          kind="secondary"
-          title={t('picker.between', {count: run.length - chosen.length})}
-          onPress={() => onChange(run)}
-        />
-      )}
+      <Button
+        kind="secondary"
+        title={
+          between > 0
+            ? t('picker.between', {count: between})
+            : t('picker.untick', {count: chosen.length})
+        }
+        onPress={() => onChange(between > 0 ? run : [])}
+      />
       <Button title={t('action.done')} onPress={() => close(chosen)} />
     </>
   );
