@@ -49,6 +49,7 @@ test('a pasted table’s roles can be changed, and a doubtful date is asked abou
   await radio(sheet(page), 'Tags').click();
   await tap(page, 'Continue');
   await tap(page, 'Feb 3, 2027');
+  await tap(page, 'Add as notes');
   await expect(button(page, 'Choose reader, Reader A')).toBeVisible();
   await expect(page.getByLabel(/received/i).first()).toHaveValue('2027-02-03');
   await tap(page, 'Save');

@@ -123,6 +123,19 @@ test.each([
   ]);
 });
 
+test('a grid may have titles down its side, and a column of the writer’s own', async () => {
+  const grid = '\tReader A\tReader B\tRemarks\nLow Tide\tSlow.\t\tAgreed';
+  expect(await readFile(grid, 'a.tsv')).toMatchObject([
+    {author: 'Reader A', missing: ['Low Tide'], comment: 'Remarks: Agreed'},
+  ]);
+});
+
+test('a total below the answers is nobody', async () => {
+  expect(await readFile(`${QUESTIONNAIRE}\nTotal,,,11`)).toEqual(
+    await readFile(QUESTIONNAIRE),
+  );
+});
+
 test('columns that are headed by topics are nobody’s', async () => {
   const remarks = await readFile(
     'Chapter,Pacing,What worked\n3,Slow.,The fog.',

@@ -43,6 +43,14 @@ export default function ColumnsSheet({table, isPasted}) {
           options={ROLES.map(id => ({id, title: t(`table.role.${id}`)}))}
           chosenIds={() => [edited.role]}
           onPress={setRole}
+          header={
+            <Row
+              icon="back"
+              tone="accentText"
+              title={t('table.allColumns')}
+              onPress={() => setEdited(null)}
+            />
+          }
         />
       </Sheet>
     );

@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import without from 'lodash/without';
 import {nameKey} from '../../rules/text';
 import {unguarded} from '../../wording/csv_notes';
 import {isSectionName} from '../filing';
@@ -73,32 +74,40 @@ function guessRole({heading, cells}, names) {
   return named && !isWrittenPraise ? named : roleOfCells(heading, cells, names);
 }
 
+// The columns that are headed by readers, if this is a grid of them by chapters.
+function readersColumns(columns, names) {
+  const [corner] = columns;
+  const headed = columns.filter(
+    ({heading, role}) => role === 'note' && heading && !roleOfHeading(heading),
+  );
+  const isSure =
+    corner.heading === '' ||
+    headed.some(({heading}) => keysOf(names.readers).has(nameKey(heading)));
+  const isAllTheText = columns.filter(holdsNotes).length === headed.length;
+  const isGrid =
+    !columns.some(({heading, role}) => heading && role === 'reader') &&
+    headed.every(({heading}) => mayBeName(heading, names)) &&
+    (isSure || (isAllTheText && headed.length > 1));
+  return isGrid ? headed : [];
+}
+
 // Some guesses depend on the other columns.
 function settle(columns, names) {
   const withRole = role => columns.filter(column => column.role === role);
-  const isForm = columns.some(
-    ({heading, role}) => role === 'note' && isQuestion(heading),
-  );
-  const [namedNotes] = withRole('note').filter(({heading}) =>
-    roleOfHeading(heading),
-  );
-  const unnamed = withRole('note').filter(column => column !== namedNotes);
-  const isGrid =
-    withRole('reader').length === 0 &&
-    !namedNotes &&
-    unnamed.length > 0 &&
-    unnamed.every(({heading}) => mayBeName(heading, names)) &&
-    (unnamed.length > 1 ||
-      keysOf(names.readers).has(nameKey(unnamed[0].heading)));
   const reassign = (some, role) => some.forEach(column => (column.role = role));
+  const grid = readersColumns(columns, names);
+  const notes = withRole('note');
+  const named = notes.find(({heading}) => roleOfHeading(heading));
 
-  if (isGrid) {
-    reassign(unnamed, 'ownNotes');
-  } else if (isForm) {
+  if (grid.length > 0) {
+    reassign(notes, 'comment');
+    reassign(grid, 'ownNotes');
+    reassign(columns[0].heading ? [] : [columns[0]], 'section');
+  } else if (notes.some(({heading}) => isQuestion(heading))) {
     reassign(withRole('comment'), 'note');
-  } else if (namedNotes) {
-    reassign(unnamed, 'comment');
-  } else if (unnamed.length === 0) {
+  } else if (named) {
+    reassign(without(notes, named), 'comment');
+  } else if (notes.length === 0) {
     reassign(withRole('comment').slice(0, 1), 'note');
   }
   reassign(withRole('date').slice(1), 'skip');

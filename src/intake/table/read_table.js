@@ -13,8 +13,8 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLED_CHARACTERS = 50_000;
 const SAMPLED_ROWS = 500;
 
-// A blank, a Markdown table's second row, and Excel's note of the separator.
-const NO_DATA = /^(?:[,;]*|:?-{3,}:?|sep=.?)$/;
+// A blank, Markdown's rule and fence, and Excel's note of the separator.
+const NO_DATA = /^(?:[,;]*|:?-{3,}:?|`{3}\w*|sep=.?)$/;
 
 // Lists, chats and mail headers have a tab after a marker, a time or a label.
 const LEAD_IN = /^(?:[^\p{L}\d]|o|\(?\w{1,3}[.)]|\[?\d+:\d\d.{0,9}|.{1,40}:)$/u;

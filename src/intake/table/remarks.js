@@ -2,6 +2,7 @@ import uniq from 'lodash/uniq';
 import {t} from '../../locales/i18n';
 import {LIMITS} from '../../rules/limits';
 import {nameKey, textLength} from '../../rules/text';
+import {checksumOf} from '../../utils/checksum';
 import {codedError} from '../../utils/errors';
 import {createPace} from '../../utils/pace';
 import {answerReader} from '../paste/read_paste';
@@ -48,7 +49,9 @@ function authorsReader(table, names) {
     const cell = columns.map(({index}) => row[index]).find(Boolean) ?? '';
     if (isForm && isAnonymous(cell)) {
       const author = t('table.anonymous', {number: ++anonymous});
-      return [{author, isAnonymous: true, identity: row.join('\n')}];
+      return [
+        {author, isAnonymous: true, identity: checksumOf(row.join('\n'))},
+      ];
     }
     if (columns.length === 0) {
       return [{identity: ''}];
@@ -82,13 +85,14 @@ function pointsReader(table, sections) {
 
 const joined = (...texts) => texts.filter(Boolean).join('\n');
 
-// The rows that give no note, although they hold something.
-export function rowsLeftOut({rows, columns}) {
-  const noted = columns.filter(
-    column => holdsNotes(column) || column.role === 'comment',
+const givesNote = ({columns}, row) =>
+  columns.some(
+    column =>
+      row[column.index] && (holdsNotes(column) || column.role === 'comment'),
   );
-  return rows.filter(row => !noted.some(({index}) => row[index]));
-}
+
+export const rowsLeftOut = table =>
+  table.rows.filter(row => !givesNote(table, row));
 
 // `table` is as `describeTable` gave it, with the roles that the writer chose.
 export async function tableRemarks(table, {names, dayOrder, onProgress}) {
@@ -157,7 +161,9 @@ export async function tableRemarks(table, {names, dayOrder, onProgress}) {
   }
 
   for (const [index, row] of table.rows.entries()) {
-    readRow(row);
+    if (givesNote(table, row)) {
+      readRow(row);
+    }
     if (index % ROWS_PER_STEP === ROWS_PER_STEP - 1) {
       onProgress?.(index / table.rows.length);
     }
