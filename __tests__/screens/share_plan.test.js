@@ -9,6 +9,7 @@ async function openPlan() {
   await press('Novel');
   await press('More for Novel');
   await answer('Share plan');
+  await press('Include the notes', 'switch');
 }
 
 const expectLastShared = shared =>

@@ -221,6 +221,7 @@ export async function readComparison(tx, {draftIds = [], ...view}) {
     ...outset,
     earlier,
     later,
+    hasSections: catalog.section.length > 0,
     newer: read.at(-1).number > later.number ? read.at(-1) : null,
     isFiltered: hasFilters({section, reader, tag, draft: []}),
     ...(await readRows(tx, catalog, pair, {section, reader, tag})),

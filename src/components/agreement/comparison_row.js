@@ -23,7 +23,7 @@ const shareText = share =>
   t(share.of > 0 ? 'comparison.share' : 'comparison.noNotes', share);
 
 // What one draft's readers said. With no problem, its quote is praise.
-function Round({draft, side, tone}) {
+function Round({draft, side, tone, hasSections}) {
   const styles = useStyles();
   return (
     <>
@@ -35,7 +35,8 @@ function Round({draft, side, tone}) {
           })}
         </AppText>
         <AppText type="detail" tone="muted" style={styles.shrinking}>
-          {whereText(side, [draft])}
+          {whereText(side, [draft]) ??
+            (hasSections && side.readers > 0 && entryName('section', null))}
         </AppText>
       </View>
       <Meter percent={side.percent} tone={tone} style={styles.meter} />
@@ -75,7 +76,8 @@ function evidenceLines({verdict, evidence, liked, unread}, later) {
   ].filter(Boolean);
 }
 
-export default memo(function ComparisonRow({row, earlier, later, onOpen}) {
+export default memo(function ComparisonRow({row, comparison, onOpen}) {
+  const {earlier, later, hasSections} = comparison;
   const styles = useStyles();
   const name = entryName('tag', row.tag);
   const verdict = t(`comparison.verdict.${row.verdict}`);
@@ -102,13 +104,23 @@ export default memo(function ComparisonRow({row, earlier, later, onOpen}) {
           {verdict}
         </AppText>
       </View>
-      <Round draft={earlier} side={row.earlier} tone="muted" />
+      <Round
+        hasSections={hasSections}
+        draft={earlier}
+        side={row.earlier}
+        tone="muted"
+      />
       {row.fix && (
         <AppText type="label" numberOfLines={2}>
           {fixLine(row.fix)}
         </AppText>
       )}
-      <Round draft={later} side={row.later} tone="accent" />
+      <Round
+        hasSections={hasSections}
+        draft={later}
+        side={row.later}
+        tone="accent"
+      />
       <AppText type="detail" tone="muted" style={styles.evidence}>
         {evidenceLines(row, later).join('\n')}
       </AppText>

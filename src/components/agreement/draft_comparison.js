@@ -150,12 +150,7 @@ export default observer(function DraftComparison({view}) {
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       renderItem={({item}) => (
-        <ComparisonRow
-          row={item}
-          earlier={earlier}
-          later={later}
-          onOpen={openNotes}
-        />
+        <ComparisonRow row={item} comparison={comparison} onOpen={openNotes} />
       )}
     />
   );

@@ -16,6 +16,7 @@ import {entryName} from '../../wording/entry_name';
 import {draftMark} from '../../wording/outline';
 import AppText from '../common/app_text';
 import Touchable from '../common/touchable';
+import Caveats from './caveats';
 import FoldedRun from './folded_run';
 import MapCell from './map_cell';
 import MapHeader, {TAG_NAME} from './map_header';
@@ -56,7 +57,7 @@ const SectionName = memo(function Name({run, drafts, width, onOpen}) {
 // Sections down, tags across. The names scroll with the cells one way, and the
 // tags follow them the other, so both stay in view. Only cells near the screen
 // are drawn.
-export default memo(function SectionMap({agreement, header, onOpen}) {
+export default memo(function SectionMap({agreement, view, onOpen}) {
   const screen = useWindowDimensions();
   const [width, setWidth] = useState(USUAL_LETTER_WIDTH * screen.fontScale);
   const [height, setHeight] = useState(
@@ -113,7 +114,9 @@ export default memo(function SectionMap({agreement, header, onOpen}) {
         onLayout={measureLetter}>
         {RULER}
       </AppText>
-      <View style={styles.header}>{header}</View>
+      <View style={styles.header}>
+        <Caveats agreement={agreement} view={view} onOpen={onOpen} />
+      </View>
       <MapHeader
         layout={layout}
         columns={columns}

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {t} from '../../locales/i18n';
 import AppText from '../common/app_text';
 import List from '../common/list';
+import Caveats from './caveats';
 import TagCard from './tag_card';
 
 const WORKS_HEADING = {};
@@ -10,7 +11,7 @@ const WORKS_HEADING = {};
 const keyOf = item => item.tag?.id ?? 'WORKS';
 const typeOf = item => (item.tag ? 'card' : 'heading');
 
-export default memo(function TagCards({agreement, header, onOpen}) {
+export default memo(function TagCards({agreement, view, onOpen}) {
   const {cards, untagged, works} = agreement;
   const items = [
     ...cards,
@@ -21,7 +22,9 @@ export default memo(function TagCards({agreement, header, onOpen}) {
   return (
     <List
       data={items}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <Caveats agreement={agreement} view={view} onOpen={onOpen} />
+      }
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={({item}) =>

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {observer} from 'mobx-react';
 import {View} from 'react-native';
-import Caveats from '../../components/agreement/caveats';
 import DraftComparison from '../../components/agreement/draft_comparison';
 import SectionMap from '../../components/agreement/section_map';
 import TagCards from '../../components/agreement/tag_cards';
@@ -69,13 +68,7 @@ const CardsOrMap = observer(function Counts({view}) {
     });
   }
   const Layout = isMap ? SectionMap : TagCards;
-  return (
-    <Layout
-      agreement={agreement}
-      header={<Caveats agreement={agreement} view={view} onOpen={openNotes} />}
-      onOpen={openNotes}
-    />
-  );
+  return <Layout agreement={agreement} view={view} onOpen={openNotes} />;
 });
 
 export default observer(function Agreement({view}) {
