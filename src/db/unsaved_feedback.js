@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 import uniqBy from 'lodash/uniqBy';
 import {v7 as newId} from 'uuid';
 import {settlerOf, wholeForm, withDetailsOf} from '../intake/forms';
+import {withoutBlanks} from '../intake/lines';
 import {inSections, sectionIdsOf} from '../rules/note_fields';
 import {nameKey} from '../rules/text';
 import {homeId, readCatalog} from './catalog';
@@ -81,14 +82,18 @@ export async function readWaitingForms(tx, {projectId, formId}) {
   return forms.map(mergeFollower(catalog)).map(settlerOf(catalog));
 }
 
+function keptCopyOf({formId, lines, ...form}) {
+  const params = {projectId: form.projectId, formId};
+  return {
+    route: {name: 'FeedbackForm', params},
+    snapshot: {...form, lines: lines.map(withoutBlanks)},
+  };
+}
+
 async function writeWaitingForms(tx, forms, valueOf) {
   for (const [at, part] of chunk(forms, FORMS_AT_ONCE).entries()) {
     await Promise.all(
-      part.map(({formId, ...snapshot}) => {
-        const params = {projectId: snapshot.projectId, formId};
-        const kept = {route: {name: 'FeedbackForm', params}, snapshot};
-        return writeUnsaved(tx, feedbackFormKey(params), valueOf(kept));
-      }),
+      part.map(form => writeUnsaved(tx, feedbackFormKey(form), valueOf(form))),
     );
     tx.touched.add('deviceValues');
     if (forms.length > FORMS_AT_ONCE) {
@@ -103,7 +108,7 @@ export async function addWaitingForms(tx, forms) {
     ...form,
     formId: form.formId ?? newId(),
   }));
-  await writeWaitingForms(tx, waiting, kept => kept);
+  await writeWaitingForms(tx, waiting, keptCopyOf);
   return waiting;
 }
 

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import omitBy from 'lodash/omitBy';
 import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 import {v4 as randomKey} from 'uuid';
@@ -7,9 +9,7 @@ import {cleanText, nameKey, textLength} from '../rules/text';
 import {fileRemarks} from './filing';
 import {splitOverflow} from './paste/overflow';
 
-// One line of a feedback form, which Save turns into a note. It is never altered:
-// an edit makes a new one under the same key.
-export const newLine = fields => ({
+const BLANK_LINE = {
   noteId: null,
   ...BLANK_NOTE,
   tags: [],
@@ -24,9 +24,19 @@ export const newLine = fields => ({
   reader: null,
   // The saved notes that were joined to it.
   joined: [],
+};
+
+// One line of a feedback form, which Save turns into a note. It is never altered:
+// an edit makes a new one under the same key.
+export const newLine = fields => ({
+  ...BLANK_LINE,
   ...fields,
-  key: fields?.key ?? randomKey(),
+  key: fields.key ?? randomKey(),
 });
+
+// All that `newLine` needs to make it again, which is about half.
+export const withoutBlanks = ({key, ...line}) =>
+  omitBy(line, (value, field) => isEqual(value, BLANK_LINE[field]));
 
 // With a comment or a location it has words that skipping it would lose.
 export const isBlank = line =>
