@@ -3,6 +3,7 @@ import {deleteRows} from '../../src/db/core/write';
 import {readFeedback, saveFeedback} from '../../src/db/feedback';
 import {addFile, deleteFile, readFile} from '../../src/db/files';
 import {updateNotes} from '../../src/db/notes';
+import {backUp, openOffline, restore} from '../backup/backups';
 import {openNovel} from '../support/novel';
 
 let novel;
@@ -75,4 +76,15 @@ test('a save brings back the reader and the project that were deleted while its 
   expect((await novel.list()).notes).toMatchObject([
     {summary: 'Kept', reader: {name: 'Reader A'}},
   ]);
+});
+
+test('an older backup does not bring back a note that was joined to another', async () => {
+  const device = await openOffline();
+  novel = await openNovel({db: device.db});
+  const sessionId = await novel.add('Reader A', [{summary: 'A'}, {summary: 'B'}]);
+  const backup = await backUp(device);
+  const [above, below] = (await novel.read(readFeedback, {sessionId})).lines;
+  await edit(sessionId, {lines: [{...above, summary: 'A B', joined: [below.noteId]}]});
+  await restore(device, backup);
+  expect(await novel.summaries()).toEqual(['A B']);
 });
