@@ -79,7 +79,7 @@ test('a questionnaire of 40 readers is saved in four taps, with one Undo', async
   await tap(page, 'Continue');
   await tap(page, 'Add as notes');
   await tap(page, 'Save all');
-  await expect(text(page, 'Saved 80 notes in 40 feedbacks.')).toBeVisible();
+  await expect(text(page, 'Saved 80 notes from 40 readers.')).toBeVisible();
   await expect(button(page, 'The middle drags., Anonymous 2')).toBeVisible();
   await tap(page, 'Undo');
   await expect(text(page, 'No notes yet')).toBeVisible();

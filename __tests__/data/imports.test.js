@@ -59,7 +59,7 @@ test('a tracker gives one feedback for each reader and draft, with all that its 
     remark('Lovely', {author: 'reader a', draft: 'draft 2', state: 'praise'}),
     remark('Who?', {author: '', priority: 'high', receivedOn: '2026-05-01'}),
   ]);
-  expect(saved).toEqual({feedbacks: 3, notes: 4, shortened: 0});
+  expect(saved).toEqual({feedbacks: 3, readers: 2, notes: 4, shortened: 0});
   expect(await names('reader')).toEqual(['Reader A']);
   expect(await names('section')).toEqual([
     'Chapter 1',

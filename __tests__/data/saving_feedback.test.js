@@ -81,10 +81,15 @@ test('a save brings back the reader and the project that were deleted while its 
 test('an older backup does not bring back a note that was joined to another', async () => {
   const device = await openOffline();
   novel = await openNovel({db: device.db});
-  const sessionId = await novel.add('Reader A', [{summary: 'A'}, {summary: 'B'}]);
+  const sessionId = await novel.add('Reader A', [
+    {summary: 'A'},
+    {summary: 'B'},
+  ]);
   const backup = await backUp(device);
   const [above, below] = (await novel.read(readFeedback, {sessionId})).lines;
-  await edit(sessionId, {lines: [{...above, summary: 'A B', joined: [below.noteId]}]});
+  await edit(sessionId, {
+    lines: [{...above, summary: 'A B', joined: [below.noteId]}],
+  });
   await restore(device, backup);
   expect(await novel.summaries()).toEqual(['A B']);
 });

@@ -164,7 +164,7 @@ async function keepOrder(tx, {id, lines}) {
     await saveRows(
       tx,
       'notes',
-      wanted.map((noteId, position) => ({id: noteId, position})),
+      wanted.map((noteId, at) => ({id: noteId, position: at + 1})),
     );
   }
 }

@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
+import uniqBy from 'lodash/uniqBy';
 import {readerKey} from '../intake/authors';
 import {findDraft, settlerOf} from '../intake/forms';
 import {fitLine, isTooLong, isWritten} from '../intake/lines';
@@ -147,6 +148,7 @@ export async function saveUnread(tx, forms) {
   );
   return {
     feedbacks: saved.length,
+    readers: uniqBy(saved, 'readerId').length,
     notes: sumBy(saved, form => form.lines.length),
     shortened: written.flat().filter(isTooLong).length,
   };

@@ -194,10 +194,10 @@ export async function saveFeedbackForm(form) {
   return done;
 }
 
-const describeAll = ({feedbacks, notes, shortened}) =>
+const describeAll = ({readers, notes, shortened}) =>
   [
     t('feedback.all.saved', {
-      count: feedbacks,
+      count: readers,
       notes: t('count.notes', {count: notes}),
     }),
     shortened > 0 && t('feedback.all.shortened', {count: shortened}),
