@@ -106,7 +106,8 @@ export function sectionsLine(card, drafts) {
     ({section, count}) =>
       quotedName(section, drafts, count > 1 && t('count.readers', {count})),
   );
-  return names ? t('agreement.sections', {names}) : null;
+  const key = card.readers > 0 ? 'sections' : 'likedIn';
+  return names ? t(`agreement.${key}`, {names}) : null;
 }
 
 // Says where, since that is often not where the tag is raised most.

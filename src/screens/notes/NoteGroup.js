@@ -102,9 +102,7 @@ const Group = observer(function Notes({view, catalog, params}) {
     <TagDecisions
       summary={summary}
       query={query}
-      onShowPraise={() =>
-        navigation.push('NoteGroup', {...params, from: 'praise'})
-      }
+      onShowPraise={() => navigation.setParams({from: 'praise'})}
     />
   ) : null;
   const filters = from === 'praise' ? scopeOf(view.filters) : query.filters;
