@@ -8,9 +8,9 @@ import {daysIn, isDay} from './days';
 const fits = (table, field, text) => !fieldProblem(table, field, text);
 
 // A bare number is what its column is of: "3" under "Scenes" is "Scene 3".
-function withKind(cell, heading, isOfKind) {
+function withKind(cell, heading) {
   const kind = /^\p{L}+?(?=s?(?!\p{L}))/u.exec(heading)?.[0] ?? '';
-  return /^\d/.test(cell) && isOfKind(kind) ? `${kind} ${cell}` : cell;
+  return /^\d/.test(cell) && isKind(kind) ? `${kind} ${cell}` : cell;
 }
 
 // Praise outranks Won't change, which outranks done, in whichever column.
@@ -38,16 +38,12 @@ const readersFor = ({isOwn}, names, dayOrder) => ({
           ],
         }
       : !isDay(cell) && {
-          sectionNames: [sectionNames, withKind(cell, heading, isKind)]
+          sectionNames: [sectionNames, withKind(cell, heading)]
             .filter(Boolean)
             .join('; '),
         },
-  draft(cell, _details, heading) {
-    const draft = isOwn
-      ? cell
-      : withKind(cell, heading, kind =>
-          /^(?:draft|version|round)$/i.test(kind),
-        );
+  draft(cell) {
+    const draft = !isOwn && /^\d+$/.test(cell) ? `Draft ${cell}` : cell;
     return fits('drafts', 'label', draft) && {draft};
   },
   tags(cell, {tags = []}) {
