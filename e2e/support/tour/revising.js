@@ -23,8 +23,7 @@ async function visitNote(page, see) {
   await tap(page, 'Edit feedback');
   await field(page, 'Note 1').focus();
   await field(page, 'Location for note 1').fill('page 2');
-  await saveFeedback(page);
-  await tap(page, 'Continue');
+  await tap(page, 'Save');
   await see('Earlier text', button(page, 'Use that instead'));
   await saveFeedback(page);
 }
