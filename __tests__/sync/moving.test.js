@@ -105,6 +105,16 @@ describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
     },
   );
 
+  test('a note brings back a home that its device never saw', async () => {
+    const {a, b, ids, projectId, noteA} = await share();
+    await a.edit('notes', noteA.id, {sectionId: ids[3]});
+    const [home] = await b.change(tx => addSections(tx, projectId, ['4']));
+    await b.change(tx => deleteSection(tx, projectId, ids[3], home));
+    await b.change(tx => deleteSection(tx, projectId, home));
+    await sync(a, b);
+    expect((await notesSeen(b))[0]).toBe('A | Reader A | First | 4 | pacing');
+  });
+
   test('a reading brings back its section, and a fix its tag', async () => {
     const {a, b, ids, projectId, noteA} = await share();
     const [{id: tagId}] = await a.rows('tags');

@@ -3,7 +3,7 @@ import {LIST} from '../core/rows';
 // Rows come in any order, and a pull can be cut short. So what a pull must act
 // on once it has everything is noted in the database, by kind:
 //   stub      the purged form of a row that is still whole here
-//   deletion  a row that was live here, and that another device deleted
+//   deletion  a row that another device deleted, unknown to this one
 //   made      a reader, section or draft that is new to this device
 //   any other kind is why another device's work needs the row (rules/needs.js)
 

@@ -51,7 +51,7 @@ function arrivalsOf(table, outcome, hasDeletions) {
   const {mine, theirs, row} = outcome;
   const as = (kind, holds) => (holds ? [{kind, table, id: row.id}] : []);
   if (theirs.deletedAt) {
-    return as('deletion', mine && !mine.deletedAt && row.deletedAt);
+    return as('deletion', !mine?.deletedAt && row.deletedAt && !isPurged(row));
   }
   const isUnknown = mine && isPurged(mine) && row.deletedAt;
   const needs = hasDeletions && !isUnknown ? needsOfWork(table, row, mine) : [];
