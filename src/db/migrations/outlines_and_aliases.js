@@ -39,6 +39,7 @@ export default [
   )`,
   'CREATE INDEX fixesByProject ON fixes (projectId, updatedAt)',
   'CREATE INDEX notesForSearch ON notes (projectId, num, searchText)',
+  'CREATE INDEX reorderedNotes ON notes (num, position, sessionId) WHERE position > 0',
 
   // Derived: see core/aliases.js and core/derived.js.
   'CREATE TABLE aliases (id TEXT PRIMARY KEY, home TEXT) WITHOUT ROWID',

@@ -13,7 +13,7 @@ import {readArrivals, readArrivedNeeds} from './arrivals';
 // sees both, and brings back what the work needs.
 
 const UNSENT_DELETIONS = `SELECT rowId AS id FROM syncQueue
-  WHERE op = 'delete' AND iif(base IS NULL, sent, json_type(base, '$.deletedAt') = 'null')`;
+  WHERE op = 'delete' AND (base IS NULL OR json_type(base, '$.deletedAt') = 'null')`;
 
 export const hasUnsentDeletions = async tx =>
   (await tx.all(`${UNSENT_DELETIONS} LIMIT 1`)).length > 0;
