@@ -54,7 +54,7 @@ export async function buildApp(backend) {
     backend,
     signIns,
     guards: createGuards(signIns),
-    limits: await createRateLimits(app, backend),
+    limits: createRateLimits(backend),
     providers: configuredProviders(config),
   };
   for (const routes of [

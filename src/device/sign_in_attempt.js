@@ -1,4 +1,5 @@
 import './random';
+import {toBase64url} from '@exodus/bytes/base64.js';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, randomBytes, utf8ToBytes} from '@noble/hashes/utils.js';
 import {codedError} from '../utils/errors';
@@ -7,16 +8,10 @@ import {settings} from './settings';
 // The user is often back in the app a moment before the answer is.
 export const ANSWER_GRACE_MS = 2000;
 
-const base64Url = bytes =>
-  btoa(String.fromCharCode(...bytes))
-    .replace(/\+/g, '-')
-    .replace(/\//g, '_')
-    .replace(/[=]/g, '');
-
 // One try at signing in through the backend's start and return routes. Only
 // the nonce's hash leaves the app, so an intercepted token is of no use.
 export function beginAttempt(provider, client) {
-  const nonce = base64Url(randomBytes(32));
+  const nonce = toBase64url(randomBytes(32));
   const nonceHash = bytesToHex(sha256(utf8ToBytes(nonce)));
   let finish;
   const answered = new Promise(resolve => {

@@ -13,7 +13,7 @@ async function describeRisks() {
     await loadErasingRisks();
   const list = Object.entries(unsent)
     .filter(([, count]) => count > 0)
-    .map(([kind, count]) => t(`erase.kind.${kind}`, {count}))
+    .map(([kind, count]) => t(`count.${kind}`, {count}))
     .join(', ');
   const hasEnded = Account.owns_data && Premium.has_ended;
   return [

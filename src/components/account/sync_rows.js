@@ -22,27 +22,15 @@ function describeState() {
     : null;
 }
 
-function Failures({status: {failures, failed}}) {
-  return (
-    <>
-      {failures.map(({key, table, name, code}) => (
-        <Row
-          key={key}
-          icon="alert"
-          tone="danger"
-          title={[t(`sync.table.${table}`), name].filter(Boolean).join(': ')}
-          detail={t([`sync.refused.${code}`, 'sync.refused.other'])}
-        />
-      ))}
-      {failed > failures.length && (
-        <Row
-          tone="danger"
-          title={t('sync.moreFailed', {count: failed - failures.length})}
-        />
-      )}
-    </>
-  );
-}
+const failureRow = ({key, table, name, code}) => (
+  <Row
+    key={key}
+    icon="alert"
+    tone="danger"
+    title={[t(`sync.table.${table}`), name].filter(Boolean).join(': ')}
+    detail={t([`sync.refused.${code}`, 'sync.refused.other'])}
+  />
+);
 
 const Status = observer(function () {
   const status = useSyncStatus();
@@ -59,7 +47,7 @@ const Status = observer(function () {
           title={t('sync.pending')}
           value={t('sync.count', {count: status.pending})}
         />
-        <Failures status={status} />
+        {status.failures.map(failureRow)}
         <Row
           icon="sync"
           tone="accentText"

@@ -80,21 +80,11 @@ export default observer(function Premium({navigation, route}) {
     }, [opensForm, navigation]),
   );
 
-  if (Account.expired_user) {
-    return (
-      <Page>
-        <AppText>{`${t('account.expired')} ${t('premium.unknown')}`}</AppText>
-        <Button
-          title={t('signIn.title')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
-      </Page>
-    );
-  }
+  const lacking = Account.expired_user ? 'premium.unknown' : 'premium.limit';
   return (
     <Page>
       <AppText role="status" type="heading">
-        {t(isPremium ? 'premium.have' : 'premium.limit', {limit})}
+        {t(isPremium ? 'premium.have' : lacking, {limit})}
       </AppText>
       {!isPremium && <AppText>{t('premium.whatCounts')}</AppText>}
       <PointCard

@@ -7,5 +7,8 @@ export const useRecentlyDeleted = () => useRead(readRecentlyDeleted);
 
 export const restoreDeleted = entry =>
   change(tx => restoreEntry(tx, entry), {
-    undo: t(`deleted.restored.${entry.table}`, {count: entry.together}),
+    undo: t([`deleted.restored.${entry.table}`, 'deleted.restored.other'], {
+      count: entry.together,
+      kind: t(`sync.table.${entry.table}`),
+    }),
   });
