@@ -15,7 +15,6 @@ export const OUTLINED = {
   cut: 'scissors',
   declined: 'circle-slash',
   delete: 'trash-2',
-  disagree: 'split',
   down: 'chevron-down',
   draft: 'layers',
   drag: 'grip-vertical',
