@@ -1,10 +1,17 @@
 import {ScrollView, View} from 'react-native';
+import {t} from '../../locales/i18n';
 import {themedStyles} from '../../theme/theme';
 import AppText from './app_text';
 import Icon from './icon';
 
 // Says why there is nothing here. Its children are the buttons for what to do next.
-export default function EmptyState({icon, title, message, children}) {
+export default function EmptyState({
+  icon,
+  textKey,
+  title = t(`${textKey}Title`),
+  message = t(`${textKey}Message`),
+  children,
+}) {
   const styles = useStyles();
   return (
     <ScrollView contentContainerStyle={styles.page}>
