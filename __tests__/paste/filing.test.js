@@ -33,6 +33,7 @@ test.each([
   ['Salt; Smoke', [5]],
   ['9', ['Chapter 9']],
   ['Frost; The Coda', [2, 'The Coda']],
+  ['Глава', ['Глава']],
   ['General', [5]],
   ['N/A', [5]],
   [

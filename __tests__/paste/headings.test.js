@@ -149,7 +149,7 @@ test.each([
   ['Ch. 3, 5 & 9 - typos', [3, 5, 9]],
   ['He is Bosun in chapter 3 and Skipper in chapter 20.', [3, 20]],
   ['Move it from chapter 3 to chapter 9.', [3, 9]],
-  ['Chapter 12 repeats chapter 4.', [12]],
+  ['Chapter 12 is slow and repeats chapter 4.', [12]],
   ['Ch 3 - 4 people talk at once', [3]],
   ['Chapter 7 - 8/10', [7]],
   ['Cut chapter 9 and 10 pages more.', [9]],
@@ -272,8 +272,7 @@ test('a character is not the chapter that is named after her', () => {
     read('Ines: too calm\n\nThe cast:\nInes\nShe is flat.', '3. Ines'),
   ).toEqual([
     [null, 'Ines: too calm'],
-    [null, 'The cast: Ines'],
-    [null, 'The cast: She is flat.'],
+    [null, 'Ines: She is flat.'],
   ]);
 });
 
@@ -297,6 +296,9 @@ test.each([
   ['The chapter I was dreading is fine.', null],
   ['The 2nd chapter has no hook.', 'Ch 2'],
   ['Low Tide: too long', '9. Low Tide'],
+  ['Ch 2: Low Tide - too long', '9. Low Tide'],
+  ['I got lost in chapter 2 (Low Tide).', '9. Low Tide'],
+  ['In chapter 2, low tide, which comes twice, is at six.', 'Ch 2'],
   ['Cut the prologue.', 'Prologue: Ash'],
   ['Chapter 31 repeats chapter 2.', null],
   ['The chapter I liked is gone.', null],

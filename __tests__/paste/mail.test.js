@@ -25,6 +25,7 @@ test.each([
   'All my love\nReader A xx',
   'Onward and upward,\nReader A',
   '- Reader A',
+  `Reader A\n\n${ON} wrote:\n> Is it slow?`,
   'Liebe Grüße\nReader A',
   'Get Outlook for Android',
   '--\nReader A\nI teach sailing.',

@@ -65,6 +65,11 @@ test.each([
   ],
   ['## The aunt\n\nA joy.', ['The aunt: A joy.']],
   ['A few things:\n- stiff', ['stiff']],
+  [
+    'The ending\nToo neat.\nThe brother\nA bore.',
+    ['The ending: Too neat.', 'The brother: A bore.'],
+  ],
+  ['The middle sags\nCut the dog.', ['The middle sags', 'Cut the dog.']],
   ['Slow start\nIt sags.', ['Slow start', 'It sags.']],
 ])('a note keeps the subject above it: %j', (text, lines) => {
   expect(summaries(text)).toEqual(lines);

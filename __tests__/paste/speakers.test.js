@@ -25,6 +25,8 @@ test.each([
   ['WhatsApp on Android', '02.05.2026, 21.14 - WHO: TEXT', false],
   ['WhatsApp on the web', '[21:14, 02/05/2026] WHO: TEXT', false],
   ['WhatsApp without the year', '[02/05, 9:14 pm] WHO: TEXT', false],
+  ['WhatsApp in Chinese', '2026/5/2 下午9:14 - WHO: TEXT', false],
+  ['a log of days', '02/05/2026 - WHO: TEXT', true],
   ['Slack', 'WHO  9:14 PM\nTEXT', false],
   ['Slack, with the time below', 'WHO\n  9:14 PM\nTEXT', false],
   ['Discord', 'WHO — Yesterday at 21:14\nTEXT', false],
@@ -105,6 +107,7 @@ test.each([
     'Magic: thin\nMagic: odd\nLow Tide: long\nLow Tide: wet',
   ],
   ['pages', 'Page 4: teh\nPage 4: hte\nLine 9 - a\nLine 9 - b'],
+  ['scores', '[8/10] Pacing: good\n[7/10] Plot: fair'],
   ['questions', 'Q: Why?\nA: So.\nQ: Who?\nA: Her.'],
   ['times', 'She leaves at 9:14 PM\nHe lands at 9:10 PM\n0:45 Guitar: loud'],
   ['a signed message', `${DIALOGUE}\n\nBest,\nReader A`],
@@ -113,7 +116,7 @@ test.each([
     `It sags.\n\nThe Writer wrote:\n${DIALOGUE.replace(/^/gm, '> ')}`,
   ],
   ['those that the writer refused', DIALOGUE, {hasNoSpeakers: true}],
-])('%s are no speakers', (_name, text, options) => {
+])('%s are no speakers', (_name, text, options = {}) => {
   const {speakers} = readNamed(text, ['3. Low Tide'], {
     tags: ['magic'],
     ...options,

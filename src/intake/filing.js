@@ -4,22 +4,27 @@ import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
 import {LIMITS} from '../rules/limits';
 import {nameKey} from '../rules/text';
-import {findMentions} from './paste/mentions';
-import {withoutPlaces} from './paste/pages';
+import {findMentions, namesOf} from './paste/mentions';
+import {findLocation} from './paste/pages';
 import {sectionFinder} from './paste/section_finder';
 import {GROUP_KINDS} from './paste/section_keys';
 import {isTitleCase, namesWholeWork, wordsOf} from './paste/vocabulary';
 
 // "Chapter 9 repeats chapter 2" is about one. These make it about both.
-const ALSO = /\b(?:and|but|or)\b|[;&]/;
+const ALSO = /(?:\b(?:and|but|or)|[;&])(?: .{0,40}\bin)?[ (]*$/;
 const NUMBERS = /^\d{1,3}[a-z]?(?:$| ?(?:[-–—,&+]|and|to) ?\d)/i;
-const NO_PLACE = /^(?:\W*|n\/?a|none|all|various|several|throughout)$/i;
+const NO_PLACE =
+  /^(?:[^\p{L}\d]*|n\/?a|none|all|various|several|throughout)$/iu;
+const NO_SECTIONS = sectionFinder([]);
+
+export const isSectionName = text =>
+  findMentions(text, NO_SECTIONS)[0]?.start === 0;
 
 const isGroup = mention => GROUP_KINDS.includes(mention.kind);
 
 // The names in a text. A part beside a chapter only says which chapter.
 function namesIn(text, finder) {
-  const mentions = findMentions(text, finder);
+  const mentions = findMentions(text.slice(0, LIMITS.comment), finder);
   const inner = mentions.filter(mention => !isGroup(mention));
   const group = inner.length > 0 && mentions.find(isGroup);
   const listed = group ? inner : mentions;
@@ -28,32 +33,24 @@ function namesIn(text, finder) {
     ({start}, at) =>
       at === 0 || ALSO.test(text.slice(listed[at - 1].end, start)),
   )
-    .flatMap(mention => mention.names)
-    .map(name => (group ? `${group.names[0]}, ${name}` : name));
+    .flatMap(namesOf)
+    .map(name => (group ? `${group.name}, ${name}` : name));
 }
 
-// As `namesIn`, for a heading, which may give a title. Chapters are renumbered
-// more often than retitled, so a title outranks a number.
+// As `namesIn`. A new chapter is named as its heading has it, title and all.
 function namesInHeading(text, finder) {
   if (finder.all(text).length > 0) {
     return [text];
   }
-  const heading = text.replace(/^(?=\d{1,3}[a-z]?\.? )/i, 'Chapter ');
+  const heading = text.replace(/^(\d{1,3}[a-z]?)\. /i, 'Chapter $1: ');
   const names = namesIn(heading, finder);
-  if (names.length !== 1) {
-    return names;
-  }
-  const mentions = findMentions(heading, finder);
-  const title = withoutPlaces(heading.slice(mentions.at(-1).end));
-  if (/\p{L}|\d{4}/u.test(title) && finder.all(title).length === 1) {
-    return [title];
-  }
   const isNewName =
+    names.length === 1 &&
     finder.all(names[0]).length === 0 &&
-    mentions[0].start === 0 &&
+    isSectionName(heading) &&
     text.length <= LIMITS.sectionName &&
-    withoutPlaces(text) === text &&
-    isTitleCase(title);
+    !findLocation(text) &&
+    isTitleCase(heading);
   return isNewName ? [text] : names;
 }
 
@@ -73,12 +70,6 @@ function namesInCell(cell, finder) {
     }
     return piece.split(',').every(isKnown) ? piece.split(',') : piece;
   });
-}
-
-const NO_SECTIONS = sectionFinder([]);
-
-export function isSectionName(text) {
-  return findMentions(text, NO_SECTIONS)[0]?.start === 0;
 }
 
 // Gives each remark its `sectionIds` among one draft's `sections`, and the names

@@ -60,6 +60,7 @@ export function readBlocks(sourceRows, finder) {
     const row = {
       ...source,
       afterGap: source.afterGap || isAfterRule,
+      textAbove: !source.afterGap && marked[index - 1]?.text,
       leadsList: isItemOf(source, marked[index + 1]),
     };
     return row.isBlank

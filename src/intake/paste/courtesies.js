@@ -87,9 +87,13 @@ const isEnd = (rows, index) =>
 function isSignedAlone([above, row, below], isLetter) {
   const [, dash, , kisses] = NAME.exec(row.text);
   const isAnswer =
-    row.followsQuote || (!row.afterGap && isQuestion(above.text));
+    row.followsQuote ||
+    above.text.endsWith(':') ||
+    (!row.afterGap && isQuestion(above.text));
   const isListed = above && hasMarker(above) && (dash || !row.afterGap);
-  const isApart = row.afterGap && (isLetter || dash || below);
+  const isApart =
+    row.afterGap &&
+    (isLetter || dash || (below && endsWithStop(above?.text ?? '')));
   return (
     !isAnswer && !isListed && (kisses || isApart || PARTING.test(above.text))
   );

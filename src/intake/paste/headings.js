@@ -21,7 +21,9 @@ const AFTER_NUMBER = /^(?:\. | ?[-–—]|,? \(?(?:pp?|pg|page)\.? ?\d)/i;
 // "Chapter 7!!" and "Chapter 7 👍" say something.
 const REACTION = /^\P{L}*[\d!\p{So}]\P{L}*$/u;
 const DECORATION = /^[^\p{L}\d]+|[-=:~# ]+$/gu;
-const NUMBER_LABEL = /^(\d{1,3})(?: ?[-–] ?(\d{1,3}))?(?::| ?[-–—]) (?=\D)/;
+const NUMBER_LABEL =
+  /^(\d{1,3}(?: ?(?:[-–,&]|and|to) ?\d{1,3}){0,9})(?::| ?[-–—]) (?=\D)/;
+const OTHER_NUMBERS = /\b(?:page|line|score|rating|star)s?\b/i;
 
 // A section's name that has no number: "The Storm", "Notes on the Method".
 function readName(line, finder) {
@@ -49,32 +51,35 @@ function restAfter(line, mentions) {
 
 const opensWith = (line, [{start}]) => !hasWords(line.slice(0, start));
 
-// The form of a line that is a heading with `after` its number, or null.
-function formOf(line, after, isFirst, finder) {
+// The form of a row that is a heading with `after` its number, or null.
+function formOf(row, after, isFirst, finder) {
+  const {text} = row;
   const rest = withoutPlaces(after);
   const words = wordsOf(rest);
   if (
-    /\p{L}|\d{4}/u.test(rest) &&
-    (finder.isWhole(line) || finder.all(rest).length > 0)
+    isFirst &&
+    /^\p{L}/u.test(text) &&
+    REACTION.test(rest) &&
+    !(hasWords(rest) && finder.isWhole(text))
   ) {
-    return 'name';
-  }
-  if (isFirst && /^\p{L}/u.test(line) && REACTION.test(rest)) {
     return BEFORE_NOTE.test(rest) ? 'label' : 'lead';
   }
-  if (isFirst && !hasWords(after) && !isQuestion(line)) {
-    return 'name';
+  if (finder.isWhole(text) || (isFirst && !hasWords(after))) {
+    return isQuestion(text) && !hasWords(after) ? null : 'name';
   }
-  // The outline may lack its title. "Ch 7: Dull" is rather a note.
+  // The outline may lack its title. One word is rather a verdict in "Ch 7: Dull",
+  // or under a line on another chapter.
+  const isVerdict =
+    words.length === 1 &&
+    (/^ch(?![a-z])/i.test(text) || /^chapter /i.test(row.textAbove));
   const isTitle =
     isTitleCase(rest) &&
     !makesRemark(words) &&
-    !endsWithStop(line) &&
-    (words.length > 1 || !/^ch(?![a-z])/i.test(line));
+    !endsWithStop(text) &&
+    !isVerdict;
   const isTopic = namesTopic(words) && !BEFORE_NOTE.test(rest);
-  return !isQuestion(line) && (words.every(isNeutral) || isTopic || isTitle)
-    ? 'worded'
-    : null;
+  const isWorded = words.every(isNeutral) || isTopic || isTitle;
+  return isWorded && !isQuestion(text) ? 'worded' : null;
 }
 
 // The section before a note on the same line: "Ch 7: slow", "Low Tide: long".
@@ -126,7 +131,7 @@ export function readPlace(row, finder) {
   const about = text.replace(DECORATION, '');
   const rest = restAfter(text, mentions);
   const form =
-    rest !== null && formOf(text, rest, opensWith(text, mentions), finder);
+    rest !== null && formOf(row, rest, opensWith(text, mentions), finder);
   const isBrief =
     mentions.length === 1 &&
     wordsOf(text).length <= MOST_WORDS &&
@@ -145,20 +150,21 @@ export const isHeading = ({place}) => Boolean(place) && place.form !== 'label';
 // "7 - who is he" and "8-10: skimmed" name chapters if the outline has them all,
 // and they rise with gaps, as the numbers of a list don't.
 export function withNumberLabels(rows, finder) {
-  const labels = rows.map(row => !row.aside && NUMBER_LABEL.exec(row.text));
-  const found = labels.filter(Boolean);
-  const steps = found.slice(1).map(([, first], at) => first - found[at][1]);
-  const isKnown = number => !number || finder.all(`ch ${number}`).length === 1;
-  const introducesPages = (row, at) =>
-    !labels[at] && labels[at + 1] && /\b(?:page|line)s?\b/i.test(row.text);
+  const labels = rows.map(
+    row => !row.aside && NUMBER_LABEL.exec(row.text)?.[1],
+  );
+  const found = labels.filter(Boolean).map(label => label.match(/\d+/g));
+  const steps = found.slice(1).map(([first], at) => first - found[at][0]);
+  const saysOtherwise = (row, at) =>
+    !labels[at] && labels[at + 1] && OTHER_NUMBERS.test(row.text);
   const areChapters =
-    (found.some(label => label[2]) || steps.some(step => step > 1)) &&
+    (found.some(numbers => numbers[1]) || steps.some(step => step > 1)) &&
     steps.every(step => step >= 0) &&
-    found.every(label => label.slice(1).every(isKnown)) &&
-    !rows.some((row, at) => isHeading(row) || introducesPages(row, at));
-  return rows.map((row, at) => {
-    const [, first, last] = (areChapters && labels[at]) || [];
-    const about = last ? `Chapters ${first}-${last}` : `Chapter ${first}`;
-    return first ? {...row, place: {about, form: 'label'}} : row;
-  });
+    found.flat().every(number => finder.all(`ch ${number}`).length === 1) &&
+    !rows.some((row, at) => isHeading(row) || saysOtherwise(row, at));
+  return rows.map((row, at) =>
+    areChapters && labels[at]
+      ? {...row, place: {about: `Chapters ${labels[at]}`, form: 'label'}}
+      : row,
+  );
 }

@@ -18,7 +18,7 @@ export const squeezeSpaces = text => text.replace(/\s+/g, ' ');
 export const hasWords = text => /[\p{L}\p{N}]/u.test(text);
 
 // A rule drawn with signs. "???" and "★★★" say something, and are none.
-export const isDivider = text => /^(?:[-–—_=*~#+•·─━ ]+|```\w*)$/.test(text);
+export const isDivider = text => /^(?:[-–—_=*~#+•·─━| ]+|```\w*)$/.test(text);
 
 function readLine(line) {
   let [margin] = MARGIN.exec(line);

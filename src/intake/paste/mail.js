@@ -93,7 +93,7 @@ function markMessage(rows, level) {
     row.followsQuote = above?.depth > depth && !endsMessage(above);
   });
   const own = message.filter(row => row.depth === depth && !row.aside);
-  markCourtesies(own, Boolean(top || next));
+  markCourtesies(own, own.length < rows.length);
 
   const saysNothing = !own.some(isSaid);
   if (saysNothing && !next) {

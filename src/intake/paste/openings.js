@@ -1,13 +1,17 @@
 import {stripMarkers} from './markers';
 
 const LONGEST_OPENING = 160;
+const MOST_LABEL_WORDS = 4;
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
 
-const CLOCK = String.raw`\d{1,2}[:.]\d\d(?:[:.]\d\d)?(?:[.,]\d{3})?(?: ?[ap]\.? ?m\b\.?)?`;
+const CLOCK = String.raw`\d{1,2}(?:[:.h]\d\d(?:[:.]\d\d)?(?:[.,]\d{3})?|(?= ?[ap]m\b))(?: ?[ap]\.? ?m\b\.?)?`;
+const DATE = String.raw`\d{1,4}[./-]\d{1,2}[./-]\d{1,4}`;
 const DAY = String.raw`(?:today|yesterday|at|(?:mon|tue|wed|thu|fri|sat|sun)(?:[a-z]{0,3}day)?|jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|(?:sept?|nov|dec)(?:ember)?|oct(?:ober)?|\d[\d./-]{0,9}(?:st|nd|rd|th)?)`;
 // The digit of "Speaker 1 0:03" is no date.
 const WHEN = String.raw`(?!\d\d? \d)(?:${DAY}[.,]{0,2} ){0,6}${CLOCK}`;
-const STAMP = String.raw`(\[(?=[^\]]{0,30}\d[:./]\d)[^\]]{4,40}\]|\(${WHEN}\)|${WHEN})`;
+// In brackets, or between a date and a dash, a time may be in any language.
+const ENCLOSED = String.raw`\[(?=[^\]]{0,30}\d[:./]\d)[^\]]{4,40}\]|${DATE}[^-–]{1,10}${CLOCK}[^-–:]{0,8}(?= [-–] )`;
+const STAMP = String.raw`(${ENCLOSED}|\(${WHEN}\)|${WHEN}|${DATE})`;
 const TO = String.raw`(?: to (?:everyone|me|hosts?)\b[^:\d]{0,30}?)?`;
 
 const ONLY_STAMP = new RegExp(`^${STAMP}(?: --> ${CLOCK})?$`, 'i');
@@ -16,15 +20,15 @@ const STAMP_AFTER = new RegExp(
   `^(?:from )?([^:<>]{1,40}?)${TO}( [—–-]|,)? ${STAMP}(?:$|:(?: |$))`,
   'i',
 );
-// A bare clock may also point into a film or a song.
-const BARE_CLOCK = /^[[(]?[\d:.,]+[\])]?$/;
+// A clock alone may also point into a film or a song, and "[8/10]" is a score.
+const NO_CHAT_TIME = /^[[(]?[\d:.,/-]+[\])]?$/;
 
 const SENDER =
   /^(?:From (.{1,60}?)(?: to [^:]{1,60})? ?|([^:"“]{1,60})):(?: |$)/;
 const LABEL =
   /^([^:：]{1,60}?)(?: \([^()]{1,30}\))?(?:( ?[:：])(?: |$|(?=\p{L}))| [-–—](?: |$)|— ?)/u;
 const NAME =
-  /^(?:[\p{L}_][\p{L}\d_.'’-]*|\p{Lu}[\p{L}.'’-]*,?(?: (?:\p{Lu}[\p{L}.'’-]*|\d\d?|de|van|von)){1,3})$/u;
+  /^(?:[\p{L}_][\p{L}\d_.'’-]*|\p{Lu}[\p{L}.'’-]*,?(?: (?:\p{Lu}[\p{L}.'’-]*|\d\d?|de|van|von)){1,3})(?: ?\p{So}\ufe0f?){0,3}$/u;
 
 // An iPhone opens each of WhatsApp's own messages with a direction mark.
 const NOTICE =
@@ -46,7 +50,7 @@ const isTimestamp = text =>
 const timed = (shape, stamp) => ({
   shape,
   isTimed: true,
-  isDated: !BARE_CLOCK.test(stamp),
+  isDated: !NO_CHAT_TIME.test(stamp),
 });
 
 // "[05/01, 7:02 pm] Reader A: …" and "19:02:11 From Reader A to Everyone:".
@@ -88,9 +92,12 @@ function readLabel(text) {
   if (!label) {
     return NAME.test(text) ? {shape: 'bare', name: text, message: ''} : null;
   }
-  return NAME.test(name)
-    ? {shape: colon ? 'colon' : 'dash', name, message: text.slice(label.length)}
-    : null;
+  return {
+    shape: colon ? 'colon' : 'dash',
+    name: NAME.test(name) && name,
+    message: text.slice(label.length),
+    isShort: name.split(' ').length <= MOST_LABEL_WORDS,
+  };
 }
 
 // For each row, null or how it opens: `{shape, name, message, isTimed, isDated}`,

@@ -23,7 +23,7 @@ function staysWith(point, sentence) {
   }
   const belongs =
     isVeryShort(point.text) ||
-    (isVeryShort(sentence.text) && (!sentence.names || point.asks));
+    (isVeryShort(sentence.text) && (!sentence.name || point.asks));
   return belongs && fits(point.text + sentence.text);
 }
 
@@ -36,13 +36,13 @@ export function splitPoints({text, number}, finder) {
   }
   const points = [];
   for (const found of splitSentences(text, number)) {
-    const names = findMentions(found.text, finder)[0]?.names.join();
-    const sentence = {...found, names};
+    const name = findMentions(found.text, finder)[0]?.name;
+    const sentence = {...found, name};
     const point = points.at(-1);
-    const turnsAway = point?.names && names && names !== point.names;
+    const turnsAway = point?.name && name && name !== point.name;
     if (point && !turnsAway && (isShort || staysWith(point, sentence))) {
       point.text += sentence.text;
-      point.names ??= names;
+      point.name ??= name;
       point.asks = sentence.asks;
     } else {
       points.push(sentence);

@@ -20,6 +20,7 @@ class Reading {
   label = null;
   subject = null;
   part = '';
+  isAboutPeople = false;
 
   constructor(finder, hasGaps) {
     Object.assign(this, {finder, hasGaps});
@@ -43,8 +44,8 @@ class Reading {
   withPart(about) {
     const mentions = findMentions(about, this.finder);
     const group = mentions.find(({kind}) => GROUP_KINDS.includes(kind));
-    this.part = group?.names[0] ?? this.part;
-    const inPart = `${this.part}, ${mentions[0]?.names[0]}`;
+    this.part = group?.name ?? this.part;
+    const inPart = `${this.part}, ${mentions[0]?.name}`;
     return !group && this.part && this.finder.all(inPart).length > 0
       ? `${this.part}, ${about}`
       : about;
@@ -69,6 +70,7 @@ class Reading {
     });
     this.heading = {...block, ...block.place, about, remark};
     this.label = this.subject = null;
+    this.isAboutPeople = false;
   }
 
   // A topic right under a chapter divides the chapter, as do those after it.
@@ -123,7 +125,7 @@ class Reading {
   // one speaker's.
   startLabel(block, about) {
     const {heading, finder} = this;
-    const nameIn = text => findMentions(text, finder)[0]?.names[0] ?? text;
+    const nameIn = text => findMentions(text, finder)[0]?.name ?? text;
     const isSame = heading && nameIn(heading.about) === nameIn(about);
     const isPassing = block.isItem || block.turn !== heading?.turn;
     this.label = isSame ? null : {...block, about};
@@ -135,23 +137,30 @@ class Reading {
     const isOver = heading?.author && heading.turn !== block.turn;
     this.heading = isOver ? null : heading;
     this.label = label && this.isUnder(label, block, above) ? label : null;
+    const isListed = block.isItem || above?.text === subject?.text;
     this.subject =
-      subject && this.isUnder(subject, block, above) ? subject : null;
+      subject && isListed && this.isUnder(subject, block, above)
+        ? subject
+        : null;
     // A title is no heading in a list of characters.
-    const isPerson = block.place?.isTitle && ABOUT_PEOPLE.test(subject?.text);
-    if (isHeading(block) && !isPerson) {
+    if (block.place?.isTitle && this.isAboutPeople) {
+      block.place = null;
+    }
+    if (isHeading(block)) {
       this.startHeading(block, below);
       return;
     }
-    const topic = !block.place && !block.comment && readTopic(block, below);
+    const topic =
+      !block.place && !block.comment && readTopic(block, above, below);
     if (topic && !topic.isPage) {
       this.turnTo(topic, block);
     }
     if (topic?.isBare) {
       const remark = this.add(block, block.text, {aside: 'heading'});
       this.subject = {...block, ...topic, remark};
+      this.isAboutPeople ||= ABOUT_PEOPLE.test(block.text);
     } else {
-      this.addPoints(isPerson ? {...block, place: null} : block);
+      this.addPoints(block);
     }
   }
 }

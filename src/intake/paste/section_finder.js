@@ -33,7 +33,10 @@ export function sectionFinder(sections) {
   const byPart = indexBy(entries, entry => entry.parts);
   const byGuess = indexBy(entries, entry => entry.guesses);
   const groups = new Set(entries.map(entry => entry.group));
-  const kinds = new Set([...COMMON_KINDS, ...entries.map(({kind}) => kind)]);
+  const kinds = new Set([
+    ...COMMON_KINDS,
+    ...entries.map(entry => entry.kind ?? entry.guessedKind),
+  ]);
 
   const keyOf = name => keyWords(name).join(' ');
   const lookUp = key => byWhole.get(key) ?? byPart.get(key) ?? byGuess.get(key);

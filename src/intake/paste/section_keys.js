@@ -63,7 +63,8 @@ export function sectionKeys(name) {
     const title = words.slice(1).join(' ');
     const kinds = SLUG_LINE.test(title) ? ['scene'] : ['chapter', 'section'];
     const labels = kinds.map(kind => `${kind} ${bareNumber}`);
-    return {whole, parts: [], guesses: [title, ...labels]};
+    const guesses = [title, ...labels];
+    return {whole, guessedKind: kinds[0], parts: [], guesses};
   }
   if (/^\d/.test(words[1] ?? '')) {
     const parts = [words.slice(0, 2).join(' '), words.slice(2).join(' ')];

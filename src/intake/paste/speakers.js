@@ -79,8 +79,9 @@ function readChat(rows, openings, picked) {
   });
 }
 
-// A name before a remark reaches as far as its paragraph. One on a line of its
-// own reaches the next, and takes in headings unless those came first.
+// A name before a remark reaches to the end of its paragraph, or to any other
+// label. One on a line of its own reaches the next name,
+// and takes in headings unless those came first.
 function readMinutes(rows, openings, picked, finder) {
   let speaker = null;
   let hasOwnHeadings = true;
@@ -96,7 +97,8 @@ function readMinutes(rows, openings, picked, finder) {
     const isOver = speaker?.message
       ? heads ||
         row.afterGap ||
-        ['colon', speaker.shape].includes(opening?.shape) ||
+        (opening?.isShort &&
+          ['colon', speaker.shape].includes(opening.shape)) ||
         (marked.isItem && !isItemOf(speaker, marked))
       : heads && !hasOwnHeadings;
     speaker = isOver ? null : speaker;

@@ -3,6 +3,7 @@ import {findLocation} from './pages';
 import {endsWithStop, startsWithCapital} from './sentences';
 import {
   isNeutral,
+  isTitleCase,
   makesRemark,
   namesTopic,
   namesWholeWork,
@@ -17,6 +18,7 @@ const LABEL = /^(\p{L}[\p{L}'’&/ -]{1,30})[:：] ?\S/u;
 // These go on from the paragraph above.
 const CONNECTIVE =
   /^(?:also|and|but|(?:for )?example|suggestion|fix|https?)$|\b(?:i|you|s?he|they)\b/i;
+const DEFINITE = /^(?:the|her|his|your|\S+['’]s) /i;
 const SUMS_UP = /^(?:overall|in general|all in all|on the whole)\b/i;
 const OF_THE_CHAPTER = /\b(?:this|an?|the) (?:\w+ )?chapter\b/i;
 
@@ -37,25 +39,34 @@ function readTurn({text, isItem, isMarked, afterGap}) {
   return isNew && afterGap && !isItem ? {} : null;
 }
 
+// "The brother" and "Uncle Tom" name something. "The middle sags" has a verb.
+const isNounPhrase = (text, words) =>
+  DEFINITE.test(text)
+    ? !words.slice(2).some(word => /(?:s|ed)$/.test(word))
+    : words.length <= MOST_UNMARKED_WORDS && isTitleCase(text);
+
 // Null, or how a block turns to something other than a section: `{isGeneral,
-// isBare, isSubject}`. A bare topic is a heading and no note. A subject is one
-// that the notes below it need: "The ending", above "Too neat."
-export function readTopic(block, below) {
-  const {text, isItem, isMarked, leadsList, afterGap} = block;
+// isBare, isSubject, isPage}`. A bare topic is a heading and no note. A subject is
+// one that the notes below it need: "The ending", above "Too neat."
+export function readTopic(block, above, below) {
+  const {text, isItem, isMarked, leadsList, afterGap, level, turn} = block;
   const words = text.length <= LONGEST_TOPIC ? wordsOf(text) : [];
-  const mayHead =
+  const hasNotes =
     below &&
-    !(
-      below.aside ||
-      (isHeading(below) && !below.place.isTitle) ||
-      below.turn !== block.turn
-    ) &&
+    !below.aside &&
+    below.turn === turn &&
+    (level || !isHeading(below) || below.place.isTitle);
+  const isBrief =
     words.length > 0 &&
     words.length <= MOST_WORDS &&
-    (!isItem || isMarked || leadsList) &&
     !endsWithStop(text) &&
     !opensWithLabel(text);
-  if (!mayHead || makesRemark(words)) {
+  if (
+    !hasNotes ||
+    !isBrief ||
+    (isItem && !isMarked && !leadsList) ||
+    makesRemark(words)
+  ) {
     return readTurn(block);
   }
   if (findLocation(text) === text.replace(/:$/, '')) {
@@ -64,16 +75,22 @@ export function readTopic(block, below) {
   if (namesWholeWork(words) || words.every(isNeutral)) {
     return {isBare: true, isGeneral: namesWholeWork(words)};
   }
-  const standsOut =
-    (afterGap || leadsList) &&
-    words.length <= MOST_UNMARKED_WORDS &&
-    startsWithCapital(text) &&
-    !/\d/.test(text) &&
-    (leadsList || (!below.afterGap && endsWithStop(below.text)));
-  return isMarked ||
+  const isApart =
+    afterGap ||
+    !above ||
+    above.isMarked ||
+    isHeading(above) ||
+    endsWithStop(above.text);
+  const standsOut = leadsList
+    ? words.length <= MOST_UNMARKED_WORDS && startsWithCapital(text)
+    : isApart &&
+      isNounPhrase(text, words) &&
+      endsWithStop(below.text) &&
+      (!below.afterGap || words.length > 1);
+  const isSubject =
+    isMarked ||
     namesTopic(words) ||
     (isShouted(text) && afterGap) ||
-    standsOut
-    ? {isBare: true, isSubject: true}
-    : null;
+    (standsOut && !/\d/.test(text));
+  return isSubject ? {isBare: true, isSubject} : null;
 }
