@@ -193,6 +193,20 @@ test('a joined note is open if either was, and keeps the marks and sections of b
   });
 });
 
+test('a line added in the middle of a feedback is listed there', async () => {
+  const novel = await openNovel();
+  const sessionId = await novel.add('Reader A', [
+    {summary: 'a'},
+    {summary: 'c'},
+  ]);
+  await novel.add('Reader B', [{summary: 'd'}]);
+  const original = await novel.read(readFeedback, {sessionId});
+  const [a, c] = original.lines;
+  const lines = [a, {summary: 'b'}, c];
+  await novel.run(tx => saveFeedback(tx, {...original, lines}, original));
+  expect(await novel.summaries()).toEqual(['a', 'b', 'c', 'd']);
+});
+
 test('editing feedback leaves alone what changed elsewhere since it opened', async () => {
   const novel = await openNovel();
   const sessionId = await novel.add('Reader A', [

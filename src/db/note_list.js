@@ -10,6 +10,10 @@ import {numOf, readGroups} from './note_groups';
 import {forEachValue, resolveView} from './note_view';
 import {readFixesIn, readOlder} from './plan_extras';
 
+// Ids sort by time. A feedback whose lines were reordered stands where it was made.
+const TURN = `coalesce((SELECT sessionId || format('%09d', position) FROM notes
+  INDEXED BY reorderedNotes WHERE num = note AND position > 0), id)`;
+
 // The groups that a range of notes touches, and where it starts within them.
 function groupsInRange(groups, start, count) {
   const touched = [];
@@ -32,11 +36,11 @@ async function readNotes(tx, facet, resolved, nums, count, offset) {
   const places = nums.map((num, place) => `WHEN ${num} THEN ${place}`);
   const place =
     nums.length > 1 ? `CASE p.${facet} ${places.join(' ')} END,` : '';
-  const orderBy = `${place} p.state, p.rank, p.id`;
+  const orderBy = `${place} p.state, p.rank, p.turn`;
   const [rows, allParams] = forEachValue(
     facet,
     params,
-    table => `SELECT section, state, rank, id, note, draft, reader FROM ${table}
+    table => `SELECT section, state, rank, ${TURN} AS turn, note, draft, reader FROM ${table}
     WHERE ${facet} IN (${nums}) AND ${where}`,
   );
   const notes = await describeNotes(
