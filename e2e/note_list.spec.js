@@ -103,7 +103,7 @@ test('a note takes several sections, and a selection another reader', async ({
   await filterBy(page, 'section', 'Chapter 4');
   await expectNames(notes(page), ['Slow, Reader B, Chapters 3–4']);
 
-  await toggle(page, 'Flagged').click();
-  await expect(button(page, 'Filter by section')).toBeInViewport();
-  await expect(toggle(page, 'Flagged')).toBeInViewport();
+  await filterBy(page, 'status', 'Open');
+  await expect(button(page, 'Filter by section')).toBeInViewport({ratio: 1});
+  await expect(button(page, 'Filter by status')).toBeInViewport({ratio: 1});
 });

@@ -81,7 +81,7 @@ const Pills = observer(function FilterPills({view}) {
   // Set filters come first, so that none acts from off the screen.
   useEffect(() => {
     if (count > 0) {
-      scrollRef.current.scrollTo({x: 0});
+      scrollRef.current.scrollTo({x: 0, animated: false});
     }
   }, [count]);
 
