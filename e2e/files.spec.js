@@ -105,7 +105,7 @@ test('acceptance 8: a 60 MB file is refused, and one of 50 MB is kept', async ({
 
   writeFileSync(path, Buffer.alloc(50 * MB));
   await importFile(page, 'Import file', path);
-  await expect(text(page, /^50 MB$/)).toBeVisible();
+  await expect(text(page, /^50 MB · /)).toBeVisible();
   expect(await storedFiles(page)).toHaveLength(1);
 });
 

@@ -1,5 +1,4 @@
 import ceil from 'lodash/ceil';
-import {types} from 'mobx-state-tree';
 import {v7 as newId} from 'uuid';
 import {addFile} from '../db/files';
 import {keepFile, pickFile, removeFile} from '../device/files';
@@ -18,76 +17,42 @@ const describeFailure = ({code, sizeBytes}) =>
     limit: megabytes(LIMITS.fileBytes),
   });
 
-const RunningImport = types.model('RunningImport', {
-  project_id: types.string,
-  name: types.string,
-  percent: 0,
-});
+const onProgress = fraction => Notices.showProgress(fraction, 'files.copying');
 
-// The files being copied in. A copy goes on when its screen is left.
-const FileImports = types
-  .model('FileImports', {running: types.map(RunningImport)})
-  .views(self => ({
-    runningIn: projectId =>
-      [...self.running].filter(([, {project_id}]) => project_id === projectId),
-  }))
-  .actions(self => {
-    async function copy(picked, id, projectId) {
-      self.begin(id, {project_id: projectId, name: picked.name});
-      try {
-        return await keepFile(picked, id, {
-          onProgress: fraction => self.advance(id, fraction),
-        });
-      } finally {
-        self.end(id);
-      }
-    }
+async function keep(picked, details, {onStart, accept = () => ({})}) {
+  const id = newId();
+  const {name, mimeType} = picked;
+  onStart?.(id);
+  onProgress(0);
+  const kept = await keepFile(picked, id, {onProgress}).finally(() =>
+    onProgress(null),
+  );
+  const file = {id, name, mimeType, ...kept, ...details};
+  const accepted = await accept(file);
+  if (accepted && (await change(tx => addFile(tx, {...file, ...accepted})))) {
+    return id;
+  }
+  // Bytes that no row owns also go at the next launch.
+  await removeFile(kept.localPath).catch(() => {});
+  return null;
+}
 
-    async function keep(picked, details, {onStart, accept = () => ({})}) {
-      const id = newId();
-      const {name, mimeType} = picked;
-      onStart?.(id);
-      const kept = await copy(picked, id, details.projectId);
-      const file = {id, name, mimeType, ...kept, ...details};
-      const accepted = await accept(file);
-      if (
-        accepted &&
-        (await change(tx => addFile(tx, {...file, ...accepted})))
-      ) {
-        return id;
-      }
-      // Bytes that no row owns also go at the next launch.
-      await removeFile(kept.localPath).catch(() => {});
+const FileImports = {
+  // Call it straight from a tap, or a browser shows no picker. `details` is
+  // `{projectId, kind, readerId, draftId}`. Resolves to the new file's id, or to
+  // null if the user backed out or has been told why it failed. `onStart(id)` is
+  // called as the copy begins. `accept(file)` sees the copied file, and gives
+  // more details, or null to drop it.
+  async pickAndKeep(details, hooks = {}) {
+    try {
+      const picked = await pickFile();
+      return picked && (await keep(picked, details, hooks));
+    } catch (error) {
+      reportUnexpected(error);
+      Notices.showFailure(describeFailure(error));
       return null;
     }
+  },
+};
 
-    return {
-      begin(id, running) {
-        self.running.set(id, running);
-      },
-      advance(id, fraction) {
-        self.running.get(id).percent = Math.floor(100 * fraction);
-      },
-      end(id) {
-        self.running.delete(id);
-      },
-
-      // Call it straight from a tap, or a browser shows no picker. `details` is
-      // `{projectId, kind, readerId, draftId}`. Resolves to the new file's id,
-      // or to null if the user backed out or has been told why it failed.
-      // `onStart(id)` is called as the copy begins. `accept(file)` sees the
-      // copied file, and gives more details, or null to drop it.
-      async pickAndKeep(details, hooks = {}) {
-        try {
-          const picked = await pickFile();
-          return picked && (await keep(picked, details, hooks));
-        } catch (error) {
-          reportUnexpected(error);
-          Notices.showFailure(describeFailure(error));
-          return null;
-        }
-      },
-    };
-  });
-
-export default FileImports.create();
+export default FileImports;

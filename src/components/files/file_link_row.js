@@ -5,13 +5,11 @@ import LinkRow from '../cells/link_row';
 import Row from '../cells/row';
 import IconButton from '../common/icon_button';
 import {shortName} from './file_text';
-import ImportProgress from './import_progress';
 import {pickFileOf} from './pick_file';
 
 // Links a feedback or a note to one of the project's files, or to a new one.
 export default function FileLinkRow({fileId, onChange, ...origin}) {
-  const {projectId} = origin;
-  const files = useFiles(projectId) ?? [];
+  const files = useFiles(origin.projectId) ?? [];
   const linked = files.find(file => file.id === fileId);
 
   async function importOne() {
@@ -29,24 +27,19 @@ export default function FileLinkRow({fileId, onChange, ...origin}) {
   }
 
   const row = {icon: 'file', title: t('files.source')};
-  return (
-    <>
-      {files.length === 0 ? (
-        <LinkRow {...row} value={t('files.import')} onPress={importOne} />
-      ) : (
-        <Row
-          {...row}
-          value={linked ? shortName(linked) : t('none.file')}
-          onPress={chooseOne}>
-          <IconButton
-            icon="add"
-            tone="accentText"
-            label={t('files.importSource')}
-            onPress={importOne}
-          />
-        </Row>
-      )}
-      <ImportProgress projectId={projectId} />
-    </>
+  return files.length === 0 ? (
+    <LinkRow {...row} value={t('files.import')} onPress={importOne} />
+  ) : (
+    <Row
+      {...row}
+      value={linked ? shortName(linked) : t('none.file')}
+      onPress={chooseOne}>
+      <IconButton
+        icon="add"
+        tone="accentText"
+        label={t('files.importSource')}
+        onPress={importOne}
+      />
+    </Row>
   );
 }

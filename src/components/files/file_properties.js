@@ -26,10 +26,7 @@ export default function FileProperties({file}) {
           {file.name}
         </AppText>
         <AppText type="detail" tone="muted">
-          {formatSize(file.sizeBytes)}
-        </AppText>
-        <AppText type="detail" tone="muted">
-          {whenAdded(file)}
+          {formatSize(file.sizeBytes)} · {whenAdded(file)}
         </AppText>
       </View>
       <WordOffer file={file} />

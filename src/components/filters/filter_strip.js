@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import {observer} from 'mobx-react';
 import {memo, useEffect, useRef} from 'react';
@@ -10,7 +11,6 @@ import {COLUMN, GUTTER} from '../../theme/metrics';
 import {themedStyles} from '../../theme/theme';
 import {entryName} from '../../wording/entry_name';
 import {sectionIn} from '../../wording/outline';
-import AppText from '../common/app_text';
 import Button from '../common/button';
 import Pill from '../common/pill';
 import {presentSheet} from '../sheets/prompts';
@@ -18,28 +18,27 @@ import {presentSheet} from '../sheets/prompts';
 const FILTERED_TABS = ['Notes', 'Agreement'];
 
 function namesChosen(catalog, filters, facet) {
-  const chosen = filters[facet];
-  if (FACETS.includes(facet)) {
-    const draft = soleDraft(catalog, filters);
-    return chosen
-      .map(id => catalog[facet].find(entry => entry.id === id))
-      .map(entry => entryName(facet, entry && sectionIn(entry, draft)));
-  }
-  return chosen ? [t(`${facet}.${chosen}`)] : [];
+  const draft = soleDraft(catalog, filters);
+  const nameOf = id => {
+    const entry = catalog[facet].find(one => one.id === id);
+    return entryName(facet, entry && sectionIn(entry, draft));
+  };
+  return FACETS.includes(facet)
+    ? filters[facet].map(nameOf)
+    : compact([filters[facet]]).map(value => t(`${facet}.${value}`));
 }
+
+const switchPill = (icon, textKey, isOn) => ({
+  role: 'switch',
+  icon,
+  text: t(textKey),
+  checked: isOn,
+  isActive: isOn,
+});
 
 function pillOf(catalog, filters, facet) {
   if (facet === 'flagged') {
-    const isActive = filters.flagged;
-    const text = t('filters.flagged');
-    return {
-      facet,
-      role: 'switch',
-      icon: 'flag',
-      text,
-      isActive,
-      checked: isActive,
-    };
+    return {facet, ...switchPill('flag', 'filters.flagged', filters.flagged)};
   }
   const names = namesChosen(catalog, filters, facet);
   const [name = t(`facet.${facet}`), ...others] = names;
@@ -88,11 +87,11 @@ const Pills = observer(function FilterPills({view}) {
   const subprojects = catalog?.hasSubprojects && (
     <Pill
       key="subprojects"
-      role="switch"
-      icon="subprojects"
-      text={t('filters.subprojects')}
-      checked={view.with_subprojects}
-      isActive={view.with_subprojects}
+      {...switchPill(
+        'subprojects',
+        'filters.subprojects',
+        view.with_subprojects,
+      )}
       onPress={() => view.update({with_subprojects: !view.with_subprojects})}
     />
   );
@@ -109,21 +108,13 @@ const Pills = observer(function FilterPills({view}) {
         {[...active.map(draw), subprojects, ...idle.map(draw)]}
       </ScrollView>
       {count > 0 && (
-        <View style={styles.clear}>
-          <AppText
-            aria-hidden
-            type="label"
-            tone="onAccent"
-            style={styles.count}>
-            {count}
-          </AppText>
-          <Button
-            kind="link"
-            title={t('filters.clearShort')}
-            label={t('filters.clear')}
-            onPress={view.clearFilters}
-          />
-        </View>
+        <Button
+          kind="link"
+          title={t('filters.clearShort')}
+          label={t('filters.clear')}
+          style={styles.clear}
+          onPress={view.clearFilters}
+        />
       )}
     </View>
   );
@@ -148,16 +139,8 @@ const useStyles = themedStyles(colors => ({
   hidden: {display: 'none'},
   row: {...COLUMN, flexDirection: 'row'},
   pills: {alignItems: 'center', gap: 6, paddingHorizontal: GUTTER},
-  count: {
-    paddingHorizontal: 6,
-    borderRadius: 9,
-    overflow: 'hidden',
-    backgroundColor: colors.accent,
-  },
   clear: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 8,
+    borderRadius: 0,
     borderLeftWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.bar,

@@ -4,10 +4,7 @@ import EmptyState from '../common/empty_state';
 
 export default function NoMatch({view, children}) {
   return (
-    <EmptyState
-      icon="search"
-      title={t('filters.noMatchTitle')}
-      message={t('filters.noMatchMessage')}>
+    <EmptyState icon="search" textKey="filters.noMatch">
       <Button
         kind="secondary"
         title={t('filters.noMatchAction')}

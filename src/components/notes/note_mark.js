@@ -16,29 +16,18 @@ export function PlainMark(icon) {
 
 // What starts a note's card: its tick, or the sign that it has none.
 export default function NoteMark({note: {id, summary, state}}) {
-  if (state === 'praise') {
-    return <PlainMark name="praise" tone="praise" size={20} isFilled />;
-  }
-  if (state === 'declined') {
-    return (
-      <IconButton
-        actsOnce
-        label={t('notes.reopenNamed', {summary})}
-        icon="declined"
-        tone="muted"
-        onPress={() => setStatus([id], 'open')}
-      />
-    );
-  }
   const isDone = state === 'complete';
-  return (
+  const isTick = state !== 'declined';
+  return state === 'praise' ? (
+    <PlainMark name="praise" tone="praise" size={20} isFilled />
+  ) : (
     <IconButton
-      role="checkbox"
-      label={t('notes.completeNamed', {summary})}
-      checked={isDone}
+      actsOnce
+      {...(isTick && {role: 'checkbox', checked: isDone})}
+      label={t(isTick ? 'notes.completeNamed' : 'notes.reopenNamed', {summary})}
       icon={state}
       tone={isDone ? 'success' : 'muted'}
-      onPress={() => setStatus([id], isDone ? 'open' : 'complete')}
+      onPress={() => setStatus([id], state === 'open' ? 'complete' : 'open')}
     />
   );
 }

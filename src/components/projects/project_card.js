@@ -9,7 +9,6 @@ import {formatMoment} from '../../utils/dates';
 import ActionRow from '../cells/action_row';
 import MoreButton from '../cells/more_button';
 import AppText from '../common/app_text';
-import Icon from '../common/icon';
 import Meter from '../common/meter';
 import Touchable from '../common/touchable';
 import {projectActions} from './project_actions';
@@ -62,12 +61,9 @@ export default function ProjectCard({project, hasUnsaved}) {
             {counts.join(' · ')}
           </AppText>
           {unsaved && (
-            <View style={styles.unsaved}>
-              <Icon name="edit" tone="accentText" size={14} />
-              <AppText type="detail" tone="accentText">
-                {unsaved}
-              </AppText>
-            </View>
+            <AppText type="detail" tone="accentText">
+              {unsaved}
+            </AppText>
           )}
           <AppText type="small" tone="muted">
             {changed}
@@ -84,6 +80,5 @@ const useStyles = themedStyles(colors => ({
   card: {...cardStyle(colors), flexDirection: 'row', alignItems: 'flex-start'},
   archived: {borderColor: colors.border, backgroundColor: colors.strip},
   body: {flex: 1, gap: 3, padding: 12, paddingRight: 0},
-  unsaved: {flexDirection: 'row', alignItems: 'center', gap: 5},
   meter: {height: 6, marginVertical: 5},
 }));

@@ -3,14 +3,13 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {GUTTER} from '../../theme/metrics';
 import Field from '../common/field';
-import NamesakeWarning from './namesake_warning';
 
 // The phone pad of iOS has no space, hyphen or brackets.
 const PHONE_KEYS =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 // Autofill is off, since it would offer the writer's own details.
-export default observer(function ReaderFields({projectId, form, onSave}) {
+export default observer(function ReaderFields({form, onSave}) {
   const line = field => ({
     label: t(`readers.fields.${field}`),
     autoComplete: 'off',
@@ -25,7 +24,6 @@ export default observer(function ReaderFields({projectId, form, onSave}) {
         autoCapitalize="words"
         {...line('name')}
       />
-      <NamesakeWarning projectId={projectId} form={form} />
       <Field inputMode="email" autoCapitalize="none" {...line('email')} />
       <Field keyboardType={PHONE_KEYS} {...line('phone')} />
       <Field isTall label={t('readers.fields.info')} {...form.bind('info')} />

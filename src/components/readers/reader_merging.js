@@ -12,20 +12,13 @@ import {ownName} from '../../wording/entry_name';
 import {readerOption} from '../sheets/pickers';
 import {ask, choose} from '../sheets/prompts';
 
-// The other readers who have the name that is typed.
-export function namesakesInForm(readers, form) {
-  const key = nameKey(form.textOf('name'));
-  return readers.filter(
-    ({id, name}) => id !== form.original?.id && nameKey(name) === key,
-  );
-}
-
 // Resolves as `change` does, or to undefined if the user backs out.
 export async function askAndSaveReader(projectId, form) {
-  const namesakes =
-    !form.first_fault && 'name' in form.changes
-      ? namesakesInForm(await loadReaders(projectId), form)
-      : [];
+  const key = nameKey(form.textOf('name'));
+  const isNewName = !form.first_fault && 'name' in form.changes;
+  const namesakes = (isNewName ? await loadReaders(projectId) : []).filter(
+    ({id, name}) => id !== form.original?.id && nameKey(name) === key,
+  );
   if (namesakes.length === 0) {
     return saveReader(form);
   }

@@ -2,17 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {t} from '../../locales/i18n';
 import {ownName} from '../../wording/entry_name';
-import ActionRow from '../cells/action_row';
 import {menuAction} from '../cells/menu_action';
-import MoreButton from '../cells/more_button';
-import Row from '../cells/row';
+import MenuRow from '../cells/menu_row';
 import {askAndDeleteReader} from './reader_deletion';
 import {askAndMergeReader} from './reader_merging';
 
 export default memo(function ReaderRow({projectId, reader, canMerge}) {
   const navigation = useNavigation();
   const {id: readerId, email, phone, notes, isInProject} = reader;
-  const name = ownName(reader);
   const open = () =>
     navigation.navigate('ReaderProfile', {projectId, readerId});
   const actions = [
@@ -24,15 +21,14 @@ export default memo(function ReaderRow({projectId, reader, canMerge}) {
     menuAction('action.delete', 'delete', () => askAndDeleteReader(reader)),
   ].filter(Boolean);
   return (
-    <ActionRow id={readerId} name={name} actions={actions}>
-      <Row
-        icon="reader"
-        title={name}
-        value={isInProject ? t('count.notes', {count: notes}) : undefined}
-        detail={email || phone || undefined}
-        onPress={open}>
-        <MoreButton name={name} actions={actions} />
-      </Row>
-    </ActionRow>
+    <MenuRow
+      id={readerId}
+      icon="reader"
+      title={ownName(reader)}
+      actions={actions}
+      value={isInProject ? t('count.notes', {count: notes}) : undefined}
+      detail={email || phone || undefined}
+      onPress={open}
+    />
   );
 });

@@ -12,22 +12,17 @@ export default function ExportRows() {
   const projects = useExportable();
   const [isExporting, setIsExporting] = useState(false);
 
-  async function pickProject() {
-    if (projects.length === 1) {
-      return projects[0];
-    }
-    const id = await choose({
-      title: t('export.choose'),
-      options: projects.map(optionFor),
-    });
-    return projects.find(project => project.id === id);
-  }
-
   async function exportOne() {
-    const project = await pickProject();
-    if (project) {
+    const id =
+      projects.length === 1
+        ? projects[0].id
+        : await choose({
+            title: t('export.choose'),
+            options: projects.map(optionFor),
+          });
+    if (id) {
       setIsExporting(true);
-      await exportCsv(project);
+      await exportCsv(projects.find(project => project.id === id));
       setIsExporting(false);
     }
   }

@@ -22,11 +22,7 @@ export default function FileDetail({navigation, route}) {
         )}
       </HeaderOptions>
       {file === null ? (
-        <EmptyState
-          icon="file"
-          title={t('files.goneTitle')}
-          message={t('files.goneMessage')}
-        />
+        <EmptyState icon="file" textKey="files.gone" />
       ) : (
         <NotesBelow
           projectId={projectId}

@@ -47,13 +47,7 @@ export default observer(function NoteDetail({navigation, route}) {
     return header;
   }
   if (!note && !form.is_dirty) {
-    return (
-      <EmptyState
-        icon="notes"
-        title={t('note.goneTitle')}
-        message={t('note.goneMessage')}
-      />
-    );
+    return <EmptyState icon="notes" textKey="note.gone" />;
   }
   const actions = [
     ...(note?.hasFeedback

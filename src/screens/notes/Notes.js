@@ -1,13 +1,13 @@
 import {observer} from 'mobx-react';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Button from '../../components/common/button';
 import EmptyState from '../../components/common/empty_state';
 import AddFeedbackButton from '../../components/feedback/add_feedback_button';
 import NoMatch from '../../components/filters/no_match';
 import NotesInSubprojects from '../../components/filters/notes_in_subprojects';
 import NoteList from '../../components/notes/note_list';
 import NotesToolbar from '../../components/notes/notes_toolbar';
-import OlderNotes from '../../components/notes/older_notes';
 import SelectionBar from '../../components/notes/selection_bar';
 import {t} from '../../locales/i18n';
 import {TickedNotes} from '../../stores/models/TickedNotes';
@@ -22,18 +22,24 @@ export default observer(function Notes({view}) {
   };
 
   const renderOlder = ({older}) =>
-    older && <OlderNotes view={view} older={older} />;
+    older && (
+      <Button
+        kind="link"
+        title={t('notes.older', {count: older.open})}
+        style={styles.older}
+        onPress={() => {
+          view.setFilter('draft', older.draftIds);
+          view.setFilter('status', 'open');
+        }}
+      />
+    );
 
   const renderEmpty = list => (
     <NotesInSubprojects view={view}>
       {list.isFiltered ? (
         <NoMatch view={view}>{renderOlder(list)}</NoMatch>
       ) : (
-        <EmptyState
-          icon="notes"
-          title={t('notes.emptyTitle')}
-          message={t('notes.emptyMessage')}
-        />
+        <EmptyState icon="notes" textKey="notes.empty" />
       )}
     </NotesInSubprojects>
   );
@@ -60,4 +66,7 @@ export default observer(function Notes({view}) {
   );
 });
 
-const styles = StyleSheet.create({list: {flex: 1}});
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  older: {alignSelf: 'center'},
+});

@@ -45,11 +45,10 @@ export default observer(function Projects({navigation}) {
         empty={
           reason && {
             icon: reason === 'none' ? 'project' : 'sync',
-            title: t(`projects.empty.${reason}.title`),
-            message: t(`projects.empty.${reason}.message`),
+            textKey: `projects.${reason}`,
           }
         }
-        create={{title: t('projects.create'), onPress: create}}>
+        add={{title: t('projects.create'), onPress: create}}>
         <OpenExample />
       </ProjectList>
     </>

@@ -8,23 +8,13 @@ export default function Subprojects({view}) {
   const navigation = useNavigation();
   const parentId = view.project_id;
   if (useCatalog(view.scope)?.project?.parentId) {
-    return (
-      <EmptyState
-        icon="subprojects"
-        title={t('projects.isSubTitle')}
-        message={t('projects.isSubMessage')}
-      />
-    );
+    return <EmptyState icon="subprojects" textKey="projects.isSub" />;
   }
   return (
     <ProjectList
       parentId={parentId}
-      empty={{
-        icon: 'subprojects',
-        title: t('projects.noSubsTitle'),
-        message: t('projects.noSubsMessage'),
-      }}
-      create={{
+      empty={{icon: 'subprojects', textKey: 'projects.noSubs'}}
+      add={{
         title: t('projects.createSub'),
         onPress: () => navigation.navigate('ProjectForm', {parentId}),
       }}

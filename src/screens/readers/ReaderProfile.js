@@ -33,31 +33,14 @@ export default observer(function ReaderProfile({navigation, route}) {
   const remove = async () =>
     leaveIf(await askAndDeleteReader(form.original, form));
 
-  const header = (
-    <FormHeader
-      title={
-        readerId
-          ? (form?.original?.name ?? t('readers.profile'))
-          : t('readers.new')
-      }
-      onSave={save}
-    />
-  );
+  const title = readerId ? form?.original?.name : t('readers.new');
   if (readerId && form && !form.original) {
-    return (
-      <EmptyState
-        icon="reader"
-        title={t('readers.goneTitle')}
-        message={t('readers.goneMessage')}
-      />
-    );
+    return <EmptyState icon="reader" textKey="readers.gone" />;
   }
-  const fields = form && (
-    <ReaderFields projectId={projectId} form={form} onSave={save} />
-  );
+  const fields = form && <ReaderFields form={form} onSave={save} />;
   return (
     <>
-      {header}
+      <FormHeader title={title} onSave={save} />
       {readerId ? (
         <NotesBelow
           projectId={projectId}

@@ -67,11 +67,7 @@ export default observer(function ProjectTabs({route}) {
   const project = useCatalog(view.scope)?.project;
 
   return project === null ? (
-    <EmptyState
-      icon="project"
-      title={t('projects.goneTitle')}
-      message={t('projects.goneMessage')}
-    />
+    <EmptyState icon="project" textKey="projects.gone" />
   ) : (
     <>
       <ProjectHeader projectId={projectId} title={project?.title ?? ''} />

@@ -1,6 +1,4 @@
-import ActionRow from '../../components/cells/action_row';
-import MoreButton from '../../components/cells/more_button';
-import Row from '../../components/cells/row';
+import MenuRow from '../../components/cells/menu_row';
 import EmptyState from '../../components/common/empty_state';
 import List from '../../components/common/list';
 import {showActions} from '../../components/sheets/prompts';
@@ -17,24 +15,19 @@ export default function Tags({route}) {
   function renderTag({item: tag}) {
     const actions = tagActions(view, tag, tags);
     return (
-      <ActionRow id={tag.id} name={tag.name} actions={actions}>
-        <Row
-          title={tag.name}
-          value={t('count.notes', {count: tag.notes})}
-          lead={<ColorDot color={tag.color} />}
-          onPress={() => showActions(tag.name, actions)}>
-          <MoreButton name={tag.name} actions={actions} />
-        </Row>
-      </ActionRow>
+      <MenuRow
+        id={tag.id}
+        actions={actions}
+        title={tag.name}
+        value={t('count.notes', {count: tag.notes})}
+        lead={<ColorDot color={tag.color} />}
+        onPress={() => showActions(tag.name, actions)}
+      />
     );
   }
 
   return tags?.length === 0 ? (
-    <EmptyState
-      icon="tag"
-      title={t('tags.emptyTitle')}
-      message={t('tags.emptyMessage')}
-    />
+    <EmptyState icon="tag" textKey="tags.empty" />
   ) : (
     <List data={tags} renderItem={renderTag} />
   );
