@@ -36,18 +36,15 @@ function namesFor(row, order, current) {
 
 // After Renumber, a cut "Chapter 9" stands beside today's.
 function tellAllApart(sections) {
-  const [today, absent] = partition(sections, 'isToday');
-  if (absent.length === 0) {
-    return tellSectionsApart(sections);
-  }
+  const [cut, kept] = partition(sections, 'isCut');
   const keyOf = ({name}) => ` ${nameKey(name)}`;
-  const counts = countBy(sections, keyOf);
-  const marked = absent.map(section => {
-    const {addedIn, cutIn} = section;
-    const apart = {by: cutIn ? 'cut' : 'new', text: (cutIn ?? addedIn).name};
-    return counts[keyOf(section)] > 1 ? {...section, apart} : section;
-  });
-  return sortBy([...tellSectionsApart(today), ...marked], 'index');
+  const counts = cut.length > 0 && countBy(sections, keyOf);
+  const marked = cut.map(section =>
+    counts[keyOf(section)] > 1
+      ? {...section, apart: {by: 'cut', text: section.cutIn.name}}
+      : section,
+  );
+  return sortBy([...tellSectionsApart(kept), ...marked], 'index');
 }
 
 // A project's sections and drafts, as its catalog lists them.

@@ -6,6 +6,7 @@ import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
 import {v7 as newId} from 'uuid';
 import {LIMITS} from '../rules/limits';
 import {cleanText} from '../rules/text';
@@ -28,30 +29,22 @@ function spreadOverGap(others, index, rows) {
   const high = after ?? low + room;
   const step = Math.floor((high - low) / (rows.length + 1));
   return step >= 1 && low >= -LARGEST_ORDER && high <= LARGEST_ORDER
-    ? rows.map((row, at) => ({...row, order: low + step * (at + 1)}))
+    ? rows.map(({row}, at) => ({...row, order: low + step * (at + 1)}))
     : null;
 }
 
 // Puts each `{row, index}` before `others[index]`. The others are written only
 // when a gap has run out.
 function saveInPlace(tx, others, placed) {
-  const gaps = mapValues(
-    groupBy(placed, ({index}) => Math.min(index, others.length)),
-    group => group.map(({row}) => row),
-  );
+  const gaps = groupBy(placed, ({index}) => Math.min(index, others.length));
   const spread = Object.entries(gaps).map(([index, rows]) =>
     spreadOverGap(others, Number(index), rows),
   );
-  const respaced = () =>
-    [
-      ...others.flatMap(({id}, index) => [...(gaps[index] ?? []), {id}]),
-      ...(gaps[others.length] ?? []),
-    ].map((row, at) => ({...row, order: SPACING * (at + 1)}));
-  return saveRows(
-    tx,
-    'sections',
-    spread.every(Boolean) ? spread.flat() : respaced(),
-  );
+  const staying = others.map(({id}, index) => ({row: {id}, index}));
+  const patches = spread.every(Boolean)
+    ? spread.flat()
+    : spreadOverGap([], 0, sortBy([...placed, ...staying], 'index'));
+  return saveRows(tx, 'sections', patches);
 }
 
 const draftOf = ({drafts}, id) => drafts.find(draft => draft.id === id);

@@ -35,14 +35,12 @@ export function outlineOf(catalog, draftId, notedIds = new Set()) {
   );
 }
 
-// A section that shares its name says in that name where it was cut or added.
+// A cut section that shares its name says so in that name.
 export function draftMark({addedIn, cutIn, apart}) {
   if (cutIn) {
     return apart?.by === 'cut' ? null : t('outline.cutIn', {name: cutIn.name});
   }
-  return addedIn && apart?.by !== 'new'
-    ? t('outline.newIn', {name: addedIn.name})
-    : null;
+  return addedIn ? t('outline.newIn', {name: addedIn.name}) : null;
 }
 
 const NUMBERED = /^(?:(\p{L}+)(\.?) )?(\d+)(?:$|[.:)]? (.*))/u;

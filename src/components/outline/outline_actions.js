@@ -113,8 +113,6 @@ const rename = (facet, entry) =>
     onSave: name => renameEntry(facet, entry, name),
   });
 
-const CUT = 'cut';
-
 const canCut = entry => entry.isToday && entry.draftCount > 0;
 
 // A merge is a delete whose notes must go to another section.
@@ -123,7 +121,7 @@ async function askForHome(facet, entry, verb) {
   const instead = [
     canCut(entry) &&
       entry.fromDrafts > 0 && {
-        id: CUT,
+        id: 'cut',
         title: t('outline.cutInstead'),
         detail: t('outline.cutInsteadDetail'),
       },
@@ -135,7 +133,7 @@ async function askForHome(facet, entry, verb) {
     options: [...(verb === 'delete' ? instead : []), ...others.map(optionFor)],
     findIds: finderOf(others),
   });
-  if (homeId === CUT) {
+  if (homeId === 'cut') {
     await askToCut(entry);
   } else if (homeId) {
     const home = others.find(other => other.id === homeId);

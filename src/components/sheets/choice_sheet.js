@@ -53,11 +53,9 @@ function SeveralButtons({options, ticked, onChange}) {
     <>
       <Button
         kind="secondary"
-        title={
-          between > 0
-            ? t('picker.between', {count: between})
-            : t('picker.untick', {count: chosen.length})
-        }
+        title={t(between > 0 ? 'picker.between' : 'picker.untick', {
+          count: between,
+        })}
         onPress={() => onChange(between > 0 ? run : [])}
       />
       <Button title={t('action.done')} onPress={() => close(chosen)} />

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import xor from 'lodash/xor';
 import {numberIn} from '../../intake/name_numbers';
 import {sectionFinder} from '../../intake/paste/section_finder';
@@ -22,9 +23,9 @@ export const optionFor = entry => ({
 // A `findIds` for sections or drafts: "Chapter 5" means "Chapter 5: Low Tide",
 // and so does "5".
 export function finderOf(entries) {
-  const finder = sectionFinder(entries);
+  const finder = once(() => sectionFinder(entries));
   return typed => {
-    const found = finder.all(typed);
+    const found = finder().all(typed);
     return (
       found.length > 0
         ? found
@@ -53,18 +54,17 @@ export const nameIn = (catalog, facet, id) =>
   );
 
 async function loadChoices(facet, {projectId, draftId, chosenIds}) {
-  if (facet === 'section') {
-    const entries = await loadDraftOutline({projectId, draftId, chosenIds});
-    return {options: entries.map(optionFor), findIds: finderOf(entries)};
-  }
-  const entries = (await loadCatalog({projectId}))[facet];
-  if (facet === 'draft') {
-    return {options: entries.map(optionFor), findIds: finderOf(entries)};
-  }
+  const entries =
+    facet === 'section'
+      ? await loadDraftOutline({projectId, draftId, chosenIds})
+      : (await loadCatalog({projectId}))[facet];
+  const isReader = facet === 'reader';
   return {
-    options: entries.some(entry => entry.hasNamesake)
-      ? (await loadReaders(projectId)).map(readerOption)
-      : entries.map(optionFor),
+    options:
+      isReader && entries.some(entry => entry.hasNamesake)
+        ? (await loadReaders(projectId)).map(readerOption)
+        : entries.map(optionFor),
+    findIds: isReader ? undefined : finderOf(entries),
   };
 }
 

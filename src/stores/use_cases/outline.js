@@ -3,6 +3,7 @@ import {
   deleteDraft,
   makeDraftCurrent,
   moveDraft,
+  renameDraft,
   renameDrafts,
 } from '../../db/drafts';
 import {
@@ -17,6 +18,7 @@ import {
   deleteSection,
   insertSections,
   moveSection,
+  renameSection,
   renameSections,
   setSectionDrafts,
 } from '../../db/sections';
@@ -29,12 +31,14 @@ import {useRead} from '../use_read';
 const WRITES = {
   section: {
     move: moveSection,
-    rename: renameSections,
+    rename: renameSection,
+    renameAll: renameSections,
     remove: deleteSection,
   },
   draft: {
     move: moveDraft,
-    rename: renameDrafts,
+    rename: renameDraft,
+    renameAll: renameDrafts,
     remove: deleteDraft,
   },
 };
@@ -114,7 +118,7 @@ export const moveEntry = (facet, entry, index) =>
   });
 
 export const renameEntry = (facet, entry, name) =>
-  change(tx => WRITES[facet].rename(tx, [{entry, name}]), {
+  change(tx => WRITES[facet].rename(tx, entry, name), {
     undo: t('outline.renamed', {name: entryName(facet, entry)}),
   });
 
@@ -122,7 +126,7 @@ export const renameEntry = (facet, entry, name) =>
 export const renameEntries = (facet, renames, next) =>
   changeIn(
     next,
-    tx => WRITES[facet].rename(tx, renames),
+    tx => WRITES[facet].renameAll(tx, renames),
     t(`outline.${facet}.renumbered`, {count: renames.length}),
   );
 
