@@ -148,7 +148,9 @@ describe('a spoiled file is read or refused with a message', () => {
   async function outcomeOf(bytes) {
     try {
       const file = await readWord(sourceOf(bytes), {name: 'a.docx'});
-      return wordRemarks(file, [{id: 'one', name: 'Chapter 1'}]).remarks;
+      return wordRemarks(file, [{id: 'one', name: 'Chapter 1'}]).remarks.map(
+        remark => remark.summary,
+      );
     } catch (error) {
       expect(Object.keys(words.word.failure)).toContain(
         error.code ?? error.stack,

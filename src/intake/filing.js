@@ -55,21 +55,19 @@ function namesInHeading(text, finder) {
 }
 
 function namesInCell(cell, finder) {
-  const pieces = finder.all(cell).length > 0 ? [cell] : cell.split(/[;\n]/);
-  return pieces.flatMap(untrimmed => {
-    const piece = untrimmed.trim();
-    const isKnown = text => finder.all(text).length > 0;
-    const isNumbers = NUMBERS.test(piece) && !isKnown(piece);
-    const names = namesInHeading(isNumbers ? `Chs ${piece}` : piece, finder);
-    if (
-      names.length > 0 ||
-      NO_PLACE.test(piece) ||
-      namesWholeWork(wordsOf(piece))
-    ) {
-      return names;
-    }
-    return piece.split(',').every(isKnown) ? piece.split(',') : piece;
-  });
+  const isKnown = text => finder.all(text).length > 0;
+  const pieces = isKnown(cell) ? [cell] : cell.split(/[;\n]/);
+  return pieces
+    .map(piece => piece.trim())
+    .flatMap(piece => {
+      if (NUMBERS.test(piece) && !isKnown(piece)) {
+        return namesIn(`Chapters ${piece}`, finder);
+      }
+      const names = namesInHeading(piece, finder);
+      const isGeneral = NO_PLACE.test(piece) || namesWholeWork(wordsOf(piece));
+      const titles = piece.split(',').every(isKnown) ? piece.split(',') : piece;
+      return names.length > 0 || isGeneral ? names : titles;
+    });
 }
 
 // Gives each remark its `sectionIds` among one draft's `sections`, and the names
