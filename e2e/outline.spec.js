@@ -68,9 +68,17 @@ test('a row can be dragged past those that were mounted, and put back by Undo', 
   const rows = button(page, /^More for /);
   await expect(rows).toHaveCount(13);
   const handle = page.getByTestId('drag Chapter 1');
-  await handle.hover();
-  const {x} = await handle.boundingBox();
-  await page.mouse.down();
+  const {x, y} = await handle.boundingBox();
+  // The rows ignore a press until they have been measured.
+  await expect(async () => {
+    await page.mouse.up();
+    await handle.hover();
+    await page.mouse.down();
+    await page.mouse.move(x + 20, y + 90, {steps: 5});
+    await expect
+      .poll(async () => (await handle.boundingBox()).y, {timeout: 2000})
+      .toBeGreaterThan(y + 20);
+  }).toPass();
   await page.mouse.move(x + 20, 840, {steps: 20});
   await expect(button(page, 'Chapter 30')).toBeInViewport();
   await expect
