@@ -6,7 +6,7 @@ import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import {v7 as newId} from 'uuid';
 import {cleanText, nameKey} from '../rules/text';
-import {findKnown, isDated, splitMarks, wordsOf} from './word/marks';
+import {findKnown, isDated, marksOf, splitMarks, wordsOf} from './word/marks';
 
 // These go in a feedback's marks too, and a few are enough to know an author by.
 const LEFT_OUT = '-';
@@ -46,26 +46,26 @@ function indexEarlier(earlier, draftId) {
   });
   const byWords = groupBy(
     taken.flatMap(one => one.stored.map(({mark}) => ({mark, one}))),
-    ({mark}) => `${wordsOf(mark)}.`,
+    ({mark}) => wordsOf(mark),
   );
+
+  // Word calls everyone "Author" in a file without personal details, and two
+  // readers may both say "typo" of one word. So a feedback is an earlier copy
+  // only if most of it is here.
+  function copiesOf(remarks) {
+    const words = uniq(remarks.flatMap(marksOf).map(wordsOf));
+    const sharing = new Set(
+      words.flatMap(key => byWords[key] ?? []).map(({one}) => one),
+    );
+    return [...sharing].filter(
+      ({stored}) => findKnown(remarks, stored).size > stored.length / 2,
+    );
+  }
+
   return {
     byReader: groupBy(taken, one => one.reader?.id),
-    // Word calls everyone "Author" in a file without personal details, and two
-    // readers may both say "typo" of one word. So a feedback is an earlier copy
-    // only if most of it is here.
-    copiesOf: remarks =>
-      uniq(
-        uniq(
-          remarks
-            .flatMap(({mark, formerMarks = []}) => [mark, ...formerMarks])
-            .map(wordsOf),
-        )
-          .flatMap(words => byWords[`${words}.`] ?? [])
-          .map(({one}) => one),
-      ).filter(
-        ({stored}) => findKnown(remarks, stored).size > stored.length / 2,
-      ),
-    wasLeftOut: ({mark}) => leftOut.has(wordsOf(mark)),
+    copiesOf,
+    wasLeftOut: ({mark}) => mark && leftOut.has(wordsOf(mark)),
   };
 }
 
@@ -162,7 +162,7 @@ export function sortByAuthor(
       remarks: fresh,
       fresh: fresh.filter(remark => !remark.isRest).length,
       known: known.size,
-      wasLeftOut: fresh.some(remark => remark.mark && wasLeftOut(remark)),
+      wasLeftOut: fresh.some(wasLeftOut),
     };
   });
 }

@@ -16,6 +16,8 @@ export const markOf = ({author, text, date, passage}) =>
 
 export const splitMarks = stored => stored?.split(' ').filter(Boolean) ?? [];
 
+export const marksOf = ({mark, formerMarks = []}) => [mark, ...formerMarks];
+
 // The part of a mark that stands for who said what.
 export const wordsOf = mark => mark.split('.', 1)[0];
 
@@ -47,8 +49,7 @@ export function findKnown(remarks, stored) {
       return key && left.delete(byKey[`:${key}`]?.pop());
     };
     for (const remark of left.size > 0 ? remarks : []) {
-      const {mark, formerMarks = []} = remark;
-      if (!known.has(remark) && [mark, ...formerMarks].some(pairs)) {
+      if (!known.has(remark) && marksOf(remark).some(pairs)) {
         known.add(remark);
       }
     }
