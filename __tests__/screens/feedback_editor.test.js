@@ -172,6 +172,18 @@ test('Undo never takes back what was done after its edit', async () => {
   expect(summaries(form.shown)).toEqual(POINTS.slice(1));
 });
 
+test('Save takes the tag being typed, but not one that was left for another line', async () => {
+  const form = await open();
+  typeIn(form, 0, MAIL);
+  form.activate(keyAt(form, 0), true);
+  form.editLine(keyAt(form, 0), {typed_tag: 'dial'});
+  setTag(form, keyAt(form, 2), 'maps', true);
+  expect(await isReadyToSave(form)).toBe(false);
+  form.activate(keyAt(form, 0), true);
+  expect(await isReadyToSave(form)).toBe(true);
+  expect(form.shown[0].tags).toEqual(['dial']);
+});
+
 test('no splitting, joining, removing or Undo loses or repeats a word', async () => {
   const steps = [
     (form, {key, summary}, at) =>
@@ -328,7 +340,7 @@ describe('an unsaved form', () => {
         ],
       },
     );
-    expect(form.wanted.section).toEqual(['Coda']);
+    expect(form.wanted.get().section).toEqual(['Coda']);
     expect(await isReadyToSave(form)).toBe(false);
     form.editLine(keyAt(form, 1), {typed_tag: ''});
     await saveFeedbackForm(form);

@@ -66,6 +66,7 @@ export function mergeFollower(catalog) {
       lines: form.lines.map(line => ({
         ...line,
         ...inSections(followAll(sectionIdsOf(line))),
+        reader: line.reader && {id: follow(line.reader.id)},
       })),
     };
 }

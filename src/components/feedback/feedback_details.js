@@ -11,9 +11,9 @@ import {sectionsIn} from '../../wording/form_sections';
 import SwitchRow from '../cells/switch_row';
 import Button from '../common/button';
 import Pill from '../common/pill';
-import ImportProgress from '../files/import_progress';
 import {nameIn, pickForForm} from '../sheets/pickers';
 import DayPill from './day_pill';
+import MissingNames from './missing_names';
 import {askForPart} from './save_questions';
 import SignedReaderPill from './signed_reader_pill';
 import SourceFilePill from './source_file_pill';
@@ -65,7 +65,6 @@ export default observer(function FeedbackDetails({form, catalog}) {
         />
         <SourceFilePill form={form} />
       </View>
-      <ImportProgress projectId={form.projectId} />
       <SwitchRow
         title={t('feedback.readAll')}
         isOn={form.readAll}
@@ -93,6 +92,7 @@ export default observer(function FeedbackDetails({form, catalog}) {
           />
         )}
       </View>
+      <MissingNames form={form} catalog={catalog} />
     </View>
   );
 });

@@ -72,7 +72,7 @@ const Footer = observer(function ListFooter({form, nextStart}) {
 export default observer(function LineList({form, catalog}) {
   const list = useRef();
   const getScroller = useCallback(() => list.current.getNativeScrollRef(), []);
-  const {rows} = form;
+  const rows = form.rows.get();
   const count = rows.length;
   const shownCount = useRef(count);
   const index = Math.min(form.focus_index, count - 1);

@@ -1,65 +1,56 @@
+import truncate from 'lodash/truncate';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
-import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {bringBackLine} from '../../stores/use_cases/feedback_lines';
-import {themedStyles} from '../../theme/theme';
 import Row from '../cells/row';
-import AppText from '../common/app_text';
 import Button from '../common/button';
 import Icon from '../common/icon';
 import Pages from '../common/pages';
 
 const PAGE = 50;
-const LONGEST_NAME = 80;
+const LONGEST_SHOWN = 200;
 
 function Piece({form, line}) {
-  const styles = useStyles();
-  const text = line.summary || line.comment || line.location;
+  const text = truncate(line.summary || line.comment || line.location, {
+    length: LONGEST_SHOWN,
+    omission: '…',
+  });
   const title = t('feedback.aside.bringBack');
+  const reasons = [line.aside, 'other'];
   return (
-    <View style={styles.piece}>
-      <View style={styles.texts}>
-        <AppText type="small" tone="muted">
-          {t([
-            `feedback.aside.reason.${line.aside}`,
-            'feedback.aside.reason.other',
-          ])}
-        </AppText>
-        <AppText numberOfLines={6}>{text}</AppText>
-      </View>
+    <Row
+      title={text}
+      detail={t(reasons.map(key => `feedback.aside.reason.${key}`))}>
       <Button
         kind="link"
         title={title}
-        label={`${title} ${Array.from(text).slice(0, LONGEST_NAME).join('')}`}
+        label={`${title} ${text}`}
         onPress={() => bringBackLine(form, line.key)}
       />
-    </View>
+    </Row>
   );
 }
 
 // What a paste, an import or the writer left out of the notes.
 export default observer(function SetAside({form}) {
-  const styles = useStyles();
   const [page, setPage] = useState(0);
   const {set_aside: lines, shows_aside: isOpen} = form;
   const start = page < lines.length ? page : 0;
   return (
     lines.length > 0 && (
-      <View>
+      <>
         <Row
           icon="setAside"
           title={t('feedback.aside.title')}
           value={String(lines.length)}
+          detail={isOpen && t('feedback.aside.hint')}
           aria-expanded={isOpen}
           trail={<Icon name={isOpen ? 'up' : 'down'} tone="muted" size={18} />}
           onPress={() => form.update({shows_aside: !isOpen})}
         />
         {isOpen && (
           <>
-            <AppText type="detail" tone="muted" style={styles.hint}>
-              {t('feedback.aside.hint')}
-            </AppText>
             <Pages
               count={lines.length}
               size={PAGE}
@@ -71,20 +62,7 @@ export default observer(function SetAside({form}) {
             ))}
           </>
         )}
-      </View>
+      </>
     )
   );
 });
-
-const useStyles = themedStyles(colors => ({
-  hint: {paddingTop: 8},
-  piece: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-  },
-  texts: {flex: 1, minWidth: 160, gap: 2, paddingVertical: 8},
-}));

@@ -6,7 +6,7 @@ export const SuggesterContext = createContext();
 
 // A tapped chip shows first; the other lines learn from it afterwards.
 export default observer(function FormSuggester({form, children}) {
-  const tagged = useDeferredValue(form.tagged);
+  const tagged = useDeferredValue(form.tagged.get());
   const examples = useMemo(
     () => tagged.map(line => ({...line, text: line.summary})),
     [tagged],

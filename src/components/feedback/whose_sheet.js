@@ -1,10 +1,9 @@
 import partition from 'lodash/partition';
 import {useState} from 'react';
-import {FlatList, useWindowDimensions, View} from 'react-native';
+import {FlatList, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {newReader} from '../../intake/authors';
 import {t} from '../../locales/i18n';
 import {cleanText, nameKey} from '../../rules/text';
-import {themedStyles} from '../../theme/theme';
 import {closeMatches} from '../../utils/close_names';
 import {ownName} from '../../wording/entry_name';
 import {fieldProblem} from '../../wording/field_problem';
@@ -14,7 +13,6 @@ import Button from '../common/button';
 import Field from '../common/field';
 import Icon from '../common/icon';
 import IconButton from '../common/icon_button';
-import Pill from '../common/pill';
 import ProblemText from '../common/problem_text';
 import Sheet, {useCloseSheet} from '../sheets/sheet';
 
@@ -49,7 +47,6 @@ function describe({label, reader, fresh, known, wasLeftOut}, kind) {
 }
 
 function Author({author, kind, readers, onChange}) {
-  const styles = useStyles();
   const {reader, isOn, typed} = author;
   const {title, detail} = describe(author, kind);
   const problem = problemOf(author);
@@ -92,18 +89,15 @@ function Author({author, kind, readers, onChange}) {
           }
         />
       )}
-      {offers.length > 0 && (
-        <View style={styles.offers}>
-          {offers.slice(0, MOST_OFFERS).map(known => (
-            <Pill
-              key={known.id}
-              icon="reader"
-              text={t('feedback.whose.sameAs', {name: ownName(known)})}
-              onPress={() => onChange({reader: known, typed: undefined})}
-            />
-          ))}
-        </View>
-      )}
+      {offers.slice(0, MOST_OFFERS).map(known => (
+        <Row
+          key={known.id}
+          icon="reader"
+          tone="accentText"
+          title={t('feedback.whose.sameAs', {name: ownName(known)})}
+          onPress={() => onChange({reader: known, typed: undefined})}
+        />
+      ))}
     </View>
   );
 }
@@ -112,13 +106,15 @@ function Author({author, kind, readers, onChange}) {
 // `{authors, leftOut}`, or `{areCharacters}`.
 export default function WhoseSheet({message, mayBeCharacters, ...props}) {
   const {kind, readers} = props;
-  const styles = useStyles();
   const close = useCloseSheet();
   const {height} = useWindowDimensions();
   const [all, setAll] = useState(() =>
     props.authors.map(author => ({...author, isOn: !author.wasLeftOut})),
   );
   const [authors, leftOut] = partition(all, 'isOn');
+  const intro = [message, all.length > 1 && t('feedback.whose.hint')]
+    .filter(Boolean)
+    .join('\n\n');
   const renderAuthor = ({item, index}) => (
     <Author
       author={item}
@@ -142,14 +138,7 @@ export default function WhoseSheet({message, mayBeCharacters, ...props}) {
         keyboardShouldPersistTaps="handled"
         style={[styles.list, {maxHeight: height * 0.6}]}
         ListHeaderComponent={
-          <>
-            {message !== '' && <AppText style={styles.text}>{message}</AppText>}
-            {all.length > 1 && (
-              <AppText tone="muted" style={styles.text}>
-                {t('feedback.whose.hint')}
-              </AppText>
-            )}
-          </>
+          intro ? <AppText tone="muted">{intro}</AppText> : null
         }
       />
       {authors.length === 0 && (
@@ -171,19 +160,7 @@ export default function WhoseSheet({message, mayBeCharacters, ...props}) {
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   list: {flexGrow: 0, flexShrink: 1},
-  text: {paddingBottom: 10},
   name: {paddingVertical: 8},
-  // They cover their row's rule, so as to read as part of it.
-  offers: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 6,
-    marginTop: -6,
-    paddingLeft: 34,
-    borderBottomWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.sheet,
-  },
-}));
+});

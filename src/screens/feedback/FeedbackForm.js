@@ -57,7 +57,7 @@ export default function FeedbackForm({navigation, route}) {
   }, [form, navigation, wordFileId]);
 
   // New notes are shown in Notes. An edit goes back to where it was opened.
-  async function leave({hasNewNotes}) {
+  async function leave({hasNewNotes} = {}) {
     const next = await nextFormAfter(form);
     // Save may have waited for a file, and the writer gone elsewhere.
     if (form.is_left) {
@@ -100,7 +100,7 @@ export default function FeedbackForm({navigation, route}) {
           <FormSuggester form={form}>
             <LineList form={form} catalog={catalog} />
           </FormSuggester>
-          <FormStatus form={form} catalog={catalog} onClosed={leave} />
+          <FormStatus form={form} onClosed={leave} />
         </>
       )}
     </>

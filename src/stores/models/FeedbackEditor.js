@@ -135,26 +135,14 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
     neighbourOf: (key, step) =>
       self.shown[self.shown.findIndex(line => line.key === key) + step],
   }))
-  // Typing changes none of these, so it draws nothing that shows them.
-  .views(self => {
-    const rows = computed(() => rowsOf(self.shown), {equals: isEqual});
-    const wanted = computed(() => namesWanted([self]), {equals: isEqual});
-    const tagged = computed(
-      () => self.shown.filter(line => line.tags.length > 0),
-      {equals: (a, b) => isEqual(map(a, 'tags'), map(b, 'tags'))},
-    );
-    return {
-      get rows() {
-        return rows.get();
-      },
-      get wanted() {
-        return wanted.get();
-      },
-      get tagged() {
-        return tagged.get();
-      },
-    };
-  })
+  // Typing changes none of these, so it draws nothing that watches them.
+  .volatile(self => ({
+    rows: computed(() => rowsOf(self.shown), {equals: isEqual}),
+    wanted: computed(() => namesWanted([self]), {equals: isEqual}),
+    tagged: computed(() => self.shown.filter(line => line.tags.length > 0), {
+      equals: (a, b) => isEqual(map(a, 'tags'), map(b, 'tags')),
+    }),
+  }))
   .actions(self => {
     let endOffer = null;
     return {
@@ -170,6 +158,13 @@ export const FeedbackEditor = KeptForm.named('FeedbackEditor')
       },
       editLine(key, changes) {
         self.lines = mapSome(self.lines, line => line.key === key, changes);
+        // The writer has moved on from a tag that they were typing.
+        if (
+          key !== self.active_key &&
+          self.lineOf(self.active_key)?.typed_tag
+        ) {
+          self.is_tagging = false;
+        }
       },
       setDetails(details) {
         self.update({...details, has_details: true});

@@ -144,19 +144,15 @@ export async function takeIn(open, source, file = {}) {
   }
   const known = sumBy(source.authors, 'known');
   const message = [
-    own && describeAdded(own.lines),
+    own ? describeAdded(own.lines) : t('feedback.paste.later'),
     known > 0 && t('feedback.whose.known', {count: known}),
-    others.length > 0 &&
-      t(own ? 'feedback.paste.waiting' : 'feedback.paste.later', {
-        count: others.length,
-      }),
   ];
   open.update({
     pending_paste: '',
     has_made_others: open.has_made_others || others.length > 0,
   });
   open.undoably(
-    message.filter(Boolean).join('. '),
+    message.filter(Boolean).join(', '),
     () => own && putInto(open, own),
     () =>
       change(async tx => {
