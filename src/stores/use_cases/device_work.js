@@ -1,9 +1,5 @@
-import {
-  countUnsent,
-  hasDeletedWork,
-  hasWork,
-  readShownFiles,
-} from '../../db/sync/ownership';
+import {readShownFiles} from '../../db/backup/contents';
+import {countUnsent, hasDeletedWork, hasWork} from '../../db/sync/ownership';
 import {readPosition, readSyncedAt} from '../../db/sync/position';
 import {listKeptFiles} from '../../device/files';
 import {readOnce} from '../changes';
