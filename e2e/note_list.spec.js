@@ -97,6 +97,7 @@ test('a note takes several sections, and a selection another reader', async ({
   }
   await changeAll('Remove a tag');
   await radio(sheet(page), 'pacing, 1 note').click();
+  await expect(button(page, 'Select all')).toBeHidden();
   await changeAll('Change reader');
   await field(page, 'Find or add reader').fill('Reader B');
   await page.keyboard.press('Enter');
