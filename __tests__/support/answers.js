@@ -53,7 +53,8 @@ export const comparisonOf = ({earlier, later, untagged, rows}) =>
           rows.map(row => [
             row.tag.id,
             {
-              ...pick(row, 'verdict', 'liked', 'evidence'),
+              ...pick(row, 'verdict', 'evidence'),
+              liked: row.later.liked,
               earlier: sideOf(row.earlier),
               later: sideOf(row.later),
               unread: row.unread.map(idOf),

@@ -1,19 +1,19 @@
 import {percentOf} from '../rules/percent';
 import {countReaders, countStates, isPraise, locate} from './tally';
 
+// In place of a reader, and so unlike each of them.
+const SEVERAL = -1;
+
 // Whether one reader praises what another faults, in one draft of one project.
 function areAtOdds(notes) {
-  const praise = notes.filter(isPraise);
-  // Equal notes are one object, so repeats cost nothing.
-  const likes = praise.length > 1 ? [...new Set(praise)] : praise;
-  return likes.some(like =>
-    notes.some(
-      note =>
-        note.text === like.text &&
-        note.reader !== like.reader &&
-        !isPraise(note),
-    ),
-  );
+  const likerOf = new Map();
+  const isAlone = ({text, reader}) => (likerOf.get(text) ?? reader) === reader;
+  for (const note of notes) {
+    if (isPraise(note)) {
+      likerOf.set(note.text, isAlone(note) ? note.reader : SEVERAL);
+    }
+  }
+  return likerOf.size > 0 && notes.some(one => !isPraise(one) && !isAlone(one));
 }
 
 // The status, priority, flag and tag filters narrow only the problems, so that no

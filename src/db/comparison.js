@@ -58,29 +58,27 @@ function roundOf(catalog, draft, places, readings) {
     readings.filter(reading => reading.draft === draft),
     writersIn(places, isOwn),
   );
-  function sayingOf(tag) {
+  function sideOf(tag) {
     const {readers, liked} = countReaders([tag], isOwn);
-    const {cells, placed} = locate(tag, isProblem);
     const of = read.readers.size;
-    return {
-      side: {readers, of, percent: percentOf(readers, of), cells, placed},
-      sections: cells.map(cell => cell.section),
-      liked,
-    };
+    const percent = percentOf(readers, of);
+    return {readers, liked, of, percent, ...locate(tag, isProblem)};
   }
-  return {...read, draft, isOwn, isProblem, sayingOf};
+  return {...read, draft, isOwn, isProblem, sideOf};
 }
+
+const sectionsOf = side => side.cells.map(cell => cell.section);
 
 // `fates` are those of the sections where it was raised, in the later draft.
 function verdictOf(was, is, fates) {
-  if (was.side.readers === 0) {
+  if (was.readers === 0) {
     return 'new';
   }
-  if (is.side.readers === 0) {
+  if (is.readers === 0) {
     const ifRead = fates.read ? 'not_raised_again' : 'section_cut';
     return fates.unread ? 'not_reread' : ifRead;
   }
-  const all = [...was.sections, ...is.sections];
+  const all = [...sectionsOf(was), ...sectionsOf(is)];
   const areApart = !all.includes(null) && new Set(all).size === all.length;
   return areApart && !fates.unread ? 'raised_elsewhere' : 'still_raised';
 }
@@ -105,84 +103,78 @@ function evidenceOf(tag, {isProblem}, other) {
 
 // Whether someone who had not praised a tag in any earlier draft now praises it
 // where it was raised, or in a note with no section.
-async function isNewlyPraised(tx, catalog, key, groups, after) {
+async function isNewlyPraised(tx, catalog, row, {groups}, after) {
   const {where, params} = noteConditions(catalog, {
     status: 'praise',
-    draft: catalog.draft
-      .slice(0, after.draft.number - 1)
-      .map(draft => draft.id),
+    draft: catalog.draft.slice(0, after.draft.number - 1).map(({id}) => id),
   });
   const already = await tx.all(
     `SELECT DISTINCT reader FROM taggings WHERE tag = ? AND ${where}`,
-    [key, ...params],
+    [row.tag.id, ...params],
   );
-  const hadLiked = new Set(already.map(row => row.reader));
-  const isNew = note => after.isOwn(note) && !hadLiked.has(note.reader);
+  const hadLiked = new Set(already.map(({reader}) => reader));
+  const there = new Set([null, ...sectionsOf(row.earlier)]);
+  const isNew = (note, {section}) =>
+    after.isOwn(note) && there.has(section) && !hadLiked.has(note.reader);
   return countReaders(groups, isNew).liked > 0;
 }
 
-// What the writer meant to do before a draft, or else means to do now.
-const fixBefore = (fixes, draft) =>
-  fixes.filter(fix => fix.earlier?.number < draft.number).at(-1) ??
-  fixes.find(fix => !fix.earlier) ??
-  null;
+function rowOf(entry, tag, before, after, fixes) {
+  const [earlier, later] = [before.sideOf(tag), after.sideOf(tag)];
+  const {draft, fateOf} = after;
+  const fates = groupBy(sectionsOf(earlier), one => fateOf(one, draft));
+  const verdict = verdictOf(earlier, later, fates);
+  return {
+    tag: entry,
+    earlier,
+    later,
+    verdict,
+    unread: verdict === 'not_reread' ? fates.unread : [],
+    evidence:
+      verdict === 'new'
+        ? evidenceOf(tag, after, before)
+        : evidenceOf(tag, before, after),
+    // What the writer meant to do before the later draft, or else means to now.
+    fix:
+      fixes.filter(fix => fix.earlier?.number < draft.number).at(-1) ??
+      fixes.find(fix => !fix.earlier),
+  };
+}
 
 // A row for each tag with a problem in either draft. The tag filter picks rows:
 // counting other tags only on the chosen tags' notes would call them "not raised
 // again" where they were.
-async function readRows(tx, catalog, [earlier, later], {tag: chosen, ...rest}) {
-  const filters = {...rest, draft: [earlier.id, later.id]};
+async function readRows(tx, catalog, pair, {tag: chosen, ...rest}) {
+  const filters = {...rest, draft: pair.map(draft => draft.id)};
   const [{tags, places}, readings, fixes] = await Promise.all([
     readTally(tx, catalog, filters),
     readReadings(tx, catalog, filters),
     readFixes(tx, catalog),
   ]);
-  const [before, after] = [earlier, later].map(draft =>
+  const [before, after] = pair.map(draft =>
     roundOf(catalog, draft, places, readings),
   );
-  const rows = [];
-  const choices = [];
-  for (const entry of catalog.tag.filter(({id}) => allows(chosen, id))) {
-    const tag = tags.get(entry.id);
-    const [was, is] = [before.sayingOf(tag), after.sayingOf(tag)];
-    if (was.side.readers + is.side.readers === 0) {
-      continue;
-    }
-    const fates = groupBy(was.sections, one => after.fateOf(one, later));
-    let verdict = verdictOf(was, is, fates);
-    if (verdict === 'not_raised_again' && is.liked > 0) {
-      const there = tag.groups.filter(
-        ({section}) => !section || was.sections.includes(section),
-      );
-      if (await isNewlyPraised(tx, catalog, entry.id, there, after)) {
-        verdict = 'now_praised';
-      }
-    }
-    const evidence =
-      verdict === 'new'
-        ? evidenceOf(tag, after, before)
-        : evidenceOf(tag, before, after);
-    rows.push({
-      tag: entry,
-      earlier: was.side,
-      later: is.side,
-      liked: is.liked,
-      verdict,
-      unread: verdict === 'not_reread' ? fates.unread : [],
-      evidence,
-      // Silence alone is no progress.
-      isProgress:
-        verdict === 'now_praised' ||
-        (verdict === 'not_raised_again' && evidence.complete > 0),
-      fix: fixBefore(fixes.get(entry.id), later),
-    });
-    // The later draft's is praise if it has no problem.
-    choices.push(
-      quotable(tag, before.isProblem, was.side.cells),
-      quotable(tag, after.isOwn, is.side.cells),
-    );
-  }
-  const quotes = await readQuotes(tx, choices);
+  const rows = catalog.tag
+    .filter(({id}) => allows(chosen, id))
+    .map(tag => rowOf(tag, tags.get(tag.id), before, after, fixes.get(tag.id)))
+    .filter(({earlier, later}) => earlier.readers + later.readers > 0);
+  // The later draft's quote is praise if it has no problem.
+  const choices = rows.flatMap(({tag, earlier, later}) => [
+    quotable(tags.get(tag.id), before.isProblem, earlier.cells),
+    quotable(tags.get(tag.id), after.isOwn, later.cells),
+  ]);
+  const [quotes] = await Promise.all([
+    readQuotes(tx, choices),
+    ...rows
+      .filter(row => row.verdict === 'not_raised_again' && row.later.liked > 0)
+      .map(async row => {
+        if (
+          await isNewlyPraised(tx, catalog, row, tags.get(row.tag.id), after)
+        ) {
+          row.verdict = 'now_praised';
+        }
+      }),
+  ]);
   rows.forEach((row, at) => {
     [row.earlier.quote, row.later.quote] = quotes.slice(2 * at, 2 * at + 2);
   });

@@ -50,7 +50,7 @@ function Round({draft, side, tone, hasSections}) {
   );
 }
 
-function evidenceLines({verdict, evidence, liked, unread}, later) {
+function evidenceLines({verdict, evidence, later: {liked}, unread}, later) {
   const {notes, complete, declined, readBoth, readThere} = evidence;
   const draft = entryName('draft', later);
   const sections = someOf(unread.filter(Boolean), section =>
@@ -81,7 +81,11 @@ export default memo(function ComparisonRow({row, comparison, onOpen}) {
   const styles = useStyles();
   const name = entryName('tag', row.tag);
   const verdict = t(`comparison.verdict.${row.verdict}`);
-  const look = row.isProgress ? 'progress' : row.verdict;
+  // Silence alone is no progress.
+  const isProgress =
+    row.verdict === 'now_praised' ||
+    (row.verdict === 'not_raised_again' && row.evidence.complete > 0);
+  const look = isProgress ? 'progress' : row.verdict;
   const label = t('comparison.row', {
     tag: name,
     earlier: shareText(row.earlier),
@@ -147,10 +151,7 @@ const useStyles = themedStyles(colors => ({
   new: {borderColor: colors.chip, backgroundColor: colors.chip},
   not_reread: {borderStyle: 'dashed'},
   progress: {borderColor: colors.success},
-  roundLine: {
-    ...TITLE_LINE,
-    marginTop: 8,
-  },
+  roundLine: {...TITLE_LINE, marginTop: 8},
   meter: {marginVertical: 2},
   evidence: {marginTop: 8},
 }));

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import {observer} from 'mobx-react';
 import {useState} from 'react';
@@ -32,9 +33,12 @@ import {entryName} from '../../wording/entry_name';
 // The list must hold exactly the notes that were counted where it was opened.
 const QUERY_FROM = {
   agreement: view => ({...view.filtered, groupBy: 'reader'}),
+  // Praise is counted whatever the filters that narrow only the problems.
   praise: ({scope, filters}) => ({
     ...scope,
-    filters: {...scopeOf(filters), status: 'praise'},
+    filters: isEqual(scopeOf(filters), filters)
+      ? filters
+      : {...scopeOf(filters), status: 'praise'},
     groupBy: 'reader',
   }),
   comparison: ({scope, filters: {section, reader}}) => ({
