@@ -35,7 +35,7 @@ export default memo(function Icon({
       allowFontScaling={false}
       style={[isFilled ? styles.filled : styles.outlined, useTones()[tone]]}>
       {String.fromCodePoint(
-        isFilled ? ionicons[FILLED[name]] : lucide[OUTLINED[name]],
+        isFilled ? ionicons[FILLED[name]] : lucide[OUTLINED[name] ?? name],
       )}
     </Text>
   );
