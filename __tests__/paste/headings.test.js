@@ -152,6 +152,8 @@ test.each([
   ['Chapter 12 is slow and repeats chapter 4.', [12]],
   ['Ch 3 - 4 people talk at once', [3]],
   ['Chapter 7 - 8/10', [7]],
+  ['I liked chapter 8 more.', [8]],
+  ['Typo in chapters 3-4 page 40.', [3, 4]],
   ['Cut chapter 9 and 10 pages more.', [9]],
   ['By the third chapter I was lost.', [3]],
 ])('%s is about chapters %j', (text, numbers) => {

@@ -67,6 +67,14 @@ test('what the chat program says is set aside, and has no sender', () => {
   expect(speakers).toEqual(['Reader A']);
 });
 
+test('a timed line with no name is not the last speaker’s', () => {
+  expect(
+    read(
+      '0:10 Reader A: slow\n0:20 someone else: fast\n0:30 Reader B: fine',
+    )[1],
+  ).toEqual([null, '0:20 someone else: fast', null]);
+});
+
 test('in minutes a name reaches to the end of its paragraph, and a heading past it', () => {
   expect(
     read(
@@ -107,6 +115,7 @@ test.each([
     'Magic: thin\nMagic: odd\nLow Tide: long\nLow Tide: wet',
   ],
   ['pages', 'Page 4: teh\nPage 4: hte\nLine 9 - a\nLine 9 - b'],
+  ['a timeline', '9pm - she leaves: why?\n10pm - he lands: how?'],
   ['scores', '[8/10] Pacing: good\n[7/10] Plot: fair'],
   ['questions', 'Q: Why?\nA: So.\nQ: Who?\nA: Her.'],
   ['times', 'She leaves at 9:14 PM\nHe lands at 9:10 PM\n0:45 Guitar: loud'],

@@ -19,7 +19,9 @@ export function readMarkers(rows) {
     }
     if (isDivider(line) || text === '') {
       const isEmpty = isDivider(line) ? line.length > 1 : number !== 1;
-      const mayAnswer = !above || above.isPrompt || isQuestion(above.text);
+      const mayAnswer = above
+        ? above.isPrompt || isQuestion(above.text)
+        : !below;
       const isAnswer = mayAnswer && !UNDERLINE.test(line);
       return {...row, line, isBlank: isEmpty && !isAnswer};
     }

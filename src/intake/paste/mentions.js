@@ -16,7 +16,9 @@ const NUMERALS = [
   /^ ?([a-z]+ty[- ][a-z]+)/i,
   /^ ?([a-z]+)\b/i,
 ];
-const COUNTED = /^ (?:times|pages?|lines?|stars?|years?|more|others?)\b/;
+// A further number that is a score or a count: "ch 7 - 8/10", "ch 9 and 10 more".
+const COUNTED =
+  /^(?:[/:]\d| (?:times|pages|lines|stars|years|more|others?)\b(?! \d))/;
 // Between two numbers: the sign of a run or of a list, and perhaps "chapter".
 const JOINT =
   /^(?:( ?[-–—] ?| to | through | thru )|,? (?:and|or) | ?[,&+] ?)(?:ch(?:ap(?:ter)?)?\.?(?=[ \d]))?/i;
@@ -46,7 +48,9 @@ function numberAt(text, start) {
       readNumber(match[1]),
     ) ?? [];
   const isNumber =
-    written && !PRONOUN.test(rest) && !COUNTED.test(rest.slice(written.length));
+    written &&
+    !PRONOUN.test(rest) &&
+    !rest.startsWith(' times', written.length);
   const isSpelled = !/^\d/.test(numeral);
   return (
     isNumber && {
@@ -68,7 +72,7 @@ function numberAfter(text, last, {isPlural, isMove}) {
   const step = next.number - last.number;
   const isRun = run && !(isMove && run === ' to ');
   const isSure =
-    !/^[/:]\d/.test(after) &&
+    !COUNTED.test(after) &&
     (isPlural || !LOOSE_JOINT.test(joint) || ENDS_NUMBER.test(after)) &&
     (!(isRun || next.isSpelled) || (step > 0 && step < LIMITS.sectionsAtOnce));
   return isSure && {...next, from: isRun && Math.floor(last.number) + 1};

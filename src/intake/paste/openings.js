@@ -15,6 +15,7 @@ const STAMP = String.raw`(${ENCLOSED}|\(${WHEN}\)|${WHEN}|${DATE})`;
 const TO = String.raw`(?: to (?:everyone|me|hosts?)\b[^:\d]{0,30}?)?`;
 
 const ONLY_STAMP = new RegExp(`^${STAMP}(?: --> ${CLOCK})?$`, 'i');
+const ONLY_CLOCK = new RegExp(`^${CLOCK}$`, 'i');
 const STAMP_FIRST = new RegExp(`^${STAMP}(?: [-–—|])? `, 'i');
 const STAMP_AFTER = new RegExp(
   `^(?:from )?([^:<>]{1,40}?)${TO}( [—–-]|,)? ${STAMP}(?:$|:(?: |$))`,
@@ -61,10 +62,11 @@ function readStampFirst(text) {
   }
   const rest = text.slice(stamped.length);
   const [sent, caller, sender] = SENDER.exec(rest) ?? [];
-  const label = readLabel(rest);
   const opening = timed('stampFirst', stamp);
-  if (!sent || !(opening.isDated || caller)) {
-    return {name: label?.name, message: label?.message, ...opening};
+  const isDated =
+    Boolean(caller) || (opening.isDated && !ONLY_CLOCK.test(stamp));
+  if (!sent || !isDated) {
+    return {...readLabel(rest), ...opening, isDated};
   }
   // A chat's sender may be a telephone number, or end in an emoji.
   const name = (caller ?? sender)
@@ -72,7 +74,7 @@ function readStampFirst(text) {
     .replace(/^~ ?/, '');
   return {
     ...opening,
-    isDated: true,
+    isDated,
     name: !DEED.test(name) && name,
     message: rest.slice(sent.length),
   };

@@ -60,16 +60,19 @@ function pickOpenings(openings, isSigned, {finder, readers, tags}) {
     .flat();
 }
 
-// Each message lasts until the next. A dated row with no sender is a notice.
+// Each message lasts until the next. A row with a time and no sender is
+// nobody's, and with a date it is a notice.
 function readChat(rows, openings, picked) {
   const [{shape}] = picked;
   let said = null;
   return rows.flatMap((row, turn) => {
     const opening = openings[turn];
-    if (opening?.isDated && opening.shape === shape && !opening.name) {
-      return {...row, aside: 'chatNotice'};
+    if (picked.has(opening)) {
+      said = {author: opening.name, turn};
+    } else if (opening?.shape === 'stampFirst' && shape === opening.shape) {
+      said = null;
+      return {...row, aside: opening.isDated && 'chatNotice'};
     }
-    said = picked.has(opening) ? {author: opening.name, turn} : said;
     const message = readMessage(
       picked.has(opening) ? opening.message : row.text,
     );
@@ -80,8 +83,8 @@ function readChat(rows, openings, picked) {
 }
 
 // A name before a remark reaches to the end of its paragraph, or to any other
-// label. One on a line of its own reaches the next name,
-// and takes in headings unless those came first.
+// label. One on a line of its own reaches the next name, and takes in headings
+// unless those came first.
 function readMinutes(rows, openings, picked, finder) {
   let speaker = null;
   let hasOwnHeadings = true;

@@ -23,7 +23,8 @@ async function readNotes(parse, parts, comments, references) {
 }
 
 // Walks through the document, and calls `onParagraph({index, text, format,
-// numbering})` for each paragraph with words or a number. Gives `{anchors, hasChanges}`.
+// numbering})` for each paragraph with words or a number. Gives `{anchors,
+// hasChanges}`.
 export async function readBody(
   parse,
   parts,
@@ -35,7 +36,7 @@ export async function readBody(
   let index = 0;
   let hasChanges = false;
   const tracker = trackAnchors(comments, () => index);
-  const current = () => nested[nested.length - 1];
+  const current = () => nested.at(-1);
 
   function onText(text) {
     tracker.addText(text);

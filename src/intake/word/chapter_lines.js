@@ -4,8 +4,6 @@ import sortBy from 'lodash/sortBy';
 import {GROUP_KINDS} from '../paste/section_keys';
 import {withTitle} from './title_lines';
 
-const SHORTEST_CONTENTS = 3;
-
 export const isGroup = line =>
   GROUP_KINDS.includes(line.kind) && line.kind !== 'episode';
 const isHeading = line => line.level !== null;
@@ -40,24 +38,20 @@ function joinTitles(lines) {
   return joined;
 }
 
-// A typed table of contents is a stack of plain lines that all come again.
+// A typed table of contents is a stack of three or more plain lines that
+// all come again.
 function dropContents(lines) {
   const keyOf = line => line.label ?? line.text.toLowerCase();
   const lastOf = new Map(lines.map(line => [keyOf(line), line]));
   const isListed = line => !isHeading(line) && lastOf.get(keyOf(line)) !== line;
-  let stack = 0;
-  return groupsBy(
-    lines.map((line, at) => ({
-      line,
-      stack: isNextTo(lines[at - 1], line) ? stack : (stack += 1),
-    })),
-    'stack',
-  ).flatMap(entries => {
-    const stacked = entries.map(({line}) => line);
-    return stacked.filter(isListed).length >= SHORTEST_CONTENTS
-      ? stacked.filter(line => !isListed(line))
-      : stacked;
-  });
+  const opensStack = at =>
+    [at, at + 1, at + 2].every(
+      next =>
+        lines[next] &&
+        isListed(lines[next]) &&
+        (next === at || isNextTo(lines[next - 1], lines[next])),
+    );
+  return lines.filter((_, at) => ![at - 2, at - 1, at].some(opensStack));
 }
 
 // Lines such as "7" or "Day 7" that count upwards, with text between them.
@@ -84,12 +78,7 @@ function findSequence(lines) {
 
 // The chapters of a file that calls none so: the first of these ways to find any.
 function findUnlabelled(lines, isSection) {
-  const sectionsIn = some => some.filter(isSection).length;
-  const naming = (groups, least) =>
-    maxBy(
-      groups.filter(some => sectionsIn(some) >= least),
-      sectionsIn,
-    );
+  const namesSections = some => some.length > 1 && some.some(isSection);
   const levels = sortBy(groupsBy(lines.filter(isHeading), 'level'), '0.level');
   const looks = groupsBy(
     lines.filter(
@@ -98,11 +87,10 @@ function findUnlabelled(lines, isSection) {
     'look',
   );
   const ways = [
-    naming(levels, 2),
+    levels.find(namesSections),
     levels.find(level => level.length > 1),
-    naming(levels, 1),
     findSequence(lines),
-    naming(looks, 2),
+    maxBy(looks.filter(namesSections), some => some.filter(isSection).length),
     lines.filter(isSection),
     looks.find(some => some.length > 1 && some[0].look.includes('centered')),
   ];
@@ -117,25 +105,16 @@ export function pickChapterLines(titleLines, finder) {
   const labelled = lines.filter(line => line.kind === 'chapter');
   const numbered = labelled.filter(line => line.number !== undefined);
   const levels = new Set(numbered.filter(isHeading).map(line => line.level));
+  const others = lines.filter(line => !isGroup(line));
+  // Where titles are all there is, one may have missed its style.
+  const isStray = line =>
+    !isHeading(line) && standsOut(line) && isSection(line);
   const chapters = new Set([
     ...labelled,
+    ...lines.filter(line => isGroup(line) && (!line.title || standsOut(line))),
     ...(numbered.length > 0
-      ? lines.filter(line => levels.has(line.level))
-      : findUnlabelled(
-          lines.filter(line => !isGroup(line)),
-          isSection,
-        )),
+      ? others.filter(line => levels.has(line.level))
+      : [...findUnlabelled(others, isSection), ...others.filter(isStray)]),
   ]);
-  // A title may have missed its style.
-  const isStray = line =>
-    numbered.length === 0 &&
-    !isHeading(line) &&
-    line.look !== '' &&
-    isSection(line);
-  return lines.filter(
-    line =>
-      chapters.has(line) ||
-      isStray(line) ||
-      (isGroup(line) && (!line.title || standsOut(line))),
-  );
+  return lines.filter(line => chapters.has(line));
 }

@@ -39,7 +39,7 @@ function withNames(lines) {
   });
 }
 
-// The sections that a line can mean, the likeliest first. A title that one
+// The sections that a line can mean, by the first name to fit. A title that one
 // section has outranks the number, unless it is a subheading.
 function candidatesFor(
   {name, text, group, label = '', title, isSubheaded},
