@@ -73,7 +73,7 @@ test('two of three readers on pacing is 66%, and Untagged leads to tagging', asy
   // A common tag takes one tap.
   await checkbox(page, 'pacing').click();
   await saveFeedback(page);
-  await addFeedback(page, {reader: 'Reader C', notes: ['Loved it']});
+  await addFeedback(page, {reader: 'Reader C', notes: ['Too slow']});
   await tab(page, 'Agreement').click();
   await expectNames(cards(page), [
     'pacing, 2 of 3 readers, 66%, 2 notes, 2 open',

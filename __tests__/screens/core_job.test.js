@@ -149,6 +149,7 @@ test('a screen reader hears a notice once, however many screens are open', async
 });
 
 test('a database that will not open is explained, and opens on a retry', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   phone.openError = new Error('disk I/O error');
   launch();
   await screen.findByText('Your notes can’t be opened');
