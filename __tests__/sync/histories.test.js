@@ -148,7 +148,7 @@ async function begin(skews) {
   const account = await server.registerPremium();
   const world = {
     account,
-    ledger: createLedger(),
+    ledger: createLedger(skews.map(skew => skew === FIVE_YEARS)),
     devices: [],
     late: [],
     undos: [],

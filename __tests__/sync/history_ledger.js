@@ -33,13 +33,14 @@ function danglingIn(tables, notes = tables.notes) {
   );
 }
 
-export function createLedger() {
+// The backend lowers the times of the devices in `wrongClocks`, often to one.
+export function createLedger(wrongClocks) {
   const typed = [];
   const givenUp = new Set();
   const seenDangling = new Set();
   const merges = [];
   const purged = new Set();
-  const deletions = [];
+  const deletedAtOnce = {};
   // For each group of fields of each row, the last values that each device gave it.
   const changes = new Map();
 
@@ -68,7 +69,7 @@ export function createLedger() {
 
   // Work brings back a row with a notice, and what was deleted along with it.
   const mayBeBack = id =>
-    deletions.some(
+    Object.values(deletedAtOnce).some(
       ids => ids.includes(id) && ids.some(one => announced.has(one)),
     );
 
@@ -106,7 +107,6 @@ export function createLedger() {
         .forEach(pair => seenDangling.add(pair));
 
       const earlier = indexOf(before);
-      deletions.push([]);
       for (const [table, rows] of Object.entries(after)) {
         for (const row of table === 'conflicts' ? [] : rows) {
           // Two devices can make the same link.
@@ -115,7 +115,8 @@ export function createLedger() {
             (table === 'noteTags' ? {...row, deletedAt: 1} : row);
           noteChanges(who, table, row, old);
           if (row.deletedAt && !old.deletedAt) {
-            deletions.at(-1).push(row.id);
+            const time = wrongClocks[who] ? 'lowered' : row.deletedAt;
+            (deletedAtOnce[time] ??= []).push(row.id);
           }
           if (row.mergedInto) {
             merges.push([row.id, row.mergedInto]);
