@@ -15,7 +15,7 @@ import {cardsSeen, notesSeen} from './seen';
 // and fixes: a device with unsent changes, its backup, and the backend's data
 // folder. `expected.json` has what the release showed. Never regenerate them.
 
-describe.each(['0.2.0'])('what release %s stored', release => {
+describe.each(['0.2.0', '0.3.0'])('what release %s stored', release => {
   const fixture = join(__dirname, `../fixtures/merged_${release}`);
   const expected = JSON.parse(readFileSync(join(fixture, 'expected.json')));
   const {account, projectId, fileId} = expected;

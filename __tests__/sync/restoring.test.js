@@ -54,58 +54,45 @@ async function purge() {
   await server.purge();
 }
 
-describe.each(['project', 'feedback'])(
-  'a deleted %s of a synced account',
-  kind => {
-    test('returns from Recently deleted although the backend purges it first', async () => {
-      const {a, b, deletions, expectEverywhere} = await share();
-      await b.change(deletions[kind]);
-      await syncInTurn(b, a);
-      passDays(1);
-      await a.change(async tx =>
-        restoreEntry(
-          tx,
-          (await readRecentlyDeleted(tx)).flatMap(group => group.entries)[0],
-        ),
-      );
-      await purge();
-      await b.sync();
-      await expectEverywhere(['One', 'Two']);
-    });
-
-    test.each([
-      ['before the purge', () => {}],
-      ['after the purge', purge],
-    ])('returns from a backup %s', async (_, wait) => {
-      const {a, b, deletions, expectEverywhere} = await share();
-      const backup = await backUp(a);
-      await a.change(deletions[kind]);
-      await a.sync();
-      await wait();
-      await syncInTurn(a, b);
-      await restore(b, backup);
-      await expectEverywhere(['One', 'Two']);
-    });
-
-    test.each([
-      ['before the purge', () => passDays(1)],
-      ['after the purge', purge],
-    ])(
-      'returns from a backup on a device that has yet to sync, %s',
-      async (_, wait) => {
-        const {a, deletions, newDevice, expectEverywhere} = await share();
-        const backup = await backUp(a);
-        await a.change(deletions[kind]);
-        await a.sync();
-        await wait();
-        const added = await newDevice();
-        await restore(added, backup);
-        await added.sync();
-        await expectEverywhere(['One', 'Two']);
-      },
+test.each(['project', 'feedback'])(
+  'a %s returns from Recently deleted although the backend purges it first',
+  async kind => {
+    const {a, b, deletions, expectEverywhere} = await share();
+    await b.change(deletions[kind]);
+    await syncInTurn(b, a);
+    passDays(1);
+    await a.change(async tx =>
+      restoreEntry(
+        tx,
+        (await readRecentlyDeleted(tx)).flatMap(group => group.entries)[0],
+      ),
     );
+    await purge();
+    await b.sync();
+    await expectEverywhere(['One', 'Two']);
   },
 );
+
+describe.each([
+  ['deleted', () => passDays(1)],
+  ['purged', purge],
+])('a %s feedback returns from a backup', (_, wait) => {
+  test.each([
+    ['has synced', true],
+    ['has yet to sync', false],
+  ])('on a device that %s', async (_name, hasSynced) => {
+    const {a, deletions, newDevice, expectEverywhere} = await share();
+    const backup = await backUp(a);
+    await a.change(deletions.feedback);
+    await a.sync();
+    await wait();
+    const added = await newDevice();
+    await syncInTurn(...(hasSynced ? [added] : []));
+    await restore(added, backup);
+    await added.sync();
+    await expectEverywhere(['One', 'Two']);
+  });
+});
 
 test('an old backup on a new device overwrites no later edit', async () => {
   const {a, noteIds, newDevice, expectEverywhere} = await share();

@@ -5,7 +5,7 @@ import {tellApart} from '../wording/namesakes';
 import {subprojectTitles} from '../wording/project_titles';
 import {byName} from '../utils/search_text';
 import {homeSql, IS_LIVE} from './core/aliases';
-import {LIST} from './core/rows';
+import {idsOf, LIST} from './core/rows';
 import {readOutlineEntries} from './outline_entries';
 
 export const CATALOG_TABLES = ['projects', ...MERGED_TABLES];
@@ -31,12 +31,7 @@ function tagOf(rows) {
   const [{key}] = rows;
   const isTidy = ({name}) => name === tidyName(name) && nameKey(name) === key;
   const {name, color} = (rows.length > 1 && rows.find(isTidy)) || rows[0];
-  return {
-    id: key,
-    name,
-    color,
-    rowIds: rows.map(row => row.id),
-  };
+  return {id: key, name, color, rowIds: idsOf(rows)};
 }
 
 function tagsOf(rows) {
@@ -59,10 +54,7 @@ async function buildCatalog(tx, projectId, withSubprojects) {
   const [outlines, readers, tagRows, merged] = await Promise.all([
     Promise.all(projects.map(project => readOutlineEntries(tx, project.id))),
     tx.all(`SELECT id, num, name, anonymous FROM readers WHERE ${IS_LIVE}`),
-    tagRowsOf(
-      tx,
-      projects.map(project => project.id),
-    ),
+    tagRowsOf(tx, idsOf(projects)),
     tx.all('SELECT id, home FROM aliases'),
   ]);
   const titles = subprojectTitles({projects});

@@ -16,7 +16,7 @@ import {
 import {noteConditions} from './conditions';
 import {homeSql} from './core/aliases';
 import {saveFormEdits} from './core/form_edits';
-import {LIST, liveRow, selectRows} from './core/rows';
+import {idsOf, LIST, liveRow, selectRows} from './core/rows';
 import {deleteRows, saveRows} from './core/write';
 import {removeInto} from './merges';
 
@@ -41,7 +41,7 @@ function contactsOf(rows) {
 // files name, subprojects included.
 export async function readReaders(tx, {projectId}) {
   const catalog = await readCatalog(tx, {projectId, withSubprojects: true});
-  const projectIds = JSON.stringify(catalog.projects.map(({id}) => id));
+  const projectIds = JSON.stringify(idsOf(catalog.projects));
   const namedIn = table =>
     `SELECT readerId FROM ${table} WHERE projectId IN ${LIST} AND deletedAt IS NULL`;
   const [rows, named, counts] = await Promise.all([
@@ -116,7 +116,7 @@ export async function readFeedbackOfReader(tx, {projectId, readerId, limit}) {
     ORDER BY receivedOn DESC, id DESC LIMIT ?`,
     [
       JSON.stringify(storedIds(catalog, [readerId])),
-      JSON.stringify(catalog.projects.map(({id}) => id)),
+      JSON.stringify(idsOf(catalog.projects)),
       limit,
     ],
   );
@@ -150,7 +150,7 @@ export async function countNotesOfReader(tx, {readerId}) {
 // Notes that are kept read as "Unknown reader". A feedback with none goes either
 // way, or it would count as one who read. Files always stay.
 export async function deleteReader(tx, id, {withNotes = false} = {}) {
-  const idsFrom = async sql => (await tx.all(sql, [id])).map(row => row.id);
+  const idsFrom = async sql => idsOf(await tx.all(sql, [id]));
   if (withNotes) {
     await deleteRows(tx, 'notes', await idsFrom(`SELECT id ${OF_READER}`));
   }

@@ -102,10 +102,7 @@ export async function retagNotes(tx, edits) {
 
 async function rowsWithKeys(tx, scope, keys) {
   const {projects} = await readCatalog(tx, scope);
-  const rows = await tagRowsOf(
-    tx,
-    projects.map(project => project.id),
-  );
+  const rows = await tagRowsOf(tx, idsOf(projects));
   return rows.filter(row => keys.includes(row.key) && !row.isMerged);
 }
 

@@ -47,7 +47,7 @@ const merge = {
 const createdAt = timestamp.nullish();
 
 // The most sections that a note or a reading can list.
-export const MOST_LISTED_SECTIONS = 5000;
+const MOST_LISTED_SECTIONS = 5000;
 
 const sectionIds = z.array(rowId).max(MOST_LISTED_SECTIONS).nullish();
 const onlyIfValid = {when: ({issues}) => issues.length === 0};

@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 import union from 'lodash/union';
-import {isPurged, stubOf} from '../../rules/row_states';
+import {stubOf} from '../../rules/row_states';
 import {OPTIONAL_FIELDS, STUB, TABLES} from '../../rules/tables';
 import {nameKey} from '../../rules/text';
 import {searchTextOf} from '../../utils/search_text';
@@ -43,8 +43,6 @@ const REQUIRED = mapValues(TABLES, ({shape}) =>
 
 // As SQL, whether a row of `table` is purged.
 export const purgedSql = table => `"${REQUIRED[table]}" IS NULL`;
-
-export const isStub = (table, row) => isPurged(row);
 
 function decode(table, row) {
   if (row[REQUIRED[table]] === null) {

@@ -36,7 +36,7 @@ export async function keepLostTexts(tx, conflicts) {
 const selectConflicts = (tx, condition) =>
   tx.all(
     `SELECT c.id, c.tableName, c.rowId, c.field, c.text, c.updatedAt,
-      ${homeSql('c.rowId')} AS homeId,      p.title AS projectTitle
+      ${homeSql('c.rowId')} AS homeId, p.title AS projectTitle
     FROM conflicts c LEFT JOIN projects p ON p.id = c.projectId
     WHERE c.deletedAt IS NULL AND ${condition}
       AND (c.projectId IS NULL OR c.tableName = 'projects'
@@ -105,14 +105,8 @@ async function readNews(tx, field, state) {
   const news = (await withTargets(tx, rows, one => one.rowId)).filter(
     ({target}) => target && rowState(target) === state,
   );
-  const readers = keyBy(
-    await rowsById(
-      tx,
-      'readers',
-      news.map(({target}) => target.readerId),
-    ),
-    'id',
-  );
+  const readerIds = news.map(({target}) => target.readerId);
+  const readers = keyBy(await rowsById(tx, 'readers', readerIds), 'id');
   return sortBy(news, one => Object.keys(TABLES).indexOf(one.tableName)).map(
     ({id, tableName, rowId, projectTitle, target}) => ({
       id,

@@ -1,6 +1,5 @@
 import {stubOf} from '../../rules/row_states';
 import {TABLES} from '../../rules/tables';
-import {PROJECT_SHOWS} from '../catalog';
 import {readDeviceValue, writeDeviceValue} from '../core/device_values';
 import {purgedSql, selectRows, storeRows} from '../core/rows';
 import {readRecentlyDeleted} from '../recently_deleted';
@@ -99,10 +98,4 @@ export async function countUnsent(tx) {
 export const hasDeletedWork = async tx =>
   (await readRecentlyDeleted(tx)).some(
     ({table, entries}) => table !== 'merges' && entries.length > 0,
-  );
-
-export const readShownFiles = tx =>
-  tx.all(
-    `SELECT f.name, f.localPath FROM files f JOIN projects p ON p.id = f.projectId
-    WHERE f.deletedAt IS NULL AND ${PROJECT_SHOWS} ORDER BY f.id`,
   );
