@@ -32,6 +32,7 @@ test.each([
   ['1987', [4]],
   ['Salt; Smoke', [5]],
   ['9', ['Chapter 9']],
+  ['9. The Coda', ['9. The Coda']],
   ['Frost; The Coda', [2, 'The Coda']],
   ['Глава', ['Глава']],
   ['General', [5]],

@@ -104,6 +104,7 @@ test.each([
     '+Chapter 7',
   ],
   ['Part 7', ['Chapter 7', '7. The Storm'], '+Part 7'],
+  ['CH. 31', ['Chapter 3'], '+Chapter 31'],
   ['Notes on ch 31', ['Chapter 3'], '+Chapter 31'],
   ['Chapter 31: Aftermath', ['Chapter 3'], '+Chapter 31: Aftermath'],
   ['Epilogue', ['Chapter 7'], '+Epilogue'],

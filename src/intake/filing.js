@@ -37,20 +37,21 @@ function namesIn(text, finder) {
     .map(name => (group ? `${group.name}, ${name}` : name));
 }
 
-// As `namesIn`. A new chapter is named as its heading has it, title and all.
+// As `namesIn`. A new chapter keeps the title that its heading gives it.
 function namesInHeading(text, finder) {
   if (finder.all(text).length > 0) {
     return [text];
   }
   const heading = text.replace(/^(\d{1,3}[a-z]?)\. /i, 'Chapter $1: ');
   const names = namesIn(heading, finder);
+  const [first] = findMentions(heading, finder);
+  const title = first?.start === 0 ? heading.slice(first.end) : '';
   const isNewName =
     names.length === 1 &&
     finder.all(names[0]).length === 0 &&
-    isSectionName(heading) &&
     text.length <= LIMITS.sectionName &&
     !findLocation(text) &&
-    isTitleCase(heading);
+    isTitleCase(title);
   return isNewName ? [text] : names;
 }
 
