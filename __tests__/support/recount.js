@@ -139,17 +139,16 @@ export const recountList = (book, filters, facet, order) =>
         .map(note => note.id),
     );
 
-// Of the most urgent `candidates`, the first where most of `notes`' readers are.
-function quoteOf(filters, notes, candidates = notes) {
+// Of the most urgent notes, the first where most of their readers are.
+function quoteOf(filters, notes) {
   const heatOf = note =>
     Math.max(
       ...placesOf(note)
         .filter(place => allows(filters.section, place))
         .map(place => readersOf(inSection(notes, place)).length),
     );
-  return candidates.toSorted(
-    (a, b) => inPlanOrder(a, b) || heatOf(b) - heatOf(a),
-  )[0].summary;
+  return notes.toSorted((a, b) => inPlanOrder(a, b) || heatOf(b) - heatOf(a))[0]
+    .summary;
 }
 
 const placesWith = (book, filters, notes) =>
@@ -180,12 +179,12 @@ function recountCard(book, filters, tag) {
   const drafts = draftsRead(book, filters);
   const latest = drafts.length > 1 && drafts.at(-1);
   const isLatest = note => note.draft === latest;
-  const [quoted] = [
-    [raised, raised.filter(isLatest)],
-    [liked, liked.filter(isLatest)],
-    [raised, raised],
-    [liked, liked],
-  ].filter(([, candidates]) => candidates.length > 0);
+  const quoted = [
+    raised.filter(isLatest),
+    liked.filter(isLatest),
+    raised,
+    liked,
+  ].find(notes => notes.length > 0);
   const kind = tasks.length > 0 ? 'problem' : 'works';
   return {
     tag,
@@ -208,7 +207,7 @@ function recountCard(book, filters, tag) {
     ),
     isFinished: tasks.length > 0 && thatAre(tasks, 'open').length === 0,
     latest: latest ? recountLatest(book, filters, latest, raised, liked) : null,
-    quote: quoteOf(filters, ...quoted),
+    quote: quoteOf(filters, quoted),
     fix: recountFix(book, tag),
   };
 }

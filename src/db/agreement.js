@@ -134,9 +134,9 @@ export async function countAgreement(tx, view) {
 // quotes from the latest draft if it can: a problem, or else praise.
 export async function readAgreement(tx, view) {
   const {agreement, tags, pool, shown} = await countAgreement(tx, view);
-  const choices = shown.map(({tag, latest, cells}) => {
+  const choices = shown.map(({tag, latest}) => {
     const hasLatest = latest && latest.readers + latest.liked > 0;
-    return quotable(tags.get(tag.id), hasLatest ? pool.keep : isCounted, cells);
+    return quotable(tags.get(tag.id), hasLatest ? pool.keep : isCounted);
   });
   const quotes = await readQuotes(tx, choices);
   shown.forEach((card, at) => {

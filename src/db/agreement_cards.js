@@ -6,6 +6,9 @@ const SEVERAL = -1;
 
 // Whether one reader praises what another faults, in one draft of one project.
 function areAtOdds(notes) {
+  if (!notes.some(isPraise)) {
+    return false;
+  }
   const likerOf = new Map();
   const isAlone = ({text, reader}) => (likerOf.get(text) ?? reader) === reader;
   for (const note of notes) {
@@ -13,7 +16,7 @@ function areAtOdds(notes) {
       likerOf.set(note.text, isAlone(note) ? note.reader : SEVERAL);
     }
   }
-  return likerOf.size > 0 && notes.some(one => !isPraise(one) && !isAlone(one));
+  return notes.some(one => !isPraise(one) && !isAlone(one));
 }
 
 // The status, priority, flag and tag filters narrow only the problems, so that no

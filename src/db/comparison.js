@@ -159,9 +159,9 @@ async function readRows(tx, catalog, pair, {tag: chosen, ...rest}) {
     .map(tag => rowOf(tag, tags.get(tag.id), before, after, fixes.get(tag.id)))
     .filter(({earlier, later}) => earlier.readers + later.readers > 0);
   // The later draft's quote is praise if it has no problem.
-  const choices = rows.flatMap(({tag, earlier, later}) => [
-    quotable(tags.get(tag.id), before.isProblem, earlier.cells),
-    quotable(tags.get(tag.id), after.isOwn, later.cells),
+  const choices = rows.flatMap(({tag}) => [
+    quotable(tags.get(tag.id), before.isProblem),
+    quotable(tags.get(tag.id), after.isOwn),
   ]);
   const [quotes] = await Promise.all([
     readQuotes(tx, choices),

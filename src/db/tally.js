@@ -12,8 +12,6 @@ import {RANKS, STATE, STATES} from '../rules/note_states';
 import {namerFor} from '../wording/agreement_text';
 import {noteConditions} from './conditions';
 
-const NO_SPANS = [];
-
 const sizeFor = entries => (maxBy(entries, 'num')?.num ?? 0) + 1;
 
 // A note travels from SQLite as one integer, and equal notes share one object.
@@ -60,6 +58,16 @@ async function readSpans(tx, catalog, filters) {
   return spans;
 }
 
+function addTo(place, tag, note, num) {
+  if (place?.group?.tag === tag) {
+    place.group.notes.push(note);
+    place.group.nums.push(num);
+  } else if (place) {
+    place.group = {tag, section: place.section, notes: [note], nums: [num]};
+    place.groups.push(place.group);
+  }
+}
+
 // Sorts each row's notes into the groups of `places`.
 function gather(rows, spans, places, {perSection, unpack, distinct}) {
   const placeOf = [];
@@ -68,31 +76,16 @@ function gather(rows, spans, places, {perSection, unpack, distinct}) {
   const tags = new Map();
   for (const row of rows) {
     const [nums, codes] = JSON.parse(row.lists);
-    const tag = {notes: [], groups: []};
-    const add = (place, note, num) => {
-      const group = place?.groups[place.groups.length - 1];
-      if (group?.tag === tag) {
-        group.notes.push(note);
-        group.nums.push(num);
-      } else {
-        place?.groups.push({
-          tag,
-          section: place.section,
-          notes: [note],
-          nums: [num],
-        });
-      }
-    };
-    for (let at = 0; at < nums.length; at++) {
-      const first = Math.floor(codes[at] / perSection);
-      const code = codes[at] - first * perSection;
+    const tag = {notes: null, groups: []};
+    tag.notes = codes.map((packed, at) => {
+      const first = Math.floor(packed / perSection);
+      const code = packed - first * perSection;
       const note = (unpacked[code] ??= unpack(code));
-      tag.notes.push(note);
-      add(placeOf[first], note, nums[at]);
-      for (const further of spans.get(nums[at]) ?? NO_SPANS) {
-        add(placeOf[further], note, nums[at]);
-      }
-    }
+      const num = nums[at];
+      addTo(placeOf[first], tag, note, num);
+      spans.get(num)?.forEach(other => addTo(placeOf[other], tag, note, num));
+      return note;
+    });
     tags.set(row.tag, tag);
   }
   for (const {groups} of places) {
@@ -126,7 +119,7 @@ export async function readTally(tx, catalog, filters, keys) {
   const named = namerFor(catalog, filters);
   const places = [...catalog.section, null]
     .filter(entry => allows(section, entry?.id))
-    .map(entry => ({section: named(entry), groups: []}));
+    .map(entry => ({section: named(entry), groups: [], group: null}));
   return gather(rows, spans, places, packing);
 }
 
@@ -194,8 +187,8 @@ export function locate({groups}, keep) {
 }
 
 // The notes that could speak for those that `keep` takes, as `{urgency, nums}`:
-// the most urgent, and of those, the ones in the cell with the most readers.
-export function quotable({notes, groups}, keep, cells) {
+// the most urgent, and of those, the ones in the section with the most readers.
+export function quotable({notes, groups}, keep) {
   const urgency = notes.reduce(
     (least, note) =>
       note.urgency < least && keep(note) ? note.urgency : least,
@@ -203,12 +196,11 @@ export function quotable({notes, groups}, keep, cells) {
   );
   const isUrgent = note => note.urgency === urgency && keep(note);
   const kind = urgency < STATE.praise * RANKS.length ? 'readers' : 'liked';
-  const heat = new Map(cells.map(cell => [cell.section, cell[kind]]));
-  const heatOf = group => heat.get(group.section) ?? 0;
   const urgent = groups.filter(group => group.notes.some(isUrgent));
-  const most = max(urgent.map(heatOf));
+  const heats = urgent.map(group => countReaders([group], keep)[kind]);
+  const most = max(heats);
   const nums = urgent
-    .filter(group => heatOf(group) === most)
+    .filter((_, at) => heats[at] === most)
     .flatMap(group => group.nums.filter((_, at) => isUrgent(group.notes[at])));
   return {urgency, nums};
 }
