@@ -89,6 +89,21 @@ describe('Undo after a sync', () => {
     expect(await b.rows('sessions')).toMatchObject([{deletedAt: null}]);
   });
 
+  test('passes over a note that was purged since', async () => {
+    const {a, b, ids} = await share();
+    const {undo} = await a.db.change(tx => setNotesStatus(tx, ids, 'complete'));
+    await b.change(tx => deleteNotes(tx, [ids[0]]));
+    await b.sync();
+    passDays(31);
+    await server.purge();
+    await a.sync();
+    await undo();
+    expect((await a.rows('notes')).map(note => note.status)).toEqual([
+      undefined,
+      'open',
+    ]);
+  });
+
   test('brings back a note whose time of deletion the backend lowered', async () => {
     const {b, ids, account} = await share();
     const ahead = await openDevice(server, account, {now: () => now() * 1.1});

@@ -35,7 +35,7 @@ export const stampAfter = (version, time) =>
     : new Date(Date.parse(version.updatedAt) + 1).toISOString();
 
 // A patch may be a copy of a whole row or a reversal, but it cannot set these.
-const BOOKKEEPING = ['updatedAt', 'history', 'written'];
+const BOOKKEEPING = ['id', 'updatedAt', 'history', 'written'];
 
 // Measuring text is most of the cost of a check, so a tick or a flag skips it.
 const WITHOUT_TEXT = mapValues(TABLES, (schema, table) =>
@@ -78,14 +78,15 @@ function applyPatch(tx, table, patch, previous, item) {
   const before = previous && {...OPTIONAL_FIELDS[table], ...previous};
   const changed = Object.keys(patch).filter(
     field =>
-      (isNew || !isSameValue(valueOf(table, patch, field), before[field])) &&
       !BOOKKEEPING.includes(field) &&
+      (isNew || !isSameValue(valueOf(table, patch, field), before[field])) &&
       !isOverwritten(table, field, patch, before),
   );
   if (changed.length === 0 || (isNew && patch.deletedAt)) {
     return [];
   }
   const row = {
+    id: patch.id,
     ...previous,
     ...(isNew && {deletedAt: null}),
     ...(!previous &&
