@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import omit from 'lodash/omit';
 import {openDatabase} from '../../src/db/core/open';
 import {migrate, pendingMigrations} from '../../src/db/core/migrate';
+import {OPTIONAL_FIELDS} from '../../src/rules/tables';
 import expected from '../fixtures/device_0.1.0/expected.json';
 import {nodeDriver} from '../support/database';
 import {makeTempDir, removeDir} from '../support/server';
@@ -22,7 +23,8 @@ const later = (row, minutes = 1) =>
   ).toISOString();
 
 // A note as release 0.1.0 stores it: without the fields that it does not know.
-const asReleased = note => omit(note, 'praise', 'declined', 'history');
+const asReleased = note =>
+  omit(note, 'history', Object.keys(OPTIONAL_FIELDS.notes));
 
 const editOf = (note, changes) => ({
   table: 'notes',

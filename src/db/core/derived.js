@@ -55,9 +55,10 @@ const STATEMENTS = [
   CROSS JOIN ${FURTHER_SECTIONS}
   WHERE p.note IN ${OUTDATED} AND further.num <> p.section`,
   `INSERT OR IGNORE INTO taggings
-    (project, tag, section, note, draft, reader, state, flagged, rank)
+    (project, tag, section, note, draft, reader, state, flagged, rank, further)
   SELECT p.project, coalesce(t.key, '${NONE}'), p.section, p.note,
-    p.draft, p.reader, p.state, p.flagged, p.rank
+    p.draft, p.reader, p.state, p.flagged, p.rank,
+    (SELECT group_concat(section) FROM spans WHERE note = p.note)
   FROM placements p
   LEFT JOIN noteTags l ON l.noteId = p.id AND l.deletedAt IS NULL
     AND EXISTS (SELECT 1 FROM tags WHERE ${isHome('tags', 'l.tagId')})

@@ -49,6 +49,7 @@ export default [
     PRIMARY KEY (project, section, state, rank, id)
   ) WITHOUT ROWID`,
   'CREATE INDEX spansByNote ON spans (note)',
+  ...addColumns('taggings', 'further TEXT'),
   'CREATE TABLE unsettledIds (id TEXT)',
   "CREATE INDEX spanningNotes ON notes (alsoIn) WHERE alsoIn <> '[]'",
   `CREATE TRIGGER notesSpanned AFTER UPDATE OF alsoIn ON notes
