@@ -111,6 +111,17 @@ test('a note with no mark is known by its reader and text, once', async () => {
   ]);
 });
 
+test('a row with no draft takes the chosen one, unless it is known to have none', async () => {
+  await save([remark('First', {draft: 'Draft 1'})]);
+  const [{id: draftId}] = (await novel.read(readCatalog)).draft;
+  await save([remark('Blank'), remark('None', {draft: null})], {draftId});
+  expect((await notes()).map(note => note.draft?.id)).toEqual([
+    draftId,
+    draftId,
+    undefined,
+  ]);
+});
+
 test('many readers are saved in as many statements as a few', async () => {
   async function statementsFor(count) {
     const {projectId, db} = await openNovel();

@@ -1,7 +1,6 @@
-import memoize from 'lodash/memoize';
 import minBy from 'lodash/minBy';
 import {sortByAuthor} from '../intake/authors';
-import {findDraft, formsOf, settlerOf} from '../intake/forms';
+import {draftReader, formsOf, settlerOf} from '../intake/forms';
 import {missingNames, namesWanted, placeNames} from '../intake/missing_names';
 import {cleanText} from '../rules/text';
 import {dayOf} from '../utils/dates';
@@ -54,7 +53,7 @@ export async function readAuthors(
     readers: catalog.reader,
     earlier: await readImported(tx, catalog, projectId),
     notes: await readNotesLike(tx, catalog, projectId, remarks),
-    draftIdOf: memoize(cell => (cell ? findDraft(catalog, cell)?.id : draftId)),
+    draftOf: draftReader(catalog, draftId),
   });
 }
 

@@ -70,14 +70,14 @@ function indexEarlier(earlier, draftId) {
 }
 
 // A note that has no mark, such as one that was exported, is known by its text.
-function withSavedNotes(known, remarks, notes = [], draftIdOf) {
+function withSavedNotes(known, remarks, notes = [], draftOf) {
   const textOf = (draftId, {summary, comment = ''}) =>
     [draftId, cleanText(summary), cleanText(comment)].join('\n');
   const left = countBy(notes, note => textOf(note.draftId, note));
   const saved =
     notes.length > 0
       ? uniq([...known, ...remarks]).filter(
-          remark => left[textOf(draftIdOf(remark.draft), remark)]-- > 0,
+          remark => left[textOf(draftOf(remark.draft).draftId, remark)]-- > 0,
         )
       : [];
   return new Set([...known, ...saved]);
@@ -104,9 +104,12 @@ function anonymousNamer(readers) {
 // fresh, known, wasLeftOut}`, where `label` is what the source calls them.
 export function sortByAuthor(
   remarks,
-  {readers, earlier, notes, draftIdOf, chosen = null, mayBeAliases},
+  {readers, earlier, notes, draftOf, chosen = null, mayBeAliases},
 ) {
-  const {byReader, copiesOf, wasLeftOut} = indexEarlier(earlier, draftIdOf());
+  const {byReader, copiesOf, wasLeftOut} = indexEarlier(
+    earlier,
+    draftOf().draftId,
+  );
   const notesByReader = groupBy(notes, note => note.reader?.id);
   const everyone = [
     chosen,
@@ -149,7 +152,7 @@ export function sortByAuthor(
       findKnown(marked, [...copies.flatMap(one => one.stored), ...elsewhere]),
       marked,
       notesByReader[reader?.id],
-      draftIdOf,
+      draftOf,
     );
     let isFresh;
     const fresh = own.filter(

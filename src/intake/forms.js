@@ -67,6 +67,15 @@ const SHARED_DETAILS = ['draftId', 'receivedOn'];
 export const findDraft = (catalog, name) =>
   catalog.draft.find(draft => nameKey(ownName(draft)) === nameKey(name));
 
+// Makes a function from a remark's `draft` to a form's. Null is no draft at all.
+export const draftReader = (catalog, chosenId) =>
+  memoize(name => {
+    const draftId = name
+      ? findDraft(catalog, name)?.id
+      : name !== null && chosenId;
+    return {draftId: draftId || null, new_draft: (!draftId && name) || ''};
+  });
+
 // Makes a function that brings a form up to date with the catalog: the reader,
 // draft and sections that it waits for may have been added by now.
 export function settlerOf(catalog) {
@@ -118,14 +127,7 @@ export function withDetailsOf(open, form, catalog) {
 // given one name are one reader. `chosen` is `{draftId, receivedOn}`, and what
 // else every form starts from.
 export function formsOf(authors, catalog, chosen) {
-  const draftOf = memoize(cell =>
-    cell
-      ? {
-          draftId: findDraft(catalog, cell)?.id ?? null,
-          new_draft: findDraft(catalog, cell) ? '' : cell,
-        }
-      : {draftId: chosen.draftId, new_draft: ''},
-  );
+  const draftOf = draftReader(catalog, chosen.draftId);
   const keyOf = memoize(cell => {
     const {draftId, new_draft: name} = draftOf(cell);
     return `:${draftId}${nameKey(name)}`;
@@ -148,7 +150,10 @@ export function formsOf(authors, catalog, chosen) {
       ...chosen,
       ...draftOf(draft),
       ...pick(dated, 'receivedOn'),
-      own_details: [draft && 'draftId', dated && 'receivedOn'].filter(Boolean),
+      own_details: [
+        (draft || draft === null) && 'draftId',
+        dated && 'receivedOn',
+      ].filter(Boolean),
       new_reader: reader && pick(reader, 'id', 'name', 'anonymous'),
       lines: remarks.map(remark => lines.get(remark)),
       importedComments: remarks.flatMap(({mark}) => mark ?? []).join(' '),
