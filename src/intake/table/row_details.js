@@ -87,7 +87,7 @@ export function detailsReader(table, names, dayOrder) {
     table.columns.filter(column => column.role === role),
   );
   return row => {
-    const details = table.isOwn ? {sectionNames: []} : {};
+    const details = table.isOwn ? {sectionNames: [], draft: null} : {};
     const comments = [];
     for (const {index, heading, role} of columns) {
       const cell = row[index] ?? '';
