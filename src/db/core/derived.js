@@ -51,9 +51,8 @@ const STATEMENTS = [
   `INSERT OR IGNORE INTO spans
     (project, section, state, rank, id, note, draft, reader, flagged)
   SELECT p.project, further.num, p.state, p.rank, p.id, p.note, p.draft, p.reader, p.flagged
-  FROM placements p CROSS JOIN notes n ON n.num = p.note AND n.alsoIn <> '[]'
-  CROSS JOIN ${FURTHER_SECTIONS}
-  WHERE p.note IN ${OUTDATED} AND further.num <> p.section`,
+  FROM notes n CROSS JOIN placements p ON p.note = n.num CROSS JOIN ${FURTHER_SECTIONS}
+  WHERE n.num IN ${OUTDATED} AND n.alsoIn <> '[]' AND further.num <> p.section`,
   `INSERT OR IGNORE INTO taggings
     (project, tag, section, note, draft, reader, state, flagged, rank, further)
   SELECT p.project, coalesce(t.key, '${NONE}'), p.section, p.note,

@@ -115,9 +115,11 @@ export async function storeRows(tx, table, rows, changed = FIELDS[table]) {
   const updates = columns
     .filter(column => column !== 'id')
     .map(column => `"${column}" = excluded."${column}"`);
-  const sql = `INSERT INTO ${table} (${quoted(columns)})
+  // As JSONB each row is parsed once, and not once for each column.
+  const sql = `WITH given AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+    INSERT INTO ${table} (${quoted(columns)})
     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')}
-    FROM json_each(?) WHERE true
+    FROM given WHERE true
     ON CONFLICT (id) DO UPDATE SET ${updates.join(', ')}`;
   for (const part of chunk(rows, ROWS_PER_STATEMENT)) {
     await tx.all(sql, [JSON.stringify(part.map(encode))]);
