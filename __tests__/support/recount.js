@@ -139,20 +139,19 @@ export const recountList = (book, filters, facet, order) =>
         .map(note => note.id),
     );
 
-// Of the most urgent notes, the first where most of their readers are.
-function quoteOf(filters, notes) {
-  const heatOf = note =>
-    Math.max(
-      ...placesOf(note)
-        .filter(place => allows(filters.section, place))
-        .map(place => readersOf(inSection(notes, place)).length),
-    );
-  return notes.toSorted((a, b) => inPlanOrder(a, b) || heatOf(b) - heatOf(a))[0]
-    .summary;
-}
-
 const placesWith = (book, filters, notes) =>
   placesIn(book, filters).filter(place => inSection(notes, place).length > 0);
+
+// Of the most urgent notes, the first one in the section with the most readers.
+function quoteOf(book, filters, notes) {
+  const [first] = notes.toSorted(inPlanOrder);
+  const urgent = notes.filter(note => inPlanOrder(note, first) === 0);
+  const heatOf = place => readersOf(inSection(notes, place)).length;
+  const [place] = placesWith(book, filters, urgent).sort(
+    (a, b) => heatOf(b) - heatOf(a),
+  );
+  return inSection(urgent, place)[0].summary;
+}
 
 function recountLatest(book, filters, draft, raised, liked) {
   const round = {...filters, draft: [draft]};
@@ -207,7 +206,7 @@ function recountCard(book, filters, tag) {
     ),
     isFinished: tasks.length > 0 && thatAre(tasks, 'open').length === 0,
     latest: latest ? recountLatest(book, filters, latest, raised, liked) : null,
-    quote: quoteOf(filters, quoted),
+    quote: quoteOf(book, filters, quoted),
     fix: recountFix(book, tag),
   };
 }
@@ -314,7 +313,7 @@ function recountRow(book, [earlier, later], tag) {
     readers: readersOf(notes).length,
     of: whoRead(book, round).length,
     sections: placesWith(book, round, notes),
-    quote: notes.length > 0 ? quoteOf(round, notes) : null,
+    quote: notes.length > 0 ? quoteOf(book, round, notes) : null,
   });
   return {
     earlier: sideOf(earlier, was),

@@ -6,7 +6,6 @@ import {hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
 import {hasSection} from '../rules/outline';
 import {cardOf, isCounted} from './agreement_cards';
 import {readCatalog} from './catalog';
-import {noteConditions} from './conditions';
 import {latestFixes, readFixes} from './fixes';
 import {readReadings, whoRead} from './readings';
 import {
@@ -72,22 +71,15 @@ function poolOf(catalog, drafts, readings, {places, distinct}) {
   return {latest, keep, figureOf};
 }
 
-async function countNotes(tx, catalog, filters) {
-  const {where, params} = noteConditions(catalog, filters);
-  const sql = `SELECT count(*) AS notes FROM placements WHERE ${where}`;
-  return (await tx.all(sql, params))[0].notes;
-}
-
 // Everything that Agreement and a shared plan are made from.
 export async function countAgreement(tx, view) {
   const catalog = await readCatalog(tx, view);
   const filters = liveFilters(catalog, view.filters);
   const scope = scopeOf(filters);
-  const [tally, readings, fixes, notes] = await Promise.all([
+  const [tally, readings, fixes] = await Promise.all([
     readTally(tx, catalog, filters),
     readReadings(tx, catalog, filters),
     readFixes(tx, catalog),
-    countNotes(tx, catalog, filters),
   ]);
   const {tags, places, distinct} = tally;
   const read = whoRead(catalog, readings, writersIn(places));
@@ -117,7 +109,6 @@ export async function countAgreement(tx, view) {
     isFiltered: hasFilters(filters),
     hasSections: catalog.section.length > 0,
     readers: read.readers.size,
-    notes,
     drafts,
     latest: pool && pool.latest,
     // The catalog is in order of name, and these sorts keep that for ties.
@@ -126,19 +117,19 @@ export async function countAgreement(tx, view) {
     untagged,
     rows: rowsOf(places, read, outlines),
   };
-  return {agreement, catalog, filters, tags, places, pool, shown};
+  return {agreement, catalog, filters, tally, pool, shown};
 }
 
 // The cards and the section map, which are two layouts of the same counts.
 // `cards` are the tags with a problem, and `works` those with only praise. A card
 // quotes from the latest draft if it can: a problem, or else praise.
 export async function readAgreement(tx, view) {
-  const {agreement, tags, pool, shown} = await countAgreement(tx, view);
+  const {agreement, tally, pool, shown} = await countAgreement(tx, view);
   const choices = shown.map(({tag, latest}) => {
     const hasLatest = latest && latest.readers + latest.liked > 0;
-    return quotable(tags.get(tag.id), hasLatest ? pool.keep : isCounted);
+    return quotable(tally.tags.get(tag.id), hasLatest ? pool.keep : isCounted);
   });
-  const quotes = await readQuotes(tx, choices);
+  const quotes = await readQuotes(tx, tally, choices);
   shown.forEach((card, at) => {
     card.quote = quotes[at];
     card.isHigh = choices[at].urgency === OPEN_AND_HIGH;

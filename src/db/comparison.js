@@ -146,11 +146,12 @@ function rowOf(entry, tag, before, after, fixes) {
 // again" where they were.
 async function readRows(tx, catalog, pair, {tag: chosen, ...rest}) {
   const filters = {...rest, draft: pair.map(draft => draft.id)};
-  const [{tags, places}, readings, fixes] = await Promise.all([
+  const [tally, readings, fixes] = await Promise.all([
     readTally(tx, catalog, filters),
     readReadings(tx, catalog, filters),
     readFixes(tx, catalog),
   ]);
+  const {tags, places} = tally;
   const [before, after] = pair.map(draft =>
     roundOf(catalog, draft, places, readings),
   );
@@ -164,7 +165,7 @@ async function readRows(tx, catalog, pair, {tag: chosen, ...rest}) {
     quotable(tags.get(tag.id), after.isOwn),
   ]);
   const [quotes] = await Promise.all([
-    readQuotes(tx, choices),
+    readQuotes(tx, tally, choices),
     ...rows
       .filter(row => row.verdict === 'not_raised_again' && row.later.liked > 0)
       .map(async row => {

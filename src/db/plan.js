@@ -1,12 +1,12 @@
-import flatMap from 'lodash/flatMap';
 import sortBy from 'lodash/sortBy';
 import {FACETS} from '../rules/filters';
-import {STATE} from '../rules/note_states';
 import {namerFor} from '../wording/agreement_text';
 import {countAgreement} from './agreement';
 import {withReaderAndDraft} from './catalog';
 import {LIST} from './core/rows';
-import {describeNotes} from './note_details';
+import {readNoteList} from './note_list';
+
+const EVERY_NOTE = 2 ** 31;
 
 // Those who gave the work feedback, as they were added, so that a reader has one
 // number under any filter.
@@ -26,67 +26,31 @@ async function readRespondents(tx, catalog, filters) {
   );
 }
 
-// The first `limit` notes that `isListed(note, num)` takes, in the order of the
-// work and as cards show them. `shownIn` are the sections of each among `groups`.
-async function readList(tx, catalog, groups, isListed, limit) {
-  const shownIn = new Map();
-  for (const {section, notes, nums} of groups) {
-    nums.forEach((num, at) => {
-      if (isListed(notes[at], num)) {
-        shownIn.set(num, (shownIn.get(num) ?? new Set()).add(section));
-      }
-    });
-  }
-  const first = [...shownIn.keys()].slice(0, limit);
-  const described =
-    first.length === 0
-      ? []
-      : await describeNotes(
-          tx,
-          catalog,
-          `SELECT * FROM placements WHERE note IN ${LIST}`,
-          [JSON.stringify(first)],
-          {orderBy: 'p.rank, p.id', extras: {num: 'p.note'}},
-        );
-  return {
-    isShortened: first.length < shownIn.size,
-    notes: described.map(note => ({
-      ...note,
-      shownIn: [...shownIn.get(note.num)],
-    })),
-  };
-}
-
 // Everything that a shared plan says, with at most `limit` notes in each list.
 // Without `withNotes`, the only notes are those that won't change while the rest
 // of their tag will. `filters` holds entries, with null for "none".
-export async function readPlan(tx, {limit, withNotes = false, ...view}) {
-  const {agreement, catalog, filters, tags, places} = await countAgreement(
-    tx,
-    view,
-  );
-  const groups = flatMap(places, 'groups');
-  const underDeclinedTag = new Set(
-    agreement.cards
-      .filter(card => card.isDeclined && !withNotes)
-      .flatMap(card => tags.get(card.tag.id).groups)
-      .flatMap(group => group.nums),
-  );
-  const listOf = state =>
-    readList(
-      tx,
-      catalog,
-      withNotes || state === 'declined' ? groups : [],
-      (note, num) =>
-        note.state === STATE[state] &&
-        note.isShown &&
-        !underDeclinedTag.has(num),
-      limit,
-    );
+export async function readPlan(tx, {limit = EVERY_NOTE, withNotes, ...view}) {
+  const {agreement, catalog, filters} = await countAgreement(tx, view);
+  const declinedTags = agreement.cards.filter(card => card.isDeclined);
+  const isListed = note =>
+    withNotes || !declinedTags.some(card => note.tags.includes(card.tag));
+  async function notesThatAre(status) {
+    const {shown = 0, notes = []} =
+      withNotes || status === 'declined'
+        ? await readNoteList(tx, {
+            ...view,
+            groupBy: 'section',
+            within: {status},
+            count: limit,
+          })
+        : {};
+    return {isShortened: shown > limit, notes: notes.filter(isListed)};
+  }
   const [readers, open, declined, praise] = await Promise.all([
     readRespondents(tx, catalog, filters),
-    ...['open', 'declined', 'praise'].map(listOf),
+    ...['open', 'declined', 'praise'].map(notesThatAre),
   ]);
+  const named = namerFor(catalog, filters);
   const entriesOf = facet =>
     filters[facet].map(
       id => catalog[facet].find(entry => entry.id === id) ?? null,
@@ -99,8 +63,7 @@ export async function readPlan(tx, {limit, withNotes = false, ...view}) {
       ...Object.fromEntries(FACETS.map(facet => [facet, entriesOf(facet)])),
     },
     readers,
-    outline: catalog.section,
-    named: namerFor(catalog, filters),
+    named,
     agreement,
     open,
     declined,

@@ -2,10 +2,8 @@
 //
 // A note here is only `{text, reader, state, urgency}` in numbers, and `isShown`.
 // Its `text` is its draft's `num`, or else its project's negated. The lower its
-// urgency, the sooner it comes in the plan. A tag is `{notes, groups}`: each note
-// once, and again in the group of each of its sections. A group is `{section,
-// notes, nums}`, where `nums` are the notes' own.
-import max from 'lodash/max';
+// urgency, the sooner it comes in the plan. A tag is `{key, notes, groups}`: each
+// note once, and again in the group, `{section, notes}`, of each of its sections.
 import maxBy from 'lodash/maxBy';
 import {allows, hasFilters, NO_FILTERS, NONE} from '../rules/filters';
 import {RANKS, STATE, STATES} from '../rules/note_states';
@@ -16,82 +14,80 @@ const sizeFor = entries => (maxBy(entries, 'num')?.num ?? 0) + 1;
 
 // A note travels from SQLite as one integer, and equal notes share one object.
 // With plain values, Agreement takes twice as long and misses its speed target.
-function packingFor(catalog, isShown) {
+function packingFor(catalog, others) {
+  const shown =
+    hasFilters({...NO_FILTERS, ...others}) && noteConditions(catalog, others);
   const drafts = sizeFor(catalog.draft);
-  const perText = 2 * STATES.length * RANKS.length;
+  const urgencies = STATES.length * RANKS.length;
+  const perText = 2 * urgencies;
   const perReader = perText * (drafts + sizeFor(catalog.projects));
   const perSection = perReader * sizeFor(catalog.reader);
-  const sql = `section * ${perSection} + reader * ${perReader}
-    + iif(draft, draft, ${drafts} + project) * ${perText}
-    + state * ${2 * RANKS.length} + rank * 2 ${isShown ? `+ (NOT (${isShown}))` : ''}`;
+  const terms = [
+    `reader * ${perReader}`,
+    `iif(draft, draft, ${drafts} + project) * ${perText}`,
+    `state * ${RANKS.length} + rank`,
+    ...(shown ? [`iif(${shown.where}, 0, ${urgencies})`] : []),
+  ];
   const distinct = [];
+  const byCode = [];
   function unpack(code) {
     const text = Math.floor((code % perReader) / perText);
-    const urgency = Math.floor((code % perText) / 2);
-    const note = {
+    const urgency = code % urgencies;
+    byCode[code] = {
+      code,
       text: text < drafts ? text : drafts - text,
       reader: Math.floor(code / perReader),
       state: Math.floor(urgency / RANKS.length),
       urgency,
-      isShown: code % 2 === 0,
+      isShown: code % perText < urgencies,
       isLatest: false,
     };
-    distinct.push(note);
-    return note;
+    distinct.push(byCode[code]);
+    return byCode[code];
   }
-  return {sql, perSection, unpack, distinct};
+  return {
+    code: terms.join(' + '),
+    params: shown ? shown.params : [],
+    perSection,
+    noteOf: code => byCode[code] ?? unpack(code),
+    distinct,
+  };
 }
 
-// Maps the `num` of a note with further sections to theirs.
-async function readSpans(tx, catalog, filters) {
-  const [row] = await tx.all(
-    `SELECT json_group_array(note) AS notes, json_group_array(section) AS sections
-    FROM spans WHERE ${noteConditions(catalog, filters).where}`,
-  );
-  const sections = JSON.parse(row.sections);
-  const spans = new Map();
-  JSON.parse(row.notes).forEach((num, at) => {
-    const own = spans.get(num) ?? [];
-    own.push(sections[at]);
-    spans.set(num, own);
-  });
-  return spans;
-}
-
-function addTo(place, tag, note, num) {
+function addTo(place, tag, note) {
   if (place?.group?.tag === tag) {
     place.group.notes.push(note);
-    place.group.nums.push(num);
   } else if (place) {
-    place.group = {tag, section: place.section, notes: [note], nums: [num]};
+    place.group = {tag, section: place.section, notes: [note]};
     place.groups.push(place.group);
   }
 }
 
 // Sorts each row's notes into the groups of `places`.
-function gather(rows, spans, places, {perSection, unpack, distinct}) {
+function gather(rows, places, {perSection, noteOf}) {
   const placeOf = [];
   places.forEach(place => (placeOf[place.section?.num ?? 0] = place));
-  const unpacked = [];
   const tags = new Map();
-  for (const row of rows) {
-    const [nums, codes] = JSON.parse(row.lists);
-    const tag = {notes: null, groups: []};
-    tag.notes = codes.map((packed, at) => {
-      const first = Math.floor(packed / perSection);
-      const code = packed - first * perSection;
-      const note = (unpacked[code] ??= unpack(code));
-      const num = nums[at];
-      addTo(placeOf[first], tag, note, num);
-      spans.get(num)?.forEach(other => addTo(placeOf[other], tag, note, num));
+  for (const {key, lists} of rows) {
+    const [codes, spans] = JSON.parse(lists);
+    const tag = {key, notes: [], groups: []};
+    tag.notes = codes.map(packed => {
+      const section = Math.floor(packed / perSection);
+      const note = noteOf(packed - section * perSection);
+      addTo(placeOf[section], tag, note);
       return note;
     });
-    tags.set(row.tag, tag);
+    for (const span of spans) {
+      for (let at = 1; at < span.length; at++) {
+        addTo(placeOf[span[at]], tag, noteOf(span[0]));
+      }
+    }
+    tags.set(key, tag);
   }
   for (const {groups} of places) {
     groups.forEach(group => group.tag.groups.push(group));
   }
-  return {tags, places, distinct};
+  return tags;
 }
 
 // The notes that pass the section, draft and reader filters. A note `isShown` if
@@ -101,26 +97,25 @@ function gather(rows, spans, places, {perSection, unpack, distinct}) {
 export async function readTally(tx, catalog, filters, keys) {
   const {section, draft, reader, ...others} = filters;
   const {where, params} = noteConditions(catalog, {section, draft, reader});
-  const shown =
-    hasFilters({...NO_FILTERS, ...others}) && noteConditions(catalog, others);
-  const packing = packingFor(catalog, shown.where);
+  const packing = packingFor(catalog, others);
   const wanted = keys ?? [...catalog.tag.map(tag => tag.id), NONE];
-  // Each tag is a range of the table's key, which is quicker than GROUP BY.
-  const [rows, spans] = await Promise.all([
-    tx.all(
-      `SELECT value AS tag, (
-        SELECT '[' || json_group_array(note) || ',' || json_group_array(${packing.sql}) || ']'
-        FROM taggings WHERE tag = wanted.value AND ${where}) AS lists
-      FROM json_each(?) wanted`,
-      [...(shown.params ?? []), ...params, JSON.stringify(wanted)],
-    ),
-    readSpans(tx, catalog, {draft, reader}),
-  ]);
+  // Each tag is a range of the table's key, which is quicker than GROUP BY. The
+  // second list has a spanning note's code, followed by its further sections.
+  const rows = await tx.all(
+    `SELECT value AS key, (SELECT format('[%s,[%s]]',
+        json_group_array(section * ${packing.perSection} + ${packing.code}),
+        group_concat('[' || (${packing.code}) || ',' || further || ']')
+          FILTER (WHERE further IS NOT NULL))
+      FROM taggings WHERE tag = wanted.value AND ${where}) AS lists
+    FROM json_each(?) wanted`,
+    [...packing.params, ...packing.params, ...params, JSON.stringify(wanted)],
+  );
   const named = namerFor(catalog, filters);
   const places = [...catalog.section, null]
     .filter(entry => allows(section, entry?.id))
     .map(entry => ({section: named(entry), groups: [], group: null}));
-  return gather(rows, spans, places, packing);
+  const tags = gather(rows, places, packing);
+  return {catalog, packing, tags, places, distinct: packing.distinct};
 }
 
 export const isPraise = note => note.state === STATE.praise;
@@ -134,20 +129,20 @@ let pass = 0;
 // Of the notes in these groups that `keep(note, group)` takes: how many `readers`
 // raised a problem, how many `liked`, and how many did `both`.
 export function countReaders(groups, keep) {
-  const counts = {readers: 0, liked: 0, both: 0};
-  pass += 1;
+  let [readers, liked, both] = [0, 0, 0];
+  const now = ++pass;
   for (const group of groups) {
     for (const note of group.notes) {
       const metIn = isPraise(note) ? likedIn : raisedIn;
-      if (metIn[note.reader] !== pass && keep(note, group)) {
-        metIn[note.reader] = pass;
-        counts.liked += isPraise(note) ? 1 : 0;
-        counts.readers += isPraise(note) ? 0 : 1;
-        counts.both += raisedIn[note.reader] === likedIn[note.reader] ? 1 : 0;
+      if (metIn[note.reader] !== now && keep(note, group)) {
+        metIn[note.reader] = now;
+        liked += metIn === likedIn ? 1 : 0;
+        readers += metIn === likedIn ? 0 : 1;
+        both += raisedIn[note.reader] === likedIn[note.reader] ? 1 : 0;
       }
     }
   }
-  return counts;
+  return {readers, liked, both};
 }
 
 // For each place, the `section` and the `readers` of its notes that `keep` takes.
@@ -186,9 +181,9 @@ export function locate({groups}, keep) {
   return {cells, placed: isRaised ? placed.readers : placed.liked};
 }
 
-// The notes that could speak for those that `keep` takes, as `{urgency, nums}`:
-// the most urgent, and of those, the ones in the section with the most readers.
-export function quotable({notes, groups}, keep) {
+// The notes that could speak for those that `keep` takes: the most urgent, in the
+// first section where such a note has the most readers with it.
+export function quotable({key, notes, groups}, keep) {
   const urgency = notes.reduce(
     (least, note) =>
       note.urgency < least && keep(note) ? note.urgency : least,
@@ -196,22 +191,48 @@ export function quotable({notes, groups}, keep) {
   );
   const isUrgent = note => note.urgency === urgency && keep(note);
   const kind = urgency < STATE.praise * RANKS.length ? 'readers' : 'liked';
-  const urgent = groups.filter(group => group.notes.some(isUrgent));
-  const heats = urgent.map(group => countReaders([group], keep)[kind]);
-  const most = max(heats);
-  const nums = urgent
-    .filter((_, at) => heats[at] === most)
-    .flatMap(group => group.nums.filter((_, at) => isUrgent(group.notes[at])));
-  return {urgency, nums};
+  const group = maxBy(
+    groups.filter(one => one.notes.some(isUrgent)),
+    one => countReaders([one], keep)[kind],
+  );
+  return {
+    key,
+    urgency,
+    section: group?.section,
+    notes: group?.notes.filter(isUrgent) ?? [],
+  };
 }
 
 // For each result of `quotable`, the summary of the first note entered, or null.
-export async function readQuotes(tx, choices) {
+export async function readQuotes(tx, {catalog, packing}, choices) {
+  const projectOf = ({text}) => {
+    const draft = catalog.draft.find(({num}) => num === text);
+    return (
+      catalog.projects.find(({id}) => id === draft?.projectId)?.num ?? -text
+    );
+  };
+  const wanted = choices.map(({key, section, notes}) => [
+    key,
+    notes.length > 0 ? projectOf(notes[0]) : null,
+    section?.num ?? 0,
+    notes[0]?.state,
+    notes[0]?.urgency % RANKS.length,
+    notes.map(note => note.code),
+  ]);
+  const isWanted = `project = w.inProject AND section = w.inSection
+    AND state = w.inState AND rank = w.ofRank
+    AND ${packing.code} IN (SELECT value FROM json_each(w.codes))`;
   const rows = await tx.all(
-    `SELECT (SELECT summary FROM notes WHERE num IN (
-      SELECT value FROM json_each(list.value)) ORDER BY +id LIMIT 1) AS summary
-    FROM json_each(?) list ORDER BY list.key`,
-    [JSON.stringify(choices.map(choice => choice.nums))],
+    `WITH w (place, name, inProject, inSection, inState, ofRank, codes) AS MATERIALIZED (
+      SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
+        value ->> 5 FROM json_each(?))
+    SELECT (SELECT summary FROM notes WHERE num IN (
+      SELECT note FROM taggings WHERE tag = w.name AND ${isWanted}
+      UNION ALL SELECT note FROM spans s WHERE ${isWanted}
+        AND EXISTS (SELECT 1 FROM taggings WHERE note = s.note AND +tag = w.name))
+      ORDER BY +id LIMIT 1) AS summary
+    FROM w ORDER BY place`,
+    [JSON.stringify(wanted), ...packing.params, ...packing.params],
   );
   return rows.map(row => row.summary);
 }

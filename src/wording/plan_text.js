@@ -1,10 +1,12 @@
 import countBy from 'lodash/countBy';
-import groupBy from 'lodash/groupBy';
 import identity from 'lodash/identity';
+import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
+import reject from 'lodash/reject';
 import {t} from '../locales/i18n';
 import {FACETS} from '../rules/filters';
+import {foldRuns} from '../utils/fold_runs';
 import {
   disputeText,
   fixLine,
@@ -17,7 +19,6 @@ import {
   withMarks,
 } from './agreement_text';
 import {entryName} from './entry_name';
-import {sectionsText} from './outline';
 import {numberReaders} from './reader_numbers';
 
 const linesOf = lines => lines.filter(Boolean).join('\n');
@@ -96,11 +97,11 @@ function tagBlock(bullet, card, {readers, drafts, latest}, {typed}) {
   return indented(linesOf(lines), '   ');
 }
 
-function noteLine(note, spanOf, {latest}, {nameOf, typed}) {
+function noteLine(note, {latest}, {nameOf, typed}) {
   const {summary, reader, draft, location, priority, state, tags} = note;
   const details = [
     nameOf('reader', reader),
-    note.sections.length > 1 && spanOf(note),
+    note.sections.length > 1 && note.place.name,
     // A subproject's section says whose it is.
     !note.section && note.subproject,
     latest && draft && nameOf('draft', draft),
@@ -112,37 +113,31 @@ function noteLine(note, spanOf, {latest}, {nameOf, typed}) {
 }
 
 // A note is listed under its first section, and each of its others points there.
-function noteBlocks(notes, {agreement, outline, named}, wording) {
-  const idOf = section => section?.id;
-  const spanOf = note => sectionsText(note.sections.map(named), outline);
-  const listed = groupBy(notes, note => idOf(note.shownIn[0]));
-  const pointing = groupBy(
-    notes.flatMap(note => note.shownIn.slice(1).map(({id}) => ({id, note}))),
-    'id',
-  );
-  const pointerOf = memoize(note =>
+function noteBlocks(notes, {agreement, named}, wording) {
+  const firstOf = keyBy(reject(notes, 'isPointer'), 'id');
+  const pointerOf = ({id, place}) =>
     t('sharedPlan.pointer', {
-      sections: spanOf(note),
-      first: wording.nameOf('section', note.shownIn[0]),
-    }),
-  );
-  const blockOf = section =>
-    linesOf([
+      sections: place.name,
+      first: wording.nameOf('section', named(firstOf[id].section)),
+    });
+  function blockOf(items) {
+    const section = named(items[0].section);
+    const [pointers, listed] = partition(items, 'isPointer');
+    return linesOf([
       agreement.hasSections &&
         withMarks(
           entryName('section', section),
           sectionMark(section, agreement.drafts),
         ),
-      ...(listed[idOf(section)] ?? []).map(note =>
-        noteLine(note, spanOf, agreement, wording),
+      ...listed.map(note => noteLine(note, agreement, wording)),
+      ...Object.entries(countBy(pointers, pointerOf)).map(([where, count]) =>
+        t('sharedPlan.alsoHere', {where, count}),
       ),
-      ...Object.entries(
-        countBy(pointing[idOf(section)], ({note}) => pointerOf(note)),
-      ).map(([where, count]) => t('sharedPlan.alsoHere', {where, count})),
     ]);
-  return agreement.rows
-    .filter(({section}) => listed[idOf(section)] || pointing[idOf(section)])
-    .map(row => () => blockOf(row.section));
+  }
+  return foldRuns(notes, note => note.section?.id ?? '').map(
+    run => () => blockOf(run.items),
+  );
 }
 
 // What `readPlan` gives, as the paragraphs of an e-mail. Each is a function that

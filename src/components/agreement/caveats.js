@@ -1,14 +1,15 @@
+import sumBy from 'lodash/sumBy';
 import {View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {entryName} from '../../wording/entry_name';
 import Caveat, {CAVEAT_LINE} from './caveat';
 
-// From this share of the notes on, the untagged ones could change the order.
-const MANY = 0.1;
+// From this share of the cards' notes on, the untagged could change their order.
+const MANY = 0.05;
 
 // What the figures below mix together or leave out.
 export default function Caveats({agreement, view, onOpen}) {
-  const {drafts, latest, untagged, notes} = agreement;
+  const {drafts, latest, cards, untagged} = agreement;
   return (
     <View style={CAVEAT_LINE}>
       {latest && (
@@ -25,9 +26,9 @@ export default function Caveats({agreement, view, onOpen}) {
           }
         />
       )}
-      {untagged?.notes >= MANY * notes && (
+      {untagged?.notes >= MANY * sumBy(cards, 'notes') && (
         <Caveat
-          text={t('agreement.manyUntagged', {untagged: untagged.notes, notes})}
+          text={t('agreement.manyUntagged', {count: untagged.notes})}
           action={t('agreement.tagThem')}
           onPress={() => onOpen({tag: untagged.tag})}
         />

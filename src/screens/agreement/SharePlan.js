@@ -61,8 +61,9 @@ export default observer(function SharePlan({route}) {
   if (!plan) {
     return null;
   }
-  if (plan.agreement.notes === 0) {
-    return <NoPlan view={view} isFiltered={plan.agreement.isFiltered} />;
+  const {cards, works, untagged, isFiltered} = plan.agreement;
+  if (cards.length + works.length === 0 && !untagged) {
+    return <NoPlan view={view} isFiltered={isFiltered} />;
   }
   return (
     <>
