@@ -2,6 +2,7 @@ import last from 'lodash/last';
 import max from 'lodash/max';
 import orderBy from 'lodash/orderBy';
 import {t} from '../locales/i18n';
+import {soleDraft} from '../rules/filters';
 import {entryName, ownName} from './entry_name';
 import {draftMark, formerName, sectionIn, sectionsText} from './outline';
 
@@ -19,11 +20,9 @@ export function someOf(items, textOf, most = MOST_LISTED) {
 // Returns a function that gives a section under the name that it has in the one
 // draft that `filters` choose, if they do, with its name today as `now`.
 export function namerFor(catalog, filters) {
-  const [draft, another] = catalog.draft.filter(({id}) =>
-    filters.draft.includes(id),
-  );
+  const draft = soleDraft(catalog, filters);
   return section => {
-    const named = section && draft && !another && sectionIn(section, draft);
+    const named = section && draft && sectionIn(section, draft);
     return named && named !== section ? {...named, now: section.name} : section;
   };
 }
