@@ -142,15 +142,18 @@ export const recountList = (book, filters, facet, order) =>
 const placesWith = (book, filters, notes) =>
   placesIn(book, filters).filter(place => inSection(notes, place).length > 0);
 
-// Of the most urgent notes, the first one in the section with the most readers.
-function quoteOf(book, filters, notes) {
-  const [first] = notes.toSorted(inPlanOrder);
-  const urgent = notes.filter(note => inPlanOrder(note, first) === 0);
-  const heatOf = place => readersOf(inSection(notes, place)).length;
-  const [place] = placesWith(book, filters, urgent).sort(
+// The first of the most urgent notes on their latest draft, and if there is one,
+// in the section where most readers of the `counted` notes are.
+function quoteOf(book, filters, notes, counted = notes) {
+  const age = note => -book.drafts.indexOf(note.draft);
+  const compare = (a, b) => inPlanOrder(a, b) || age(a) - age(b);
+  const [lead] = notes.toSorted(compare);
+  const alike = notes.filter(note => compare(note, lead) === 0);
+  const heatOf = place => readersOf(inSection(counted, place)).length;
+  const [place] = placesWith(book, filters, counted).sort(
     (a, b) => heatOf(b) - heatOf(a),
   );
-  return inSection(urgent, place)[0].summary;
+  return (inSection(alike, place)[0] ?? alike[0]).summary;
 }
 
 function recountLatest(book, filters, draft, raised, liked) {
@@ -206,7 +209,7 @@ function recountCard(book, filters, tag) {
     ),
     isFinished: tasks.length > 0 && thatAre(tasks, 'open').length === 0,
     latest: latest ? recountLatest(book, filters, latest, raised, liked) : null,
-    quote: quoteOf(book, filters, quoted),
+    quote: quoteOf(book, filters, quoted, quoted[0].praise ? liked : raised),
     fix: recountFix(book, tag),
   };
 }

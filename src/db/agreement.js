@@ -4,28 +4,24 @@ import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import {hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
 import {hasSection} from '../rules/outline';
+import {namerFor} from '../wording/agreement_text';
 import {cardOf, isCounted} from './agreement_cards';
 import {readCatalog} from './catalog';
 import {latestFixes, readFixes} from './fixes';
+import {readQuotes} from './quotes';
 import {readReadings, whoRead} from './readings';
-import {
-  countReaders,
-  quotable,
-  readQuotes,
-  readTally,
-  writersIn,
-} from './tally';
+import {countReaders, countStates, readTally, writersIn} from './tally';
 
 // The least urgency.
 const OPEN_AND_HIGH = 0;
 
 // The drafts that have a note or a reading in view.
 function draftsIn(catalog, readings, distinct) {
-  const nums = new Set([
-    ...readings.map(({draft}) => draft?.num),
-    ...distinct.map(note => note.text),
+  const read = new Set([
+    ...readings.map(({draft}) => draft),
+    ...distinct.map(({text}) => text.draft),
   ]);
-  return catalog.draft.filter(draft => nums.has(draft.num));
+  return catalog.draft.filter(draft => read.has(draft));
 }
 
 // The map's rows: the sections with notes, and the others that one of `drafts`
@@ -52,8 +48,7 @@ function poolOf(catalog, drafts, readings, {places, distinct}) {
   if (latest.length === drafts.length) {
     return null;
   }
-  const nums = new Set(latest.map(draft => draft.num));
-  distinct.forEach(note => (note.isLatest = nums.has(note.text)));
+  distinct.forEach(note => (note.isLatest = latest.includes(note.text.draft)));
   const read = whoRead(
     catalog,
     readings.filter(({draft}) => latest.includes(draft)),
@@ -77,7 +72,7 @@ export async function countAgreement(tx, view) {
   const filters = liveFilters(catalog, view.filters);
   const scope = scopeOf(filters);
   const [tally, readings, fixes] = await Promise.all([
-    readTally(tx, catalog, filters),
+    readTally(tx, catalog, filters, {named: namerFor(catalog, filters)}),
     readReadings(tx, catalog, filters),
     readFixes(tx, catalog),
   ]);
@@ -117,22 +112,26 @@ export async function countAgreement(tx, view) {
     untagged,
     rows: rowsOf(places, read, outlines),
   };
-  return {agreement, catalog, filters, tally, pool, shown};
+  return {agreement, catalog, filters, tags, pool, shown};
 }
 
 // The cards and the section map, which are two layouts of the same counts.
 // `cards` are the tags with a problem, and `works` those with only praise. A card
 // quotes from the latest draft if it can: a problem, or else praise.
 export async function readAgreement(tx, view) {
-  const {agreement, tally, pool, shown} = await countAgreement(tx, view);
-  const choices = shown.map(({tag, latest}) => {
+  const {agreement, catalog, filters, tags, pool, shown} = await countAgreement(
+    tx,
+    view,
+  );
+  const wanted = shown.map(({tag, latest, cells}) => {
     const hasLatest = latest && latest.readers + latest.liked > 0;
-    return quotable(tally.tags.get(tag.id), hasLatest ? pool.keep : isCounted);
+    const keep = hasLatest ? pool.keep : isCounted;
+    return {key: tag.id, cells, lead: countStates(tags.get(tag.id), keep).lead};
   });
-  const quotes = await readQuotes(tx, tally, choices);
+  const quotes = await readQuotes(tx, catalog, filters, wanted);
   shown.forEach((card, at) => {
     card.quote = quotes[at];
-    card.isHigh = choices[at].urgency === OPEN_AND_HIGH;
+    card.isHigh = wanted[at].lead.urgency === OPEN_AND_HIGH;
   });
   return agreement;
 }

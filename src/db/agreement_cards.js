@@ -25,8 +25,9 @@ export const isCounted = note => note.isShown || isPraise(note);
 
 // The figures of one tag, out of so many `readers`.
 export function cardOf(tag, readers) {
-  const all = countStates(tag, () => true);
-  const shown = countStates(tag, note => note.isShown);
+  const isNarrowed = !tag.notes.every(note => note.isShown);
+  const all = countStates(tag);
+  const shown = isNarrowed ? countStates(tag, note => note.isShown) : all;
   const counts = countReaders([tag], isCounted);
   return {
     readers: counts.readers,

@@ -7,14 +7,13 @@ import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
 import {patchRows} from './core/write';
 import {readFixes} from './fixes';
+import {readQuotes} from './quotes';
 import {readDraftsWithFeedback, readReadings, whoRead} from './readings';
 import {
   countReaders,
   countStates,
   isPraise,
   locate,
-  quotable,
-  readQuotes,
   readTally,
   writersIn,
 } from './tally';
@@ -49,22 +48,22 @@ export async function giveDraft(tx, projectId, draftId) {
   return ids.length;
 }
 
-// What one draft's readers read, and what they say of a tag.
-function roundOf(catalog, draft, places, readings) {
-  const isOwn = note => note.text === draft.num;
-  const isProblem = note => note.text === draft.num && !isPraise(note);
-  const read = whoRead(
-    catalog,
-    readings.filter(reading => reading.draft === draft),
-    writersIn(places, isOwn),
-  );
-  function sideOf(tag) {
-    const {readers, liked} = countReaders([tag], isOwn);
+const isProblem = note => !isPraise(note);
+
+// What one draft's readers read, and what they say of each tag.
+async function readRound(tx, catalog, draft, shared, allReadings) {
+  const filters = {...shared, draft: [draft.id]};
+  const {tags, places} = await readTally(tx, catalog, filters);
+  const readings = allReadings.filter(one => one.draft === draft);
+  const read = whoRead(catalog, readings, writersIn(places));
+  function sideOf(key) {
+    const tag = tags.get(key);
+    const {readers, liked} = countReaders([tag]);
     const of = read.readers.size;
     const percent = percentOf(readers, of);
     return {readers, liked, of, percent, ...locate(tag, isProblem)};
   }
-  return {...read, draft, isOwn, isProblem, sideOf};
+  return {...read, draft, tags, sideOf};
 }
 
 const sectionsOf = side => side.cells.map(cell => cell.section);
@@ -86,7 +85,7 @@ function verdictOf(was, is, fates) {
 // The evidence is about the draft that first raised it: how many of its raisers
 // read the other draft, how many read it where they had raised it, and what
 // became of their notes.
-function evidenceOf(tag, {isProblem}, other) {
+function evidenceOf(tag, other) {
   const readBoth = note => isProblem(note) && other.readers.has(note.reader);
   const readThere = (note, {section}) =>
     readBoth(note) && (!section || other.hasRead(note.reader, section));
@@ -103,7 +102,7 @@ function evidenceOf(tag, {isProblem}, other) {
 
 // Whether someone who had not praised a tag in any earlier draft now praises it
 // where it was raised, or in a note with no section.
-async function isNewlyPraised(tx, catalog, row, {groups}, after) {
+async function isNewlyPraised(tx, catalog, row, after) {
   const {where, params} = noteConditions(catalog, {
     status: 'praise',
     draft: catalog.draft.slice(0, after.draft.number - 1).map(({id}) => id),
@@ -115,25 +114,25 @@ async function isNewlyPraised(tx, catalog, row, {groups}, after) {
   const hadLiked = new Set(already.map(({reader}) => reader));
   const there = new Set([null, ...sectionsOf(row.earlier)]);
   const isNew = (note, {section}) =>
-    after.isOwn(note) && there.has(section) && !hadLiked.has(note.reader);
-  return countReaders(groups, isNew).liked > 0;
+    there.has(section) && !hadLiked.has(note.reader);
+  return countReaders(after.tags.get(row.tag.id).groups, isNew).liked > 0;
 }
 
-function rowOf(entry, tag, before, after, fixes) {
-  const [earlier, later] = [before.sideOf(tag), after.sideOf(tag)];
+function rowOf(tag, before, after, fixes) {
+  const [earlier, later] = [before.sideOf(tag.id), after.sideOf(tag.id)];
   const {draft, fateOf} = after;
   const fates = groupBy(sectionsOf(earlier), one => fateOf(one, draft));
   const verdict = verdictOf(earlier, later, fates);
   return {
-    tag: entry,
+    tag,
     earlier,
     later,
     verdict,
     unread: verdict === 'not_reread' ? fates.unread : [],
     evidence:
       verdict === 'new'
-        ? evidenceOf(tag, after, before)
-        : evidenceOf(tag, before, after),
+        ? evidenceOf(after.tags.get(tag.id), before)
+        : evidenceOf(before.tags.get(tag.id), after),
     // What the writer meant to do before the later draft, or else means to now.
     fix:
       fixes.filter(fix => fix.earlier?.number < draft.number).at(-1) ??
@@ -144,34 +143,34 @@ function rowOf(entry, tag, before, after, fixes) {
 // A row for each tag with a problem in either draft. The tag filter picks rows:
 // counting other tags only on the chosen tags' notes would call them "not raised
 // again" where they were.
-async function readRows(tx, catalog, pair, {tag: chosen, ...rest}) {
-  const filters = {...rest, draft: pair.map(draft => draft.id)};
-  const [tally, readings, fixes] = await Promise.all([
-    readTally(tx, catalog, filters),
-    readReadings(tx, catalog, filters),
+async function readRows(tx, catalog, pair, {tag: chosen, ...filters}) {
+  const readings = await readReadings(tx, catalog, {
+    ...filters,
+    draft: pair.map(({id}) => id),
+  });
+  const [fixes, before, after] = await Promise.all([
     readFixes(tx, catalog),
+    ...pair.map(draft => readRound(tx, catalog, draft, filters, readings)),
   ]);
-  const {tags, places} = tally;
-  const [before, after] = pair.map(draft =>
-    roundOf(catalog, draft, places, readings),
-  );
   const rows = catalog.tag
     .filter(({id}) => allows(chosen, id))
-    .map(tag => rowOf(tag, tags.get(tag.id), before, after, fixes.get(tag.id)))
+    .map(tag => rowOf(tag, before, after, fixes.get(tag.id)))
     .filter(({earlier, later}) => earlier.readers + later.readers > 0);
   // The later draft's quote is praise if it has no problem.
-  const choices = rows.flatMap(({tag}) => [
-    quotable(tags.get(tag.id), before.isProblem),
-    quotable(tags.get(tag.id), after.isOwn),
+  const wanted = rows.flatMap(({tag: {id: key}, earlier, later}) => [
+    {
+      key,
+      cells: earlier.cells,
+      lead: countStates(before.tags.get(key), isProblem).lead,
+    },
+    {key, cells: later.cells, lead: countStates(after.tags.get(key)).lead},
   ]);
   const [quotes] = await Promise.all([
-    readQuotes(tx, tally, choices),
+    readQuotes(tx, catalog, filters, wanted),
     ...rows
       .filter(row => row.verdict === 'not_raised_again' && row.later.liked > 0)
       .map(async row => {
-        if (
-          await isNewlyPraised(tx, catalog, row, tags.get(row.tag.id), after)
-        ) {
+        if (await isNewlyPraised(tx, catalog, row, after)) {
           row.verdict = 'now_praised';
         }
       }),
@@ -180,7 +179,7 @@ async function readRows(tx, catalog, pair, {tag: chosen, ...rest}) {
     [row.earlier.quote, row.later.quote] = quotes.slice(2 * at, 2 * at + 2);
   });
   return {
-    untagged: tags.get(NONE).notes.filter(after.isOwn).length,
+    untagged: after.tags.get(NONE).notes.length,
     rows: orderBy(
       rows,
       [row => VERDICT_ORDER[row.verdict], 'later.readers', 'earlier.readers'],

@@ -2,6 +2,7 @@
 // pinned `within` one tag.
 import partition from 'lodash/partition';
 import {liveFilters, scopeOf} from '../rules/filters';
+import {namerFor} from '../wording/agreement_text';
 import {cardOf} from './agreement_cards';
 import {readCatalog} from './catalog';
 import {noteConditions} from './conditions';
@@ -24,7 +25,10 @@ export async function readTagSummary(tx, view) {
   const {catalog, filters, key} = await resolveView(tx, view);
   const {where, params} = noteConditions(catalog, scopeOf(filters));
   const [{tags}, writers, readings, fields] = await Promise.all([
-    readTally(tx, catalog, filters, [key]),
+    readTally(tx, catalog, filters, {
+      keys: [key],
+      named: namerFor(catalog, filters),
+    }),
     tx.all(`SELECT DISTINCT reader FROM placements WHERE ${where}`, params),
     readReadings(tx, catalog, filters),
     readFixFields(tx, catalog, key),

@@ -1,54 +1,62 @@
 // The one scan behind the cards, the map and the comparison, and its counts.
 //
-// A note here is only `{text, reader, state, urgency}` in numbers, and `isShown`.
-// Its `text` is its draft's `num`, or else its project's negated. The lower its
-// urgency, the sooner it comes in the plan. A tag is `{key, notes, groups}`: each
-// note once, and again in the group, `{section, notes}`, of each of its sections.
+// A note here is only `{text, reader, state, urgency}` and `isShown`. Its `text`
+// is what it is about: a draft of a project, or a project with no draft. The lower
+// its urgency, the sooner it comes in the plan. A tag is `{key, notes, groups}`:
+// each note once, and again in the group, `{section, notes}`, of each of its sections.
+import identity from 'lodash/identity';
+import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import {allows, hasFilters, NO_FILTERS, NONE} from '../rules/filters';
 import {RANKS, STATE, STATES} from '../rules/note_states';
-import {namerFor} from '../wording/agreement_text';
 import {noteConditions} from './conditions';
+
+const ALL = () => true;
+
+const URGENCIES = STATES.length * RANKS.length;
 
 const sizeFor = entries => (maxBy(entries, 'num')?.num ?? 0) + 1;
 
+// Each text as `{project, draft}`, by the number that `sql` gives for it.
+function textsOf({projects, draft: drafts}) {
+  const projectOf = keyBy(projects, 'id');
+  const past = sizeFor(drafts);
+  const texts = [];
+  drafts.forEach(draft => {
+    texts[draft.num] = {project: projectOf[draft.projectId], draft};
+  });
+  if (projects.length < 2) {
+    texts[0] = {project: projects[0]};
+    return {texts, sql: 'draft'};
+  }
+  projects.forEach(project => (texts[past + project.num] = {project}));
+  return {texts, sql: `iif(draft, draft, ${past} + project)`};
+}
+
 // A note travels from SQLite as one integer, and equal notes share one object.
 // With plain values, Agreement takes twice as long and misses its speed target.
-function packingFor(catalog, others) {
-  const shown =
-    hasFilters({...NO_FILTERS, ...others}) && noteConditions(catalog, others);
-  const drafts = sizeFor(catalog.draft);
-  const urgencies = STATES.length * RANKS.length;
-  const perText = 2 * urgencies;
-  const perReader = perText * (drafts + sizeFor(catalog.projects));
-  const perSection = perReader * sizeFor(catalog.reader);
-  const terms = [
-    `reader * ${perReader}`,
-    `iif(draft, draft, ${drafts} + project) * ${perText}`,
-    `state * ${RANKS.length} + rank`,
-    ...(shown ? [`iif(${shown.where}, 0, ${urgencies})`] : []),
-  ];
+function packingFor(catalog, isShown) {
+  const {texts, sql} = textsOf(catalog);
+  const perText = 2 * URGENCIES;
+  const perReader = perText * texts.length;
   const distinct = [];
   const byCode = [];
   function unpack(code) {
-    const text = Math.floor((code % perReader) / perText);
-    const urgency = code % urgencies;
     byCode[code] = {
-      code,
-      text: text < drafts ? text : drafts - text,
+      text: texts[Math.floor((code % perReader) / perText)],
       reader: Math.floor(code / perReader),
-      state: Math.floor(urgency / RANKS.length),
-      urgency,
-      isShown: code % perText < urgencies,
+      state: Math.floor((code % URGENCIES) / RANKS.length),
+      urgency: code % URGENCIES,
+      isShown: code % perText < URGENCIES,
       isLatest: false,
     };
     distinct.push(byCode[code]);
     return byCode[code];
   }
   return {
-    code: terms.join(' + '),
-    params: shown ? shown.params : [],
-    perSection,
+    code: `reader * ${perReader} + ${sql} * ${perText} + state * ${RANKS.length}
+      + rank ${isShown ? `+ iif(${isShown}, 0, ${URGENCIES})` : ''}`,
+    perSection: perReader * sizeFor(catalog.reader),
     noteOf: code => byCode[code] ?? unpack(code),
     distinct,
   };
@@ -92,12 +100,20 @@ function gather(rows, places, {perSection, noteOf}) {
 
 // The notes that pass the section, draft and reader filters. A note `isShown` if
 // it passes the others too. `tags` maps each of `keys` to its tag, and `places`
-// are the chosen sections in order, as `{section, groups}`. `distinct` has each
+// are the chosen sections in order, each `named`, as `{section, groups}`. `distinct` has each
 // note's object once.
-export async function readTally(tx, catalog, filters, keys) {
+export async function readTally(
+  tx,
+  catalog,
+  filters,
+  {keys, named = identity} = {},
+) {
   const {section, draft, reader, ...others} = filters;
   const {where, params} = noteConditions(catalog, {section, draft, reader});
-  const packing = packingFor(catalog, others);
+  const shown = hasFilters({...NO_FILTERS, ...others})
+    ? noteConditions(catalog, others)
+    : {params: []};
+  const packing = packingFor(catalog, shown.where);
   const wanted = keys ?? [...catalog.tag.map(tag => tag.id), NONE];
   // Each tag is a range of the table's key, which is quicker than GROUP BY. The
   // second list has a spanning note's code, followed by its further sections.
@@ -108,14 +124,13 @@ export async function readTally(tx, catalog, filters, keys) {
           FILTER (WHERE further IS NOT NULL))
       FROM taggings WHERE tag = wanted.value AND ${where}) AS lists
     FROM json_each(?) wanted`,
-    [...packing.params, ...packing.params, ...params, JSON.stringify(wanted)],
+    [...shown.params, ...shown.params, ...params, JSON.stringify(wanted)],
   );
-  const named = namerFor(catalog, filters);
   const places = [...catalog.section, null]
     .filter(entry => allows(section, entry?.id))
     .map(entry => ({section: named(entry), groups: [], group: null}));
   const tags = gather(rows, places, packing);
-  return {catalog, packing, tags, places, distinct: packing.distinct};
+  return {tags, places, distinct: packing.distinct};
 }
 
 export const isPraise = note => note.state === STATE.praise;
@@ -128,7 +143,7 @@ let pass = 0;
 
 // Of the notes in these groups that `keep(note, group)` takes: how many `readers`
 // raised a problem, how many `liked`, and how many did `both`.
-export function countReaders(groups, keep) {
+export function countReaders(groups, keep = ALL) {
   let [readers, liked, both] = [0, 0, 0];
   const now = ++pass;
   for (const group of groups) {
@@ -146,20 +161,34 @@ export function countReaders(groups, keep) {
 }
 
 // For each place, the `section` and the `readers` of its notes that `keep` takes.
-export const writersIn = (places, keep = () => true) =>
+export const writersIn = (places, keep = ALL) =>
   places.map(({section, groups}) => {
     const readers = [];
     countReaders(groups, note => keep(note) && readers.push(note.reader));
     return {section, readers};
   });
 
-// How many of a tag's notes that `keep` takes are in each state.
-export function countStates({notes}, keep) {
+const numberOf = ({text}) => text.draft?.number ?? 0;
+
+// How many of a tag's notes that `keep` takes are in each state. Their `lead` is
+// the most urgent, and of those, one on the latest draft.
+export function countStates({notes}, keep = ALL) {
   const counts = STATES.map(() => 0);
-  notes.forEach(note => (counts[note.state] += keep(note) ? 1 : 0));
+  let lead = null;
+  for (const note of notes) {
+    if (keep(note)) {
+      counts[note.state] += 1;
+      if (
+        !lead ||
+        (note.urgency - lead.urgency || numberOf(lead) - numberOf(note)) < 0
+      ) {
+        lead = note;
+      }
+    }
+  }
   const [open, complete, declined, praise] = counts;
   const problems = open + complete + declined;
-  return {open, complete, declined, praise, problems};
+  return {open, complete, declined, praise, problems, lead};
 }
 
 // Where a tag is raised and liked: `cells` are `{section, readers, liked}`, in
@@ -179,60 +208,4 @@ export function locate({groups}, keep) {
   );
   const isRaised = cells.some(cell => cell.readers > 0);
   return {cells, placed: isRaised ? placed.readers : placed.liked};
-}
-
-// The notes that could speak for those that `keep` takes: the most urgent, in the
-// first section where such a note has the most readers with it.
-export function quotable({key, notes, groups}, keep) {
-  const urgency = notes.reduce(
-    (least, note) =>
-      note.urgency < least && keep(note) ? note.urgency : least,
-    Infinity,
-  );
-  const isUrgent = note => note.urgency === urgency && keep(note);
-  const kind = urgency < STATE.praise * RANKS.length ? 'readers' : 'liked';
-  const group = maxBy(
-    groups.filter(one => one.notes.some(isUrgent)),
-    one => countReaders([one], keep)[kind],
-  );
-  return {
-    key,
-    urgency,
-    section: group?.section,
-    notes: group?.notes.filter(isUrgent) ?? [],
-  };
-}
-
-// For each result of `quotable`, the summary of the first note entered, or null.
-export async function readQuotes(tx, {catalog, packing}, choices) {
-  const projectOf = ({text}) => {
-    const draft = catalog.draft.find(({num}) => num === text);
-    return (
-      catalog.projects.find(({id}) => id === draft?.projectId)?.num ?? -text
-    );
-  };
-  const wanted = choices.map(({key, section, notes}) => [
-    key,
-    notes.length > 0 ? projectOf(notes[0]) : null,
-    section?.num ?? 0,
-    notes[0]?.state,
-    notes[0]?.urgency % RANKS.length,
-    notes.map(note => note.code),
-  ]);
-  const isWanted = `project = w.inProject AND section = w.inSection
-    AND state = w.inState AND rank = w.ofRank
-    AND ${packing.code} IN (SELECT value FROM json_each(w.codes))`;
-  const rows = await tx.all(
-    `WITH w (place, name, inProject, inSection, inState, ofRank, codes) AS MATERIALIZED (
-      SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4,
-        value ->> 5 FROM json_each(?))
-    SELECT (SELECT summary FROM notes WHERE num IN (
-      SELECT note FROM taggings WHERE tag = w.name AND ${isWanted}
-      UNION ALL SELECT note FROM spans s WHERE ${isWanted}
-        AND EXISTS (SELECT 1 FROM taggings WHERE note = s.note AND +tag = w.name))
-      ORDER BY +id LIMIT 1) AS summary
-    FROM w ORDER BY place`,
-    [JSON.stringify(wanted), ...packing.params, ...packing.params],
-  );
-  return rows.map(row => row.summary);
 }
