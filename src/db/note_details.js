@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import pick from 'lodash/pick';
 import {FACETS, NONE} from '../rules/filters';
 import {inSections} from '../rules/note_fields';
 import {STATES} from '../rules/note_states';
@@ -64,19 +65,30 @@ export async function describeNotes(
     const sections = row.sections
       ? entriesOf('section', row.sections)
       : compact([section]);
+    const {sectionId, alsoIn} = inSections(sections.map(({id}) => id));
+    // Spelt out, since spreading a driver's row is a quarter of a filter's time.
     return {
-      ...row,
-      ...inSections(sections.map(({id}) => id)),
+      id: row.id,
+      projectId: row.projectId,
       subproject: subprojects.get(row.projectId) ?? null,
+      summary: row.summary,
+      comment: row.comment,
+      location: row.location,
+      priority: row.priority,
+      status: row.status,
+      completedAt: row.completedAt,
       state,
       flagged: row.flagged === 1,
       declined: row.declined === 1,
       praise: state === 'praise',
+      sectionId,
+      alsoIn,
       section,
       sections,
       draft: entryOf('draft', row.draft),
       reader: entryOf('reader', row.reader),
       tags: entriesOf('tag', row.tags),
+      ...(more.length && pick(row, Object.keys(extras))),
     };
   });
 }
