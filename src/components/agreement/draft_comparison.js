@@ -14,6 +14,7 @@ import EmptyState from '../common/empty_state';
 import Icon from '../common/icon';
 import List from '../common/list';
 import Pill from '../common/pill';
+import NoMatch from '../filters/no_match';
 import {choose} from '../sheets/prompts';
 import {optionFor} from '../sheets/pickers';
 import Caveat, {CAVEAT_LINE} from './caveat';
@@ -128,19 +129,14 @@ export default observer(function DraftComparison({view}) {
     </>
   );
 
-  const empty = (
-    <View style={styles.empty}>
-      <AppText tone="muted" style={styles.scope}>
-        {t(isFiltered ? 'comparison.noMatch' : 'comparison.noRows')}
-      </AppText>
-      {isFiltered && (
-        <Button
-          kind="secondary"
-          title={t('filters.noMatchAction')}
-          onPress={view.clearFilters}
-        />
-      )}
-    </View>
+  const empty = isFiltered ? (
+    <NoMatch view={view} />
+  ) : (
+    <EmptyState
+      icon="tag"
+      title={t('agreement.noTagsTitle')}
+      message={t('comparison.noRows')}
+    />
   );
 
   return (
@@ -164,6 +160,5 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   side: {maxWidth: '44%'},
-  empty: {alignItems: 'center', gap: 12, paddingTop: 24},
   scope: {textAlign: 'center'},
 });
