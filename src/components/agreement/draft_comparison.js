@@ -56,10 +56,7 @@ export default observer(function DraftComparison({view}) {
   const undrafted = <Undrafted comparison={comparison} projectId={projectId} />;
   if (!rows) {
     return (
-      <EmptyState
-        icon="draft"
-        title={t('comparison.emptyTitle')}
-        message={t('comparison.emptyMessage')}>
+      <EmptyState icon="draft" textKey="comparison.empty">
         <Button
           kind="secondary"
           title={t('comparison.addDrafts')}

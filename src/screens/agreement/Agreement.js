@@ -19,10 +19,7 @@ import {themedStyles} from '../../theme/theme';
 const VIEWS = ['tag', 'section', 'draft'];
 
 const nextStep = (icon, key, button) => (
-  <EmptyState
-    icon={icon}
-    title={t(`agreement.${key}Title`)}
-    message={t(`agreement.${key}Message`)}>
+  <EmptyState icon={icon} textKey={`agreement.${key}`}>
     {button && <Button kind="secondary" {...button} />}
   </EmptyState>
 );

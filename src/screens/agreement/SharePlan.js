@@ -35,11 +35,7 @@ function NoPlan({view, isFiltered}) {
       {isFiltered ? (
         <NoMatch view={view} />
       ) : (
-        <EmptyState
-          icon="export"
-          title={t('sharedPlan.emptyTitle')}
-          message={t('sharedPlan.emptyMessage')}
-        />
+        <EmptyState icon="export" textKey="sharedPlan.empty" />
       )}
     </NotesInSubprojects>
   );

@@ -136,8 +136,7 @@ const Group = observer(function Notes({view, catalog, params}) {
                 )}
                 <EmptyState
                   icon={isUntagged ? 'check' : 'notes'}
-                  title={t(`${empty}Title`)}
-                  message={t(`${empty}Message`)}
+                  textKey={empty}
                 />
               </>
             )}
