@@ -209,7 +209,10 @@ function recountCard(book, filters, tag) {
     ),
     isFinished: tasks.length > 0 && thatAre(tasks, 'open').length === 0,
     latest: latest ? recountLatest(book, filters, latest, raised, liked) : null,
-    quote: quoteOf(book, filters, quoted, quoted[0].praise ? liked : raised),
+    quote:
+      tag === NONE
+        ? undefined
+        : quoteOf(book, filters, quoted, quoted[0].praise ? liked : raised),
     fix: recountFix(book, tag),
   };
 }

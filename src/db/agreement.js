@@ -8,7 +8,7 @@ import {namerFor} from '../wording/agreement_text';
 import {cardOf, isCounted} from './agreement_cards';
 import {readCatalog} from './catalog';
 import {latestFixes, readFixes} from './fixes';
-import {readQuotes} from './quotes';
+import {FIRST_QUOTED, readQuotes} from './quotes';
 import {readReadings, whoRead} from './readings';
 import {countReaders, countStates, readTally, writersIn} from './tally';
 
@@ -112,24 +112,28 @@ export async function countAgreement(tx, view) {
     untagged,
     rows: rowsOf(places, read, outlines),
   };
-  return {agreement, catalog, filters, tags, pool, shown};
+  return {agreement, catalog, filters, tags, pool};
 }
 
 // The cards and the section map, which are two layouts of the same counts.
 // `cards` are the tags with a problem, and `works` those with only praise. A card
 // quotes from the latest draft if it can: a problem, or else praise.
-export async function readAgreement(tx, view) {
-  const {agreement, catalog, filters, tags, pool, shown} = await countAgreement(
+export async function readAgreement(tx, {quotesAll, ...view}) {
+  const {agreement, catalog, filters, tags, pool} = await countAgreement(
     tx,
     view,
   );
-  const wanted = shown.map(({tag, latest, cells}) => {
+  const quoted = [...agreement.cards, ...agreement.works].slice(
+    0,
+    quotesAll ? Infinity : FIRST_QUOTED,
+  );
+  const wanted = quoted.map(({tag, latest, cells}) => {
     const hasLatest = latest && latest.readers + latest.liked > 0;
     const keep = hasLatest ? pool.keep : isCounted;
     return {key: tag.id, cells, lead: countStates(tags.get(tag.id), keep).lead};
   });
   const quotes = await readQuotes(tx, catalog, filters, wanted);
-  shown.forEach((card, at) => {
+  quoted.forEach((card, at) => {
     card.quote = quotes[at];
     card.isHigh = wanted[at].lead.urgency === OPEN_AND_HIGH;
   });

@@ -7,7 +7,7 @@ import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
 import {patchRows} from './core/write';
 import {readFixes} from './fixes';
-import {readQuotes} from './quotes';
+import {FIRST_QUOTED, readQuotes} from './quotes';
 import {readDraftsWithFeedback, readReadings, whoRead} from './readings';
 import {
   countReaders,
@@ -143,7 +143,13 @@ function rowOf(tag, before, after, fixes) {
 // A row for each tag with a problem in either draft. The tag filter picks rows:
 // counting other tags only on the chosen tags' notes would call them "not raised
 // again" where they were.
-async function readRows(tx, catalog, pair, {tag: chosen, ...filters}) {
+async function readRows(
+  tx,
+  catalog,
+  pair,
+  {tag: chosen, ...filters},
+  quotesAll,
+) {
   const readings = await readReadings(tx, catalog, {
     ...filters,
     draft: pair.map(({id}) => id),
@@ -156,42 +162,38 @@ async function readRows(tx, catalog, pair, {tag: chosen, ...filters}) {
     .filter(({id}) => allows(chosen, id))
     .map(tag => rowOf(tag, before, after, fixes.get(tag.id)))
     .filter(({earlier, later}) => earlier.readers + later.readers > 0);
+  const praised = rows.filter(
+    row => row.verdict === 'not_raised_again' && row.later.liked > 0,
+  );
+  const areNew = await Promise.all(
+    praised.map(row => isNewlyPraised(tx, catalog, row, after)),
+  );
+  praised
+    .filter((_, at) => areNew[at])
+    .forEach(row => (row.verdict = 'now_praised'));
+  const ranked = orderBy(
+    rows,
+    [row => VERDICT_ORDER[row.verdict], 'later.readers', 'earlier.readers'],
+    ['asc', 'desc', 'desc'],
+  );
   // The later draft's quote is praise if it has no problem.
-  const wanted = rows.flatMap(({tag: {id: key}, earlier, later}) => [
-    {
-      key,
-      cells: earlier.cells,
-      lead: countStates(before.tags.get(key), isProblem).lead,
-    },
-    {key, cells: later.cells, lead: countStates(after.tags.get(key)).lead},
-  ]);
-  const [quotes] = await Promise.all([
-    readQuotes(tx, catalog, filters, wanted),
-    ...rows
-      .filter(row => row.verdict === 'not_raised_again' && row.later.liked > 0)
-      .map(async row => {
-        if (await isNewlyPraised(tx, catalog, row, after)) {
-          row.verdict = 'now_praised';
-        }
-      }),
-  ]);
-  rows.forEach((row, at) => {
-    [row.earlier.quote, row.later.quote] = quotes.slice(2 * at, 2 * at + 2);
-  });
-  return {
-    untagged: after.tags.get(NONE).notes.length,
-    rows: orderBy(
-      rows,
-      [row => VERDICT_ORDER[row.verdict], 'later.readers', 'earlier.readers'],
-      ['asc', 'desc', 'desc'],
-    ),
-  };
+  const wanted = ranked
+    .slice(0, quotesAll ? Infinity : FIRST_QUOTED)
+    .flatMap(({tag: {id: key}, earlier, later}) =>
+      [
+        [earlier, countStates(before.tags.get(key), isProblem)],
+        [later, countStates(after.tags.get(key))],
+      ].map(([side, {lead}]) => ({key, side, cells: side.cells, lead})),
+    );
+  const quotes = await readQuotes(tx, catalog, filters, wanted);
+  wanted.forEach(({side}, at) => (side.quote = quotes[at]));
+  return {untagged: after.tags.get(NONE).notes.length, rows: ranked};
 }
 
 // Compares two drafts of the project itself, never of its subprojects: those
 // chosen, or else the latest two with feedback. While fewer than two have any,
 // the result has no `rows`.
-export async function readComparison(tx, {draftIds = [], ...view}) {
+export async function readComparison(tx, {draftIds = [], quotesAll, ...view}) {
   const {section, reader, tag} = liveFilters(
     await readCatalog(tx, view),
     view.filters,
@@ -216,6 +218,6 @@ export async function readComparison(tx, {draftIds = [], ...view}) {
     hasSections: catalog.section.length > 0,
     newer: read.at(-1).number > later.number ? read.at(-1) : null,
     isFiltered: hasFilters({section, reader, tag, draft: []}),
-    ...(await readRows(tx, catalog, pair, {section, reader, tag})),
+    ...(await readRows(tx, catalog, pair, {section, reader, tag}, quotesAll)),
   };
 }

@@ -4,6 +4,9 @@ import {RANKS, STATE} from '../rules/note_states';
 import {noteConditions} from './conditions';
 import {isPraise} from './tally';
 
+// So many cards are quoted until the writer scrolls toward the rest.
+export const FIRST_QUOTED = 12;
+
 // Each of `wanted` is a tag's `key` and `cells`, and the `lead` of its notes, as
 // db/tally.js gives them. Resolves to a summary for each, or null with no lead:
 // that of the first note entered which is like the lead, and if there is one, in

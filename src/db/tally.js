@@ -42,10 +42,13 @@ function packingFor(catalog, isShown) {
   const distinct = [];
   const byCode = [];
   function unpack(code) {
+    const reader = Math.floor(code / perReader);
+    const state = Math.floor((code % URGENCIES) / RANKS.length);
     byCode[code] = {
+      slot: 2 * reader + (state === STATE.praise ? 1 : 0),
       text: texts[Math.floor((code % perReader) / perText)],
-      reader: Math.floor(code / perReader),
-      state: Math.floor((code % URGENCIES) / RANKS.length),
+      reader,
+      state,
       urgency: code % URGENCIES,
       isShown: code % perText < URGENCIES,
       isLatest: false,
@@ -135,29 +138,31 @@ export async function readTally(
 
 export const isPraise = note => note.state === STATE.praise;
 
-// For each reader, the last count that met their problems, and their praise.
+// For each reader's problems, and for their praise, the last count that met one.
 // This tells a repeat without a Set for each of the map's thousands of cells.
-const raisedIn = [];
-const likedIn = [];
+const metIn = [];
 let pass = 0;
 
 // Of the notes in these groups that `keep(note, group)` takes: how many `readers`
 // raised a problem, how many `liked`, and how many did `both`.
 export function countReaders(groups, keep = ALL) {
-  let [readers, liked, both] = [0, 0, 0];
   const now = ++pass;
+  let met = 0;
+  let liked = 0;
+  let both = 0;
   for (const group of groups) {
-    for (const note of group.notes) {
-      const metIn = isPraise(note) ? likedIn : raisedIn;
-      if (metIn[note.reader] !== now && keep(note, group)) {
-        metIn[note.reader] = now;
-        liked += metIn === likedIn ? 1 : 0;
-        readers += metIn === likedIn ? 0 : 1;
-        both += raisedIn[note.reader] === likedIn[note.reader] ? 1 : 0;
+    const {notes} = group;
+    for (let at = 0; at < notes.length; at++) {
+      const {slot} = notes[at];
+      if (metIn[slot] !== now && keep(notes[at], group)) {
+        metIn[slot] = now;
+        met += 1;
+        liked += slot % 2;
+        both += metIn[slot + 1 - 2 * (slot % 2)] === now ? 1 : 0;
       }
     }
   }
-  return {readers, liked, both};
+  return {readers: met - liked, liked, both};
 }
 
 // For each place, the `section` and the `readers` of its notes that `keep` takes.
@@ -194,7 +199,7 @@ export function countStates({notes}, keep = ALL) {
 // Where a tag is raised and liked: `cells` are `{section, readers, liked}`, in
 // order. `placed` counts those who raised it in any section but "No section", or
 // with no problems, those who liked it in one.
-export function locate({groups}, keep) {
+export function locate({groups}, keep = ALL) {
   const cells = [];
   for (const group of groups) {
     const {readers, liked} = countReaders([group], keep);

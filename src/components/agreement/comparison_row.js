@@ -76,7 +76,12 @@ function evidenceLines({verdict, evidence, later: {liked}, unread}, later) {
   ].filter(Boolean);
 }
 
-export default memo(function ComparisonRow({row, comparison, onOpen}) {
+export default memo(function ComparisonRow({
+  row,
+  comparison,
+  onOpen,
+  onUnquoted,
+}) {
   const {earlier, later, hasSections} = comparison;
   const styles = useStyles();
   const name = entryName('tag', row.tag);
@@ -95,7 +100,10 @@ export default memo(function ComparisonRow({row, comparison, onOpen}) {
   const openNotes = () =>
     onOpen({tag: row.tag, draft: earlier.id, laterDraft: later.id});
   return (
-    <TappableCard style={styles.card} onPress={openNotes}>
+    <TappableCard
+      style={styles.card}
+      onShown={'quote' in row.later ? null : onUnquoted}
+      onPress={openNotes}>
       <View style={TITLE_LINE}>
         <Touchable label={label} style={styles.title} onPress={openNotes}>
           <TagTitle name={name} color={row.tag.color} />

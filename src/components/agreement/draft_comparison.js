@@ -47,7 +47,7 @@ export default observer(function DraftComparison({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'comparison');
-  const comparison = useComparison(view);
+  const [comparison, quoteAll] = useComparison(view);
   if (!comparison) {
     return null;
   }
@@ -143,7 +143,12 @@ export default observer(function DraftComparison({view}) {
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       renderItem={({item}) => (
-        <ComparisonRow row={item} comparison={comparison} onOpen={openNotes} />
+        <ComparisonRow
+          row={item}
+          comparison={comparison}
+          onOpen={openNotes}
+          onUnquoted={quoteAll}
+        />
       )}
     />
   );

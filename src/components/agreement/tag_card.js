@@ -37,7 +37,7 @@ function Quote({card: {quote, isHigh, isFinished, latest, ...card}, lines}) {
         </AppText>
       )}
       {isPraise && `${t('agreement.praise')} `}
-      {quoted(quote)}
+      {quote && quoted(quote)}
     </AppText>
   );
 }
@@ -87,7 +87,7 @@ function Standing({card, agreement: {drafts, latest}}) {
   );
 }
 
-export default memo(function TagCard({card, agreement, onOpen}) {
+export default memo(function TagCard({card, agreement, onOpen, onUnquoted}) {
   const styles = useStyles();
   const {tag, percent} = card;
   const isUntagged = tag.id === NONE;
@@ -113,6 +113,7 @@ export default memo(function TagCard({card, agreement, onOpen}) {
   return (
     <TappableCard
       style={[isQuiet && styles.quiet, isUntagged && styles.untagged]}
+      onShown={card.quote || isUntagged ? null : onUnquoted}
       onPress={openNotes}>
       <Touchable
         label={[name, ...share, ...counts, liked, disagree]

@@ -11,7 +11,7 @@ const WORKS_HEADING = {};
 const keyOf = item => item.tag?.id ?? 'WORKS';
 const typeOf = item => (item.tag ? 'card' : 'heading');
 
-export default memo(function TagCards({agreement, view, onOpen}) {
+export default memo(function TagCards({agreement, view, onOpen, onUnquoted}) {
   const {cards, untagged, works} = agreement;
   const items = [
     ...cards,
@@ -37,7 +37,12 @@ export default memo(function TagCards({agreement, view, onOpen}) {
             {t('agreement.works')}
           </AppText>
         ) : (
-          <TagCard card={item} agreement={agreement} onOpen={onOpen} />
+          <TagCard
+            card={item}
+            agreement={agreement}
+            onOpen={onOpen}
+            onUnquoted={onUnquoted}
+          />
         )
       }
     />

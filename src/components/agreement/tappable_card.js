@@ -1,11 +1,15 @@
+import {useEffect} from 'react';
 import {Pressable} from 'react-native';
 import {cardStyle} from '../../theme/card';
 import {themedStyles} from '../../theme/theme';
 
 // Takes a tap anywhere, but is no control itself: one `Touchable` inside carries
 // the name, and a screen reader can still reach the text around that.
-export default function TappableCard({onPress, style, children}) {
+export default function TappableCard({onPress, onShown, style, children}) {
   const styles = useStyles();
+  useEffect(() => {
+    onShown?.();
+  }, [onShown]);
   return (
     <Pressable
       accessible={false}

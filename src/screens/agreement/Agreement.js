@@ -28,7 +28,7 @@ const CardsOrMap = observer(function Counts({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'agreement');
-  const agreement = useAgreement(view);
+  const [agreement, quoteAll] = useAgreement(view);
   if (!agreement) {
     return null;
   }
@@ -65,7 +65,14 @@ const CardsOrMap = observer(function Counts({view}) {
     });
   }
   const Layout = isMap ? SectionMap : TagCards;
-  return <Layout agreement={agreement} view={view} onOpen={openNotes} />;
+  return (
+    <Layout
+      agreement={agreement}
+      view={view}
+      onOpen={openNotes}
+      onUnquoted={quoteAll}
+    />
+  );
 });
 
 export default observer(function Agreement({view}) {

@@ -1,3 +1,4 @@
+import {useReducer} from 'react';
 import {readAgreement} from '../../db/agreement';
 import {giveDraft, readComparison} from '../../db/comparison';
 import {readOpenNotesOfTag, readTagSummary} from '../../db/tag_summary';
@@ -5,11 +6,18 @@ import {t} from '../../locales/i18n';
 import {change, readOnce} from '../changes';
 import {useRead} from '../use_read';
 
+// Gives the result, and what a card calls when it is drawn without its quote:
+// only the first cards have one until then.
+function useQuoted(read, args) {
+  const [quotesAll, quoteAll] = useReducer(() => true, false);
+  return [useRead(read, {...args, quotesAll}), quoteAll];
+}
+
 // Both take a project's view, and follow its filters.
-export const useAgreement = view => useRead(readAgreement, view.filtered);
+export const useAgreement = view => useQuoted(readAgreement, view.filtered);
 
 export const useComparison = view =>
-  useRead(readComparison, {...view.filtered, draftIds: view.compared_drafts});
+  useQuoted(readComparison, {...view.filtered, draftIds: view.compared_drafts});
 
 export const giveDraftToFeedback = (projectId, draftId) =>
   change(tx => giveDraft(tx, projectId, draftId), {
