@@ -61,8 +61,6 @@ export function needsOfWork(table, row, before) {
   const isTyped =
     TYPED_FIELDS[table]?.some(field => row[field] && isChanged(field)) ||
     (MERGED_TABLES.includes(table) && isChanged('mergedInto'));
-  const set = REFERENCES.filter(
-    ([column]) => !row.deletedAt && row[column] && isChanged(column),
-  );
+  const set = REFERENCES.filter(([column]) => row[column] && isChanged(column));
   return [...(isTyped ? [own] : []), ...needsIn(row, set, 'set')];
 }

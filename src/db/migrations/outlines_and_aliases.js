@@ -49,7 +49,16 @@ export default [
     PRIMARY KEY (project, section, state, rank, id)
   ) WITHOUT ROWID`,
   'CREATE INDEX spansByNote ON spans (note)',
-  ...addColumns('taggings', 'further TEXT'),
+  'ALTER TABLE taggings RENAME TO oldTaggings',
+  `CREATE TABLE taggings (
+    project INTEGER, tag TEXT, draft INTEGER, section INTEGER, note INTEGER,
+    reader INTEGER, state INTEGER, rank INTEGER, further TEXT, flagged INTEGER,
+    PRIMARY KEY (project, tag, draft, section, note)
+  ) WITHOUT ROWID`,
+  `INSERT INTO taggings SELECT project, tag, draft, section, note,
+    reader, state, rank, NULL, flagged FROM oldTaggings`,
+  'DROP TABLE oldTaggings',
+  'CREATE INDEX taggingsByNote ON taggings (note)',
   'CREATE TABLE unsettledIds (id TEXT)',
   "CREATE INDEX spanningNotes ON notes (alsoIn) WHERE alsoIn <> '[]'",
   `CREATE TRIGGER notesSpanned AFTER UPDATE OF alsoIn ON notes
