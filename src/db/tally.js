@@ -40,7 +40,8 @@ function packingFor(catalog, isShown) {
   const perText = 2 * URGENCIES;
   const perReader = perText * texts.length;
   const distinct = [];
-  const byCode = [];
+  const perSection = perReader * sizeFor(catalog.reader);
+  const byCode = new Array(perSection);
   function unpack(code) {
     const reader = Math.floor(code / perReader);
     const state = Math.floor((code % URGENCIES) / RANKS.length);
@@ -59,7 +60,7 @@ function packingFor(catalog, isShown) {
   return {
     code: `reader * ${perReader} + ${sql} * ${perText} + state * ${RANKS.length}
       + rank ${isShown ? `+ iif(${isShown}, 0, ${URGENCIES})` : ''}`,
-    perSection: perReader * sizeFor(catalog.reader),
+    perSection,
     noteOf: code => byCode[code] ?? unpack(code),
     distinct,
   };
