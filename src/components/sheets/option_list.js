@@ -14,6 +14,7 @@ export const LONG_LIST = 8;
 
 const SHARE_OF_SCREEN = 0.6;
 const SHORTEST_ROW = 49;
+const NEXT_ROWS_MS = 150;
 const SCREENFULS_MOUNTED = 3;
 
 export function matchingOptions(options, query, textOf = ({title}) => title) {
@@ -83,7 +84,9 @@ export default function OptionList({options, chosenIds, isMultiple, onPress}) {
       data={options}
       renderItem={renderOption}
       keyExtractor={option => String(option.id)}
-      initialNumToRender={Math.ceil(maxHeight / SHORTEST_ROW)}
+      // With one row past the edge, the next ones wait until the sheet has shown.
+      initialNumToRender={Math.ceil(maxHeight / SHORTEST_ROW) + 1}
+      updateCellsBatchingPeriod={NEXT_ROWS_MS}
       windowSize={SCREENFULS_MOUNTED}
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={<AppText tone="muted">{t('picker.noMatch')}</AppText>}
