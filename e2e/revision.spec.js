@@ -93,3 +93,19 @@ test('Won’t change spares a note that another tag shares, and the plan follows
     .poll(copied)
     .toContain('- The flood is in March and then in May.');
 });
+
+test('a card far down the list gets its quote when it is reached', async ({
+  page,
+}) => {
+  await tap(page, 'continuity');
+  await tap(page, 'Change all');
+  await tap(page, 'Tag');
+  await field(page, 'Find or add tag').fill(
+    [...'abcdefghijklmnop'].map(letter => `z${letter}`).join(', '),
+  );
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await tap(page, 'Back');
+  await page.setViewportSize({width: 390, height: 4000});
+  await expect(card(page, 'zp')).toContainText('The flood is in March');
+});

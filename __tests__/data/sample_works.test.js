@@ -51,7 +51,7 @@ withWorks(
         fixes: {},
         notes,
       };
-      const agreement = await novel.read(readAgreement, {quotesAll: true});
+      const agreement = await novel.read(readAgreement, {isWhole: true});
       expect(entered).toHaveLength(notes.length);
       expect(cardsOf(agreement)).toEqual(recountCards(book));
       expect(mapOf(agreement)).toEqual(recountMap(book));

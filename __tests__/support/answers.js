@@ -10,7 +10,7 @@ export function cardsOf({cards, untagged, works, readers: of}) {
       ...pick(card, 'readers', 'liked', 'percent', 'likedPercent', 'notes'),
       ...pick(card, 'open', 'complete', 'declined', 'isFinished'),
       ...pick(card, 'latest', 'quote'),
-      disputed: card.disputed.map(idOf),
+      disputed: card.disputed?.map(idOf),
       tag: card.tag.id,
       kind,
       of,

@@ -200,19 +200,20 @@ function recountCard(book, filters, tag) {
     open: thatAre(shown, 'open').length,
     complete: thatAre(shown, 'complete').length,
     declined: thatAre(shown, 'declined').length,
-    disputed: placesIn(book, filters).filter(place =>
-      inSection(liked, place).some(like =>
-        inSection(tasks, place).some(
-          fault => fault.draft === like.draft && fault.reader !== like.reader,
+    isFinished: tasks.length > 0 && thatAre(tasks, 'open').length === 0,
+    ...(tag !== NONE && {
+      disputed: placesIn(book, filters).filter(place =>
+        inSection(liked, place).some(like =>
+          inSection(tasks, place).some(
+            fault => fault.draft === like.draft && fault.reader !== like.reader,
+          ),
         ),
       ),
-    ),
-    isFinished: tasks.length > 0 && thatAre(tasks, 'open').length === 0,
-    latest: latest ? recountLatest(book, filters, latest, raised, liked) : null,
-    quote:
-      tag === NONE
-        ? undefined
-        : quoteOf(book, filters, quoted, quoted[0].praise ? liked : raised),
+      latest: latest
+        ? recountLatest(book, filters, latest, raised, liked)
+        : null,
+      quote: quoteOf(book, filters, quoted, quoted[0].praise ? liked : raised),
+    }),
     fix: recountFix(book, tag),
   };
 }

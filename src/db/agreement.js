@@ -5,10 +5,10 @@ import partition from 'lodash/partition';
 import {hasFilters, liveFilters, NONE, scopeOf} from '../rules/filters';
 import {hasSection} from '../rules/outline';
 import {namerFor} from '../wording/agreement_text';
-import {cardOf, isCounted} from './agreement_cards';
+import {cardOf, detailsOf, isCounted} from './agreement_cards';
 import {readCatalog} from './catalog';
 import {latestFixes, readFixes} from './fixes';
-import {FIRST_QUOTED, readQuotes} from './quotes';
+import {FIRST_DETAILED, readQuotes} from './quotes';
 import {readReadings, whoRead} from './readings';
 import {countReaders, countStates, readTally, writersIn} from './tally';
 
@@ -66,8 +66,9 @@ function poolOf(catalog, drafts, readings, {places, distinct}) {
   return {latest, keep, figureOf};
 }
 
-// Everything that Agreement and a shared plan are made from.
-export async function countAgreement(tx, view) {
+// Everything that Agreement and a shared plan are made from. Unless it `isWhole`,
+// only the first cards are `detailed`.
+export async function countAgreement(tx, {isWhole, ...view}) {
   const catalog = await readCatalog(tx, view);
   const filters = liveFilters(catalog, view.filters);
   const scope = scopeOf(filters);
@@ -89,7 +90,6 @@ export async function countAgreement(tx, view) {
       return Object.assign(card, {
         tag,
         fixes: latestFixes(fixes.get(tag.id)),
-        latest: pool && pool.figureOf(tags.get(tag.id), card),
       });
     })
     .filter(
@@ -112,28 +112,32 @@ export async function countAgreement(tx, view) {
     untagged,
     rows: rowsOf(places, read, outlines),
   };
-  return {agreement, catalog, filters, tags, pool};
+  const detailed = [...agreement.cards, ...agreement.works].slice(
+    0,
+    isWhole ? Infinity : FIRST_DETAILED,
+  );
+  for (const card of detailed) {
+    const tag = tags.get(card.tag.id);
+    Object.assign(card, detailsOf(tag, card), {
+      latest: pool && pool.figureOf(tag, card),
+    });
+  }
+  return {agreement, catalog, filters, tags, pool, detailed};
 }
 
 // The cards and the section map, which are two layouts of the same counts.
 // `cards` are the tags with a problem, and `works` those with only praise. A card
 // quotes from the latest draft if it can: a problem, or else praise.
-export async function readAgreement(tx, {quotesAll, ...view}) {
-  const {agreement, catalog, filters, tags, pool} = await countAgreement(
-    tx,
-    view,
-  );
-  const quoted = [...agreement.cards, ...agreement.works].slice(
-    0,
-    quotesAll ? Infinity : FIRST_QUOTED,
-  );
-  const wanted = quoted.map(({tag, latest, cells}) => {
+export async function readAgreement(tx, view) {
+  const {agreement, catalog, filters, tags, pool, detailed} =
+    await countAgreement(tx, view);
+  const wanted = detailed.map(({tag, latest, cells}) => {
     const hasLatest = latest && latest.readers + latest.liked > 0;
     const keep = hasLatest ? pool.keep : isCounted;
     return {key: tag.id, cells, lead: countStates(tags.get(tag.id), keep).lead};
   });
   const quotes = await readQuotes(tx, catalog, filters, wanted);
-  quoted.forEach((card, at) => {
+  detailed.forEach((card, at) => {
     card.quote = quotes[at];
     card.isHigh = wanted[at].lead.urgency === OPEN_AND_HIGH;
   });

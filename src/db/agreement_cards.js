@@ -1,5 +1,11 @@
 import {percentOf} from '../rules/percent';
-import {countReaders, countStates, isPraise, locate} from './tally';
+import {
+  cellsOf,
+  countPlaced,
+  countReaders,
+  countStates,
+  isPraise,
+} from './tally';
 
 // In place of a reader, and so unlike each of them.
 const SEVERAL = -1;
@@ -44,9 +50,15 @@ export function cardOf(tag, readers) {
     onlyPraise: all.problems === 0,
     isFinished: all.problems > 0 && all.open === 0,
     isDeclined: all.problems > 0 && all.declined === all.problems,
-    disputed: tag.groups
-      .filter(group => areAtOdds(group.notes))
-      .map(group => group.section),
-    ...locate(tag, isCounted),
+    cells: cellsOf(tag, isCounted),
   };
 }
+
+// What a card says under its figures. `placed` counts those who raised it in some
+// section, or with no problem shown, those who liked it in one.
+export const detailsOf = (tag, {readers}) => ({
+  placed: countPlaced(tag, isCounted)[readers > 0 ? 'readers' : 'liked'],
+  disputed: tag.groups
+    .filter(group => areAtOdds(group.notes))
+    .map(group => group.section),
+});

@@ -7,13 +7,14 @@ import {noteConditions} from './conditions';
 import {LIST} from './core/rows';
 import {patchRows} from './core/write';
 import {readFixes} from './fixes';
-import {FIRST_QUOTED, readQuotes} from './quotes';
+import {FIRST_DETAILED, readQuotes} from './quotes';
 import {readDraftsWithFeedback, readReadings, whoRead} from './readings';
 import {
+  cellsOf,
+  countPlaced,
   countReaders,
   countStates,
   isPraise,
-  locate,
   readTally,
   writersIn,
 } from './tally';
@@ -61,7 +62,14 @@ async function readRound(tx, catalog, draft, shared, allReadings) {
     const {readers, liked} = countReaders([tag]);
     const of = read.readers.size;
     const percent = percentOf(readers, of);
-    return {readers, liked, of, percent, ...locate(tag, isProblem)};
+    return {
+      readers,
+      liked,
+      of,
+      percent,
+      cells: cellsOf(tag, isProblem),
+      placed: countPlaced(tag).readers,
+    };
   }
   return {...read, draft, tags, sideOf};
 }
@@ -143,13 +151,7 @@ function rowOf(tag, before, after, fixes) {
 // A row for each tag with a problem in either draft. The tag filter picks rows:
 // counting other tags only on the chosen tags' notes would call them "not raised
 // again" where they were.
-async function readRows(
-  tx,
-  catalog,
-  pair,
-  {tag: chosen, ...filters},
-  quotesAll,
-) {
+async function readRows(tx, catalog, pair, {tag: chosen, ...filters}, isWhole) {
   const readings = await readReadings(tx, catalog, {
     ...filters,
     draft: pair.map(({id}) => id),
@@ -178,7 +180,7 @@ async function readRows(
   );
   // The later draft's quote is praise if it has no problem.
   const wanted = ranked
-    .slice(0, quotesAll ? Infinity : FIRST_QUOTED)
+    .slice(0, isWhole ? Infinity : FIRST_DETAILED)
     .flatMap(({tag: {id: key}, earlier, later}) =>
       [
         [earlier, countStates(before.tags.get(key), isProblem)],
@@ -193,7 +195,7 @@ async function readRows(
 // Compares two drafts of the project itself, never of its subprojects: those
 // chosen, or else the latest two with feedback. While fewer than two have any,
 // the result has no `rows`.
-export async function readComparison(tx, {draftIds = [], quotesAll, ...view}) {
+export async function readComparison(tx, {draftIds = [], isWhole, ...view}) {
   const {section, reader, tag} = liveFilters(
     await readCatalog(tx, view),
     view.filters,
@@ -218,6 +220,6 @@ export async function readComparison(tx, {draftIds = [], quotesAll, ...view}) {
     hasSections: catalog.section.length > 0,
     newer: read.at(-1).number > later.number ? read.at(-1) : null,
     isFiltered: hasFilters({section, reader, tag, draft: []}),
-    ...(await readRows(tx, catalog, pair, {section, reader, tag}, quotesAll)),
+    ...(await readRows(tx, catalog, pair, {section, reader, tag}, isWhole)),
   };
 }

@@ -30,7 +30,10 @@ async function readRespondents(tx, catalog, filters) {
 // Without `withNotes`, the only notes are those that won't change while the rest
 // of their tag will. `filters` holds entries, with null for "none".
 export async function readPlan(tx, {limit = EVERY_NOTE, withNotes, ...view}) {
-  const {agreement, catalog, filters} = await countAgreement(tx, view);
+  const {agreement, catalog, filters} = await countAgreement(tx, {
+    ...view,
+    isWhole: true,
+  });
   const declinedTags = agreement.cards.filter(card => card.isDeclined);
   const isListed = note =>
     withNotes || !declinedTags.some(card => note.tags.includes(card.tag));

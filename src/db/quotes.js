@@ -4,8 +4,8 @@ import {RANKS, STATE} from '../rules/note_states';
 import {noteConditions} from './conditions';
 import {isPraise} from './tally';
 
-// So many cards are quoted until the writer scrolls toward the rest.
-export const FIRST_QUOTED = 12;
+// So many cards have their quotes and other details until one more is drawn.
+export const FIRST_DETAILED = 12;
 
 // Each of `wanted` is a tag's `key` and `cells`, and the `lead` of its notes, as
 // db/tally.js gives them. Resolves to a summary for each, or null with no lead:

@@ -3,7 +3,7 @@
 import partition from 'lodash/partition';
 import {liveFilters, scopeOf} from '../rules/filters';
 import {namerFor} from '../wording/agreement_text';
-import {cardOf} from './agreement_cards';
+import {cardOf, detailsOf} from './agreement_cards';
 import {readCatalog} from './catalog';
 import {noteConditions} from './conditions';
 import {readFixFields} from './fixes';
@@ -38,8 +38,10 @@ export async function readTagSummary(tx, view) {
   const tag = tags.get(key);
   const praise = tag.notes.filter(isPraise);
   const likers = new Set(praise.map(note => note.reader));
+  const card = cardOf(tag, readers.size);
   return {
-    ...cardOf(tag, readers.size),
+    ...card,
+    ...detailsOf(tag, card),
     of: readers.size,
     silent: filters.section.length > 0 ? readers.size - writers.length : 0,
     likers: [...catalog.reader, null].filter(one => likers.has(one?.num ?? 0)),

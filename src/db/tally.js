@@ -197,10 +197,8 @@ export function countStates({notes}, keep = ALL) {
   return {open, complete, declined, praise, problems, lead};
 }
 
-// Where a tag is raised and liked: `cells` are `{section, readers, liked}`, in
-// order. `placed` counts those who raised it in any section but "No section", or
-// with no problems, those who liked it in one.
-export function locate({groups}, keep = ALL) {
+// Where a tag is raised and liked, as `{section, readers, liked}` in order.
+export function cellsOf({groups}, keep) {
   const cells = [];
   for (const group of groups) {
     const {readers, liked} = countReaders([group], keep);
@@ -208,10 +206,12 @@ export function locate({groups}, keep = ALL) {
       cells.push({section: group.section, readers, liked});
     }
   }
-  const placed = countReaders(
+  return cells;
+}
+
+// As `countReaders`, leaving out the notes that are in no section.
+export const countPlaced = ({groups}, keep) =>
+  countReaders(
     groups.filter(group => group.section),
     keep,
   );
-  const isRaised = cells.some(cell => cell.readers > 0);
-  return {cells, placed: isRaised ? placed.readers : placed.liked};
-}

@@ -80,7 +80,7 @@ export default memo(function ComparisonRow({
   row,
   comparison,
   onOpen,
-  onUnquoted,
+  onNeedsDetails,
 }) {
   const {earlier, later, hasSections} = comparison;
   const styles = useStyles();
@@ -102,7 +102,7 @@ export default memo(function ComparisonRow({
   return (
     <TappableCard
       style={styles.card}
-      onShown={'quote' in row.later ? null : onUnquoted}
+      onShown={'quote' in row.later ? null : onNeedsDetails}
       onPress={openNotes}>
       <View style={TITLE_LINE}>
         <Touchable label={label} style={styles.title} onPress={openNotes}>

@@ -47,7 +47,7 @@ export default observer(function DraftComparison({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'comparison');
-  const [comparison, quoteAll] = useComparison(view);
+  const [comparison, readWhole] = useComparison(view);
   if (!comparison) {
     return null;
   }
@@ -147,7 +147,7 @@ export default observer(function DraftComparison({view}) {
           row={item}
           comparison={comparison}
           onOpen={openNotes}
-          onUnquoted={quoteAll}
+          onNeedsDetails={readWhole}
         />
       )}
     />

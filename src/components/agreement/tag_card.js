@@ -37,7 +37,7 @@ function Quote({card: {quote, isHigh, isFinished, latest, ...card}, lines}) {
         </AppText>
       )}
       {isPraise && `${t('agreement.praise')} `}
-      {quote && quoted(quote)}
+      {quoted(quote)}
     </AppText>
   );
 }
@@ -87,7 +87,12 @@ function Standing({card, agreement: {drafts, latest}}) {
   );
 }
 
-export default memo(function TagCard({card, agreement, onOpen, onUnquoted}) {
+export default memo(function TagCard({
+  card,
+  agreement,
+  onOpen,
+  onNeedsDetails,
+}) {
   const styles = useStyles();
   const {tag, percent} = card;
   const isUntagged = tag.id === NONE;
@@ -106,14 +111,13 @@ export default memo(function TagCard({card, agreement, onOpen, onUnquoted}) {
       ];
   const liked =
     !isWorking && card.liked > 0 && t('agreement.liked', {count: card.liked});
-  const disagree =
-    !isUntagged && card.disputed.length > 0 && t('agreement.disagree');
+  const disagree = card.disputed?.length > 0 && t('agreement.disagree');
   const openNotes = () => onOpen({tag, ...praiseIfOnly(card)});
 
   return (
     <TappableCard
       style={[isQuiet && styles.quiet, isUntagged && styles.untagged]}
-      onShown={card.quote || isUntagged ? null : onUnquoted}
+      onShown={card.quote || isUntagged ? null : onNeedsDetails}
       onPress={openNotes}>
       <Touchable
         label={[name, ...share, ...counts, liked, disagree]
@@ -146,11 +150,12 @@ export default memo(function TagCard({card, agreement, onOpen, onUnquoted}) {
           {disagree && <AppText type="label">{disagree}</AppText>}
         </View>
       </Touchable>
-      {isUntagged ? (
+      {isUntagged && (
         <AppText type="strong" tone="accentText">
           {t('agreement.tagPrompt')}
         </AppText>
-      ) : (
+      )}
+      {card.quote && (
         <>
           <Standing card={card} agreement={agreement} />
           <Words card={card} />

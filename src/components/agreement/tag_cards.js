@@ -11,7 +11,12 @@ const WORKS_HEADING = {};
 const keyOf = item => item.tag?.id ?? 'WORKS';
 const typeOf = item => (item.tag ? 'card' : 'heading');
 
-export default memo(function TagCards({agreement, view, onOpen, onUnquoted}) {
+export default memo(function TagCards({
+  agreement,
+  view,
+  onOpen,
+  onNeedsDetails,
+}) {
   const {cards, untagged, works} = agreement;
   const items = [
     ...cards,
@@ -41,7 +46,7 @@ export default memo(function TagCards({agreement, view, onOpen, onUnquoted}) {
             card={item}
             agreement={agreement}
             onOpen={onOpen}
-            onUnquoted={onUnquoted}
+            onNeedsDetails={onNeedsDetails}
           />
         )
       }

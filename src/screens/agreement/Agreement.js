@@ -28,7 +28,7 @@ const CardsOrMap = observer(function Counts({view}) {
   const navigation = useNavigation();
   const projectId = view.project_id;
   const openNotes = useOpenNotes(projectId, 'agreement');
-  const [agreement, quoteAll] = useAgreement(view);
+  const [agreement, readWhole] = useAgreement(view);
   if (!agreement) {
     return null;
   }
@@ -70,7 +70,7 @@ const CardsOrMap = observer(function Counts({view}) {
       agreement={agreement}
       view={view}
       onOpen={openNotes}
-      onUnquoted={quoteAll}
+      onNeedsDetails={readWhole}
     />
   );
 });

@@ -6,18 +6,18 @@ import {t} from '../../locales/i18n';
 import {change, readOnce} from '../changes';
 import {useRead} from '../use_read';
 
-// Gives the result, and what a card calls when it is drawn without its quote:
-// only the first cards have one until then.
-function useQuoted(read, args) {
-  const [quotesAll, quoteAll] = useReducer(() => true, false);
-  return [useRead(read, {...args, quotesAll}), quoteAll];
+// Gives the result, and what a card calls when it is drawn without its details:
+// only the first cards have them until then.
+function useCards(read, args) {
+  const [isWhole, readWhole] = useReducer(() => true, false);
+  return [useRead(read, {...args, isWhole}), readWhole];
 }
 
 // Both take a project's view, and follow its filters.
-export const useAgreement = view => useQuoted(readAgreement, view.filtered);
+export const useAgreement = view => useCards(readAgreement, view.filtered);
 
 export const useComparison = view =>
-  useQuoted(readComparison, {...view.filtered, draftIds: view.compared_drafts});
+  useCards(readComparison, {...view.filtered, draftIds: view.compared_drafts});
 
 export const giveDraftToFeedback = (projectId, draftId) =>
   change(tx => giveDraft(tx, projectId, draftId), {
