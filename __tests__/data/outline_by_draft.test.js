@@ -1,3 +1,4 @@
+import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import fc from 'fast-check';
 import {readCatalog} from '../../src/db/catalog';
 import {
@@ -24,6 +25,8 @@ import {
   sectionIn,
   sectionsText,
 } from '../../src/wording/outline';
+import {backUp, restore} from '../backup/backups';
+import {openTestDatabase} from '../support/database';
 import {openNovel} from '../support/novel';
 
 const namesOf = entries => entries.map(({name}) => name).join(' ');
@@ -254,7 +257,7 @@ test('no edits of drafts leave a section in none, and a new draft copies the las
 describe('sections stored before they knew their drafts', () => {
   async function migrated(book) {
     await book.db.transaction(async tx => {
-      await tx.all('UPDATE sections SET addedIn = NULL');
+      await tx.all('UPDATE sections SET addedIn = NULL, createdAt = NULL');
       tx.touched.add('sections');
       await addedSections[0](tx);
     });
@@ -274,6 +277,22 @@ describe('sections stored before they knew their drafts', () => {
       'D2: A Early New Noted',
       'D3: A Early New Noted',
     ]);
+  });
+
+  test('a backup of that time is read in the same way', async () => {
+    const book = await openBook(['A'], ['D1']);
+    await book.addDraft('D2');
+    await book.insert('New');
+    await book.db.transaction(tx =>
+      tx.all('UPDATE sections SET addedIn = NULL, createdAt = NULL'),
+    );
+    const entries = unzipSync((await backUp({db: book.db, files: {}})).bytes);
+    const manifest = JSON.parse(strFromU8(entries['backup.json']));
+    entries['backup.json'] = strToU8(JSON.stringify({...manifest, version: 1}));
+    const db = await openTestDatabase();
+    await restore({db, files: {}}, {bytes: zipSync(entries)});
+    const {section} = await db.read(tx => readCatalog(tx, book));
+    expect(section.map(draftMark)).toEqual([null, 'New in D2']);
   });
 
   test('those set up after the later draft are in every draft', async () => {

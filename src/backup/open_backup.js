@@ -104,6 +104,7 @@ export async function openBackup(source) {
   const folders = groupBy([...named], ([name]) => fileIdOf(name));
   return {
     rowBytes: sumBy(tables, table => ofTable(table).size),
+    version: manifest.version,
     fileCount: manifest.files,
 
     // Unzipping may respell the name, and a system may put files beside it.

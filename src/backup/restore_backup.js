@@ -1,6 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import sumBy from 'lodash/sumBy';
 import {readStoredFiles} from '../db/backup/restore';
+import {markAddedSections} from '../db/migrations/added_sections';
 import {keptName} from '../device/file_names';
 import {damaged} from '../utils/zip/directory';
 import {unpackBytes} from '../utils/zip/unpack';
@@ -72,9 +73,13 @@ export async function restoreBackup(device, source, onProgress) {
         }),
       );
     }
-    const {result: shown, isEmpty} = await db.change(tx =>
-      restoreWithProjects(tx, readRows, supplied),
-    );
+    const {result: shown, isEmpty} = await db.change(async tx => {
+      const counts = await restoreWithProjects(tx, readRows, supplied);
+      if (backup.version === 1) {
+        await markAddedSections(tx);
+      }
+      return counts;
+    });
     return {
       shown,
       supplied: supplied.length,

@@ -24,17 +24,18 @@ const ADDED = `WITH
     JOIN d ON d.projectId = c.projectId AND d.id < c.id
     LEFT JOIN used ON used.sectionId = c.id
     WHERE c.deletedAt IS NULL AND c.id > firstsEnd.id
+      AND c.createdAt IS NULL AND c.addedIn IS NULL
     GROUP BY c.id HAVING count(*) > 1)
   SELECT added.id, d.id AS addedIn FROM added JOIN d USING (projectId, place)
   WHERE place > 1`;
 
 // Saved as an edit, so that it reaches the backend. It is dated just after each
 // row's last one, so that whatever the writer has set on another device wins.
-export default [
-  async tx =>
-    saveRows(
-      {...tx, timestamp: new Date(0).toISOString()},
-      'sections',
-      await tx.all(ADDED),
-    ),
-];
+export const markAddedSections = async tx =>
+  saveRows(
+    {...tx, timestamp: new Date(0).toISOString()},
+    'sections',
+    await tx.all(ADDED),
+  );
+
+export default [markAddedSections];
