@@ -5,7 +5,7 @@ import {noteConditions} from './conditions';
 import {isPraise} from './tally';
 
 // So many cards have their quotes and other details until one more is drawn.
-export const FIRST_DETAILED = 12;
+export const FIRST_DETAILED = 8;
 
 // Each of `wanted` is a tag's `key` and `cells`, and the `lead` of its notes, as
 // db/tally.js gives them. Resolves to a summary for each, or null with no lead:
