@@ -66,5 +66,5 @@ test('the example is an ordinary project with two drafts', async ({page}) => {
     button(page, /^motivation, 2 of 4 to 3 of 4, Still raised/),
   ).toBeVisible();
   await tap(page, 'Back');
-  await expect(button(page, /^Example: /)).toHaveCount(1);
+  await expect(button(page, /^Example novel/)).toHaveCount(1);
 });

@@ -52,7 +52,7 @@ async function draw(page) {
   await shoot(page, 'map', 'dark');
   await tab(page, 'By draft').click();
   await shoot(page, 'comparison');
-  await act(page, 'Example: The Glass Orchard', 'Share plan');
+  await act(page, 'Example novel', 'Share plan');
   await shoot(page, 'share');
   await tap(page, 'Back');
 
