@@ -27,6 +27,15 @@ const shared = {
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED.join('|')})/)`],
 };
 
+// React Native's preset takes several times as long, and Node needs none of it.
+const MODULES_ONLY = {
+  configFile: false,
+  plugins: [
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-modules-commonjs',
+  ],
+};
+
 const phone = (platform, tests) => ({
   ...shared,
   displayName: platform,
@@ -48,6 +57,7 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      transform: {'\\.m?js$': ['babel-jest', MODULES_ONLY]},
       testMatch: ['<rootDir>/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(screens|device)/'],
     },

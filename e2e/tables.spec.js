@@ -45,6 +45,8 @@ test('a pasted table’s roles can be changed, and a doubtful date is asked abou
     'Note 1',
     'Who\tFeedback\tMood\tDate\nReader A\tToo slow\tpacing\t3/2/2027',
   );
+  await tap(page, 'Who, Reader');
+  await tap(page, 'All columns');
   await tap(page, 'Mood, Comment');
   await radio(sheet(page), 'Tags').click();
   await tap(page, 'Continue');

@@ -1,4 +1,5 @@
 // Runs the parts of a phone build that need neither Xcode nor the Android SDK.
+// A bundle takes minutes, so a platform's name as the argument makes only that one.
 import assert from 'node:assert/strict';
 import {mkdtempSync, readdirSync, rmSync} from 'node:fs';
 import os from 'node:os';
@@ -68,12 +69,14 @@ function compileBundle(platform) {
     HERMESC_FOLDERS[process.platform],
     'hermesc',
   );
-  mustRun(`"${hermesc}" -O -w -emit-binary -out "${bundle}.hbc" "${bundle}"`);
+  mustRun(`"${hermesc}" -O0 -w -emit-binary -out "${bundle}.hbc" "${bundle}"`);
 }
 
 for (const platform of Object.keys(BUILD_FILES)) {
   console.log(`\n== ${platform}`);
   checkAutolinking(platform);
   generateCode(platform);
-  compileBundle(platform);
+  if ((process.argv[2] ?? platform) === platform) {
+    compileBundle(platform);
+  }
 }

@@ -1,5 +1,5 @@
 // Runs every check, even after one fails, and ends with the totals. `--all` adds
-// the phone bundles and Firefox.
+// a phone bundle and Firefox.
 import {exec} from 'node:child_process';
 import {mkdtempSync, rmSync} from 'node:fs';
 import os from 'node:os';
@@ -32,7 +32,11 @@ const STAGES = [
   [
     {name: 'Lint', command: 'npm run --silent lint'},
     {name: 'Build', command: 'npm run --silent build'},
-    {name: 'Phones', command: 'node scripts/check_phones.mjs', isExtra: true},
+    {
+      name: 'Phones',
+      command: 'node scripts/check_phones.mjs android',
+      isExtra: true,
+    },
   ],
   [
     {

@@ -39,18 +39,16 @@ export default function ColumnsSheet({table, isPasted}) {
     };
     return (
       <Sheet title={titleOf(edited)} hasList holdsText>
+        <Row
+          icon="back"
+          tone="accentText"
+          title={t('table.allColumns')}
+          onPress={() => setEdited(null)}
+        />
         <OptionList
           options={ROLES.map(id => ({id, title: t(`table.role.${id}`)}))}
           chosenIds={() => [edited.role]}
           onPress={setRole}
-          header={
-            <Row
-              icon="back"
-              tone="accentText"
-              title={t('table.allColumns')}
-              onPress={() => setEdited(null)}
-            />
-          }
         />
       </Sheet>
     );
