@@ -53,13 +53,13 @@ test('four cards fit, and a new fix leaves the earlier one in the comparison', a
 test('under Open, praise stays in view and one tap away', async ({page}) => {
   await filterBy(page, 'status', 'Open');
   await tap(page, 'pacing, 1 of 5 readers, 20%, 1 note, 1 open, 1 liked it');
-  await expectNames(headings(page), ['Example reader B']);
+  await expectNames(headings(page), ['Example Reader B']);
   await tap(page, 'Show the praise');
   await expect(text(page, 'It grips from the first line now.')).toBeVisible();
   await tap(page, 'Back');
   await tab(page, 'By section').click();
   await tap(page, /^setting in Chapter 3, 0 of \d readers, 2 liked it$/);
-  await expectNames(headings(page), ['Example reader A', 'Example reader E']);
+  await expectNames(headings(page), ['Example Reader A', 'Example reader E']);
 });
 
 test('Won’t change spares a note that another tag shares, and the plan follows', async ({
@@ -86,7 +86,7 @@ test('Won’t change spares a note that another tag shares, and the plan follows
   await button(sheet(page), 'Share plan').click();
   await tap(page, 'Copy');
   await expect.poll(copied).toContain('Notes: 1 open, 5 won’t change');
-  expect(await copied()).not.toMatch(/OPEN NOTES|Example reader/);
+  expect(await copied()).not.toMatch(/OPEN NOTES|Example Reader/);
   await toggle(page, 'Include the notes').click();
   await tap(page, 'Copy');
   await expect
