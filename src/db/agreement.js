@@ -52,7 +52,7 @@ function poolOf(catalog, drafts, readings, {places, distinct}) {
   const read = whoRead(
     catalog,
     readings.filter(({draft}) => latest.includes(draft)),
-    writersIn(places, note => note.isLatest),
+    writersIn(places, {onlyLatest: true}),
   );
   const keep = note => note.isLatest && isCounted(note);
   function figureOf(tag, {cells}) {

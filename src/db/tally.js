@@ -90,8 +90,9 @@ function gather(rows, places, {perSection, noteOf}) {
       return note;
     });
     for (const span of spans) {
+      const note = noteOf(span[0]);
       for (let at = 1; at < span.length; at++) {
-        addTo(placeOf[span[at]], tag, noteOf(span[0]));
+        addTo(placeOf[span[at]], tag, note);
       }
     }
     tags.set(key, tag);
@@ -166,11 +167,20 @@ export function countReaders(groups, keep = ALL) {
   return {readers: met - liked, liked, both};
 }
 
-// For each place, the `section` and the `readers` of its notes that `keep` takes.
-export const writersIn = (places, keep = ALL) =>
+// For each place, the `section` and the `readers` of its notes.
+export const writersIn = (places, {onlyLatest} = {}) =>
   places.map(({section, groups}) => {
+    const now = ++pass;
     const readers = [];
-    countReaders(groups, note => keep(note) && readers.push(note.reader));
+    for (const {notes} of groups) {
+      for (let at = 0; at < notes.length; at++) {
+        const {reader, isLatest} = notes[at];
+        if (metIn[2 * reader] !== now && (isLatest || !onlyLatest)) {
+          metIn[2 * reader] = now;
+          readers.push(reader);
+        }
+      }
+    }
     return {section, readers};
   });
 
