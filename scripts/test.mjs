@@ -37,8 +37,6 @@ const STAGES = [
       command: 'node scripts/check_phones.mjs android',
       isExtra: true,
     },
-  ],
-  [
     {
       name: 'Jest',
       command: `npx jest --maxWorkers=100% --json --outputFile="${jestFile}"`,
