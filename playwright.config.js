@@ -1,5 +1,10 @@
+const {existsSync} = require('node:fs');
 const {defineConfig} = require('@playwright/test');
 const {launchOptions} = require('./e2e/support/browser');
+
+// Debian's Chromium without its windows, which runs these tests much sooner.
+const SHELL = '/usr/bin/chromium-headless-shell';
+const hasShell = !process.env.CHROME_PATH && existsSync(SHELL);
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -12,7 +17,7 @@ module.exports = defineConfig({
   expect: {timeout: 15_000},
   reporter: 'list',
   use: {
-    launchOptions,
+    launchOptions: {...launchOptions, ...(hasShell && {executablePath: SHELL})},
     viewport: {width: 390, height: 844},
     // Only the tests of opening offline need the app's own.
     serviceWorkers: 'block',

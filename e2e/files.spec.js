@@ -1,5 +1,6 @@
 const {createHash, randomBytes} = require('node:crypto');
 const {readFileSync, writeFileSync} = require('node:fs');
+const {launchOptions} = require('./support/browser');
 const {test, expect} = require('./support/fixtures');
 const {
   addFeedback,
@@ -11,6 +12,9 @@ const {
   tap,
   text,
 } = require('./support/steps');
+
+// Only the whole browser shows a PDF.
+test.use({launchOptions});
 
 const MB = 2 ** 20;
 

@@ -59,7 +59,7 @@ test('under Open, praise stays in view and one tap away', async ({page}) => {
   await tap(page, 'Back');
   await tab(page, 'By section').click();
   await tap(page, /^setting in Chapter 3, 0 of \d readers, 2 liked it$/);
-  await expectNames(headings(page), ['Example Reader A', 'Example reader E']);
+  await expectNames(headings(page), ['Example Reader A', 'Example Reader E']);
 });
 
 test('Won’t change spares a note that another tag shares, and the plan follows', async ({
