@@ -1,5 +1,5 @@
 // Runs the parts of a phone build that need neither Xcode nor the Android SDK.
-// A bundle takes minutes, so a platform's name as the argument makes only that one.
+// Each platform takes minutes, so naming one as the argument checks only that one.
 import assert from 'node:assert/strict';
 import {mkdtempSync, readdirSync, rmSync} from 'node:fs';
 import os from 'node:os';
@@ -72,11 +72,10 @@ function compileBundle(platform) {
   mustRun(`"${hermesc}" -O0 -w -emit-binary -out "${bundle}.hbc" "${bundle}"`);
 }
 
-for (const platform of Object.keys(BUILD_FILES)) {
+const [, , only] = process.argv;
+for (const platform of only ? [only] : Object.keys(BUILD_FILES)) {
   console.log(`\n== ${platform}`);
   checkAutolinking(platform);
   generateCode(platform);
-  if ((process.argv[2] ?? platform) === platform) {
-    compileBundle(platform);
-  }
+  compileBundle(platform);
 }
