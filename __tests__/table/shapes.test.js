@@ -130,6 +130,15 @@ test('a grid may have titles down its side, and a column of the writer’s own',
   ]);
 });
 
+test.each(['４', '4e+00', '4/5'])(
+  '%s is a rating, and no note',
+  async stars => {
+    expect(await readFile(QUESTIONNAIRE.replace(',4,', `,${stars},`))).toEqual(
+      await readFile(QUESTIONNAIRE),
+    );
+  },
+);
+
 test('a total below the answers is nobody', async () => {
   expect(await readFile(`${QUESTIONNAIRE}\nTotal,,,11`)).toEqual(
     await readFile(QUESTIONNAIRE),

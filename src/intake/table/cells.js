@@ -48,7 +48,9 @@ export const isNonAnswer = cell =>
 export const isAddress = cell => /^[^\s@]{1,64}@[^\s@.]+\.\S+$/.test(cell);
 
 export const isNumber = cell =>
-  /^\d{1,12}(?:[.,]\d+)? ?(?:%|(?:\/|out of) ?\d+|stars?)?$/i.test(cell);
+  /^\p{Nd}{1,12}(?:[.,]\d+)?(?:e[+-]\d+)? ?(?:%|(?:\/|out of) ?\d+|stars?)?$/iu.test(
+    cell,
+  );
 
 // A number, or a pick from a scale.
 export const isRating = cell =>
