@@ -35,6 +35,8 @@ test('four cards fit, and a new fix leaves the earlier one in the comparison', a
   await tap(page, 'pacing');
   await field(page, 'My fix').fill('Give the last year two chapters');
   expect(page.url()).not.toContain('pacing');
+  // Nothing on screen says when the last keystroke has reached the disk.
+  await page.waitForTimeout(1500);
   await page.goto(page.url().replace(/from=\w+&?/, ''));
   await expect(field(page, 'Your fix for Draft 1')).toHaveValue(/^Open on/);
   await expect(field(page, 'My fix')).toHaveValue(/^Give the last/);
