@@ -51,8 +51,8 @@ async function visitSyncTrouble(page, see, account) {
   await page.route('**/sync/pull*', route => route.fulfill({status: 502}));
   await returnToApp(page);
   await see('Sync failed', button(page, 'Try again'));
-  await page.unrouteAll();
   await account.buy('expired');
+  await page.unrouteAll();
   // Sync's own retry may get there first, and take the button away.
   await button(page, 'Try again').evaluateAll(([again]) => again?.click());
   await see('Premium has ended', button(page, 'Renew'));
