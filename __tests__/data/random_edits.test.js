@@ -3,7 +3,13 @@ import {readAgreement} from '../../src/db/agreement';
 import {readCatalog} from '../../src/db/catalog';
 import {readComparison} from '../../src/db/comparison';
 import {FIELDS, selectRows, storeRows} from '../../src/db/core/rows';
+import {traceRead} from '../../src/db/core/tracing';
+import {readFiles} from '../../src/db/files';
 import {readNoteList} from '../../src/db/note_list';
+import {readOutline} from '../../src/db/outline';
+import {readProjects} from '../../src/db/projects';
+import {readReaders} from '../../src/db/readers';
+import {readRecentlyDeleted} from '../../src/db/recently_deleted';
 import {NONE} from '../../src/rules/filters';
 import {STATES} from '../../src/rules/note_states';
 import {cardsOf, comparisonOf, mapOf} from '../support/answers';
@@ -187,3 +193,46 @@ test('rows that arrive one by one, in any order, give the same answers', () =>
     }),
     {seed: 4, numRuns: 10, endOnFailure: true},
   ));
+
+const SHOWN = [
+  readAgreement,
+  readCatalog,
+  readComparison,
+  readFiles,
+  readNoteList,
+  readOutline,
+  readProjects,
+  readReaders,
+  readRecentlyDeleted,
+];
+
+test('a change that touches none of a read’s tables leaves its result as it was', async () => {
+  const spared = new Set();
+  await fc.assert(
+    fc.asyncProperty(steps, dices, async (names, dice) => {
+      let last;
+      const touched = new Set();
+      await play(names, dice, async (db, {projectId}) => {
+        const view = {projectId, groupBy: 'section', facet: 'section'};
+        const now = await db.read(tx =>
+          Promise.all(SHOWN.map(read => traceRead(tx, own => read(own, view)))),
+        );
+        last?.forEach(({value, tables}, at) => {
+          if (touched.size > 0 && !tables.some(name => touched.has(name))) {
+            spared.add(SHOWN[at]);
+            expect(now[at].value).toEqual(value);
+          }
+        });
+        if (!last) {
+          db.subscribe(commit => commit.touched.forEach(touched.add, touched));
+        }
+        last = now;
+        touched.clear();
+      });
+    }),
+    {seed: 5, numRuns: 8, endOnFailure: true},
+  );
+  expect([...spared]).toEqual(
+    expect.arrayContaining([readCatalog, readFiles, readNoteList, readReaders]),
+  );
+});

@@ -10,7 +10,7 @@ import {readCatalog} from './catalog';
 import {latestFixes, readFixes} from './fixes';
 import {FIRST_DETAILED, readQuotes} from './quotes';
 import {readReadings, whoRead} from './readings';
-import {countReaders, countStates, readTally, writersIn} from './tally';
+import {countReaders, leadOf, readTally} from './tally';
 
 // The least urgency.
 const OPEN_AND_HIGH = 0;
@@ -42,19 +42,20 @@ const rowsOf = (places, read, drafts) =>
 // Null unless several drafts of one project are counted together. `latest` are
 // the last of each project, and `figureOf` gives a card's own figure in those.
 // Where nobody raised it there, its `fate` says whether anyone could have.
-function poolOf(catalog, drafts, readings, {places, distinct}) {
+function poolOf(catalog, drafts, readings, tally) {
   const latestOf = keyBy(drafts, 'projectId');
   const latest = Object.values(latestOf);
   if (latest.length === drafts.length) {
     return null;
   }
-  distinct.forEach(note => (note.isLatest = latest.includes(note.text.draft)));
+  const isLatest = note => latest.includes(note.text.draft);
   const read = whoRead(
     catalog,
     readings.filter(({draft}) => latest.includes(draft)),
-    writersIn(places, {onlyLatest: true}),
+    tally,
+    isLatest,
   );
-  const keep = note => note.isLatest && isCounted(note);
+  const keep = note => isLatest(note) && isCounted(note);
   function figureOf(tag, {cells}) {
     const {readers, liked} = countReaders([tag], keep);
     const fates = (readers > 0 ? [] : cells)
@@ -78,7 +79,7 @@ export async function countAgreement(tx, {isWhole, ...view}) {
     readFixes(tx, catalog),
   ]);
   const {tags, places, distinct} = tally;
-  const read = whoRead(catalog, readings, writersIn(places));
+  const read = whoRead(catalog, readings, tally);
   const drafts = draftsIn(catalog, readings, distinct);
   const pool = poolOf(catalog, drafts, readings, tally);
   // A writer cuts from the open notes, and must still see what works.
@@ -134,7 +135,7 @@ export async function readAgreement(tx, view) {
   const wanted = detailed.map(({tag, latest, cells}) => {
     const hasLatest = latest && latest.readers + latest.liked > 0;
     const keep = hasLatest ? pool.keep : isCounted;
-    return {key: tag.id, cells, lead: countStates(tags.get(tag.id), keep).lead};
+    return {key: tag.id, cells, lead: leadOf(tags.get(tag.id), keep)};
   });
   const quotes = await readQuotes(tx, catalog, filters, wanted);
   detailed.forEach((card, at) => {

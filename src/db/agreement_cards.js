@@ -31,9 +31,7 @@ export const isCounted = note => note.isShown || isPraise(note);
 
 // The figures of one tag, out of so many `readers`.
 export function cardOf(tag, readers) {
-  const isNarrowed = !tag.notes.every(note => note.isShown);
-  const all = countStates(tag);
-  const shown = isNarrowed ? countStates(tag, note => note.isShown) : all;
+  const {all, shown} = countStates(tag);
   const counts = countReaders([tag], isCounted);
   return {
     readers: counts.readers,

@@ -8,7 +8,7 @@ import {homeSql, IS_LIVE} from './core/aliases';
 import {idsOf, LIST} from './core/rows';
 import {readOutlineEntries} from './outline_entries';
 
-export const CATALOG_TABLES = ['projects', ...MERGED_TABLES];
+const CATALOG_TABLES = ['projects', ...MERGED_TABLES];
 
 // True of a project `p` whose contents show.
 export const PROJECT_SHOWS = `p.deletedAt IS NULL AND (p.parentId IS NULL OR EXISTS (
@@ -85,13 +85,18 @@ async function buildCatalog(tx, projectId, withSubprojects) {
   };
 }
 
-// Reads share a catalog until its tables change, so nobody may alter one.
+export const changesCatalog = tx =>
+  CATALOG_TABLES.some(table => tx.touched?.has(table));
+
+// All share a catalog until its tables change, so nobody may alter one.
 export function readCatalog(tx, {projectId, withSubprojects = false}) {
+  tx.consult?.(CATALOG_TABLES);
+  const shared = changesCatalog(tx) ? null : tx.catalogs;
   const key = `${projectId} ${withSubprojects}`;
   const catalog =
-    tx.catalogs?.get(key) ?? buildCatalog(tx, projectId, withSubprojects);
-  tx.catalogs?.set(key, catalog);
-  catalog.catch(() => tx.catalogs?.delete(key));
+    shared?.get(key) ?? buildCatalog(tx, projectId, withSubprojects);
+  shared?.set(key, catalog);
+  catalog.catch(() => shared?.delete(key));
   return catalog;
 }
 

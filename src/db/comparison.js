@@ -15,8 +15,8 @@ import {
   countReaders,
   countStates,
   isPraise,
+  leadOf,
   readTally,
-  writersIn,
 } from './tally';
 
 // What still needs work comes first. The last three share a place, so that good
@@ -54,9 +54,10 @@ const isProblem = note => !isPraise(note);
 // What one draft's readers read, and what they say of each tag.
 async function readRound(tx, catalog, draft, shared, allReadings) {
   const filters = {...shared, draft: [draft.id]};
-  const {tags, places} = await readTally(tx, catalog, filters);
+  const tally = await readTally(tx, catalog, filters);
   const readings = allReadings.filter(one => one.draft === draft);
-  const read = whoRead(catalog, readings, writersIn(places));
+  const read = whoRead(catalog, readings, tally);
+  const {tags} = tally;
   function sideOf(key) {
     const tag = tags.get(key);
     const {readers, liked} = countReaders([tag]);
@@ -97,7 +98,7 @@ function evidenceOf(tag, other) {
   const readBoth = note => isProblem(note) && other.readers.has(note.reader);
   const readThere = (note, {section}) =>
     readBoth(note) && (!section || other.hasRead(note.reader, section));
-  const {problems, complete, declined} = countStates(tag, isProblem);
+  const {problems, complete, declined} = countStates(tag).all;
   return {
     raisers: countReaders([tag], isProblem).readers,
     readBoth: countReaders([tag], readBoth).readers,
@@ -183,9 +184,9 @@ async function readRows(tx, catalog, pair, {tag: chosen, ...filters}, isWhole) {
     .slice(0, isWhole ? Infinity : FIRST_DETAILED)
     .flatMap(({tag: {id: key}, earlier, later}) =>
       [
-        [earlier, countStates(before.tags.get(key), isProblem)],
-        [later, countStates(after.tags.get(key))],
-      ].map(([side, {lead}]) => ({key, side, cells: side.cells, lead})),
+        [earlier, leadOf(before.tags.get(key), isProblem)],
+        [later, leadOf(after.tags.get(key))],
+      ].map(([side, lead]) => ({key, side, cells: side.cells, lead})),
     );
   const quotes = await readQuotes(tx, catalog, filters, wanted);
   wanted.forEach(({side}, at) => (side.quote = quotes[at]));

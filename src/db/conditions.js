@@ -45,9 +45,9 @@ export function noteConditions(catalog, ...filterSets) {
       clauses.push('note IN (SELECT num FROM notes WHERE fileId = ?)');
       params.push(filters.fileId);
     }
-    // As note_view.js marks them. Only a blob's bytes are reached in one step.
+    // As note_view.js marks them.
     if (filters.found) {
-      clauses.push("substr(CAST(? AS BLOB), note + 1, 1) = x'31'");
+      clauses.push("substr(?, note, 1) = x'01'");
       params.push(filters.found);
     }
   }

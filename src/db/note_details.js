@@ -1,9 +1,8 @@
-import compact from 'lodash/compact';
-import pick from 'lodash/pick';
 import {FACETS, NONE} from '../rules/filters';
-import {inSections} from '../rules/note_fields';
+import {inSections, TYPED_NOTE_FIELDS} from '../rules/note_fields';
 import {STATES} from '../rules/note_states';
 import {subprojectTitles} from '../wording/project_titles';
+import {idsOf} from './core/rows';
 
 const indexes = new WeakMap();
 
@@ -22,12 +21,21 @@ function indexOf(catalog) {
   return indexes.get(catalog);
 }
 
-const CARD_COLUMNS = `n.id, n.projectId, n.summary, n.comment, n.location, n.flagged,
-  n.priority, n.status, n.completedAt, n.declined, p.state, p.section, p.draft, p.reader,
-  (SELECT json_group_array(tag) FROM taggings WHERE note = p.note AND tag <> '${NONE}') AS tags,
-  iif(n.alsoIn <> '[]', (SELECT json_group_array(section) FROM (
+const STORED = [...TYPED_NOTE_FIELDS, 'priority', 'status', 'completedAt'];
+
+const CARD_FIELDS = [
+  ...['id', 'projectId', 'flagged', 'declined', ...STORED].map(
+    name => `'${name}', n.${name}`,
+  ),
+  ...['state', 'section', 'draft', 'reader'].map(
+    name => `'${name}', p.${name}`,
+  ),
+  `'tags', json((SELECT json_group_array(tag) FROM taggings
+    WHERE note = p.note AND tag <> '${NONE}'))`,
+  `'sections', json(iif(n.alsoIn <> '[]', (SELECT json_group_array(section) FROM (
     SELECT section FROM placements WHERE note = p.note
-    UNION ALL SELECT section FROM spans WHERE note = p.note)), NULL) AS sections`;
+    UNION ALL SELECT section FROM spans WHERE note = p.note)), NULL))`,
+];
 
 // A column of the note's file, unless that is deleted.
 export const ofFile = column =>
@@ -43,52 +51,34 @@ export async function describeNotes(
   params,
   {orderBy = 'p.id', extras = {}} = {},
 ) {
-  const more = Object.entries(extras).map(([name, sql]) => `${sql} AS ${name}`);
+  const more = Object.entries(extras).map(([name, sql]) => `'${name}', ${sql}`);
   const rows = await tx.all(
-    `SELECT ${[CARD_COLUMNS, ...more]}
+    `SELECT json_object(${[...CARD_FIELDS, ...more]}) AS json
     FROM (${placementsSql}) p CROSS JOIN notes n ON n.num = p.note ORDER BY ${orderBy}`,
     params,
   );
   const places = indexOf(catalog);
   const entryOf = (facet, key) =>
     catalog[facet][places[facet].get(key)] ?? null;
-  const entriesOf = (facet, json) =>
-    JSON.parse(json)
+  const entriesOf = (facet, keys) =>
+    keys
       .map(key => places[facet].get(key))
       .sort((a, b) => a - b)
       .map(place => catalog[facet][place])
       .filter(Boolean);
   const subprojects = subprojectTitles(catalog);
-  return rows.map(row => {
-    const state = STATES[row.state];
-    const section = entryOf('section', row.section);
-    const sections = row.sections
-      ? entriesOf('section', row.sections)
-      : compact([section]);
-    const {sectionId, alsoIn} = inSections(sections.map(({id}) => id));
-    // Spelt out, since spreading a driver's row is a quarter of a filter's time.
-    return {
-      id: row.id,
-      projectId: row.projectId,
-      subproject: subprojects.get(row.projectId) ?? null,
-      summary: row.summary,
-      comment: row.comment,
-      location: row.location,
-      priority: row.priority,
-      status: row.status,
-      completedAt: row.completedAt,
-      state,
-      flagged: row.flagged === 1,
-      declined: row.declined === 1,
-      praise: state === 'praise',
-      sectionId,
-      alsoIn,
-      section,
-      sections,
-      draft: entryOf('draft', row.draft),
-      reader: entryOf('reader', row.reader),
-      tags: entriesOf('tag', row.tags),
-      ...(more.length && pick(row, Object.keys(extras))),
-    };
+  return rows.map(({json}) => {
+    const note = JSON.parse(json);
+    note.subproject = subprojects.get(note.projectId) ?? null;
+    note.state = STATES[note.state];
+    note.flagged = note.flagged === 1;
+    note.declined = note.declined === 1;
+    note.praise = note.state === 'praise';
+    note.draft = entryOf('draft', note.draft);
+    note.reader = entryOf('reader', note.reader);
+    note.tags = entriesOf('tag', note.tags);
+    note.sections = entriesOf('section', note.sections ?? [note.section]);
+    note.section = entryOf('section', note.section);
+    return Object.assign(note, inSections(idsOf(note.sections)));
   });
 }

@@ -22,8 +22,8 @@ const LONGEST_WORD = 2000;
 const patternOf = word =>
   `*${word.slice(0, LONGEST_WORD).replace(/[*?[]/g, '[$&]')}*`;
 
-// A text with a 1 at the `num` of each note found. So a view's statements share
-// one search, and none has to index a list of thousands.
+// A byte for each note's `num`, from 1 on, which is 1 if it is found. So a view's
+// statements share one search, and none has to index a list of thousands.
 async function findNotes(tx, catalog, search = '') {
   const words = searchWords(search).slice(0, MOST_SEARCH_WORDS);
   if (words.length === 0) {
@@ -38,9 +38,9 @@ async function findNotes(tx, catalog, search = '') {
     ],
   );
   const nums = JSON.parse(found);
-  const marks = new Array((max(nums) ?? 0) + 1).fill('0');
-  nums.forEach(num => (marks[num] = '1'));
-  return marks.join('');
+  const marks = new Uint8Array(max(nums) ?? 1);
+  nums.forEach(num => (marks[num - 1] = 1));
+  return marks;
 }
 
 // A view is `{projectId, withSubprojects, filters, search, within, groupBy}`.
@@ -87,16 +87,19 @@ const NO_NOTES = {open: 0, complete: 0, declined: 0, praise: 0, all: 0};
 // Resolves to a function from a value of `column` to its notes in each state.
 export async function countBy(tx, column, {where, params}) {
   const keys = [...new Set(['project', column, 'state'])];
-  const rows = await tx.all(
-    ...forEachValue(
-      column,
-      params,
-      table => `SELECT ${column} AS value, state, count(*) AS notes
-      FROM ${table} WHERE ${where} GROUP BY ${keys}`,
-    ),
+  const [sql, allParams] = forEachValue(
+    column,
+    params,
+    table => `SELECT ${column} AS value, state, count(*) AS notes
+    FROM ${table} WHERE ${where} GROUP BY ${keys}`,
+  );
+  // One text crosses from SQLite sooner than hundreds of rows.
+  const [{rows}] = await tx.all(
+    `SELECT json_group_array(json_array(value, state, notes)) AS rows FROM (${sql})`,
+    allParams,
   );
   const counts = new Map();
-  for (const {value, state, notes} of rows) {
+  for (const [value, state, notes] of JSON.parse(rows)) {
     const own = counts.get(value) ?? {...NO_NOTES};
     own[STATES[state]] += notes;
     own.all += notes;

@@ -1,40 +1,41 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 import {STATE} from '../rules/note_states';
 import {hasSection} from '../rules/outline';
 import {outlineOf} from '../wording/outline';
 import {readCatalog} from './catalog';
-import {LIST} from './core/rows';
+import {numOf} from './note_groups';
+import {forEachValue} from './note_view';
 import {readDraftsWithFeedback} from './readings';
-
-// A row for each note of a project; by section, one for each of its sections.
-const notesBy = (facet, {project}) =>
-  (facet === 'section' ? ['placements', 'spans'] : ['placements'])
-    .map(
-      table => `SELECT section, draft, reader, state FROM ${table}
-      WHERE project = ${project?.num ?? 0}`,
-    )
-    .join(' UNION ALL ');
 
 // A project's sections or drafts, each with its counts of notes and readers.
 export async function readOutline(tx, {projectId, facet}) {
   const catalog = await readCatalog(tx, {projectId});
   const rows = await tx.all(
-    `SELECT ${facet} AS num, count(*) AS notes, sum(state = ${STATE.open}) AS open,
-      sum(state = ${STATE.praise}) AS praise, count(DISTINCT reader) AS readers,
-      sum(draft > 0) AS fromDrafts
-    FROM (${notesBy(facet, catalog)}) GROUP BY ${facet}`,
+    ...forEachValue(
+      facet,
+      [catalog.project?.num ?? 0],
+      table => `SELECT ${facet} AS num, count(*) AS notes,
+        sum(state = ${STATE.open}) AS open, sum(state = ${STATE.praise}) AS praise,
+        sum(draft > 0) AS fromDrafts, json_group_array(DISTINCT reader) AS readers
+      FROM ${table} WHERE project = ? GROUP BY ${facet}`,
+    ),
   );
-  const counts = new Map(rows.map(row => [row.num, row]));
-  return catalog[facet].map((entry, index, entries) => ({
-    notes: 0,
-    open: 0,
-    praise: 0,
-    readers: 0,
-    ...entry,
-    ...counts.get(entry.num),
-    index,
-    isLast: index === entries.length - 1,
-    draftCount: catalog.draft.length,
-  }));
+  const rowsOf = groupBy(rows, 'num');
+  return catalog[facet].map((entry, index, entries) => {
+    const own = rowsOf[entry.num] ?? [];
+    return {
+      ...entry,
+      notes: sumBy(own, 'notes'),
+      open: sumBy(own, 'open'),
+      praise: sumBy(own, 'praise'),
+      fromDrafts: sumBy(own, 'fromDrafts'),
+      readers: new Set(own.flatMap(row => JSON.parse(row.readers))).size,
+      index,
+      isLast: index === entries.length - 1,
+      draftCount: catalog.draft.length,
+    };
+  });
 }
 
 // What a picker lists for a draft: its sections, those where it has notes, and
@@ -43,14 +44,14 @@ export async function readDraftOutline(tx, {projectId, draftId, chosenIds}) {
   const catalog = await readCatalog(tx, {projectId});
   const draft = catalog.draft.find(({id}) => id === draftId);
   const absent = catalog.section.filter(entry => !hasSection(entry, draft));
-  const noted =
-    draft && absent.length > 0
-      ? await tx.all(
-          `SELECT DISTINCT section FROM (${notesBy('section', catalog)})
-          WHERE draft = ? AND section IN ${LIST}`,
-          [draft.num, JSON.stringify(absent.map(({num}) => num))],
-        )
-      : [];
+  const where = `project = ? AND draft = ? AND section IN (${absent.map(numOf)})`;
+  const noted = await tx.all(
+    ...forEachValue(
+      'section',
+      [catalog.project?.num ?? 0, draft?.num ?? null],
+      table => `SELECT DISTINCT section FROM ${table} WHERE ${where}`,
+    ),
+  );
   const notedIds = absent
     .filter(({num}) => noted.some(({section}) => section === num))
     .map(({id}) => id);

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import {NO_FILTERS, scopeOf} from '../rules/filters';
-import {RANKS, STATE} from '../rules/note_states';
+import {STATE, URGENCIES} from '../rules/note_states';
 import {noteConditions} from './conditions';
 import {isPraise} from './tally';
 
@@ -30,7 +30,7 @@ export async function readQuotes(tx, catalog, filters, wanted) {
   const first = condition => `(SELECT summary FROM notes WHERE num IN (
     SELECT note FROM taggings
     WHERE project = w.inProject AND tag = w.name AND draft = w.inDraft
-      AND state * ${RANKS.length} + rank = w.urgency AND ${condition}
+      AND stance % ${URGENCIES} = w.urgency AND ${condition}
       AND iif(state = ${STATE.praise}, ${scope.where}, ${all.where}))
     ORDER BY +id LIMIT 1)`;
   const isThere = `(section = w.inSection

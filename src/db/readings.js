@@ -7,6 +7,7 @@
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import memoize from 'lodash/memoize';
+import stubTrue from 'lodash/stubTrue';
 import {allows} from '../rules/filters';
 import {hasSection} from '../rules/outline';
 import {homeId, withReaderAndDraft} from './catalog';
@@ -82,23 +83,30 @@ function wholeReadersBy(readings) {
   );
 }
 
-// `writers` has the `readers` with a note in each `section`.
-// In the result, `readers` is the set of all who read anything.
-export function whoRead(catalog, readings, writers = []) {
+const NO_NOTES = {places: [], distinct: []};
+
+// A note of a `tally` (db/tally.js) shows that its reader read its sections, if
+// `keep` takes it. In the result, `readers` is the set of all who read anything.
+export function whoRead(catalog, readings, tally = NO_NOTES, keep = stubTrue) {
   const wholeReadersOf = wholeReadersBy(readings);
-  const inPart = memoize(
-    () => new Set(),
-    section => section?.num,
+  const readers = new Set(
+    [...readings, ...tally.distinct.filter(keep)].map(({reader}) => reader),
   );
+  const places = keyBy(tally.places, 'num');
+  const listed = memoize(() => new Set());
   for (const {reader, sections} of readings) {
-    sections.forEach(section => inPart(section).add(reader));
+    sections.forEach(({num}) => listed(num).add(reader));
   }
-  for (const {section, readers} of writers) {
-    const set = inPart(section);
-    readers.forEach(reader => set.add(reader));
-  }
-  const readers = new Set(readings.map(reading => reading.reader));
-  writers.forEach(some => some.readers.forEach(reader => readers.add(reader)));
+  const readersOfPart = memoize(num => {
+    const found = listed(num);
+    // Once everyone is found, the other notes can add nobody.
+    places[num]?.groups.some(({notes}) => {
+      notes.forEach(note => keep(note) && found.add(note.reader));
+      return found.size === readers.size;
+    });
+    return found;
+  });
+  const inPart = section => readersOfPart(section?.num ?? 0);
 
   function countOf(section) {
     const whole = wholeReadersOf(section);

@@ -1,19 +1,17 @@
 // The one scan behind the cards, the map and the comparison, and its counts.
 //
 // A note here is only `{text, reader, state, urgency}` and `isShown`. Its `text`
-// is what it is about: a draft of a project, or a project with no draft. The lower
-// its urgency, the sooner it comes in the plan. A tag is `{key, notes, groups}`:
-// each note once, and again in the group, `{section, notes}`, of each of its sections.
+// is what it is about: a draft of a project, or a project with no draft. A tag is
+// `{key, notes, groups}`: each note once, and again in the group, `{section, notes}`,
+// of each of its sections.
 import identity from 'lodash/identity';
 import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import {allows, hasFilters, NO_FILTERS, NONE} from '../rules/filters';
-import {RANKS, STATE, STATES} from '../rules/note_states';
+import {RANKS, STATE, STATES, URGENCIES} from '../rules/note_states';
 import {noteConditions} from './conditions';
 
 const ALL = () => true;
-
-const URGENCIES = STATES.length * RANKS.length;
 
 const sizeFor = entries => (maxBy(entries, 'num')?.num ?? 0) + 1;
 
@@ -37,76 +35,64 @@ function textsOf({projects, draft: drafts}) {
 // With plain values, Agreement takes twice as long and misses its speed target.
 function packingFor(catalog, isShown) {
   const {texts, sql} = textsOf(catalog);
-  const perText = 2 * URGENCIES;
-  const perReader = perText * texts.length;
-  const distinct = [];
-  const perSection = perReader * sizeFor(catalog.reader);
+  const perStance = 2 * texts.length;
+  const perSection = perStance * URGENCIES * sizeFor(catalog.reader);
   const byCode = new Array(perSection);
+  const distinct = [];
   function unpack(code) {
-    const reader = Math.floor(code / perReader);
-    const state = Math.floor((code % URGENCIES) / RANKS.length);
+    const stance = Math.floor(code / perStance);
+    const reader = Math.floor(stance / URGENCIES);
+    const urgency = stance % URGENCIES;
+    const state = Math.floor(urgency / RANKS.length);
     byCode[code] = {
       slot: 2 * reader + (state === STATE.praise ? 1 : 0),
-      text: texts[Math.floor((code % perReader) / perText)],
+      text: texts[code % texts.length],
       reader,
       state,
-      urgency: code % URGENCIES,
-      isShown: code % perText < URGENCIES,
-      isLatest: false,
+      urgency,
+      isShown: code % perStance < texts.length,
     };
     distinct.push(byCode[code]);
     return byCode[code];
   }
   return {
-    code: `reader * ${perReader} + ${sql} * ${perText} + state * ${RANKS.length}
-      + rank ${isShown ? `+ iif(${isShown}, 0, ${URGENCIES})` : ''}`,
+    code: `stance * ${perStance} + ${sql}
+      ${isShown ? `+ iif(${isShown}, 0, ${texts.length})` : ''}`,
     perSection,
     noteOf: code => byCode[code] ?? unpack(code),
     distinct,
   };
 }
 
-function addTo(place, tag, note) {
-  if (place?.group?.tag === tag) {
-    place.group.notes.push(note);
-  } else if (place) {
-    place.group = {tag, section: place.section, notes: [note]};
-    place.groups.push(place.group);
+// Sorts a tag's notes into groups, one for each of `places` that it has any in.
+function gather({key, lists}, places, {perSection, noteOf}) {
+  const [codes, spans] = JSON.parse(lists);
+  const notesIn = [];
+  places.forEach(({num}) => (notesIn[num] = []));
+  for (let at = 0; at < codes.length; at++) {
+    const section = Math.floor(codes[at] / perSection);
+    codes[at] = noteOf(codes[at] - section * perSection);
+    notesIn[section]?.push(codes[at]);
   }
-}
-
-// Sorts each row's notes into the groups of `places`.
-function gather(rows, places, {perSection, noteOf}) {
-  const placeOf = [];
-  places.forEach(place => (placeOf[place.section?.num ?? 0] = place));
-  const tags = new Map();
-  for (const {key, lists} of rows) {
-    const [codes, spans] = JSON.parse(lists);
-    const tag = {key, notes: [], groups: []};
-    tag.notes = codes.map(packed => {
-      const section = Math.floor(packed / perSection);
-      const note = noteOf(packed - section * perSection);
-      addTo(placeOf[section], tag, note);
-      return note;
-    });
-    for (const span of spans) {
-      const note = noteOf(span[0]);
-      for (let at = 1; at < span.length; at++) {
-        addTo(placeOf[span[at]], tag, note);
-      }
+  for (const span of spans) {
+    for (let at = 1; at < span.length; at++) {
+      notesIn[span[at]]?.push(noteOf(span[0]));
     }
-    tags.set(key, tag);
   }
-  for (const {groups} of places) {
-    groups.forEach(group => group.tag.groups.push(group));
+  const groups = [];
+  for (const {num, section, groups: ofPlace} of places) {
+    if (notesIn[num].length > 0) {
+      groups.push({section, notes: notesIn[num]});
+      ofPlace.push(groups.at(-1));
+    }
   }
-  return tags;
+  return {key, notes: codes, groups};
 }
 
 // The notes that pass the section, draft and reader filters. A note `isShown` if
 // it passes the others too. `tags` maps each of `keys` to its tag, and `places`
-// are the chosen sections in order, each `named`, as `{section, groups}`. `distinct` has each
-// note's object once.
+// are the chosen sections in order, each `named`, as `{num, section, groups}`.
+// `distinct` has each note's object once.
 export async function readTally(
   tx,
   catalog,
@@ -133,8 +119,10 @@ export async function readTally(
   );
   const places = [...catalog.section, null]
     .filter(entry => allows(section, entry?.id))
-    .map(entry => ({section: named(entry), groups: [], group: null}));
-  const tags = gather(rows, places, packing);
+    .map(entry => ({num: entry?.num ?? 0, section: named(entry), groups: []}));
+  const tags = new Map(
+    rows.map(row => [row.key, gather(row, places, packing)]),
+  );
   return {tags, places, distinct: packing.distinct};
 }
 
@@ -167,44 +155,35 @@ export function countReaders(groups, keep = ALL) {
   return {readers: met - liked, liked, both};
 }
 
-// For each place, the `section` and the `readers` of its notes.
-export const writersIn = (places, {onlyLatest} = {}) =>
-  places.map(({section, groups}) => {
-    const now = ++pass;
-    const readers = [];
-    for (const {notes} of groups) {
-      for (let at = 0; at < notes.length; at++) {
-        const {reader, isLatest} = notes[at];
-        if (metIn[2 * reader] !== now && (isLatest || !onlyLatest)) {
-          metIn[2 * reader] = now;
-          readers.push(reader);
-        }
-      }
-    }
-    return {section, readers};
-  });
+function describeStates([open, complete, declined, praise]) {
+  const problems = open + complete + declined;
+  return {open, complete, declined, praise, problems};
+}
+
+// How many of `all` a tag's notes, and of those `shown`, are in each state.
+export function countStates({notes}) {
+  const [all, shown] = [STATES.map(() => 0), STATES.map(() => 0)];
+  for (let at = 0; at < notes.length; at++) {
+    const {state, isShown} = notes[at];
+    all[state] += 1;
+    shown[state] += isShown ? 1 : 0;
+  }
+  return {all: describeStates(all), shown: describeStates(shown)};
+}
 
 const numberOf = ({text}) => text.draft?.number ?? 0;
 
-// How many of a tag's notes that `keep` takes are in each state. Their `lead` is
-// the most urgent, and of those, one on the latest draft.
-export function countStates({notes}, keep = ALL) {
-  const counts = STATES.map(() => 0);
+// The most urgent of a tag's notes that `keep` takes, and of those, one on the
+// latest draft.
+export function leadOf({notes}, keep = ALL) {
   let lead = null;
   for (const note of notes) {
-    if (keep(note)) {
-      counts[note.state] += 1;
-      if (
-        !lead ||
-        (note.urgency - lead.urgency || numberOf(lead) - numberOf(note)) < 0
-      ) {
-        lead = note;
-      }
-    }
+    const isAhead =
+      !lead ||
+      (note.urgency - lead.urgency || numberOf(lead) - numberOf(note)) < 0;
+    lead = isAhead && keep(note) ? note : lead;
   }
-  const [open, complete, declined, praise] = counts;
-  const problems = open + complete + declined;
-  return {open, complete, declined, praise, problems, lead};
+  return lead;
 }
 
 // Where a tag is raised and liked, as `{section, readers, liked}` in order.

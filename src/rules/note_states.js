@@ -10,6 +10,10 @@ export const STATE = Object.fromEntries(
 // A priority's place here is its `rank` in those tables.
 export const RANKS = ['high', 'medium', 'low', 'none'];
 
+// A note's urgency is its state and rank as one number, below this. The lower it
+// is, the sooner the note comes in the plan.
+export const URGENCIES = STATES.length * RANKS.length;
+
 // The state of a stored note. db/core/derived.js has the same rule in SQL.
 export function stateOf({praise, status, declined}) {
   if (praise) {

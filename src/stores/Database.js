@@ -12,8 +12,10 @@ function afterCommit({byUser, touched}) {
     }
     queryClient.invalidateQueries({
       queryKey: ['db'],
-      predicate: ({meta}) =>
-        meta?.tables?.some(table => touched.has(table)) ?? true,
+      predicate: ({state: {data, fetchStatus}}) =>
+        fetchStatus === 'fetching' ||
+        !data ||
+        data.tables.some(table => touched.has(table)),
     });
   }
 }

@@ -39,8 +39,4 @@ export const useSyncProgress = () =>
   );
 
 export const useHasMergeNews = () =>
-  useRead(
-    hasMergeNews,
-    {},
-    {tables: ['conflicts'], placeholderData: false, throwOnError: false},
-  );
+  useRead(hasMergeNews, {}, {throwOnError: false});

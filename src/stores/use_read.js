@@ -3,6 +3,7 @@ import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import memoize from 'lodash/memoize';
 import uniqueId from 'lodash/uniqueId';
 import {useEffect} from 'react';
+import {traceRead} from '../db/core/tracing';
 import {readOnce} from './changes';
 import {queryClient} from './query_client';
 
@@ -21,7 +22,8 @@ async function readWithOthers(read, args) {
       return readOnce(tx => Promise.allSettled(jobs.map(job => job(tx))));
     }),
   };
-  const place = batch.jobs.push(async tx => read(tx, args)) - 1;
+  const place =
+    batch.jobs.push(tx => traceRead(tx, own => read(own, args))) - 1;
   const {status, value, reason} = (await batch.outcomes)[place];
   if (status === 'rejected') {
     throw reason;
@@ -39,24 +41,19 @@ const refreshShown = () =>
   );
 
 // The result of `read(tx, args)`, kept current as rows change; undefined until
-// it first arrives. With `tables`, only a change to those outdates it. A covered
-// screen neither reads nor draws until it shows again.
-export function useRead(
-  read,
-  args = {},
-  {enabled = true, tables, ...options} = {},
-) {
+// it first arrives. Only a change to the tables that it read outdates it. A
+// covered screen neither reads nor draws until it shows again.
+export function useRead(read, args = {}, {enabled = true, ...options} = {}) {
   const navigation = useNavigation();
   useEffect(() => navigation.addListener('focus', refreshShown), [navigation]);
   return useQuery({
     queryKey: ['db', keyOf(read), args],
     queryFn: () => readWithOthers(read, args),
     enabled: () => enabled && navigation.isFocused(),
-    meta: {tables},
     placeholderData: keepPreviousData,
     staleTime: Infinity,
     gcTime: 1000,
     throwOnError: true,
     ...options,
-  }).data;
+  }).data?.value;
 }

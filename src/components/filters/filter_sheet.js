@@ -41,7 +41,8 @@ function offeredReaders(readers, catalog, filters) {
   );
 }
 
-function Values({view, facet, search}) {
+// Each tap applies at once, so the screen behind is ready when the sheet closes.
+export default function FilterSheet({view, facet, search}) {
   const [query, setQuery] = useState('');
   const [args] = useState(() => ({...view.filtered, search, facet}));
   const catalog = useCatalog(view.scope);
@@ -71,7 +72,7 @@ function Values({view, facet, search}) {
   );
 
   return (
-    <>
+    <Sheet hasList title={t(`facet.${facet}`)} closeTitle={t('action.done')}>
       {options?.length > LONG_LIST && (
         <Field
           hideLabel
@@ -88,18 +89,6 @@ function Values({view, facet, search}) {
           onPress={toggle}
         />
       )}
-    </>
-  );
-}
-
-// Each tap applies at once, so the screen behind is ready when the sheet closes.
-export default function FilterSheet(props) {
-  return (
-    <Sheet
-      hasList
-      title={t(`facet.${props.facet}`)}
-      closeTitle={t('action.done')}>
-      <Values {...props} />
     </Sheet>
   );
 }

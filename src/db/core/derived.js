@@ -1,5 +1,5 @@
 import {NONE} from '../../rules/filters';
-import {STATE} from '../../rules/note_states';
+import {RANKS, STATE, URGENCIES} from '../../rules/note_states';
 import {homeSql} from './aliases';
 
 // `placements` has a row for each live note, in its first live section, `spans`
@@ -54,9 +54,10 @@ const STATEMENTS = [
   FROM notes n CROSS JOIN placements p ON p.note = n.num CROSS JOIN ${FURTHER_SECTIONS}
   WHERE n.num IN ${OUTDATED} AND n.alsoIn <> '[]' AND further.num <> p.section`,
   `INSERT OR IGNORE INTO taggings
-    (project, tag, section, note, draft, reader, state, flagged, rank, further)
+    (project, tag, section, note, draft, reader, state, flagged, rank, stance, further)
   SELECT p.project, coalesce(t.key, '${NONE}'), p.section, p.note,
     p.draft, p.reader, p.state, p.flagged, p.rank,
+    p.reader * ${URGENCIES} + p.state * ${RANKS.length} + p.rank,
     (SELECT group_concat(section) FROM spans WHERE note = p.note)
   FROM placements p
   LEFT JOIN noteTags l ON l.noteId = p.id AND l.deletedAt IS NULL

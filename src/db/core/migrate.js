@@ -5,6 +5,7 @@ import hebrewPoints from '../migrations/hebrew_points';
 import noteSearch from '../migrations/note_search';
 import outlinesAndAliases from '../migrations/outlines_and_aliases';
 import praiseAndMerges from '../migrations/praise_and_merges';
+import stances from '../migrations/stances';
 import syncQueue from '../migrations/sync_queue';
 import tagKeys from '../migrations/tag_keys';
 
@@ -18,6 +19,7 @@ const MIGRATIONS = [
   syncQueue,
   outlinesAndAliases,
   addedSections,
+  stances,
 ];
 
 export async function pendingMigrations(execute) {

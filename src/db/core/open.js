@@ -1,6 +1,6 @@
 import {MERGED_TABLES} from '../../rules/tables';
 import {createQueue} from '../../utils/queue';
-import {CATALOG_TABLES} from '../catalog';
+import {changesCatalog} from '../catalog';
 import {deriveAliases} from './aliases';
 import {migrate, pendingMigrations} from './migrate';
 import {prepareDeriving, deriveNotes} from './derived';
@@ -25,6 +25,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
   const listeners = new Set();
   // Those that `readCatalog` has read since their tables last changed.
   const catalogs = new Map();
+  const reading = {all, now, catalogs};
 
   // One connection serves everyone, so a statement sent while a transaction is
   // open would become part of it.
@@ -32,7 +33,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
 
   const commit = (job, {byUser = false, onProgress} = {}) =>
     inTurn(async () => {
-      const tx = {all, now, onProgress, touched: new Set(), reversals: []};
+      const tx = {...reading, onProgress, touched: new Set(), reversals: []};
       let result;
       await all('BEGIN IMMEDIATE');
       try {
@@ -47,7 +48,7 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
         await all('ROLLBACK').catch(() => {});
         throw error;
       }
-      if (CATALOG_TABLES.some(table => tx.touched.has(table))) {
+      if (changesCatalog(tx)) {
         catalogs.clear();
       }
       listeners.forEach(listener => listener({byUser, touched: tx.touched}));
@@ -55,11 +56,11 @@ export async function openDatabase(driver, {now = Date.now} = {}) {
     });
 
   const db = {
-    read: job => inTurn(() => job({all, now, catalogs})),
+    read: job => inTurn(() => job(reading)),
 
     // For a write that no list depends on, or that SQLite refuses to make in a
     // transaction. Nobody is told of it.
-    writeQuietly: job => inTurn(() => job({all, now})),
+    writeQuietly: job => inTurn(() => job(reading)),
 
     // For sync and housekeeping.
     transaction: async job => (await commit(job)).result,

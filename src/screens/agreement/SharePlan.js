@@ -21,7 +21,7 @@ import {planParagraphs} from '../../wording/plan_text';
 const placeOf = (_, index) => String(index);
 
 // About a screenful, since a list measures short rows in many passes.
-const PARAGRAPHS_A_ROW = 3;
+const PARAGRAPHS_A_ROW = 1;
 
 const renderRow = ({item: paragraphs}) => (
   <AppText selectable style={styles.paragraph}>

@@ -1,10 +1,9 @@
-import {CATALOG_TABLES, readCatalog} from '../../db/catalog';
+import {readCatalog} from '../../db/catalog';
 import {readOnce} from '../changes';
 import {useRead} from '../use_read';
 
 // A project's sections, drafts, readers and tags. `scope` is
 // `{projectId, withSubprojects}`.
-export const useCatalog = scope =>
-  useRead(readCatalog, scope, {tables: CATALOG_TABLES});
+export const useCatalog = scope => useRead(readCatalog, scope);
 
 export const loadCatalog = scope => readOnce(readCatalog, scope);

@@ -6,8 +6,7 @@ import Notices from '../Notices';
 import {reportUnexpected} from '../unexpected_errors';
 import {useRead} from '../use_read';
 
-export const useExportable = () =>
-  useRead(readExportable, {}, {tables: ['projects']});
+export const useExportable = () => useRead(readExportable);
 
 // Hands a project's CSV to the share sheet, or says why it could not.
 export async function exportCsv({id: projectId, name}) {

@@ -79,11 +79,7 @@ const NONE_WAITING = {count: 0, wanted: namesWanted([])};
 
 // How many forms wait behind this one, and the names that they wait for.
 export function useWaiting(form) {
-  const options = {
-    tables: ['deviceValues'],
-    staleTime: 0,
-    enabled: !form.is_closed,
-  };
+  const options = {staleTime: 0, enabled: !form.is_closed};
   const waiting = useRead(readWaiting, form.params, options);
   return (form.leads_on && waiting) || NONE_WAITING;
 }

@@ -5,7 +5,7 @@ import {
 import {useRead} from '../use_read';
 
 // Keeping a form's text changes no row, so these ask again whenever they show.
-const ON_EVERY_VISIT = {staleTime: 0, tables: ['projects', 'deviceValues']};
+const ON_EVERY_VISIT = {staleTime: 0};
 
 export const useUnsavedRoutes = projectId =>
   useRead(readUnsavedRoutes, {projectId}, ON_EVERY_VISIT) ?? [];
