@@ -1,9 +1,9 @@
 import {strFromU8} from 'fflate';
 import {codedError} from '../errors';
 
-// No library reads a zip in pieces on Hermes: zip.js needs web streams, and
-// unzipit holds an entry whole. fflate's `Unzip` checks no CRC, and cuts a stored
-// entry short where it holds another zip, as a backup's Word files do.
+// No library reads a zip in pieces on Hermes: zip.js and unzipit need web streams,
+// and yauzl needs Node's. fflate's `Unzip` checks no CRC, and cuts a stored entry
+// short where it holds another zip, as a backup's Word files do.
 
 // The layout is that of PKWARE's APPNOTE.TXT, section 4.3.
 const LOCAL_HEADER = {signature: 0x04034b50, length: 30};
