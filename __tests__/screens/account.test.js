@@ -1,5 +1,12 @@
 import {network} from '../account/phone_network';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import times from 'lodash/times';
 import fs from 'node:fs';
 import RNFS from 'react-native-fs';
 import {grantPremium} from '../../server/operator';
@@ -465,4 +472,64 @@ test('sync tells of joined namesakes and overwritten text', async () => {
   await other.sync();
   const {reader} = await other.db.read(tx => readCatalog(tx, {projectId}));
   expect(reader).toHaveLength(2);
+});
+
+test('an overwritten text can be restored, and the rest dismissed', async () => {
+  const account = await launchSynced();
+  const other = await openDevice(server, account);
+  const readerId = await change(tx => createReader(tx, {name: 'Reader A'}));
+  await syncNow();
+  await expectOnServer(account, 'readers', {id: readerId});
+  await other.sync();
+  await act(async () => setConnected(false));
+  const mine = {name: 'Mine', info: 'My words', email: 'mine@example.com'};
+  await change(tx => patchRows(tx, 'readers', [readerId], mine));
+  const theirs = {name: 'Theirs', info: 'Their words', email: 'a@example.com'};
+  await other.edit('readers', readerId, theirs);
+  await other.sync();
+  await act(async () => setConnected(true));
+
+  await press('Review');
+  const card = await screen.findByLabelText('Reader’s name');
+  await act(async () =>
+    fireEvent.press(within(card).getByLabelText('Restore')),
+  );
+  await expectOnServer(account, 'readers', {...theirs, name: 'Mine'});
+  await press('Dismiss all');
+  await screen.findByText('2 texts dismissed');
+  expect(screen.queryByText('My words')).toBeNull();
+});
+
+test('Erase gives a second account an empty device, and none of the first one’s work', async () => {
+  const first = await launchSynced();
+  const second = await server.registerPremium();
+  await press('Settings');
+  await press('Sign out');
+  await answer('Sign out and keep data');
+  await press('Sign in');
+  await signIn(second);
+  await screen.findByText(/belong to another account/);
+  await answer('Erase');
+  await answer('Erase everything');
+  await control('Sync now');
+  await addProject('Poems');
+  await expectOnServer(second, 'projects', {title: 'Poems'});
+  expect((await second.pullAll()).rows).toHaveLength(1);
+  expect(databaseFilesWith('Novel')).toEqual([]);
+  await expectOnServer(first, 'projects', {title: 'Novel', deletedAt: null});
+});
+
+test('a pull that is cut short says that the work is only partly here', async () => {
+  const account = await server.registerPremium();
+  for (const count of [500, 500, 1]) {
+    await account.push(...times(count, () => newItem('readers')));
+  }
+  // The first call learns the epoch, and the second brings a page.
+  network.intercept = () => syncCalls().length > 2 && 'down';
+  await launchSignedIn(account);
+  await screen.findByText(/^Only part of your work has arrived/);
+  await waitFor(() => expect(Sync.is_running).toBe(false));
+  network.intercept = null;
+  await syncNow();
+  await waitFor(() => expect(screen.queryByText(/^Only part/)).toBeNull());
 });

@@ -1,12 +1,17 @@
 import {act, screen} from '@testing-library/react-native';
 import {Modal} from 'react-native';
-import {makeDraftCurrent} from '../../src/db/drafts';
+import {readAgreement} from '../../src/db/agreement';
+import {readCatalog} from '../../src/db/catalog';
+import {deleteDraft, makeDraftCurrent} from '../../src/db/drafts';
+import {deleteSection, moveSection} from '../../src/db/sections';
+import {deleteTag} from '../../src/db/tags';
 import Database from '../../src/stores/Database';
 import {
   answer,
   control,
   launchWithoutAccount,
   press,
+  read,
   type,
 } from '../support/app';
 import {openNovel} from '../support/novel';
@@ -121,4 +126,43 @@ test('Move to puts a section after another, and a merge can be undone', async ()
   await control('B, 1 note, 1 open, 1 reader');
   await press('Undo');
   expect(await control('B, No notes')).toBeOnTheScreen();
+});
+
+test('a move goes by the stored order, although its menu was opened before another', async () => {
+  await launchWithoutAccount();
+  const {run, projectId, ids} = await openNovel({
+    db: Database.db,
+    sections: ['A', 'B', 'C', 'D'],
+  });
+  await press('Novel');
+  await press('Sections & drafts');
+  await press('More for B');
+  await control('Move up');
+  await act(() => run(tx => moveSection(tx, projectId, ids.B, 3)));
+  await answer('Move up');
+  await screen.findByText('Moved “B” up 1 place');
+  const {section} = await read(readCatalog, {projectId});
+  expect(section.map(({name}) => name)).toEqual(['A', 'C', 'B', 'D']);
+});
+
+test('Recently deleted brings back a draft and a tag, and takes back a merge', async () => {
+  await launchWithoutAccount();
+  const {run, add, projectId, ids} = await openNovel({
+    db: Database.db,
+    sections: ['A', 'B'],
+    drafts: ['Draft 1'],
+  });
+  await add('Reader A', [{section: 'A', tags: ['pacing']}], {draft: 'Draft 1'});
+  const cards = () => read(readAgreement, {projectId});
+  const before = await cards();
+  await run(tx => deleteDraft(tx, projectId, ids['Draft 1']));
+  await run(tx => deleteTag(tx, {projectId}, 'pacing'));
+  await run(tx => deleteSection(tx, projectId, ids.A, ids.B));
+  await press('Settings');
+  await press('Recently deleted');
+  for (const name of ['Draft 1', 'pacing', 'A']) {
+    await answer(`Restore ${name}`);
+  }
+  await screen.findByText('Nothing was deleted lately');
+  expect(await cards()).toEqual(before);
 });
