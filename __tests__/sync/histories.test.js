@@ -119,6 +119,7 @@ const anEdit = fc.record({
       'addFeedback',
       'addNamesakes',
       'giveTo',
+      'earlierName',
       'file',
       'restoreDeleted',
     ],

@@ -75,11 +75,12 @@ export const EDITS = {
     readSections: idsOf(another('sections', feedback)),
   })),
   position: set('notes', (_, {pick}) => ({position: pick / 2})),
-  earlierName: set('sections', (section, {another, pick}) => ({
-    earlierNames: Object.fromEntries(
-      idsOf(another('drafts', section)).map(id => [id, `Was ${pick}`]),
-    ),
-  })),
+  earlierName: set('sections', (section, {another, type}) => {
+    const draft = another('drafts', section);
+    return (
+      draft && {earlierNames: {...section.earlierNames, [draft.id]: type()}}
+    );
+  }),
   cut: [
     'sections',
     (tx, section, {another}) => {

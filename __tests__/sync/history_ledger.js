@@ -19,7 +19,10 @@ function shownTexts(tables) {
   const typed = Object.entries(TYPED_FIELDS).flatMap(([table, fields]) =>
     shown[table].flatMap(row => fields.map(field => row[field])),
   );
-  return new Set([...typed, ...shown.conflicts.map(row => row.text)]);
+  const names = shown.sections.flatMap(row =>
+    Object.values(row.earlierNames ?? {}),
+  );
+  return new Set([...typed, ...names, ...shown.conflicts.map(row => row.text)]);
 }
 
 // Each of these notes that names a row that is dead, as "note row".
@@ -45,7 +48,11 @@ export function createLedger(wrongClocks) {
   const changes = new Map();
 
   function noteChanges(who, table, row, old) {
-    for (const group of FIELD_GROUPS[table]) {
+    // Each earlier name is checked as a typed text.
+    const groups = FIELD_GROUPS[table].filter(
+      ([field]) => field !== 'earlierNames',
+    );
+    for (const group of groups) {
       const values = valuesOf(table, row, group);
       if (!isEqual(values, valuesOf(table, old, group))) {
         const key = [table, row.id, group].join();
@@ -133,10 +140,15 @@ export function createLedger(wrongClocks) {
     },
 
     // Notes whose feedback, reader, draft, section or tag went with nobody seeing.
+    // A row that was merged into a place is that place, even after a purge.
     lostPlaces: tables =>
-      danglingIn(tables, shownRows(tables).notes).filter(
-        pair => !seenDangling.has(pair),
-      ),
+      danglingIn(tables, shownRows(tables).notes).filter(pair => {
+        const [note, place] = pair.split(' ');
+        const homes = merges
+          .map(([, id]) => id)
+          .filter(id => leadsTo(place, id));
+        return ![place, ...homes].some(id => seenDangling.has(`${note} ${id}`));
+      }),
 
     // A field must end as some device left it, so a change that no other device
     // contested survives.

@@ -1,8 +1,14 @@
 import {readCatalog} from '../../src/db/catalog';
 import {addDraft, deleteDraft, makeDraftCurrent} from '../../src/db/drafts';
-import {addSections, cutSection, renameSection} from '../../src/db/sections';
+import {
+  addSections,
+  cutSection,
+  deleteSection,
+  renameSection,
+} from '../../src/db/sections';
+import {readConflicts} from '../../src/db/sync/conflicts';
 import {outlineOf} from '../../src/wording/outline';
-import {eitherOrder, serverForTests} from './device';
+import {eitherOrder, serverForTests, syncInTurn} from './device';
 import {shareNovel} from './two_devices';
 
 let clock = Date.now();
@@ -37,6 +43,51 @@ describe.each(eitherOrder)('when %s syncs first', (_, sync) => {
       'Second: 1,2,3',
       'Third: Two,New',
     ]);
+  });
+
+  describe('a name typed for an earlier draft', () => {
+    async function threeDrafts() {
+      const {a, b, ids, projectId} = await shareNovel(server, {now});
+      ids.Third = await a.change(tx => addDraft(tx, projectId, 'Third'));
+      await syncInTurn(a, b);
+      const rename = (device, draft, name) =>
+        device.change(async tx => {
+          await makeDraftCurrent(tx, projectId, ids[draft]);
+          await renameSection(tx, {id: ids[2], projectId, name: '2'}, name);
+        });
+      const outcome = async () => ({
+        outlines: await outlinesOn(a, projectId),
+        overwritten: (await a.db.read(readConflicts)).map(({text}) => text),
+      });
+      return {a, b, ids, projectId, rename, outcome};
+    }
+
+    test.each([
+      ['Second', ['First: 1,Tide,3', 'Second: 1,Storm,3', 'Third: 1,2,3'], []],
+      ['Third', ['First: 1,Tide,3', 'Second: 1,2,3', 'Third: 1,Storm,3'], []],
+      [
+        'First',
+        ['First: 1,Storm,3', 'Second: 1,2,3', 'Third: 1,2,3'],
+        ['Tide'],
+      ],
+    ])(
+      'is kept when the other device types one for %s',
+      async (draft, outlines, overwritten) => {
+        const {a, b, rename, outcome} = await threeDrafts();
+        await rename(a, 'First', 'Tide');
+        await rename(b, draft, 'Storm');
+        await sync(a, b);
+        expect(await outcome()).toEqual({outlines, overwritten});
+      },
+    );
+
+    test('brings back a section that the other deleted', async () => {
+      const {a, b, ids, projectId, rename, outcome} = await threeDrafts();
+      await rename(a, 'First', 'Tide');
+      await b.change(tx => deleteSection(tx, projectId, ids[2]));
+      await sync(a, b);
+      expect((await outcome()).outlines[0]).toBe('First: 1,Tide,3');
+    });
   });
 
   test('a cut in a draft that the other deleted moves to the next', async () => {

@@ -60,7 +60,8 @@ export function needsOfWork(table, row, before) {
   const isChanged = field => differIn(table, [field], row, before);
   const isTyped =
     TYPED_FIELDS[table]?.some(field => row[field] && isChanged(field)) ||
-    (MERGED_TABLES.includes(table) && isChanged('mergedInto'));
+    (MERGED_TABLES.includes(table) &&
+      ['mergedInto', 'earlierNames'].some(isChanged));
   const set = REFERENCES.filter(([column]) => row[column] && isChanged(column));
   return [...(isTyped ? [own] : []), ...needsIn(row, set, 'set')];
 }

@@ -13,6 +13,7 @@ import {
 } from '../../rules/history';
 import {findLostTexts} from '../../rules/lost_text';
 import {stampAfter} from '../core/edits';
+import {mergeEarlierNames} from './earlier_names';
 
 // A plain client keeps no history. Its edits show only against the base, and
 // are dated by their row.
@@ -104,7 +105,8 @@ export function mergeVersions(table, versions) {
   }
   const {row, times} = mergeFields(table, versions);
   const replaced = [theirs, mine].flatMap(one => one.history?.replaced ?? []);
-  const lost = [];
+  const {lost, ...names} = mergeEarlierNames(versions, row);
+  Object.assign(row, names);
   for (const [loser, other] of [
     [mine, theirs],
     [theirs, mine],
