@@ -8,6 +8,9 @@ z.config({jitless: true});
 // NFC shortens text, but never this much.
 const MOST_UNITS_PER_CODE_POINT = 8;
 
+// Nor does it make text longer than this many times. Measuring is slow.
+const MOST_GROWTH = 4;
+
 // White space around a text doesn't count towards its length, so it has a limit
 // of its own.
 const MOST_PADDING = 1000;
@@ -23,7 +26,8 @@ function textProblem(value, min, max) {
   if (!isStorable(value)) {
     return {reason: 'invalid'};
   }
-  const length = textLength(value);
+  const isFarBelow = units * MOST_GROWTH <= max;
+  const length = isFarBelow ? units : textLength(value);
   if (length < min) {
     return {reason: 'required'};
   }

@@ -1,11 +1,22 @@
-import {startEpoch} from '../db/sync/epoch';
-import {clearCursor, readPosition, writeIsMidPull} from '../db/sync/position';
-import {finishPull, storePage} from '../db/sync/pull';
+import {
+  clearCursor,
+  moveCursor,
+  readPosition,
+  startEpoch,
+  writeIsMidPull,
+} from '../db/sync/position';
+import {finishPull, storeEntries} from '../db/sync/pull';
 import {API_VERSION} from '../rules/tables';
 import {codedError} from '../utils/errors';
 
 // The screens' reads wait while a page is stored, so pages are short.
 const PAGE_ROWS = 1000;
+
+async function storePage(tx, page) {
+  await storeEntries(tx, page.rows);
+  await moveCursor(tx, page);
+  await writeIsMidPull(tx, page.hasMore);
+}
 
 // Resolves to the position from which to pull everything again.
 async function startOver(tx, position, epoch) {

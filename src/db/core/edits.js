@@ -1,9 +1,7 @@
 import chunk from 'lodash/chunk';
 import keyBy from 'lodash/keyBy';
-import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import union from 'lodash/union';
-import * as z from 'zod';
 import {findProblems} from '../../rules/fields';
 import {
   differIn,
@@ -14,12 +12,7 @@ import {
   valueOf,
 } from '../../rules/history';
 import {isPurged} from '../../rules/row_states';
-import {
-  isTypedField,
-  OPTIONAL_FIELDS,
-  TABLES,
-  TYPED_FIELDS,
-} from '../../rules/tables';
+import {OPTIONAL_FIELDS, TABLES} from '../../rules/tables';
 import {codedError} from '../../utils/errors';
 import {baseOf, enqueue, readItems} from './queue_items';
 import {idsOf, rowsById, ROWS_PER_STATEMENT, storeRows} from './rows';
@@ -36,24 +29,6 @@ export const stampAfter = (version, time) =>
 
 // A patch may be a copy of a whole row or a reversal, but it cannot set these.
 const BOOKKEEPING = ['id', 'updatedAt', 'history', 'written'];
-
-// Measuring text is most of the cost of a check, so a tick or a flag skips it.
-const WITHOUT_TEXT = mapValues(TABLES, (schema, table) =>
-  schema.safeExtend(
-    Object.fromEntries(
-      (TYPED_FIELDS[table] ?? []).map(field => [field, z.unknown().optional()]),
-    ),
-  ),
-);
-
-function check(table, row, changed, isNew) {
-  const hasText = changed.some(field => isTypedField(table, field));
-  const schemas = isNew || hasText ? TABLES : WITHOUT_TEXT;
-  const [problem] = findProblems(schemas[table], row);
-  if (problem) {
-    throw codedError('invalid_field', problem);
-  }
-}
 
 // When a row was deleted says nothing, since a sync may adjust that.
 const telling = (table, field) =>
@@ -101,7 +76,10 @@ function applyPatch(tx, table, patch, previous, item) {
   if (previous && hasHistory(table)) {
     row.history = historyAfterEdit(table, previous, row, !item?.sent && base);
   }
-  check(table, row, changed, isNew);
+  const [problem] = findProblems(TABLES[table], row);
+  if (problem) {
+    throw codedError('invalid_field', problem);
+  }
   const reversal = isNew
     ? {id: row.id, deletedAt: row.updatedAt}
     : reversalOf(table, before, row, changed);

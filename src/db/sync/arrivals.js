@@ -1,22 +1,18 @@
+import groupBy from 'lodash/groupBy';
 import {LIST} from '../core/rows';
 
 // Rows come in any order, and a pull can be cut short. So what a pull must act
-// on once it has everything is noted in the database, by kind:
-//   stub      the purged form of a row that is still whole here
+// on once it has everything is noted in the database, as `{table, id, why}`:
+//   stub      the purged form of a row that is still whole here, as `stub`
 //   deletion  a row that another device deleted, unknown to this one
 //   made      a reader, section or draft that is new to this device
-//   any other kind is why another device's work needs the row (rules/needs.js)
-
-// Each entry is `{kind, table, id}`, with a `stub` if it is one.
-export async function noteArrivals(tx, entries) {
-  if (entries.length > 0) {
-    await tx.all(
-      `INSERT OR REPLACE INTO arrivals
-      SELECT value ->> 'kind', value ->> 'table', value ->> 'id', value ->> 'stub' FROM json_each(?)`,
-      [JSON.stringify(entries)],
-    );
-  }
-}
+// Any other is a need of another device's work (rules/needs.js).
+export const noteArrivals = (tx, entries) =>
+  tx.all(
+    `INSERT OR REPLACE INTO arrivals
+    SELECT value ->> 'why', value ->> 'table', value ->> 'id', value ->> 'stub' FROM json_each(?)`,
+    [JSON.stringify(entries)],
+  );
 
 // For rows that have since arrived whole.
 export const forgetStubs = (tx, table, ids) =>
@@ -25,15 +21,11 @@ export const forgetStubs = (tx, table, ids) =>
     [table, JSON.stringify(ids)],
   );
 
-export async function readArrivals(tx, kind) {
-  const rows = await tx.all('SELECT * FROM arrivals WHERE kind = ?', [kind]);
-  return rows.map(row => ({...row, stub: JSON.parse(row.stub)}));
-}
-
-export const readArrivedNeeds = tx =>
-  tx.all(
-    `SELECT kind AS why, "table", id FROM arrivals
-    WHERE kind NOT IN ('stub', 'deletion', 'made')`,
+export async function takeArrivals(tx) {
+  const rows = await tx.all(
+    'DELETE FROM arrivals RETURNING kind AS why, "table", id, stub',
   );
-
-export const clearArrivals = tx => tx.all('DELETE FROM arrivals');
+  const {stub = [], deletion = [], made = [], ...needs} = groupBy(rows, 'why');
+  const stubs = stub.map(one => ({...one, stub: JSON.parse(one.stub)}));
+  return {stubs, deletions: deletion, made, needs: Object.values(needs).flat()};
+}

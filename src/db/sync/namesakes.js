@@ -5,7 +5,6 @@ import {IS_LIVE} from '../core/aliases';
 import {addNews} from '../core/news';
 import {idsOf, selectRows} from '../core/rows';
 import {removeInto} from '../merges';
-import {readArrivals} from './arrivals';
 
 // Tags of one name need no merge to be one.
 export const NAMESAKE_TABLES = ['readers', 'sections', 'drafts'];
@@ -19,9 +18,8 @@ const emailsDiffer = (a, b) =>
 
 // A row that the backend has yet to get was made unseen by the other device, and
 // before this one saw the row that has just arrived.
-export async function mergeNamesakes(tx) {
-  const made = groupBy(await readArrivals(tx, 'made'), 'table');
-  for (const [table, arrivals] of Object.entries(made)) {
+export async function mergeNamesakes(tx, made) {
+  for (const [table, arrivals] of Object.entries(groupBy(made, 'table'))) {
     const items = await tx.all(
       'SELECT rowId FROM syncQueue WHERE "table" = ? AND base IS NULL',
       [table],

@@ -4,8 +4,7 @@ import {readDeviceValue, writeDeviceValue} from '../core/device_values';
 import {purgedSql, selectRows, storeRows} from '../core/rows';
 import {readRecentlyDeleted} from '../recently_deleted';
 import {deletedSql, HELD_FIRST, keptAsStub} from './deleted_rows';
-import {startEpoch} from './epoch';
-import {writeIsMidPull} from './position';
+import {startEpoch, writeIsMidPull} from './position';
 import {UNSENT_BYTES} from './transfers';
 
 export const readOwner = tx => readDeviceValue(tx, 'owner');

@@ -1,30 +1,27 @@
 import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
 import {TABLES} from '../../rules/tables';
 import {breakCircles} from '../merges';
-import {clearArrivals, readArrivals} from './arrivals';
+import {takeArrivals} from './arrivals';
 import {mergeNamesakes} from './namesakes';
-import {moveCursor, writeIsMidPull} from './position';
 import {applyStubs, deleteForStubs} from './pulled_stubs';
 import {storeRemoteRows} from './remote_rows';
 import {reviveWhatWorkNeeds} from './unseen_work';
 
-export async function storePage(tx, page) {
-  const byTable = groupBy(page.rows, 'table');
+// Each entry is `{table, row}`, as the backend holds it.
+export async function storeEntries(tx, entries) {
+  const byTable = groupBy(entries, 'table');
   for (const table of Object.keys(TABLES).filter(name => byTable[name])) {
-    const rows = byTable[table].map(entry => entry.row);
-    await storeRemoteRows(tx, table, rows);
+    await storeRemoteRows(tx, table, map(byTable[table], 'row'));
   }
-  await moveCursor(tx, page);
-  await writeIsMidPull(tx, page.hasMore);
 }
 
 // What no single row decides. Stubs erase last, since a revival needs the text.
 export async function finishPull(tx) {
-  const stubs = await readArrivals(tx, 'stub');
-  await deleteForStubs(tx, stubs);
-  await reviveWhatWorkNeeds(tx, stubs);
+  const {stubs, deletions, made, needs} = await takeArrivals(tx);
+  const pulled = [...deletions, ...(await deleteForStubs(tx, stubs))];
+  await reviveWhatWorkNeeds(tx, {pulled, needs, stubs});
   await applyStubs(tx, stubs);
-  await mergeNamesakes(tx);
+  await mergeNamesakes(tx, made);
   await breakCircles(tx);
-  await clearArrivals(tx);
 }

@@ -1,5 +1,6 @@
-import chunk from 'lodash/chunk';
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
+import map from 'lodash/map';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import {editTime, hasHistory} from '../../rules/history';
@@ -7,8 +8,7 @@ import {holderOf, isSwept} from '../../rules/row_states';
 import {TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {stampAfter} from '../core/edits';
 import {dequeue, enqueue, readItems} from '../core/queue_items';
-import {idsOf, rowsById, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
-import {noteArrivals} from './arrivals';
+import {idsOf, rowsById, storeRows} from '../core/rows';
 
 // The backend has purged these rows, so this device may hold their last copy. A
 // stub counts as a deletion first, and erases its row only if no work needs it.
@@ -18,63 +18,57 @@ import {noteArrivals} from './arrivals';
 export const wasRetyped = (table, row) =>
   (TYPED_FIELDS[table] ?? []).some(field => editTime(row, field));
 
-// Calls `handle(table, rows, stubsById)` in parts, with holders first.
+// Calls `handle(table, rows, stubsById)` for each table, with holders first.
 async function withStubs(tx, arrivals, handle) {
-  for (const table of Object.keys(TABLES)) {
-    const stubs = arrivals
-      .filter(arrival => arrival.table === table)
-      .map(({stub}) => stub);
-    const stubsById = keyBy(stubs, 'id');
-    for (const part of chunk(Object.keys(stubsById), ROWS_PER_STATEMENT)) {
-      const rows = sortBy(await rowsById(tx, table, part), row =>
-        Boolean(row.parentId),
-      );
-      await handle(table, rows, stubsById);
-    }
+  const stubs = keyBy(map(arrivals, 'stub'), 'id');
+  const byTable = groupBy(arrivals, 'table');
+  for (const table of Object.keys(TABLES).filter(name => byTable[name])) {
+    const rows = await rowsById(tx, table, idsOf(byTable[table]));
+    await handle(
+      table,
+      sortBy(rows, row => Boolean(row.parentId)),
+      stubs,
+    );
   }
 }
 
-// A row stays live if it was restored here since, or was swept with one that was.
+// Resolves to the rows that it deleted. A row stays live if it was restored here
+// since, or was swept with one that was.
 export async function deleteForStubs(tx, arrivals) {
   if (arrivals.length === 0) {
-    return;
+    return [];
   }
   const unsent = await tx.all(
     "SELECT rowId FROM syncQueue WHERE op = 'upsert'",
   );
-  const standing = new Set(unsent.map(item => item.rowId));
-
-  function stands(table, row, stub) {
-    const returnedAt = hasHistory(table)
-      ? editTime(row, 'deletedAt')
-      : row.updatedAt;
-    return isSwept(stub)
-      ? standing.has(holderOf(table, row) ?? row.projectId ?? row.parentId)
-      : standing.has(row.id) && returnedAt > stub.updatedAt;
-  }
-
+  const standing = new Set(map(unsent, 'rowId'));
+  const deleted = [];
   await withStubs(tx, arrivals, async (table, rows, stubs) => {
-    const deleted = rows.filter(row => {
-      const isLive = !row.deletedAt && stands(table, row, stubs[row.id]);
-      standing[isLive ? 'add' : 'delete'](row.id);
-      return !isLive && !row.deletedAt;
+    const live = rows.filter(row => !row.deletedAt);
+    const items = await readItems(tx, table, idsOf(live));
+    const gone = live.filter(row => {
+      const returnedAt = hasHistory(table)
+        ? editTime(row, 'deletedAt')
+        : row.updatedAt;
+      const stands = isSwept(stubs[row.id])
+        ? standing.has(holderOf(table, row) ?? row.projectId ?? row.parentId)
+        : standing.has(row.id) && returnedAt > stubs[row.id].updatedAt;
+      standing[stands ? 'add' : 'delete'](row.id);
+      return !stands;
     });
-    const items = await readItems(tx, table, idsOf(deleted));
     const onlyLooksNew = row =>
       items.get(row.id)?.base === null &&
       row.updatedAt <= stubs[row.id].updatedAt &&
       !wasRetyped(table, row);
-    await dequeue(tx, table, idsOf(deleted.filter(onlyLooksNew)));
+    await dequeue(tx, table, idsOf(gone.filter(onlyLooksNew)));
     await storeRows(
       tx,
       table,
-      deleted.map(row => ({...row, ...stubs[row.id]})),
+      gone.map(row => ({...row, ...stubs[row.id]})),
     );
-    await noteArrivals(
-      tx,
-      deleted.map(({id}) => ({kind: 'deletion', table, id})),
-    );
+    deleted.push(gone);
   });
+  return deleted.flat();
 }
 
 // Erases the rows that are still deleted, and sends the others to the backend.

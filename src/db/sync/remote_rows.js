@@ -15,7 +15,7 @@ import {wasRetyped} from './pulled_stubs';
 import {storeRemotePaths} from './transfers';
 import {hasUnsentDeletions} from './unseen_work';
 
-export const isSameRow = (table, a, b) =>
+const isSameRow = (table, a, b) =>
   FIELDS[table].every(field => isSameValue(a[field], b[field]));
 
 // A deletion that this device purged before it was sent, as a whole row again.
@@ -49,7 +49,7 @@ const hasNewText = (table, {mine, theirs, base}) =>
 // deleted something.
 function arrivalsOf(table, outcome, hasDeletions) {
   const {mine, theirs, row} = outcome;
-  const as = (kind, holds) => (holds ? [{kind, table, id: row.id}] : []);
+  const as = (why, holds) => (holds ? [{why, table, id: row.id}] : []);
   if (theirs.deletedAt) {
     return as('deletion', !mine?.deletedAt && row.deletedAt && !isPurged(row));
   }
@@ -58,7 +58,7 @@ function arrivalsOf(table, outcome, hasDeletions) {
   return [
     ...as('made', !mine && NAMESAKE_TABLES.includes(table)),
     ...as('own', hasDeletions && mine && hasNewText(table, outcome)),
-    ...needs.map(need => ({...need, kind: need.why})),
+    ...needs,
   ];
 }
 
@@ -103,11 +103,11 @@ export async function storeRemoteRows(tx, table, rows) {
   await storeOutcomes(tx, table, outcomes);
   const hasDeletions = await hasUnsentDeletions(tx);
   await noteArrivals(tx, [
-    ...purged.map(({theirs: stub}) => ({
-      kind: 'stub',
+    ...purged.map(({theirs}) => ({
+      why: 'stub',
       table,
-      id: stub.id,
-      stub,
+      id: theirs.id,
+      stub: theirs,
     })),
     ...outcomes.flatMap(outcome => arrivalsOf(table, outcome, hasDeletions)),
   ]);

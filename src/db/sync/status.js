@@ -1,5 +1,5 @@
 import {NAMED_BY} from '../../rules/tables';
-import {readIsMidPull, readPosition, readSyncedAt} from './position';
+import {readPosition} from './position';
 import {UNSENT_BYTES} from './transfers';
 
 const FAILURES_LISTED = 20;
@@ -26,18 +26,15 @@ export async function readSyncStatus(tx) {
   return {
     ...counts,
     failures: await tx.all(`${FAILURES} LIMIT ${FAILURES_LISTED}`),
-    syncedAt: await readSyncedAt(tx),
+    syncedAt: (await readPosition(tx)).syncedAt,
   };
 }
 
 // `hasPulled` is whether the account has ever answered a pull, and `isMidPull`
 // whether the latest one has pages left.
 export async function readSyncProgress(tx) {
-  const {since} = await readPosition(tx);
-  return {
-    hasPulled: Boolean(since || (await readSyncedAt(tx))),
-    isMidPull: await readIsMidPull(tx),
-  };
+  const {since, syncedAt, isMidPull} = await readPosition(tx);
+  return {hasPulled: Boolean(since || syncedAt), isMidPull};
 }
 
 export async function hasMergeNews(tx) {

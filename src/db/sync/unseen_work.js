@@ -7,7 +7,6 @@ import {baseOf, readItems} from '../core/queue_items';
 import {revive} from '../core/revival';
 import {idsOf, selectRows} from '../core/rows';
 import {readIdsOfUnsaved} from '../unsaved';
-import {readArrivals, readArrivedNeeds} from './arrivals';
 
 // One device deletes something while another works on it. Whichever syncs last
 // sees both, and brings back what the work needs.
@@ -49,12 +48,12 @@ async function reviveUnseen(tx, deletions, needs, stubs) {
   await addNews(tx, 'deletedAt', news);
 }
 
-export async function reviveWhatWorkNeeds(tx, stubs) {
-  const pulled = await readArrivals(tx, 'deletion');
+// This device's work answers the deletions that were `pulled`, and the `needs` of
+// other devices' work answer this one's.
+export async function reviveWhatWorkNeeds(tx, {pulled, needs, stubs}) {
   if (pulled.length > 0) {
     await reviveUnseen(tx, pulled, await readUnsentNeeds(tx, stubs), stubs);
   }
-  const needs = await readArrivedNeeds(tx);
   if (needs.length > 0) {
     await reviveUnseen(tx, await tx.all(UNSENT_DELETIONS), needs, stubs);
   }

@@ -1,6 +1,6 @@
 import {readShownFiles} from '../../db/backup/contents';
 import {countUnsent, hasDeletedWork, hasWork} from '../../db/sync/ownership';
-import {readPosition, readSyncedAt} from '../../db/sync/position';
+import {readPosition} from '../../db/sync/position';
 import {listKeptFiles} from '../../device/files';
 import {readOnce} from '../changes';
 import {useRead} from '../use_read';
@@ -24,8 +24,7 @@ export async function loadLeftBehind() {
 // restored, every row is queued though the server may have it.
 export const loadErasingRisks = () =>
   readOnce(async tx => {
-    const {epoch} = await readPosition(tx);
-    const syncedAt = await readSyncedAt(tx);
+    const {epoch, syncedAt} = await readPosition(tx);
     return {
       unsent: await countUnsent(tx),
       isUnconfirmed: epoch !== null && syncedAt === null,
