@@ -8,18 +8,24 @@ import {getBrowser} from './get_browser.mjs';
 import {readJson, ROOT} from './shell.mjs';
 
 const reports = mkdtempSync(path.join(os.tmpdir(), 'test-reports-'));
-const [jestFile, playwrightFile] = ['jest', 'playwright'].map(name =>
-  path.join(reports, `${name}.json`),
-);
+const playwrightFile = path.join(reports, 'playwright.json');
 
-function countJest() {
-  const report = readJson(jestFile);
-  return (
-    report && [
-      report.numPassedTests,
-      report.numFailedTests + report.numRuntimeErrorTestSuites,
-    ]
-  );
+// One worker for each, since two that start with no cache compile the same files.
+function jestStep(...projects) {
+  const file = path.join(reports, `${projects[0]}.json`);
+  return {
+    name: `Jest as ${projects.join(' and ')}`,
+    command: `npx jest --maxWorkers=1 --workerIdleMemoryLimit=1500MB --json --outputFile="${file}" --selectProjects ${projects.join(' ')}`,
+    count() {
+      const report = readJson(file);
+      return (
+        report && [
+          report.numPassedTests,
+          report.numFailedTests + report.numRuntimeErrorTestSuites,
+        ]
+      );
+    },
+  };
 }
 
 function countPlaywright() {
@@ -37,11 +43,8 @@ const STAGES = [
       command: 'node scripts/check_phones.mjs android',
       isExtra: true,
     },
-    {
-      name: 'Jest',
-      command: `npx jest --maxWorkers=100% --json --outputFile="${jestFile}"`,
-      count: countJest,
-    },
+    jestStep('node'),
+    jestStep('ios', 'android'),
   ],
   [
     {
