@@ -124,9 +124,8 @@ test('2,000 notes keep under 100 rows mounted, and a map of 60 sections keeps it
   page,
   baseURL,
 }) => {
-  const {generateProject} = await import('../bench/project.mjs');
-  const {restoreInto} = await import('../bench/restore.mjs');
-  await restoreInto(page, baseURL, generateProject({notes: 2000, seed: 1}));
+  const {restoreInto} = await import('../bench/browser.mjs');
+  await restoreInto(page, baseURL, {notes: 2000, seed: 1});
   await tap(page, 'Long novel, 2,000 notes');
   await showsItsTopAfterAFilter(page);
   await scrollsToItsEnd(page);
