@@ -121,6 +121,17 @@ async function expectSameAsBook(db, book, dice) {
       expected.slice(part.start, part.start + 4),
     );
 
+    const tag = [dice.one([...idsOf(catalog.tag), NONE])];
+    const pinned = {filters: {...filters, tag: []}, within: {tag}};
+    const ofTag = await read(readNoteList, {...pinned, groupBy, count: 1000});
+    const tagged = recountList(
+      book,
+      {...filters, tag},
+      groupBy,
+      book[`${groupBy}s`],
+    );
+    expect([ofTag.shown, idsOf(ofTag.notes)]).toEqual([tagged.length, tagged]);
+
     const agreement = await read(readAgreement, {filters});
     expect(cardsOf(agreement)).toEqual(recountCards(book, filters));
     expect(mapOf(agreement)).toEqual(recountMap(book, filters));

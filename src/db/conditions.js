@@ -32,6 +32,11 @@ export function noteConditions(catalog, ...filterSets) {
         );
       }
     }
+    // This one fits only `taggings`.
+    if (filters.tagKey) {
+      clauses.push('tag = ?');
+      params.push(filters.tagKey);
+    }
     if (filters.status) {
       clauses.push(`state = ${STATE[filters.status]}`);
     }

@@ -20,14 +20,14 @@ export function sectionsToList({catalog, filters, draft}, countsOf) {
 // `total` is the notes to act on and `done` those completed; neither takes in
 // `declined` or `praise`. `shown` is all that pass the status filter.
 async function countGroups(tx, facet, resolved) {
-  const {catalog, filters, conditions, isChosen} = resolved;
-  const {where, params} = conditions({status: null, [facet]: []});
+  const {catalog, filters, counted, isChosen} = resolved;
+  const {where, ...rest} = counted({status: null, [facet]: []});
   const all = [...catalog[facet], null];
   const nums = all.filter(isChosen).map(numOf);
   const countsOf = await countBy(tx, facet, {
     where:
       nums.length < all.length ? `${facet} IN (${nums}) AND ${where}` : where,
-    params,
+    ...rest,
   });
   const entries =
     facet === 'section' ? [...sectionsToList(resolved, countsOf), null] : all;

@@ -64,6 +64,16 @@ export async function resolveView(tx, view) {
     draft: soleDraft(catalog, within) ?? soleDraft(catalog, filters),
     conditions: changes =>
       noteConditions(catalog, {...filters, found, ...changes}, within),
+    // The same for a count. One tag's rows are fewer than the project's.
+    counted(changes) {
+      const [tagKey, other] = view.groupBy === 'section' ? [] : within.tag;
+      const isOne = tagKey && !other;
+      const pins = isOne ? {...within, tag: [], tagKey} : within;
+      return {
+        ...noteConditions(catalog, {...filters, found, ...changes}, pins),
+        source: isOne ? 'tag' : view.groupBy,
+      };
+    },
   };
 }
 
@@ -85,10 +95,10 @@ export function forEachValue(column, params, selectFrom) {
 const NO_NOTES = {open: 0, complete: 0, declined: 0, praise: 0, all: 0};
 
 // Resolves to a function from a value of `column` to its notes in each state.
-export async function countBy(tx, column, {where, params}) {
+export async function countBy(tx, column, {where, params, source = column}) {
   const keys = [...new Set(['project', column, 'state'])];
   const [sql, allParams] = forEachValue(
-    column,
+    source,
     params,
     table => `SELECT ${column} AS value, state, count(*) AS notes
     FROM ${table} WHERE ${where} GROUP BY ${keys}`,

@@ -8,7 +8,7 @@ import {nameKey} from '../rules/text';
 import {dayOf} from '../utils/dates';
 import {placeOf} from '../wording/note_place';
 import {readCatalog} from './catalog';
-import {LIST, liveRow} from './core/rows';
+import {idsOf, LIST, liveRow} from './core/rows';
 import {deleteRows, patchRows, saveRows, timestamp} from './core/write';
 import {
   BLANK_FEEDBACK,
@@ -18,6 +18,9 @@ import {
 } from './feedback';
 import {describeNotes, ofFile} from './note_details';
 import {tagNotes, untagNotes} from './tags';
+
+const HAS_FEEDBACK =
+  'EXISTS (SELECT 1 FROM sessions WHERE id = n.sessionId AND deletedAt IS NULL)';
 
 // A note as Note detail holds it.
 export async function readNote(tx, {noteId}) {
@@ -31,12 +34,12 @@ export async function readNote(tx, {noteId}) {
     catalog,
     'SELECT * FROM placements WHERE note = (SELECT num FROM notes WHERE id = ?)',
     [noteId],
-    {extras: {fileId: ofFile('id')}},
+    {extras: {fileId: ofFile('id'), hasFeedback: HAS_FEEDBACK}},
   );
   return {
     ...note,
     sessionId: row.sessionId,
-    hasFeedback: (await liveRow(tx, 'sessions', row.sessionId)) !== null,
+    hasFeedback: note.hasFeedback === 1,
     place: placeOf(note, catalog.section),
     draftId: note.draft?.id ?? null,
     readerId: note.reader?.id ?? null,
@@ -50,8 +53,6 @@ const liveNotes = (tx, ids, columns = []) =>
     WHERE id IN ${LIST} AND deletedAt IS NULL`,
     [JSON.stringify(ids)],
   );
-
-const idsOf = notes => notes.map(note => note.id);
 
 // Each `{projectId, draftId}` that some of these notes have.
 export const readOriginsOfNotes = (tx, {ids}) =>

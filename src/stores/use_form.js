@@ -2,7 +2,7 @@ import {useRoute} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import {readUnsaved} from '../db/unsaved';
-import {readOnce} from './changes';
+import {readWithOthers} from './use_read';
 
 // Opens a `KeptForm` model once, with any text left unsaved under `key`, so that
 // nothing a sync brings can disturb it. `load(tx, kept)` gives the rest of what
@@ -20,7 +20,10 @@ export function useForm(Model, key, load, params) {
     );
   });
   useEffect(() => {
-    readOnce(open.current).then(setForm, showBoundary);
+    readWithOthers(open.current).then(
+      ({value}) => setForm(value),
+      showBoundary,
+    );
   }, [showBoundary]);
   useEffect(() => {
     form?.setLeft(false);

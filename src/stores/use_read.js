@@ -13,7 +13,7 @@ const keyOf = memoize(() => uniqueId());
 let batch = null;
 
 // The reads of one render or one change arrive together, and so are drawn once.
-async function readWithOthers(read, args) {
+export async function readWithOthers(read, args) {
   batch ??= {
     jobs: [],
     outcomes: Promise.resolve().then(() => {

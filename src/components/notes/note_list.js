@@ -13,7 +13,7 @@ import NoteCard, {NotePlaceholder} from './note_card';
 import NotePointer from './note_pointer';
 
 // Only a window of notes is ever loaded. It moves in steps as the list scrolls.
-const STEP = 20;
+const STEP = 12;
 const WINDOW = 4 * STEP;
 const AT_ONCE = {minimumViewTime: 0};
 
@@ -54,13 +54,15 @@ const isBlank = ({shown, status, groups}) =>
 
 // `query` is a view as db/note_view.js describes it. `renderEmpty(list)` is for a
 // list with nothing in it. Once the group `groupToShow` has notes, the list
-// scrolls to it if it has to, and calls `onShown`.
+// scrolls to it if it has to, and calls `onShown`. While it `isHeld`, as for its
+// header, it only reads.
 export default function NoteList({
   query,
   selection,
   offersTags,
   renderEmpty,
   header,
+  isHeld,
   renderFooter,
   groupToShow,
   onShown,
@@ -118,7 +120,7 @@ export default function NoteList({
     [rows],
   );
 
-  if (!list) {
+  if (!list || isHeld) {
     return null;
   }
   if (renderEmpty && isBlank(list)) {

@@ -90,10 +90,13 @@ export async function revive(tx, firstNeeds, {mayReturn, hasContents}) {
     ((need.why === 'own' || !isAlias(need, row)) && mayReturn(need, row));
 
   for (let needs = firstNeeds; needs.length > 0;) {
-    const byTable = groupBy(needs.filter(isUnpassed), 'table');
+    const byTable = Object.entries(groupBy(needs.filter(isUnpassed), 'table'));
+    const found = await Promise.all(
+      byTable.map(([table, own]) => rowsById(tx, table, idsOf(own))),
+    );
     needs = [];
-    for (const [table, own] of Object.entries(byTable)) {
-      const rows = keyBy(await rowsById(tx, table, idsOf(own)), 'id');
+    for (const [at, [table, own]] of byTable.entries()) {
+      const rows = keyBy(found[at], 'id');
       const met = new Map();
       for (const need of own.filter(({id}) => rows[id])) {
         const row = rows[need.id];

@@ -1,5 +1,4 @@
 import {useMutation} from '@tanstack/react-query';
-import chunk from 'lodash/chunk';
 import {observer} from 'mobx-react';
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
@@ -20,12 +19,9 @@ import {planParagraphs} from '../../wording/plan_text';
 
 const placeOf = (_, index) => String(index);
 
-// About a screenful, since a list measures short rows in many passes.
-const PARAGRAPHS_A_ROW = 1;
-
-const renderRow = ({item: paragraphs}) => (
+const renderRow = ({item: word}) => (
   <AppText selectable style={styles.paragraph}>
-    {paragraphs.map(word => word()).join('\n\n')}
+    {word()}
   </AppText>
 );
 
@@ -51,7 +47,7 @@ export default observer(function SharePlan({route}) {
   });
   const plan = usePlanPreview(view, withNotes);
   const rows = useMemo(
-    () => plan && chunk(planParagraphs(plan, {withNames}), PARAGRAPHS_A_ROW),
+    () => plan && planParagraphs(plan, {withNames}),
     [plan, withNames],
   );
   if (!plan) {

@@ -95,20 +95,17 @@ const Group = observer(function Notes({view, catalog, params}) {
   const query = {...QUERY_FROM[from](view), within};
   const summary = useTagSummary(query, {enabled: isOfTag});
   const suggester = useSuggester(view.scope, undefined, {enabled: isUntagged});
-  // The list is laid out once, with its header.
-  if (isOfTag && !summary) {
-    return null;
-  }
 
   const title = titleOf(catalog, within, liveFilters(catalog, query.filters));
   const empty = isUntagged ? 'notes.allTagged' : 'notes.groupEmpty';
-  const decisions = isOfTag ? (
-    <TagDecisions
-      summary={summary}
-      query={query}
-      onShowPraise={() => navigation.setParams({from: 'praise'})}
-    />
-  ) : null;
+  const decisions =
+    isOfTag && summary ? (
+      <TagDecisions
+        summary={summary}
+        query={query}
+        onShowPraise={() => navigation.setParams({from: 'praise'})}
+      />
+    ) : null;
   const filters = from === 'praise' ? scopeOf(view.filters) : query.filters;
   return (
     <>
@@ -129,6 +126,7 @@ const Group = observer(function Notes({view, catalog, params}) {
             selection={selection}
             offersTags={isUntagged}
             header={decisions}
+            isHeld={isOfTag && !summary}
             renderEmpty={() => (
               <>
                 {decisions && (
