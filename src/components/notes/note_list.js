@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {t} from '../../locales/i18n';
 import {useNoteList} from '../../stores/use_cases/notes';
 import {TOUCH_TARGET} from '../../theme/metrics';
@@ -12,9 +12,9 @@ import {rowsOf} from './list_rows';
 import NoteCard, {NotePlaceholder} from './note_card';
 import NotePointer from './note_pointer';
 
-// Only a window of notes is ever loaded. It moves in steps as the list scrolls.
+// Only a window of notes is ever loaded. It moves in steps as the list scrolls,
+// and holds two of them and a screenful of the shortest rows.
 const STEP = 12;
-const WINDOW = 4 * STEP;
 const AT_ONCE = {minimumViewTime: 0};
 
 const typeOf = row => row.type ?? 'note';
@@ -75,7 +75,9 @@ export default function NoteList({
     setShownKey(queryKey);
     setStart(0);
   }
-  const list = useNoteList({...query, start, count: WINDOW});
+  const {height} = useWindowDimensions();
+  const count = 2 * STEP + Math.ceil(height / TOUCH_TARGET);
+  const list = useNoteList({...query, start, count});
   const rows = useMemo(() => list && rowsOf(list), [list]);
   const groupBy = list?.groupBy;
 
