@@ -3,7 +3,7 @@ import {readFiles} from '../../src/db/files';
 import {phone} from '../doubles/phone';
 import {launchWithNote} from '../library/steps';
 import {answer, control, launch, press, read} from '../support/app';
-import {DOCX_TYPE, manuscript} from '../word/docx';
+import {docx, DOCX_TYPE, manuscript, p, run} from '../word/docx';
 
 const DRAFT = {
   name: 'Draft.docx',
@@ -95,4 +95,18 @@ test('a file that is refused or backed out of is not stored', async () => {
   await control('Reader B, 2 comments', 'checkbox');
   await answer('Cancel');
   expect(await read(readFiles, {projectId})).toEqual([]);
+});
+
+test('a letter with no comments is taken as pasted text', async () => {
+  const body = ['The middle drags.', 'The ending is rushed.'];
+  phone.pick = {
+    ...DRAFT,
+    content: docx({body: body.map(text => p(run(text)))}),
+  };
+  await press('Add feedback');
+  await press('Import a file');
+  await answer('Take as pasted text');
+  for (const text of body) {
+    expect(await screen.findByDisplayValue(text)).toBeOnTheScreen();
+  }
 });
