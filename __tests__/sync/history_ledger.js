@@ -159,7 +159,21 @@ export function createLedger(wrongClocks) {
         const isKept = Object.values(by).some(left => isEqual(left, values));
         const isBack = group[0] === 'deletedAt' && !values[0] && mayBeBack(id);
         const hasYielded = group[0] === 'mergedInto' && leadsTo(id, id);
-        return !isKept && !isBack && !hasYielded && !purged.has(id);
+        // Joining namesakes is a change too, and the later by its clock wins.
+        const isJoinedAgain =
+          group[0] === 'mergedInto' &&
+          wrongClocks.some(Boolean) &&
+          tables.conflicts.some(
+            news =>
+              news.rowId === id && news.text === values[0] && !news.deletedAt,
+          );
+        return !(
+          isKept ||
+          isBack ||
+          hasYielded ||
+          isJoinedAgain ||
+          purged.has(id)
+        );
       });
     },
   };
