@@ -10,6 +10,9 @@ import {readOutlineEntries} from './outline_entries';
 
 const CATALOG_TABLES = ['projects', ...MERGED_TABLES];
 
+// An entry's number in the derived tables, which have 0 for none.
+export const numOf = entry => entry?.num ?? 0;
+
 // True of a project `p` whose contents show.
 export const PROJECT_SHOWS = `p.deletedAt IS NULL AND (p.parentId IS NULL OR EXISTS (
   SELECT 1 FROM projects WHERE id = p.parentId AND deletedAt IS NULL))`;

@@ -1,7 +1,7 @@
 import {CSV_HEAD, csvLines} from '../wording/csv_notes';
 import {byName} from '../utils/search_text';
 import {withShownTitles} from '../wording/project_titles';
-import {readCatalog} from './catalog';
+import {numOf, readCatalog} from './catalog';
 import {readFixes} from './fixes';
 import {describeNotes, ofFile} from './note_details';
 
@@ -52,7 +52,7 @@ async function writeProject(tx, {id: projectId, name: projectTitle}, write) {
         tx,
         catalog,
         PLACEMENTS,
-        [catalog.project.num, section?.num ?? 0, stateCode, rank, id],
+        [catalog.project.num, numOf(section), stateCode, rank, id],
         {orderBy: ORDER, extras: EXTRAS},
       );
       if (notes.length > 0) {

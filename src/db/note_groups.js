@@ -1,12 +1,10 @@
 import groupBy from 'lodash/groupBy';
 import {allows, hasFilters} from '../rules/filters';
 import {outlineOf} from '../wording/outline';
-import {withReaderAndDraft} from './catalog';
+import {numOf, withReaderAndDraft} from './catalog';
 import {LIST} from './core/rows';
 import {countBy} from './note_view';
 import {readReadings, whoRead} from './readings';
-
-export const numOf = entry => entry?.num ?? 0;
 
 // A draft's sections, and any other that has notes here or is filtered for.
 export function sectionsToList({catalog, filters, draft}, countsOf) {

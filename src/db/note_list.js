@@ -3,10 +3,10 @@ import sumBy from 'lodash/sumBy';
 import {hasFilters} from '../rules/filters';
 import {placeOf} from '../wording/note_place';
 import {subprojectTitles} from '../wording/project_titles';
-import {withReaderAndDraft} from './catalog';
+import {numOf, withReaderAndDraft} from './catalog';
 import {LIST} from './core/rows';
 import {describeNotes} from './note_details';
-import {numOf, readGroups} from './note_groups';
+import {readGroups} from './note_groups';
 import {forEachValue, resolveView} from './note_view';
 import {readFixesIn, readOlder} from './plan_extras';
 

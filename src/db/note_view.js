@@ -55,6 +55,8 @@ export async function resolveView(tx, view) {
     within[facet] = within[facet].map(id => homeOf(catalog, facet, id) ?? id);
   }
   const found = await findNotes(tx, catalog, view.search);
+  const conditions = (changes, pins = within) =>
+    noteConditions(catalog, {...filters, found, ...changes}, pins);
   return {
     catalog,
     filters,
@@ -62,17 +64,13 @@ export async function resolveView(tx, view) {
     isChosen: entry =>
       [filters, within].every(set => allows(set[view.groupBy], entry?.id)),
     draft: soleDraft(catalog, within) ?? soleDraft(catalog, filters),
-    conditions: changes =>
-      noteConditions(catalog, {...filters, found, ...changes}, within),
+    conditions,
     // The same for a count. One tag's rows are fewer than the project's.
     counted(changes) {
       const [tagKey, other] = view.groupBy === 'section' ? [] : within.tag;
-      const isOne = tagKey && !other;
-      const pins = isOne ? {...within, tag: [], tagKey} : within;
-      return {
-        ...noteConditions(catalog, {...filters, found, ...changes}, pins),
-        source: isOne ? 'tag' : view.groupBy,
-      };
+      return tagKey && !other
+        ? {...conditions(changes, {...within, tag: [], tagKey}), source: 'tag'}
+        : {...conditions(changes), source: view.groupBy};
     },
   };
 }

@@ -3,8 +3,7 @@ import sumBy from 'lodash/sumBy';
 import {STATE} from '../rules/note_states';
 import {hasSection} from '../rules/outline';
 import {outlineOf} from '../wording/outline';
-import {readCatalog} from './catalog';
-import {numOf} from './note_groups';
+import {numOf, readCatalog} from './catalog';
 import {forEachValue} from './note_view';
 import {readDraftsWithFeedback} from './readings';
 
@@ -14,7 +13,7 @@ export async function readOutline(tx, {projectId, facet}) {
   const rows = await tx.all(
     ...forEachValue(
       facet,
-      [catalog.project?.num ?? 0],
+      [numOf(catalog.project)],
       table => `SELECT ${facet} AS num, count(*) AS notes,
         sum(state = ${STATE.open}) AS open, sum(state = ${STATE.praise}) AS praise,
         sum(draft > 0) AS fromDrafts, json_group_array(DISTINCT reader) AS readers
@@ -48,7 +47,7 @@ export async function readDraftOutline(tx, {projectId, draftId, chosenIds}) {
   const noted = await tx.all(
     ...forEachValue(
       'section',
-      [catalog.project?.num ?? 0, draft?.num ?? null],
+      [numOf(catalog.project), draft?.num ?? null],
       table => `SELECT DISTINCT section FROM ${table} WHERE ${where}`,
     ),
   );

@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import {NO_FILTERS, scopeOf} from '../rules/filters';
 import {STATE, URGENCIES} from '../rules/note_states';
+import {numOf} from './catalog';
 import {noteConditions} from './conditions';
 import {isPraise} from './tally';
 
@@ -16,13 +17,7 @@ export async function readQuotes(tx, catalog, filters, wanted) {
     const kind = lead && isPraise(lead) ? 'liked' : 'readers';
     const {project, draft} = lead?.text ?? {};
     const section = maxBy(cells, kind)?.section;
-    return [
-      key,
-      project?.num,
-      draft?.num ?? 0,
-      lead?.urgency,
-      section?.num ?? 0,
-    ];
+    return [key, project?.num, numOf(draft), lead?.urgency, numOf(section)];
   });
   const [scope, all] = [scopeOf({...NO_FILTERS, ...filters}), filters].map(
     some => noteConditions(catalog, some),

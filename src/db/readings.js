@@ -10,7 +10,7 @@ import memoize from 'lodash/memoize';
 import stubTrue from 'lodash/stubTrue';
 import {allows} from '../rules/filters';
 import {hasSection} from '../rules/outline';
-import {homeId, withReaderAndDraft} from './catalog';
+import {homeId, numOf, withReaderAndDraft} from './catalog';
 import {LIST} from './core/rows';
 
 const HAS_NOTES =
@@ -52,7 +52,7 @@ export async function readReadings(tx, catalog, filters = {}) {
     )
     .map(row => ({
       projectId: row.projectId,
-      reader: row.reader?.num ?? 0,
+      reader: numOf(row.reader),
       draft: row.draft,
       readAll: row.readAll === 1,
       sections: [row.sectionId, ...JSON.parse(row.readSections ?? '[]')]
@@ -106,7 +106,7 @@ export function whoRead(catalog, readings, tally = NO_NOTES, keep = stubTrue) {
     });
     return found;
   });
-  const inPart = section => readersOfPart(section?.num ?? 0);
+  const inPart = section => readersOfPart(numOf(section));
 
   function countOf(section) {
     const whole = wholeReadersOf(section);

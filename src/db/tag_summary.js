@@ -4,7 +4,7 @@ import partition from 'lodash/partition';
 import {liveFilters, scopeOf} from '../rules/filters';
 import {namerFor} from '../wording/agreement_text';
 import {cardOf, detailsOf} from './agreement_cards';
-import {readCatalog} from './catalog';
+import {numOf, readCatalog} from './catalog';
 import {noteConditions} from './conditions';
 import {readFixFields} from './fixes';
 import {readReadings, whoRead} from './readings';
@@ -44,7 +44,7 @@ export async function readTagSummary(tx, view) {
     ...detailsOf(tag, card),
     of: readers.size,
     silent: filters.section.length > 0 ? readers.size - writers.length : 0,
-    likers: [...catalog.reader, null].filter(one => likers.has(one?.num ?? 0)),
+    likers: [...catalog.reader, null].filter(one => likers.has(numOf(one))),
     hidesPraise: praise.some(note => !note.isShown),
     fields,
   };

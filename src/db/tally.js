@@ -9,11 +9,12 @@ import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
 import {allows, hasFilters, NO_FILTERS, NONE} from '../rules/filters';
 import {RANKS, STATE, STATES, URGENCIES} from '../rules/note_states';
+import {numOf} from './catalog';
 import {noteConditions} from './conditions';
 
 const ALL = () => true;
 
-const sizeFor = entries => (maxBy(entries, 'num')?.num ?? 0) + 1;
+const sizeFor = entries => numOf(maxBy(entries, 'num')) + 1;
 
 // Each text as `{project, draft}`, by the number that `sql` gives for it.
 function textsOf({projects, draft: drafts}) {
@@ -119,7 +120,7 @@ export async function readTally(
   );
   const places = [...catalog.section, null]
     .filter(entry => allows(section, entry?.id))
-    .map(entry => ({num: entry?.num ?? 0, section: named(entry), groups: []}));
+    .map(entry => ({num: numOf(entry), section: named(entry), groups: []}));
   const tags = new Map(
     rows.map(row => [row.key, gather(row, places, packing)]),
   );

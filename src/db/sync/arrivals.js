@@ -7,12 +7,15 @@ import {LIST} from '../core/rows';
 //   deletion  a row that another device deleted, unknown to this one
 //   made      a reader, section or draft that is new to this device
 // Any other is a need of another device's work (rules/needs.js).
-export const noteArrivals = (tx, entries) =>
-  tx.all(
-    `INSERT OR REPLACE INTO arrivals
-    SELECT value ->> 'why', value ->> 'table', value ->> 'id', value ->> 'stub' FROM json_each(?)`,
-    [JSON.stringify(entries)],
-  );
+export async function noteArrivals(tx, entries) {
+  if (entries.length > 0) {
+    await tx.all(
+      `INSERT OR REPLACE INTO arrivals
+      SELECT value ->> 'why', value ->> 'table', value ->> 'id', value ->> 'stub' FROM json_each(?)`,
+      [JSON.stringify(entries)],
+    );
+  }
+}
 
 // For rows that have since arrived whole.
 export const forgetStubs = (tx, table, ids) =>

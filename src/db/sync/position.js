@@ -31,6 +31,8 @@ export const markCursorPartial = tx =>
 export const writeIsMidPull = (tx, isMidPull) =>
   writeDeviceValue(tx, 'midPull', isMidPull || null);
 
+export const readSyncedAt = tx => readDeviceValue(tx, 'syncedAt');
+
 export const writeSyncedAt = (tx, time) =>
   writeDeviceValue(tx, 'syncedAt', time);
 
@@ -39,7 +41,8 @@ export const writeSyncedAt = (tx, time) =>
 // takes out those that the backend has.
 export async function startEpoch(tx, epoch) {
   await writeDeviceValue(tx, 'epoch', epoch);
-  await tx.all("DELETE FROM deviceValues WHERE key IN ('cursor', 'syncedAt')");
+  await clearCursor(tx);
+  await writeSyncedAt(tx, null);
   await tx.all('DELETE FROM arrivals');
   await tx.all('UPDATE syncQueue SET base = NULL, sent = 1, failed = 0');
   for (const table of Object.keys(TABLES)) {

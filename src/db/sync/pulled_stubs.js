@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
 import map from 'lodash/map';
@@ -8,7 +9,7 @@ import {holderOf, isSwept} from '../../rules/row_states';
 import {TABLES, TYPED_FIELDS} from '../../rules/tables';
 import {stampAfter} from '../core/edits';
 import {dequeue, enqueue, readItems} from '../core/queue_items';
-import {idsOf, rowsById, storeRows} from '../core/rows';
+import {idsOf, rowsById, ROWS_PER_STATEMENT, storeRows} from '../core/rows';
 
 // The backend has purged these rows, so this device may hold their last copy. A
 // stub counts as a deletion first, and erases its row only if no work needs it.
@@ -18,22 +19,21 @@ import {idsOf, rowsById, storeRows} from '../core/rows';
 export const wasRetyped = (table, row) =>
   (TYPED_FIELDS[table] ?? []).some(field => editTime(row, field));
 
-// Calls `handle(table, rows, stubsById)` for each table, with holders first.
+// Calls `handle(table, rows, stubsById)` in parts, with holders first.
 async function withStubs(tx, arrivals, handle) {
-  const stubs = keyBy(map(arrivals, 'stub'), 'id');
   const byTable = groupBy(arrivals, 'table');
-  for (const table of Object.keys(TABLES).filter(name => byTable[name])) {
-    const rows = await rowsById(tx, table, idsOf(byTable[table]));
-    await handle(
-      table,
-      sortBy(rows, row => Boolean(row.parentId)),
-      stubs,
-    );
+  for (const table of Object.keys(TABLES)) {
+    const stubs = keyBy(map(byTable[table], 'stub'), 'id');
+    for (const ids of chunk(Object.keys(stubs), ROWS_PER_STATEMENT)) {
+      const rows = await rowsById(tx, table, ids);
+      const holdersFirst = sortBy(rows, row => Boolean(row.parentId));
+      await handle(table, holdersFirst, stubs);
+    }
   }
 }
 
-// Resolves to the rows that it deleted. A row stays live if it was restored here
-// since, or was swept with one that was.
+// Resolves to the `{table, id}` of what it deleted. A row stays live if it was
+// restored here since, or was swept with one that was.
 export async function deleteForStubs(tx, arrivals) {
   if (arrivals.length === 0) {
     return [];
@@ -42,20 +42,28 @@ export async function deleteForStubs(tx, arrivals) {
     "SELECT rowId FROM syncQueue WHERE op = 'upsert'",
   );
   const standing = new Set(map(unsent, 'rowId'));
+
+  function stands(table, row, stub) {
+    const returnedAt = hasHistory(table)
+      ? editTime(row, 'deletedAt')
+      : row.updatedAt;
+    return isSwept(stub)
+      ? standing.has(holderOf(table, row) ?? row.projectId ?? row.parentId)
+      : standing.has(row.id) && returnedAt > stub.updatedAt;
+  }
+
   const deleted = [];
   await withStubs(tx, arrivals, async (table, rows, stubs) => {
-    const live = rows.filter(row => !row.deletedAt);
-    const items = await readItems(tx, table, idsOf(live));
-    const gone = live.filter(row => {
-      const returnedAt = hasHistory(table)
-        ? editTime(row, 'deletedAt')
-        : row.updatedAt;
-      const stands = isSwept(stubs[row.id])
-        ? standing.has(holderOf(table, row) ?? row.projectId ?? row.parentId)
-        : standing.has(row.id) && returnedAt > stubs[row.id].updatedAt;
-      standing[stands ? 'add' : 'delete'](row.id);
-      return !stands;
-    });
+    const gone = [];
+    for (const row of rows.filter(({deletedAt}) => !deletedAt)) {
+      if (stands(table, row, stubs[row.id])) {
+        standing.add(row.id);
+      } else {
+        standing.delete(row.id);
+        gone.push(row);
+      }
+    }
+    const items = await readItems(tx, table, idsOf(gone));
     const onlyLooksNew = row =>
       items.get(row.id)?.base === null &&
       row.updatedAt <= stubs[row.id].updatedAt &&
@@ -66,9 +74,9 @@ export async function deleteForStubs(tx, arrivals) {
       table,
       gone.map(row => ({...row, ...stubs[row.id]})),
     );
-    deleted.push(gone);
+    deleted.push(...gone.map(({id}) => ({table, id})));
   });
-  return deleted.flat();
+  return deleted;
 }
 
 // Erases the rows that are still deleted, and sends the others to the backend.

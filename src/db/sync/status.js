@@ -1,5 +1,5 @@
 import {NAMED_BY} from '../../rules/tables';
-import {readPosition} from './position';
+import {readPosition, readSyncedAt} from './position';
 import {UNSENT_BYTES} from './transfers';
 
 const FAILURES_LISTED = 20;
@@ -26,7 +26,7 @@ export async function readSyncStatus(tx) {
   return {
     ...counts,
     failures: await tx.all(`${FAILURES} LIMIT ${FAILURES_LISTED}`),
-    syncedAt: (await readPosition(tx)).syncedAt,
+    syncedAt: await readSyncedAt(tx),
   };
 }
 
